@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { patchProductSchema, type PatchProduct } from './product.ts';
+
+/** A volume's start time in UTC as `YYYYMMDD_HHMMSS`; unique within a site. */
+export const scanIdSchema = z.string().regex(/^\d{8}_\d{6}$/);
+
+/** One visit to one elevation angle: a single sweep, or the sweeps of a split cut. */
+export const cutSummarySchema = z.object({
+  /** The position in scan order. Cut 0 is the first pass at the lowest tilt. */
+  cutIndex: z.int().nonnegative(),
+  /** The nominal angle to 0.1°; equal for SAILS and MRLE repeats of one tilt. */
+  tiltDeg: z.number(),
+  /** The start time of the sweep behind each product that this cut has. */
+  sweepTimesMs: z.partialRecord(patchProductSchema, z.number()),
+});
+export type CutSummary = z.infer<typeof cutSummarySchema>;
+
+/** GET /sites/:siteId/scans/:scanId, which decodes the volume if necessary. */
+export const scanDetailSchema = z.object({
+  scanId: scanIdSchema,
+  startTimeMs: z.number(),
+  /** Changes when the source file or its processing changes, so patch URLs are immutable. */
+  revision: z.string(),
+  vcp: z.number().nullable(),
+  cuts: z.array(cutSummarySchema),
+  /** Parts of the source file that could not be read. */
+  problems: z.array(z.object({ code: z.string(), message: z.string() })),
+});
+export type ScanDetail = z.infer<typeof scanDetailSchema>;
+
+export const scanSummarySchema = scanDetailSchema.pick({
+  scanId: true,
+  startTimeMs: true,
+  revision: true,
+});
+export type ScanSummary = z.infer<typeof scanSummarySchema>;
+
+/** GET /sites/:siteId/scans: the newest volumes, oldest first. Decodes nothing. */
+export const scanListSchema = z.object({
+  /** The server's clock, so that ages are right on a device whose own clock is wrong. */
+  serverTimeMs: z.number(),
+  scans: z.array(scanSummarySchema),
+});
+export type ScanList = z.infer<typeof scanListSchema>;
+
+export interface PatchAddress {
+  siteId: string;
+  scanId: string;
+  revision: string;
+  cutIndex: number;
+  product: PatchProduct;
+  /** `overview`, `full`, or a window name. */
+  region: string;
+}
+
+export function getPatchPath(address: PatchAddress): string {
+  const { siteId, scanId, revision, cutIndex, product, region } = address;
+  return `/sites/${siteId}/scans/${scanId}/${revision}/cuts/${cutIndex}/${product}/${region}`;
+}

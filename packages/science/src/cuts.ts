@@ -1,0 +1,37 @@
+import type { MomentName, Sweep } from '@tornado/model/volume';
+
+/** Less than the smallest step between the tilts of any scan plan. */
+const SAME_TILT_TOLERANCE_DEG = 0.15;
+
+/** One visit to one elevation angle: a single sweep, or the sweeps of a split cut. */
+export interface Cut {
+  /** The position in scan order. */
+  cutIndex: number;
+  /** The nominal angle to 0.1°; equal for SAILS and MRLE repeats of one tilt. */
+  tiltDeg: number;
+  sweeps: Sweep[];
+}
+
+/** A Doppler sweep joins the cut before it when both are at the same angle. */
+export function groupSweepsIntoCuts(sweeps: Sweep[]): Cut[] {
+  const cuts: Cut[] = [];
+  for (const sweep of sweeps) {
+    const elevationDeg = sweep.targetElevationDeg ?? sweep.elevationDeg;
+    const sameTiltCut = cuts.find(
+      (cut) => Math.abs(cut.tiltDeg - elevationDeg) < SAME_TILT_TOLERANCE_DEG,
+    );
+    const tiltDeg = sameTiltCut?.tiltDeg ?? Math.round(elevationDeg * 10) / 10;
+    const previousCut = cuts.at(-1);
+    if (previousCut?.tiltDeg === tiltDeg && sweep.moments.VEL) {
+      previousCut.sweeps.push(sweep);
+    } else {
+      cuts.push({ cutIndex: cuts.length, tiltDeg, sweeps: [sweep] });
+    }
+  }
+  return cuts;
+}
+
+/** The first match wins, so a split cut's reflectivity is the long-range surveillance sweep's. */
+export function findSweepWithMoment(cut: Cut, momentName: MomentName): Sweep | undefined {
+  return cut.sweeps.find((sweep) => sweep.moments[momentName]);
+}
