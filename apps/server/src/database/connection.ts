@@ -1,0 +1,21 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Has no tables of its own: each feature adds its tables with `$extendTables<FeatureTables>()`. */
+export type Database = Kysely<object>;
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without a listener, a dropped idle connection is an uncaught exception.
+  pool.on('error', (error) => logger.warn(`Idle database connection failed: ${error.message}`));
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

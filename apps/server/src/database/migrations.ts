@@ -1,0 +1,18 @@
+import { Migrator, type Migration } from 'kysely/migration';
+
+import type { Database } from './connection.ts';
+
+/** Each feature owns its migrations, named `<feature>-<NNN>-<change>`. */
+const migrations: Record<string, Migration> = {};
+
+/** Safe under concurrent start: Kysely holds an advisory lock while it migrates. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+    // Names sort by feature first, so a new migration can sort before an applied one.
+    allowUnorderedMigrations: true,
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

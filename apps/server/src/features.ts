@@ -1,0 +1,9 @@
+import type { ServerContext } from './context.ts';
+import { registerHealthRoutes } from './health/routes.ts';
+import type { App } from './http/app.ts';
+
+/** The composition root: creates each feature and passes it the features that it depends on. */
+export function registerFeatures(app: App, context: ServerContext): Promise<void> {
+  registerHealthRoutes(app, context);
+  return Promise.resolve();
+}

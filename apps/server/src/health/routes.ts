@@ -1,0 +1,23 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { App } from '../http/app.ts';
+
+const response = { 200: z.object({ status: z.literal('ok') }) };
+const STATUS_OK = { status: 'ok' } as const;
+
+export function registerHealthRoutes(app: App, { database }: ServerContext): void {
+  app.get('/health', { schema: { summary: 'The process is up', response } }, () => STATUS_OK);
+
+  app.get('/ready', { schema: { summary: 'The database answers', response } }, async () => {
+    try {
+      await sql`select 1`.execute(database);
+      return STATUS_OK;
+    } catch (cause) {
+      const body = { code: 'database-unavailable', message: 'The database is unavailable' };
+      throw new ApiError(503, body, { cause });
+    }
+  });
+}

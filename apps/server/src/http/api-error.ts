@@ -1,0 +1,33 @@
+import type { ApiErrorBody } from '@tornado/model/api-error';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** An error whose status and body are meant for the client. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+  readonly statusCode: number;
+  readonly body: ApiErrorBody;
+
+  constructor(statusCode: number, body: ApiErrorBody, options?: ErrorOptions) {
+    super(body.message, options);
+    this.statusCode = statusCode;
+    this.body = body;
+  }
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { statusCode, body } = toApiError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  return reply.code(statusCode).header('cache-control', 'no-store').send(body);
+}
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+
+  // Only Fastify's own errors describe the request. An HTTP client's error also has a statusCode,
+  // but that one is the upstream's.
+  const { statusCode = 500, code = '', message } = error;
+  if (String(code).startsWith('FST_') && statusCode < 500) {
+    return new ApiError(statusCode, { code: 'invalid-request', message });
+  }
+  return new ApiError(500, { code: 'internal-error', message: 'Internal server error' });
+}

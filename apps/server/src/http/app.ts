@@ -1,0 +1,40 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import { ApiError, handleError } from './api-error.ts';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
+
+export type App = ReturnType<typeof createApp>;
+
+export function createApp(logger: FastifyBaseLogger) {
+  // Fastify's request log holds each URL and client address, which must not be recorded.
+  const app = Fastify({ loggerInstance: logger, disableRequestLogging: true });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, { code: 'not-found', message: 'No such route' });
+  });
+  return app.withTypeProvider<ZodTypeProvider>();
+}
+
+export async function registerPlugins(app: App): Promise<void> {
+  // Any origin is allowed because requests are authorised by bearer token, never by cookie.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  await app.register(swagger, {
+    openapi: { info: { title: 'Tornado Radar Weather API', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+const coreSettings = {
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** `api` processes only answer requests; `all` processes also run background jobs. */
+  SERVER_ROLE: z.enum(['all', 'api']).default('all'),
+};
+
+const settingsSchema = z.object({
+  ...coreSettings,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Environment = Record<string, string | undefined>;
+
+export class SettingsError extends Error {
+  override name = 'SettingsError';
+}
+
+/** Validates every setting at once, so that one failed start reports all the invalid ones. */
+export function parseSettings(environment: Environment): Settings {
+  const result = settingsSchema.safeParse(environment);
+  if (!result.success) {
+    throw new SettingsError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,37 @@
+import { startServer, type ServerOptions } from '@tornado/server/server';
+import { systemClock } from '@tornado/server/system-clock';
+
+import { createTemporaryDatabase } from './database.ts';
+import { startWeatherServer } from './weather/server.ts';
+
+/**
+ * Starts the real server on a free port with a stand-in behind every upstream. Unless
+ * `environment` names a DATABASE_URL, it runs on a temporary database that `stop` drops.
+ */
+export async function startBackend(options: Partial<ServerOptions> = {}) {
+  const { clock = systemClock } = options;
+  await using cleanup = new AsyncDisposableStack();
+
+  let databaseUrl = options.environment?.DATABASE_URL;
+  if (!databaseUrl) {
+    const database = await createTemporaryDatabase();
+    cleanup.defer(database.drop);
+    databaseUrl = database.url;
+  }
+
+  const weather = await startWeatherServer({ clock });
+  cleanup.defer(weather.stop);
+
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    PORT: '0',
+    LOG_LEVEL: 'silent',
+    ...weather.environment,
+    ...options.environment,
+  };
+  const server = await startServer({ ...options, environment, clock });
+  cleanup.defer(server.stop);
+
+  const resources = cleanup.move();
+  return { url: server.url, environment, weather, stop: () => resources.disposeAsync() };
+}

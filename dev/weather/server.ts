@@ -1,0 +1,31 @@
+import type { Clock } from '@tornado/model/clock';
+import Fastify from 'fastify';
+
+import { registerFaults } from './faults.ts';
+
+export interface WeatherServerOptions {
+  clock: Clock;
+}
+
+/** Speaks the upstream providers' HTTP protocols on loopback, each under its own path prefix. */
+export async function startWeatherServer({ clock }: WeatherServerOptions) {
+  const app = Fastify({ forceCloseConnections: true });
+
+  const requestUrls: string[] = [];
+  app.addHook('onRequest', async (request, reply) => {
+    requestUrls.push(request.url);
+    reply.header('date', new Date(clock.getTimeMs()).toUTCString());
+  });
+  const faultControl = registerFaults(app);
+
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  return {
+    url,
+    /** The server settings that point each upstream client here. */
+    environment: {},
+    /** The path and query of every request received, in order. */
+    requestUrls,
+    ...faultControl,
+    stop: () => app.close(),
+  };
+}
