@@ -6,3 +6,9 @@ export const stormMotionSchema = z.object({
   speedMps: z.number().min(0).max(100),
 });
 export type StormMotion = z.infer<typeof stormMotionSchema>;
+
+/** A default storm motion, with the source that the app shows beside it. */
+export const sourcedStormMotionSchema = stormMotionSchema.extend({
+  source: z.enum(['official', 'tracked', 'windProfile']),
+});
+export type SourcedStormMotion = z.infer<typeof sourcedStormMotionSchema>;
