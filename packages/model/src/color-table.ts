@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+const MAX_STOP_COUNT = 1024;
+
+const colorSchema = z.string().regex(/^#[0-9A-F]{8}$/i, 'Expected a colour as #RRGGBBAA');
+
+const colorStopSchema = z.object({
+  value: z.number(),
+  color: colorSchema,
+  /** The colour just below the next stop; defaults to that stop's. Equal to `color` for a flat band. */
+  endColor: colorSchema.optional(),
+});
+export type ColorStop = z.infer<typeof colorStopSchema>;
+
+/** Maps values in a product's unit (see product.ts) to colours. */
+export const colorTableSchema = z.object({
+  /** Ascending by value. A repeated value makes a hard edge. The last colour extends upward. */
+  stops: z
+    .array(colorStopSchema)
+    .min(1)
+    .max(MAX_STOP_COUNT)
+    .refine(isAscending, 'Stops must be in ascending order of value'),
+  /** Quantises values to bands of this width, each in the colour of its midpoint. */
+  bandStep: z.number().positive().optional(),
+  /** Whether values below the first stop take its colour. Otherwise they are not drawn. */
+  extendsBelow: z.boolean(),
+  rangeFoldedColor: colorSchema,
+});
+export type ColorTable = z.infer<typeof colorTableSchema>;
+
+/** Channels from 0 to 255, not premultiplied. */
+export type Rgba = [red: number, green: number, blue: number, alpha: number];
+
+function isAscending(stops: { value: number }[]): boolean {
+  return stops.every((stop, index) => stop.value >= (stops[index - 1]?.value ?? -Infinity));
+}
+
+export function parseColor(color: string): Rgba {
+  const packed = Number.parseInt(color.slice(1), 16);
+  return [packed >>> 24, (packed >>> 16) & 0xff, (packed >>> 8) & 0xff, packed & 0xff];
+}
+
+export function formatColor(rgba: Rgba): string {
+  return `#${rgba.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+}
+
+function mixColors(from: Rgba, to: Rgba, fraction: number): Rgba {
+  const mixChannel = (index: 0 | 1 | 2 | 3) =>
+    Math.round(from[index] + (to[index] - from[index]) * fraction);
+  return [mixChannel(0), mixChannel(1), mixChannel(2), mixChannel(3)];
+}
+
+export function getColorTableRange({ stops }: ColorTable): { min: number; max: number } {
+  const values = stops.map((stop) => stop.value);
+  return { min: Math.min(...values), max: Math.max(...values) };
+}
+
+export function sampleColorTable(table: ColorTable, value: number): Rgba {
+  const { stops, bandStep } = table;
+  const firstStop = stops[0];
+  if (!firstStop || (value < firstStop.value && !table.extendsBelow)) return [0, 0, 0, 0];
+
+  const bandValue = bandStep ? (Math.floor(value / bandStep) + 0.5) * bandStep : value;
+  const sampledValue = Math.max(bandValue, firstStop.value);
+  const index = stops.findLastIndex((stop) => stop.value <= sampledValue);
+  const lower = stops[index] ?? firstStop;
+  const upper = stops[index + 1];
+  if (!upper) return parseColor(lower.color);
+
+  const fraction = (sampledValue - lower.value) / (upper.value - lower.value);
+  return mixColors(parseColor(lower.color), parseColor(lower.endColor ?? upper.color), fraction);
+}
+
+/** The table over its range as a linear gradient; a hard edge is two stops at one position. */
+export function getGradientStops(table: ColorTable): { position: number; color: string }[] {
+  const { min, max } = getColorTableRange(table);
+  const stops = table.bandStep ? getBandStops(table, table.bandStep) : table.stops;
+  const getPosition = (value: number) => (max > min ? (value - min) / (max - min) : 0);
+  return stops.flatMap(({ value, color, endColor }, index) => {
+    const start = { position: getPosition(value), color };
+    const endValue = stops[index + 1]?.value ?? max;
+    return endColor ? [start, { position: getPosition(endValue), color: endColor }] : [start];
+  });
+}
+
+function getBandStops(table: ColorTable, bandStep: number): ColorStop[] {
+  const { min, max } = getColorTableRange(table);
+  const firstBand = Math.floor(min / bandStep);
+  const bandCount = Math.max(1, Math.ceil(max / bandStep) - firstBand);
+  if (bandCount > MAX_STOP_COUNT) return table.stops;
+  return Array.from({ length: bandCount }, (_, index) => {
+    const color = formatColor(
+      sampleColorTable(table, Math.max(min, (firstBand + index + 0.5) * bandStep)),
+    );
+    return { value: Math.max(min, (firstBand + index) * bandStep), color, endColor: color };
+  });
+}

@@ -1,0 +1,117 @@
+// The built-in colour tables.
+import { z } from 'zod';
+
+import type { ColorTable } from './color-table.ts';
+import type { Product } from './product.ts';
+import { MPS_PER_KNOT } from './units.ts';
+
+export const colorSetSchema = z.enum(['default', 'classic']);
+export type ColorSet = z.infer<typeof colorSetSchema>;
+
+type ColorScheme = 'dark' | 'light';
+type ProductTables = Record<Product, ColorTable>;
+
+const RANGE_FOLDED_COLOR = '#7A5C99B3';
+
+/** `stopList` is "value RRGGBB" or "value RRGGBBAA" pairs, separated by commas. */
+function createTable(stopList: string, unitScale = 1): ColorTable {
+  const stops = stopList.split(',').map((pair) => {
+    const [value, hex = ''] = pair.trim().split(' ');
+    return { value: Number(value) * unitScale, color: `#${hex.padEnd(8, 'F')}` };
+  });
+  return { stops, extendsBelow: true, rangeFoldedColor: RANGE_FOLDED_COLOR };
+}
+
+function createReflectivityTable(stopList: string, bandStepDbz: number): ColorTable {
+  return { ...createTable(stopList), bandStep: bandStepDbz, extendsBelow: false };
+}
+
+const DEFAULT_DARK: ProductTables = {
+  REF: createReflectivityTable(
+    `10 16304A00, 18 1B456B99, 25 1D6F8C, 32 259E8C, 37 7CC467, 42 F2DC55, 47 F7A03A,
+     52 EA5530, 57 BE1E45, 62 D94FC0, 67 FBD9FA, 75 FFFFFF`,
+    2.5,
+  ),
+  VEL: createTable(
+    `-100 EAFDFF, -70 7FE6F2, -45 1FB5B0, -20 15676F, 0 262D36,
+     20 7D3239, 45 DB4A3C, 70 FFA552, 100 FFF3C9`,
+    MPS_PER_KNOT,
+  ),
+  SW: createTable(
+    '0 1C2633, 6 2A4468, 12 5B58A6, 18 B0569E, 24 EE6F55, 30 FBB84A, 40 FFF6D0',
+    MPS_PER_KNOT,
+  ),
+  ZDR: createTable(
+    `-4 1B1F2B, -1 474E63, 0 8A93A6, 0.5 4F6FC4, 1 2F94C4, 2 3DB88A, 3 E3D95A,
+     4 F59B3C, 5 DE4436, 6.5 D94FC0, 8 FBE6FA`,
+  ),
+  CC: createTable(
+    '0.2 F1EDFF, 0.5 A99BFF, 0.7 5B78F0, 0.8 2FA3C4, 0.9 5E9A78, 0.95 77734A, 0.98 544238, 1 3A2F33',
+  ),
+};
+
+/** The same hues, with unremarkable values fading toward the light page instead of the dark one. */
+const DEFAULT_LIGHT: ProductTables = {
+  REF: createReflectivityTable(
+    `10 B9D7EA00, 18 9CC6E399, 25 5AAAC8, 32 2FA894, 37 7CC467, 42 F2DC55, 47 F7A03A,
+     52 EA5530, 57 BE1E45, 62 D94FC0, 67 FBD9FA, 75 FFFFFF`,
+    2.5,
+  ),
+  VEL: createTable(
+    `-100 0B1F5C, -70 0A5F94, -45 14A3A6, -20 8FD0CB, 0 DAD9D6,
+     20 EDAE9F, 45 E0533F, 70 A8142F, 100 4F0A38`,
+    MPS_PER_KNOT,
+  ),
+  SW: createTable(
+    '0 DDE2E6, 6 B4C8E2, 12 9490D2, 18 C765AE, 24 E8553F, 30 A8142F, 40 4F0A38',
+    MPS_PER_KNOT,
+  ),
+  ZDR: createTable(
+    `-4 565D70, -1 9BA2B3, 0 CDD1DA, 0.5 8AA3E0, 1 4AA6D1, 2 3DB88A, 3 E3D95A,
+     4 F59B3C, 5 DE4436, 6.5 C238AB, 8 64155E`,
+  ),
+  CC: createTable(
+    '0.2 2A1470, 0.5 5A3FD6, 0.7 4A74F0, 0.8 35ACCB, 0.9 86C29C, 0.95 CFCB94, 0.98 DCC7AE, 1 D3C2BC',
+  ),
+};
+
+/** The conventional colours: green toward the radar and red away. The same in both themes. */
+const CLASSIC: ProductTables = {
+  REF: createReflectivityTable(
+    `5 04E9E700, 7.5 04E9E766, 12.5 019FF4B3, 17.5 0300F4, 22.5 02FD02, 27.5 01C501, 32.5 008E00,
+     37.5 FDF802, 42.5 E5BC00, 47.5 FD9500, 52.5 FD0000, 57.5 D40000, 62.5 BC0000, 67.5 F800FD,
+     72.5 9854C6, 77.5 FDFDFD, 80 FDFDFD`,
+    5,
+  ),
+  VEL: createTable(
+    `-100 2A3CE0, -80 2FD8F0, -60 00F000, -35 00A800, -10 1C6420, -1 6E806E, 0 787878,
+     1 846E6E, 10 701C1C, 35 B80000, 60 FF1E1E, 80 FF96B4, 100 FFC85A`,
+    MPS_PER_KNOT,
+  ),
+  SW: createTable(
+    '0 505050, 6 909090, 10 00B400, 16 FF0000, 22 D07000, 30 FFE600, 40 F800FD',
+    MPS_PER_KNOT,
+  ),
+  ZDR: createTable(
+    `-4 303030, -0.5 9A9A9A, 0 C4C4C4, 0.25 1A1AA8, 1 1E9BD7, 1.5 3CE6B4, 2 46D23C,
+     2.5 FFF03C, 3 FF9628, 4 DC0000, 5 A80000, 6 F078B4, 8 FFE1F5`,
+  ),
+  CC: createTable(
+    `0.2 9A9AA6, 0.45 1A1A96, 0.65 1414E6, 0.75 8282DC, 0.8 55F055, 0.85 87CD0A, 0.9 FFE600,
+     0.95 FF8200, 0.97 E60A00, 0.99 A00028, 1 96196E, 1.05 FFB4D7`,
+  ),
+};
+
+const COLOR_SETS: Record<ColorSet, Record<ColorScheme, ProductTables>> = {
+  default: { dark: DEFAULT_DARK, light: DEFAULT_LIGHT },
+  classic: { dark: CLASSIC, light: CLASSIC },
+};
+
+/** Returns the same object for the same arguments, so the result can be a cache key. */
+export function getColorTable(
+  product: Product,
+  colorSet: ColorSet,
+  scheme: ColorScheme,
+): ColorTable {
+  return COLOR_SETS[colorSet][scheme][product];
+}
