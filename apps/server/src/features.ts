@@ -1,9 +1,11 @@
 import type { ServerContext } from './context.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import type { App } from './http/app.ts';
+import { registerMapRoutes } from './map/routes.ts';
 
 /** The composition root: creates each feature and passes it the features that it depends on. */
 export function registerFeatures(app: App, context: ServerContext): Promise<void> {
   registerHealthRoutes(app, context);
+  registerMapRoutes(app, context);
   return Promise.resolve();
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { mapSettings } from './map/settings.ts';
+
 const coreSettings = {
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   HOST: z.string().default('127.0.0.1'),
@@ -11,6 +13,7 @@ const coreSettings = {
 
 const settingsSchema = z.object({
   ...coreSettings,
+  ...mapSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
