@@ -2,6 +2,8 @@ import type { Clock } from '@tornado/model/clock';
 import Fastify from 'fastify';
 
 import { registerFaults } from './faults.ts';
+import { createLevel2Bucket } from './level2-bucket.ts';
+import { registerBucket } from './s3-bucket.ts';
 
 export interface WeatherServerOptions {
   clock: Clock;
@@ -18,11 +20,16 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   });
   const faultControl = registerFaults(app);
 
+  registerBucket(app, '/level2', createLevel2Bucket(clock));
+
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   return {
     url,
     /** The server settings that point each upstream client here. */
-    environment: {},
+    environment: {
+      LEVEL2_BUCKET_URL: `${url}/level2`,
+      MAP_TILEJSON_URL: `${url}/tiles/planet`,
+    },
     /** The path and query of every request received, in order. */
     requestUrls,
     ...faultControl,
