@@ -1,0 +1,145 @@
+import { FormatError, type Problem } from '@tornado/model/problem';
+
+import { ByteReader, type ByteSource } from './byte-reader.ts';
+import { readSiteId } from './fields.ts';
+import { FRAME_HEADER_BYTES, readFrameHeader } from './frame.ts';
+import { gunzipChunks } from './gunzip.ts';
+import { MAX_RECORD_BYTES } from './limits.ts';
+import type { Level2Record } from './record.ts';
+
+const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
+const VOLUME_HEADER_BYTES = 24;
+const VOLUME_HEADER_PATTERN = /^(ARCHIVE2|AR2V\d{4})/;
+const SITE_ID_OFFSET = 20;
+
+const RECORD_SIZE_BYTES = 4;
+/** A record's size, then the bzip2 stream header and the signature of its first block. */
+const RECORD_START_PATTERN = /.{4}BZh[1-9]1AY&SY/s;
+const RECORD_START_BYTES = 14;
+/** Holds the first two records of a compressed file: the metadata record is a few kilobytes. */
+const RECORD_SEARCH_BYTES = 32 * 1024;
+const FRAMES_PER_UNCOMPRESSED_RECORD = 360;
+
+type ReportProblem = (problem: Problem) => void;
+
+export interface Level2Container {
+  /** From the volume header; null in ARCHIVE2 files and in chunks after the first. */
+  siteId: string | null;
+  records: AsyncGenerator<Level2Record>;
+}
+
+/**
+ * Opens an Archive II file or real-time chunk, and yields each record as soon as its bytes have
+ * arrived. Throws FormatError when the source is empty or in another format.
+ */
+export async function openContainer(
+  source: ByteSource,
+  reportProblem: ReportProblem,
+): Promise<Level2Container> {
+  let reader = new ByteReader(source);
+  const signature = await reader.peek(GZIP_SIGNATURE.length);
+  if (signature.length === 0) throw new FormatError('The file is empty');
+  if (signature.equals(GZIP_SIGNATURE)) {
+    reader = new ByteReader(gunzipChunks(reader.readRemaining(), reportProblem));
+  }
+
+  const start = await reader.peek(RECORD_SEARCH_BYTES);
+  const firstRecordOffset = findRecordStart(start);
+  const hasVolumeHeader = VOLUME_HEADER_PATTERN.test(
+    start.toString('latin1', 0, VOLUME_HEADER_BYTES),
+  );
+  if (!hasVolumeHeader && firstRecordOffset !== 0) {
+    throw new FormatError(
+      'Not a NEXRAD Level II file: no Archive II header or record at its start',
+    );
+  }
+
+  if (hasVolumeHeader) await reader.read(VOLUME_HEADER_BYTES);
+  const readRecords = firstRecordOffset >= 0 ? readCompressedRecords : readUncompressedRecords;
+  return {
+    siteId: hasVolumeHeader ? readSiteId(start, SITE_ID_OFFSET) : null,
+    records: readRecords(reader, reportProblem),
+  };
+}
+
+function findRecordStart(bytes: Buffer): number {
+  return bytes.toString('latin1').search(RECORD_START_PATTERN);
+}
+
+async function* readCompressedRecords(
+  reader: ByteReader,
+  reportProblem: ReportProblem,
+): AsyncGenerator<Level2Record> {
+  while (true) {
+    const start = await reader.peek(RECORD_START_BYTES);
+    if (start.length === 0) return;
+
+    // A negative size should mark the last record, but some files negate every size.
+    const recordBytes = findRecordStart(start) === 0 ? Math.abs(start.readInt32BE()) : null;
+    if (recordBytes === null || recordBytes > MAX_RECORD_BYTES) {
+      const skippedBytes = await skipToNextRecord(reader);
+      const message = `Skipped ${skippedBytes} bytes that have no valid record header`;
+      reportProblem({ code: 'damaged-record', message });
+      continue;
+    }
+
+    await reader.read(RECORD_SIZE_BYTES);
+    const bytes = await reader.read(recordBytes);
+    if (bytes.length < recordBytes) {
+      const message = `The file ends ${bytes.length} bytes into a record of ${recordBytes} bytes`;
+      return reportProblem({ code: 'truncated-record', message });
+    }
+    // Copied, because posting a view to a worker thread would clone its whole backing buffer.
+    yield { compression: 'bzip2', bytes: new Uint8Array(bytes) };
+  }
+}
+
+/** Returns the number of bytes skipped, which is at least 1. */
+async function skipToNextRecord(reader: ByteReader): Promise<number> {
+  let skippedBytes = (await reader.read(1)).length;
+  while (true) {
+    const window = await reader.peek(RECORD_SEARCH_BYTES);
+    const recordOffset = findRecordStart(window);
+    if (recordOffset >= 0 || window.length < RECORD_SEARCH_BYTES) {
+      const lastBytes = await reader.read(recordOffset >= 0 ? recordOffset : window.length);
+      return skippedBytes + lastBytes.length;
+    }
+    // Windows overlap so that a record start on their boundary is found.
+    skippedBytes += (await reader.read(window.length - RECORD_START_BYTES)).length;
+  }
+}
+
+/** Older files are a plain run of message frames, which are batched here into records. */
+async function* readUncompressedRecords(
+  reader: ByteReader,
+  reportProblem: ReportProblem,
+): AsyncGenerator<Level2Record> {
+  let frames: Buffer[] = [];
+  for await (const frame of readFrames(reader, reportProblem)) {
+    frames.push(frame);
+    if (frames.length === FRAMES_PER_UNCOMPRESSED_RECORD) {
+      yield { compression: 'none', bytes: Buffer.concat(frames) };
+      frames = [];
+    }
+  }
+  if (frames.length > 0) yield { compression: 'none', bytes: Buffer.concat(frames) };
+}
+
+async function* readFrames(
+  reader: ByteReader,
+  reportProblem: ReportProblem,
+): AsyncGenerator<Buffer> {
+  while (true) {
+    const header = await reader.peek(FRAME_HEADER_BYTES);
+    if (header.length === 0) return;
+
+    const isHeaderComplete = header.length === FRAME_HEADER_BYTES;
+    const frameBytes = isHeaderComplete ? readFrameHeader(header).frameBytes : FRAME_HEADER_BYTES;
+    const frame = await reader.read(frameBytes);
+    if (frame.length < frameBytes) {
+      const message = `The file ends ${frame.length} bytes into a message of ${frameBytes} bytes`;
+      return reportProblem({ code: 'truncated-message', message });
+    }
+    yield frame;
+  }
+}

@@ -1,0 +1,39 @@
+import { createGunzip } from 'node:zlib';
+
+import { FormatError, type Problem } from '@tornado/model/problem';
+
+import { MAX_VOLUME_BYTES } from './limits.ts';
+
+const OUTPUT_CHUNK_BYTES = 256 * 1024;
+
+/** Expands gzip data as it arrives. Damage ends the output with a problem; a source error is thrown. */
+export async function* gunzipChunks(
+  source: AsyncIterable<Uint8Array>,
+  reportProblem: (problem: Problem) => void,
+): AsyncGenerator<Uint8Array> {
+  const gunzip = createGunzip({ chunkSize: OUTPUT_CHUNK_BYTES });
+  const writeSource = async () => {
+    for await (const chunk of source) gunzip.write(chunk);
+    gunzip.end();
+  };
+  writeSource().catch((error: Error) => gunzip.destroy(error));
+
+  let expandedBytes = 0;
+  try {
+    for await (const chunk of gunzip as AsyncIterable<Buffer>) {
+      expandedBytes += chunk.length;
+      if (expandedBytes > MAX_VOLUME_BYTES) {
+        throw new FormatError(`The file expands past the limit of ${MAX_VOLUME_BYTES} bytes`);
+      }
+      yield chunk;
+    }
+  } catch (error) {
+    if (!isZlibError(error)) throw error;
+    const message = `The gzip data is invalid after ${expandedBytes} bytes of output: ${error.message}`;
+    reportProblem({ code: 'damaged-gzip', message });
+  }
+}
+
+function isZlibError(error: unknown): error is Error {
+  return error instanceof Error && 'code' in error && String(error.code).startsWith('Z_');
+}

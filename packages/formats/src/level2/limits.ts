@@ -1,0 +1,16 @@
+const BYTES_PER_MIB = 2 ** 20;
+
+/** A dual-pol volume of widespread storms with one SAILS repeat expands to about 68 MB. */
+export const MAX_VOLUME_BYTES = 256 * BYTES_PER_MIB;
+
+/** Applies before and after decompression. A record of 120 radials expands to about 1.5 MB. */
+export const MAX_RECORD_BYTES = 16 * BYTES_PER_MIB;
+
+/** Applies to a sweep and to a record. A super-resolution sweep has 720 radials. */
+export const MAX_RADIAL_COUNT = 1500;
+
+/** Super-resolution reflectivity has at most 1840 gates. */
+export const MAX_GATE_COUNT = 2048;
+
+/** The longest scan plans have fewer than 30 sweeps. */
+export const MAX_SWEEP_COUNT = 100;
