@@ -1,3 +1,4 @@
+import { serverTimeSchema } from '@tornado/model/clock';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
@@ -8,8 +9,17 @@ import type { App } from '../http/app.ts';
 const response = { 200: z.object({ status: z.literal('ok') }) };
 const STATUS_OK = { status: 'ok' } as const;
 
-export function registerHealthRoutes(app: App, { database }: ServerContext): void {
+export function registerHealthRoutes(app: App, { database, clock }: ServerContext): void {
   app.get('/health', { schema: { summary: 'The process is up', response } }, () => STATUS_OK);
+
+  app.get(
+    '/time',
+    { schema: { summary: "The server's clock", response: { 200: serverTimeSchema } } },
+    (_request, reply) => {
+      reply.header('cache-control', 'no-store');
+      return { timeMs: clock.getTimeMs() };
+    },
+  );
 
   app.get('/ready', { schema: { summary: 'The database answers', response } }, async () => {
     try {

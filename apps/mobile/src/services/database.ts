@@ -1,0 +1,104 @@
+type SqlValue = string | number | null | Uint8Array;
+
+export interface SqlExecutor {
+  /** Runs one statement and returns the number of rows that it changed. */
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<number>;
+  getRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+/** What a SQLite driver provides. */
+export interface SqlConnection extends SqlExecutor {
+  /** Runs any number of statements that have no parameters. */
+  runScript(sql: string): Promise<void>;
+}
+
+export interface Database extends SqlExecutor {
+  /**
+   * Commits if `operation` resolves and rolls back if it rejects. All other calls wait for it, so
+   * `operation` must use its `transaction` argument: a call on a `Database` would deadlock.
+   */
+  runTransaction<Result>(operation: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+}
+
+/** The tables of one feature. */
+export interface FeatureSchema {
+  feature: string;
+  /** SQL scripts, oldest first. Their count is the schema version, so only append to them. */
+  migrations: readonly string[];
+}
+
+export interface Storage {
+  /** Returns the app's database. It opens, and applies `schema`'s migrations, on first use. */
+  getDatabase(schema: FeatureSchema): Database;
+}
+
+async function runInTransaction<Result>(
+  connection: SqlConnection,
+  operation: (transaction: SqlExecutor) => Promise<Result>,
+): Promise<Result> {
+  await connection.runScript('BEGIN IMMEDIATE');
+  try {
+    const result = await operation(connection);
+    await connection.runScript('COMMIT');
+    return result;
+  } catch (error) {
+    // After SQLITE_FULL the transaction may be rolled back already, which makes ROLLBACK fail.
+    await connection.runScript('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function applyMigrations(connection: SqlConnection, { feature, migrations }: FeatureSchema) {
+  await connection.runScript(
+    'CREATE TABLE IF NOT EXISTS schema_versions (feature TEXT PRIMARY KEY, version INTEGER NOT NULL)',
+  );
+  const [row] = await connection.getRows<{ version: number }>(
+    'SELECT version FROM schema_versions WHERE feature = ?',
+    [feature],
+  );
+  const pendingMigrations = migrations.slice(row?.version ?? 0);
+  if (pendingMigrations.length === 0) return;
+
+  await runInTransaction(connection, async () => {
+    for (const migration of pendingMigrations) await connection.runScript(migration);
+    await connection.runStatement('INSERT OR REPLACE INTO schema_versions VALUES (?, ?)', [
+      feature,
+      migrations.length,
+    ]);
+  });
+}
+
+/** Shares one connection among all features, and runs their operations in call order. */
+export function createStorage(openConnection: () => Promise<SqlConnection>): Storage {
+  const migratedFeatures = new Set<string>();
+  let sharedConnection: SqlConnection | undefined;
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation<Result>(
+    schema: FeatureSchema,
+    operation: (connection: SqlConnection) => Promise<Result>,
+  ): Promise<Result> {
+    const result = lastOperation.then(async () => {
+      sharedConnection ??= await openConnection();
+      if (!migratedFeatures.has(schema.feature)) {
+        await applyMigrations(sharedConnection, schema);
+        migratedFeatures.add(schema.feature);
+      }
+      return operation(sharedConnection);
+    });
+    // The caller receives the failure through `result`; later operations still run.
+    lastOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    getDatabase: (schema) => ({
+      runStatement: (sql, parameters) =>
+        enqueueOperation(schema, (connection) => connection.runStatement(sql, parameters)),
+      getRows: (sql, parameters) =>
+        enqueueOperation(schema, (connection) => connection.getRows(sql, parameters)),
+      runTransaction: (operation) =>
+        enqueueOperation(schema, (connection) => runInTransaction(connection, operation)),
+    }),
+  };
+}

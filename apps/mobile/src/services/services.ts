@@ -1,0 +1,34 @@
+import { createContext, use } from 'react';
+
+import type { ApiClient } from './api-client';
+import type { ServerClock } from './clock';
+import type { Storage } from './database';
+import type { Haptics } from './haptics';
+import type { KeyValueStore } from './key-value-store';
+import type { LocationService } from './location';
+import type { StatusSource } from './status-source';
+
+/** Everything outside the app. An entry point builds it and passes it to the root component. */
+export interface Services {
+  api: ApiClient;
+  clock: ServerClock;
+  location: LocationService;
+  /** Reports whether the device has a network connection. Components use `useIsOnline`. */
+  network: StatusSource;
+  /** Reports whether the app is visible. Components use `useIsForeground`. */
+  foreground: StatusSource;
+  storage: Storage;
+  keyValueStore: KeyValueStore;
+  /** Absent in browsers. */
+  haptics?: Haptics;
+  /** Present when the weather is not real. It is shown on every screen and belongs in exports. */
+  dataLabel?: string;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,19 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import type { StoredValue } from './key-value-store';
+import { useServices } from './services';
+
+/** Like `useState`, but shared by all components and kept across launches. */
+export function useStoredValue<Value>(
+  definition: StoredValue<Value>,
+): [Value, (value: Value) => Promise<void>] {
+  const { keyValueStore } = useServices();
+  const value = useSyncExternalStore(keyValueStore.subscribe, () =>
+    keyValueStore.getValue(definition),
+  );
+  const setValue = useCallback(
+    (newValue: Value) => keyValueStore.setValue(definition, newValue),
+    [definition, keyValueStore],
+  );
+  return [value, setValue];
+}

@@ -1,0 +1,109 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+import { SIZE, SPACING } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** Shown before the text, for example a thumbnail. */
+  leading?: ReactNode;
+  /** Shown after the text. A row with `onPress` defaults to a chevron; `null` hides it. */
+  trailing?: ReactNode;
+  /** Muted text at the end of the row. */
+  value?: string;
+  /** Draws a line above the row. */
+  hasDivider?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  value,
+  hasDivider,
+  style,
+  ...props
+}: ListRowProps) {
+  const styles = useStyles();
+  const rowStyle = [styles.row, hasDivider && styles.divider, style];
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color="muted" />}
+      {leading}
+      <View style={styles.text}>
+        <Text>{title}</Text>
+        {subtitle ? (
+          <Text variant="detail" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="muted" isTabular style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  if (!props.onPress)
+    return (
+      <View testID={props.testID} style={rowStyle}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable {...props} style={rowStyle}>
+      {content}
+      {trailing === undefined && <Icon icon={ChevronRight} color="muted" size={SIZE.smallIcon} />}
+    </Touchable>
+  );
+}
+
+/** One option of a single-choice list. */
+export function OptionRow({
+  isSelected,
+  trailing,
+  ...props
+}: ListRowProps & { isSelected: boolean }) {
+  const styles = useStyles();
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      {...props}
+      trailing={
+        <>
+          {trailing}
+          <View style={styles.check}>{isSelected && <Icon icon={Check} color="accent" />}</View>
+        </>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: SIZE.mainButton,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  divider: { borderTopWidth: 1, borderTopColor: colors.line },
+  text: { flex: 1 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  check: { width: SIZE.icon },
+}));

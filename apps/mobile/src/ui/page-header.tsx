@@ -1,0 +1,48 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { MAX_FONT_SCALE, SIZE, SPACING } from './tokens';
+
+export interface PageHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Adds a back button and uses the smaller title of a pushed screen. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+export function PageHeader({ title, subtitle, onBack, trailing }: PageHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon={ChevronLeft} label="Back" variant="floating" onPress={onBack} />}
+      <View style={styles.text}>
+        <Text
+          role="heading"
+          variant={onBack ? 'title' : 'display'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  text: { flex: 1 },
+});

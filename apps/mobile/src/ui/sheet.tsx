@@ -1,0 +1,193 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetFlatList,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { IsInsideSheetContext } from './sheet-context';
+import { Text } from './text';
+import { createThemedStyles } from './theme';
+import { MARGIN, RADIUS, SIZE, SPACING } from './tokens';
+import { useDismissKey } from './use-dismiss-key';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION = { duration: 220 };
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user closes the sheet. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Replaces the title row, including its close button. */
+  header?: ReactNode;
+  /**
+   * `content` fits the children and scrolls them when they overflow. `list` takes the full height
+   * and leaves scrolling to a `SheetList` child.
+   */
+  layout?: 'content' | 'list';
+  children: ReactNode;
+}
+
+/**
+ * A modal bottom sheet. Its children render in a portal at the root, so they can read the app's
+ * contexts (services, theme, queries, navigation) but not those that a screen provides.
+ */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  header,
+  layout = 'content',
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useDismissKey(isOpen, onClose);
+  useEffect(() => {
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, [isOpen]);
+
+  const titleRow = (
+    <View style={styles.top}>
+      {header ?? (
+        <View style={styles.header}>
+          <View style={styles.fill}>
+            <Text variant="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </View>
+      )}
+      <View style={styles.handle} />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={null}
+      enableDynamicSizing={layout === 'content'}
+      snapPoints={layout === 'list' ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top + SPACING.xl}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      stackBehavior="push"
+      style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
+      onDismiss={isOpen ? onClose : undefined}
+    >
+      <IsInsideSheetContext value>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
+          {layout === 'list' ? (
+            <>
+              {titleRow}
+              <View style={[styles.body, styles.fill]}>{children}</View>
+            </>
+          ) : (
+            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+              {titleRow}
+              <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </View>
+      </IsInsideSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+/** A virtualised list for a sheet with `layout="list"`. */
+export function SheetList<Item>(props: FlatListProps<Item>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFlatList
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+      {...props}
+    />
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+const TOP_CORNERS = { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet };
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.scrim },
+  background: { ...TOP_CORNERS, backgroundColor: colors.surface, pointerEvents: 'none' },
+  dialog: { ...TOP_CORNERS, flex: 1, overflow: 'hidden' },
+  top: { backgroundColor: colors.surface },
+  handle: {
+    position: 'absolute',
+    top: SPACING.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.muted,
+    opacity: 0.5,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xxs,
+    paddingLeft: MARGIN.page,
+    paddingRight: SPACING.xxs,
+  },
+  body: { paddingHorizontal: MARGIN.page },
+}));

@@ -1,0 +1,24 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from './theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from './tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  /** Gives all digits one width, so that a changing readout does not shift. */
+  isTabular?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', isTabular, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+      {...props}
+      style={[TYPOGRAPHY[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
