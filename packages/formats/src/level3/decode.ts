@@ -1,24 +1,38 @@
-import { FormatError, type Problem } from '@tornado/model/problem';
+import { FormatError } from '@tornado/model/problem';
 
+import {
+  MARKER_PRODUCTS,
+  readMesocyclones,
+  readStormTracks,
+  readTvs,
+  type MarkerContent,
+} from './marker-products.ts';
 import { readMessage, type Level3Header, type Level3Message } from './message.ts';
 import { RADIAL_FORMATS, readRadialContent, type RadialContent } from './radial-product.ts';
 
-type Level3Content = RadialContent;
-export type Level3Product = Level3Header & Level3Content & { problems: Problem[] };
-export type Level3RadialProduct = Extract<Level3Product, { kind: 'radial' }>;
+export type Level3RadialProduct = Level3Header & RadialContent;
+export type Level3MarkerProduct = Level3Header & MarkerContent;
+export type Level3Product = Level3RadialProduct | Level3MarkerProduct;
 
-function readContent(message: Level3Message): Level3Content {
+function readContent(message: Level3Message): RadialContent | MarkerContent {
   const { productCode } = message.header;
+  if (productCode === MARKER_PRODUCTS.mesocyclones.productCode) return readMesocyclones(message);
+  if (productCode === MARKER_PRODUCTS.tvs.productCode) return readTvs(message);
+  if (productCode === MARKER_PRODUCTS.stormTracks.productCode) return readStormTracks(message);
+
   const radialFormat = RADIAL_FORMATS[productCode];
   if (radialFormat) return readRadialContent(message, radialFormat);
   throw new FormatError(`Level III product code ${productCode} is not supported`);
 }
 
-/** Decodes one Level III product. Throws FormatError when it is unsupported or unreadable. */
+/**
+ * Decodes one Level III product. A damaged table costs markers only their attributes, and is listed
+ * in `problems`. Any other fault throws FormatError, so a partial list never passes for a whole one.
+ */
 export function decodeLevel3(file: Uint8Array): Level3Product {
   const message = readMessage(file);
   try {
-    return { ...message.header, ...readContent(message), problems: [] };
+    return { ...message.header, ...readContent(message) };
   } catch (error) {
     // Buffer throws RangeError for a read past its end.
     if (!(error instanceof RangeError)) throw error;
@@ -28,5 +42,7 @@ export function decodeLevel3(file: Uint8Array): Level3Product {
 
 /** Decodes a product that must be a radial one. */
 export function decodeLevel3Radial(file: Uint8Array): Level3RadialProduct {
-  return decodeLevel3(file);
+  const product = decodeLevel3(file);
+  if (product.kind === 'radial') return product;
+  throw new FormatError(`Level III product code ${product.productCode} is not a radial product`);
 }

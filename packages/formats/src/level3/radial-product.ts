@@ -45,13 +45,16 @@ const decodeScaledLevel: LevelDecoder = (level, header) => {
 const decodeClassLevel: LevelDecoder = (level) =>
   level === 0 || level === RANGE_FOLDED_CLASS_LEVEL ? NaN : level / 10;
 
-/** Sixteen threshold halfwords in knots: bit 15 marks a flag and bit 8 a negative value. */
-const decodeKnotThresholdLevel: LevelDecoder = (level, header) => {
+/** Sixteen threshold halfwords: bit 15 marks a flag and bit 8 a negative value. */
+const decodeThresholdLevel: LevelDecoder = (level, header) => {
   if (level >= 16) return NaN;
   const threshold = header.readUInt16BE(THRESHOLDS_OFFSET + 2 * level);
   if (threshold & 0x8000) return NaN;
-  return (threshold & 0x0100 ? -1 : 1) * (threshold & 0xff) * MPS_PER_KNOT;
+  return (threshold & 0x0100 ? -1 : 1) * (threshold & 0xff);
 };
+
+const decodeKnotThresholdLevel: LevelDecoder = (level, header) =>
+  decodeThresholdLevel(level, header) * MPS_PER_KNOT;
 
 interface RadialFormat {
   quantity: Level3Quantity;
@@ -61,6 +64,8 @@ interface RadialFormat {
 }
 
 export const RADIAL_FORMATS: Partial<Record<number, RadialFormat>> = {
+  19: { quantity: 'REF', gateSpacingM: 1000, decodeLevel: decodeThresholdLevel },
+  27: { quantity: 'VEL', gateSpacingM: 1000, decodeLevel: decodeKnotThresholdLevel },
   56: { quantity: 'SRV', gateSpacingM: 1000, decodeLevel: decodeKnotThresholdLevel },
   94: { quantity: 'REF', gateSpacingM: 1000, decodeLevel: decodeIncrementLevel },
   99: { quantity: 'VEL', gateSpacingM: 250, decodeLevel: decodeIncrementLevel },
@@ -70,6 +75,7 @@ export const RADIAL_FORMATS: Partial<Record<number, RadialFormat>> = {
   161: { quantity: 'RHO', gateSpacingM: 250, decodeLevel: decodeScaledLevel },
   163: { quantity: 'KDP', gateSpacingM: 250, decodeLevel: decodeScaledLevel },
   165: { quantity: 'HCA', gateSpacingM: 250, decodeLevel: decodeClassLevel },
+  177: { quantity: 'HCA', gateSpacingM: 250, decodeLevel: decodeClassLevel },
 };
 
 /** Each byte holds a run length in its high nibble and a level in its low nibble. */
