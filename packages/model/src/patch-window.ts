@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+/** The range of a WSR-88D's longest sweep. */
+export const MAX_RADAR_RANGE_M = 460_000;
+
 /** Window edges lie on this grid, so that nearby views request the same cacheable URL. */
 const AZIMUTH_STEP_DEG = 15;
 const RANGE_STEP_M = 20_000;
-const MAX_RANGE_M = 480_000;
+const MAX_WINDOW_RANGE_M = 480_000;
 const METERS_PER_KILOMETER = 1000;
 
 /** A sector of a sweep, clockwise from `startAzimuthDeg`, between two slant ranges. */
@@ -23,13 +26,13 @@ export function snapPatchWindow(window: PatchWindow): PatchWindow {
   const startDeg = roundDown(window.startAzimuthDeg, AZIMUTH_STEP_DEG);
   const endDeg = roundUp(window.startAzimuthDeg + window.azimuthSpanDeg, AZIMUTH_STEP_DEG);
   const azimuthSpanDeg = clamp(endDeg - startDeg, AZIMUTH_STEP_DEG, 360);
-  const minRangeM = clamp(roundDown(window.minRangeM, RANGE_STEP_M), 0, MAX_RANGE_M - RANGE_STEP_M);
+  const minRangeM = clamp(roundDown(window.minRangeM, RANGE_STEP_M), 0, MAX_WINDOW_RANGE_M - RANGE_STEP_M);
   const maxRangeM = roundUp(window.maxRangeM, RANGE_STEP_M);
   return {
     startAzimuthDeg: azimuthSpanDeg === 360 ? 0 : ((startDeg % 360) + 360) % 360,
     azimuthSpanDeg,
     minRangeM,
-    maxRangeM: clamp(maxRangeM, minRangeM + RANGE_STEP_M, MAX_RANGE_M),
+    maxRangeM: clamp(maxRangeM, minRangeM + RANGE_STEP_M, MAX_WINDOW_RANGE_M),
   };
 }
 

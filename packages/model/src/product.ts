@@ -10,3 +10,8 @@ export type PatchProduct = z.infer<typeof patchProductSchema>;
 /** Products that a user can select. */
 export const productSchema = z.enum([...patchProductSchema.options]);
 export type Product = z.infer<typeof productSchema>;
+
+/** The patch from which the shader draws `product`. */
+export function getPatchProduct(product: Product): PatchProduct {
+  return product;
+}

@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
-import { latLonSchema } from './geo.ts';
-import { productSchema } from './product.ts';
-import { siteIdSchema } from './site.ts';
+import { colorSetSchema } from './color-tables.ts';
+import { latLonSchema, type LatLon } from './geo.ts';
+import { productSchema, type Product } from './product.ts';
+import { siteIdSchema, type RadarSite } from './site.ts';
+
+/** Below every scan plan, so that the nearest tilt is always a volume's lowest. */
+const LOWEST_TILT_DEG = -1;
+/** About 200 km across a phone. */
+const DEFAULT_ZOOM = 7;
 
 /** A north-up Web Mercator camera. At zoom z the world is 512 * 2^z points wide. */
 export const mapCameraSchema = latLonSchema.extend({ zoom: z.number().min(0).max(22) });
@@ -16,8 +22,29 @@ export const radarViewSchema = z.object({
   frameTimeMs: z.union([z.number(), z.literal('live')]),
   product: productSchema,
   /** The nearest tilt that the volume has is shown. */
-  tiltDeg: z.number().min(-1).max(90),
+  tiltDeg: z.number().min(LOWEST_TILT_DEG).max(90),
   camera: mapCameraSchema,
+  /** Applies to reflectivity; other products always show raw gates. */
   isSmoothed: z.boolean(),
+  colorSet: colorSetSchema,
 });
 export type RadarView = z.infer<typeof radarViewSchema>;
+
+/** The newest base reflectivity of `site`, with the map centred on `center`. */
+export function createRadarView(site: RadarSite, center: LatLon = site): RadarView {
+  return {
+    version: 1,
+    siteId: site.id,
+    frameTimeMs: 'live',
+    product: 'REF',
+    tiltDeg: LOWEST_TILT_DEG,
+    camera: { lat: center.lat, lon: center.lon, zoom: DEFAULT_ZOOM },
+    isSmoothed: true,
+    colorSet: 'default',
+  };
+}
+
+/** The product of each pane. All panes share the view's camera, frame and tilt. */
+export function getPaneProducts(view: RadarView): Product[] {
+  return [view.product];
+}

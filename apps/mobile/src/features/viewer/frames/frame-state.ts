@@ -1,0 +1,36 @@
+import type { Patch } from '@tornado/model/patch';
+
+import type { Scan } from './frame-source';
+import type { Frame } from './timeline';
+
+export type FrameStatus = 'loading' | 'loaded' | 'failed';
+
+/** What the map draws. Every time and tilt on screen, and every timed overlay, follows this. */
+export interface Picture {
+  frame: Frame;
+  /** From the header of the patch drawn in the first pane. */
+  timeMs: number;
+  tiltDeg: number;
+  /** Parallel to `getPaneProducts(view)`. Only a later pane's list can be empty. */
+  patchesByPane: Patch[][];
+}
+
+export interface FrameState {
+  /** The readable scans of the selected site, oldest first. */
+  scans: Scan[];
+  frames: Frame[];
+  /** Parallel to `frames`. */
+  statuses: FrameStatus[];
+  /** The frame that the view asks for; -1 if there are none. */
+  selectedIndex: number;
+  /** Stays on the previous frame while the selected one loads. */
+  picture: Picture | null;
+}
+
+export const INITIAL_FRAME_STATE: FrameState = {
+  scans: [],
+  frames: [],
+  statuses: [],
+  selectedIndex: -1,
+  picture: null,
+};
