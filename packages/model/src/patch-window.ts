@@ -26,7 +26,11 @@ export function snapPatchWindow(window: PatchWindow): PatchWindow {
   const startDeg = roundDown(window.startAzimuthDeg, AZIMUTH_STEP_DEG);
   const endDeg = roundUp(window.startAzimuthDeg + window.azimuthSpanDeg, AZIMUTH_STEP_DEG);
   const azimuthSpanDeg = clamp(endDeg - startDeg, AZIMUTH_STEP_DEG, 360);
-  const minRangeM = clamp(roundDown(window.minRangeM, RANGE_STEP_M), 0, MAX_WINDOW_RANGE_M - RANGE_STEP_M);
+  const minRangeM = clamp(
+    roundDown(window.minRangeM, RANGE_STEP_M),
+    0,
+    MAX_WINDOW_RANGE_M - RANGE_STEP_M,
+  );
   const maxRangeM = roundUp(window.maxRangeM, RANGE_STEP_M);
   return {
     startAzimuthDeg: azimuthSpanDeg === 360 ? 0 : ((startDeg % 360) + 360) % 360,

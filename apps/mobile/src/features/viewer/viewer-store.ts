@@ -40,7 +40,11 @@ export function createViewerStore(initialView: RadarView, viewport: Size): Viewe
     },
     selectSite: (site, center) => {
       const { siteId, frameTimeMs, tiltDeg, camera } = createRadarView(site, center);
-      set({ view: { ...get().view, siteId, frameTimeMs, tiltDeg, camera }, site, isPlaying: false });
+      set({
+        view: { ...get().view, siteId, frameTimeMs, tiltDeg, camera },
+        site,
+        isPlaying: false,
+      });
     },
   }));
 }

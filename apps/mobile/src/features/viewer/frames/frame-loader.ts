@@ -9,7 +9,12 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { ViewerStore } from '../viewer-store';
 import { DownloadQueue, type Download } from './download-queue';
 import type { FrameSource, Scan } from './frame-source';
-import { INITIAL_FRAME_STATE, type FrameState, type FrameStatus, type Picture } from './frame-state';
+import {
+  INITIAL_FRAME_STATE,
+  type FrameState,
+  type FrameStatus,
+  type Picture,
+} from './frame-state';
 import { getFirstRegion, planLoading, type Resource } from './load-plan';
 import { SweepCache, type SweepAddress } from './sweep-cache';
 import { buildFrames, findCut, findFrameIndex, type Frame } from './timeline';
@@ -107,7 +112,8 @@ export class FrameLoader {
     if (this.cache.hasRegion(sweep, firstRegion) || this.cache.hasRegion(sweep, 'overview')) {
       return 'loaded';
     }
-    const isDetailPending = !frame.scan.detail && !this.queue.hasFailed(this.getScanKey(frame.scan));
+    const isDetailPending =
+      !frame.scan.detail && !this.queue.hasFailed(this.getScanKey(frame.scan));
     const key = getPatchPath({ ...sweep, region: formatPatchRegion(firstRegion) });
     return this.queue.hasFailed(key) && !isDetailPending ? 'failed' : 'loading';
   }
@@ -115,15 +121,18 @@ export class FrameLoader {
   /** Returns `previous` if nothing in it changed, and null if the first pane has nothing to draw. */
   private getPicture(frame: Frame | undefined, previous: Picture | null): Picture | null {
     if (!frame) return null;
-    const patchesByPane = getPaneProducts(this.viewerStore.getState().view).map((product, index) => {
-      const sweep = this.getSweep(frame, product);
-      const patches = sweep ? this.cache.getPatches(sweep) : [];
-      const previousPatches = previous?.patchesByPane[index];
-      return previousPatches && shallow(patches, previousPatches) ? previousPatches : patches;
-    });
+    const patchesByPane = getPaneProducts(this.viewerStore.getState().view).map(
+      (product, index) => {
+        const sweep = this.getSweep(frame, product);
+        const patches = sweep ? this.cache.getPatches(sweep) : [];
+        const previousPatches = previous?.patchesByPane[index];
+        return previousPatches && shallow(patches, previousPatches) ? previousPatches : patches;
+      },
+    );
     const patch = patchesByPane[0]?.[0];
     if (!patch) return null;
-    if (previous?.frame === frame && shallow(patchesByPane, previous.patchesByPane)) return previous;
+    if (previous?.frame === frame && shallow(patchesByPane, previous.patchesByPane))
+      return previous;
     const tiltDeg = findCut(frame)?.tiltDeg ?? patch.elevationDeg;
     return { frame, timeMs: patch.sweepTimeMs, tiltDeg, patchesByPane };
   }

@@ -43,7 +43,9 @@ export function isWindowInside(inner: PatchWindow, outer: PatchWindow): boolean 
   const startOffsetDeg = (inner.startAzimuthDeg - outer.startAzimuthDeg + 360) % 360;
   const isAzimuthInside =
     outer.azimuthSpanDeg === 360 || startOffsetDeg + inner.azimuthSpanDeg <= outer.azimuthSpanDeg;
-  return isAzimuthInside && inner.minRangeM >= outer.minRangeM && inner.maxRangeM <= outer.maxRangeM;
+  return (
+    isAzimuthInside && inner.minRangeM >= outer.minRangeM && inner.maxRangeM <= outer.maxRangeM
+  );
 }
 
 /** Assumes super resolution: one byte for each 0.5° by 250 m gate. */
