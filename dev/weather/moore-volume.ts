@@ -7,7 +7,7 @@ import { decodeLevel3Radial, type Level3RadialProduct } from '@tornado/formats/l
 import { MS_PER_SECOND } from '@tornado/model/units';
 import { MIN_VALUE_CODE } from '@tornado/model/volume';
 import type { GateEncoding, Moment, Sweep, Volume } from '@tornado/model/volume';
-import { getAzimuthDifferenceDeg } from '@tornado/science/geodesy';
+import { matchRadials } from '@tornado/science/match-radials';
 
 import { getRecordingPath } from '../recordings.ts';
 
@@ -85,11 +85,8 @@ function createSweep(
 function alignRadials(product: Level3RadialProduct, azimuthsDeg: Float32Array): Uint8Array {
   const { gateCount, azimuthsDeg: sourceAzimuthsDeg } = product.field;
   const levels = new Uint8Array(azimuthsDeg.length * gateCount);
-  azimuthsDeg.forEach((azimuthDeg, radialIndex) => {
-    const distancesDeg = sourceAzimuthsDeg.map((sourceDeg) =>
-      Math.abs(getAzimuthDifferenceDeg(sourceDeg, azimuthDeg)),
-    );
-    const start = distancesDeg.indexOf(Math.min(...distancesDeg)) * gateCount;
+  matchRadials(azimuthsDeg, sourceAzimuthsDeg).forEach((sourceIndex, radialIndex) => {
+    const start = sourceIndex * gateCount;
     levels.set(product.levels.subarray(start, start + gateCount), radialIndex * gateCount);
   });
   return levels;
