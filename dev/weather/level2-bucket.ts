@@ -1,10 +1,12 @@
 import type { Clock } from '@tornado/model/clock';
 
+import type { Simulator } from '../simulation/simulator.ts';
 import { getRecordedVolumes } from './recorded-volumes.ts';
 import type { Bucket, BucketObject } from './s3-bucket.ts';
+import { listSimulatedVolumes } from './simulated-volumes.ts';
 
 /** The bucket of finished Level II volumes. A volume appears when the clock passes its end. */
-export function createLevel2Bucket(clock: Clock): Bucket {
+export function createLevel2Bucket(clock: Clock, simulator: Simulator): Bucket {
   const replayStartMs = clock.getTimeMs();
 
   // A replay that starts during a recorded volume would otherwise open on an empty map.
@@ -17,8 +19,8 @@ export function createLevel2Bucket(clock: Clock): Bucket {
 
   return {
     name: 'unidata-nexrad-level2',
-    listObjects: () =>
-      listRecordedVolumes()
+    listObjects: (prefix) =>
+      [...listRecordedVolumes(), ...listSimulatedVolumes(simulator, prefix)]
         .flatMap((volume) => [volume, createNonVolumeObject(volume)])
         .filter(({ lastModifiedMs }) => lastModifiedMs <= clock.getTimeMs()),
   };

@@ -1,6 +1,7 @@
 import type { Clock } from '@tornado/model/clock';
 import Fastify from 'fastify';
 
+import { createSimulator } from '../simulation/simulator.ts';
 import { registerFaults } from './faults.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
 import { registerBucket } from './s3-bucket.ts';
@@ -20,7 +21,10 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   });
   const faultControl = registerFaults(app);
 
-  registerBucket(app, '/level2', createLevel2Bucket(clock));
+  const simulator = createSimulator();
+  app.addHook('onClose', () => simulator.stop());
+
+  registerBucket(app, '/level2', createLevel2Bucket(clock, simulator));
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   return {
@@ -32,6 +36,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     },
     /** The path and query of every request received, in order. */
     requestUrls,
+    simulator,
     ...faultControl,
     stop: () => app.close(),
   };

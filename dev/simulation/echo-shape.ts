@@ -1,0 +1,95 @@
+// Echoes are blended ellipsoids, distorted and textured by noise that moves with the storm.
+import { MS_PER_HOUR, RADIANS_PER_DEGREE } from '@tornado/model/units';
+
+import { interpolate, smoothMax, smoothstep } from './interpolation.ts';
+import { sampleNoise } from './noise.ts';
+import { NO_ECHO_DBZ, type StormPoint } from './storm-field.ts';
+import type { Storm } from './storm.ts';
+
+const BLEND_WIDTH_DB = 8;
+/** How far outside an ellipsoid distortion and texture can still put an echo. */
+const HORIZONTAL_MARGIN_KM = 4;
+const VERTICAL_MARGIN_KM = 1;
+
+/** Reflectivity falls parabolically from `peakDbz` at the centre to 0 dBZ at the radii. */
+interface EllipsoidOptions {
+  peakDbz: number;
+  centerKm: [x: number, y: number, z: number];
+  radiiKm: [major: number, minor: number, up: number, down: number];
+  /** From the x axis to the major axis, counter-clockwise. */
+  angleDeg: number;
+}
+
+type Ellipsoid = ReturnType<typeof createEllipsoid>;
+
+export function createEllipsoid({ peakDbz, centerKm, radiiKm, angleDeg }: EllipsoidOptions) {
+  const [xKm, yKm, zKm] = centerKm;
+  const [majorKm, minorKm, upKm, downKm] = radiiKm;
+  const cosAngle = Math.cos(angleDeg * RADIANS_PER_DEGREE);
+  const sinAngle = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  return { peakDbz, xKm, yKm, zKm, majorKm, minorKm, upKm, downKm, cosAngle, sinAngle };
+}
+
+/** Returns a test for points that the finished echo of `ellipsoids` can reach. */
+export function createBoundsTest(ellipsoids: Ellipsoid[]): (point: StormPoint) => boolean {
+  const bounds = ellipsoids.map((ellipsoid) => ({
+    ...ellipsoid,
+    majorKm: ellipsoid.majorKm * 1.1 + HORIZONTAL_MARGIN_KM,
+    minorKm: ellipsoid.minorKm * 1.1 + HORIZONTAL_MARGIN_KM,
+    upKm: ellipsoid.upKm + VERTICAL_MARGIN_KM,
+    downKm: ellipsoid.downKm + VERTICAL_MARGIN_KM,
+  }));
+  return (point) => bounds.some((ellipsoid) => getSquaredDistance(ellipsoid, point) < 1);
+}
+
+/** In units of the ellipsoid's radii. */
+function getSquaredDistance(ellipsoid: Ellipsoid, point: StormPoint): number {
+  const xKm = point.xKm - ellipsoid.xKm;
+  const yKm = point.yKm - ellipsoid.yKm;
+  const zKm = point.zKm - ellipsoid.zKm;
+  const major = (xKm * ellipsoid.cosAngle + yKm * ellipsoid.sinAngle) / ellipsoid.majorKm;
+  const minor = (yKm * ellipsoid.cosAngle - xKm * ellipsoid.sinAngle) / ellipsoid.minorKm;
+  const vertical = zKm / (zKm > 0 ? ellipsoid.upKm : ellipsoid.downKm);
+  return major * major + minor * minor + vertical * vertical;
+}
+
+export function getBlendedDbz(ellipsoids: Ellipsoid[], point: StormPoint): number {
+  let dbz = NO_ECHO_DBZ;
+  for (const ellipsoid of ellipsoids) {
+    const ellipsoidDbz = ellipsoid.peakDbz * (1 - getSquaredDistance(ellipsoid, point));
+    dbz = smoothMax(dbz, ellipsoidDbz, BLEND_WIDTH_DB);
+  }
+  return dbz;
+}
+
+/** A coordinate along the noise's vertical axis. It drifts, so that the texture slowly evolves. */
+export function getTexturePhase(storm: Storm, timeMs: number): number {
+  return 200 * storm.seed + (0.6 * (timeMs - storm.peakTimeMs)) / MS_PER_HOUR;
+}
+
+/** Displaces `point` by up to `amplitudeKm`, which turns ellipses into irregular outlines. */
+export function distortPoint(point: StormPoint, phase: number, amplitudeKm: number): StormPoint {
+  const { xKm, yKm, zKm } = point;
+  const xShift = sampleNoise(xKm / 15, yKm / 11, zKm / 9 + phase);
+  const yShift = sampleNoise(xKm / 15 + 40, yKm / 11, zKm / 9 + phase);
+  return { xKm: xKm + amplitudeKm * xShift, yKm: yKm + amplitudeKm * yShift, zKm };
+}
+
+/** Three octaves of noise, about ±1 in all, stretched along the wind. */
+export function sampleTexture({ xKm, yKm, zKm }: StormPoint, phase: number): number {
+  return (
+    0.55 * sampleNoise(xKm / 10, yKm / 6.5 + 80, zKm / 8 + 1.5 * phase) +
+    0.4 * sampleNoise(xKm / 4, yKm / 2.8, zKm / 4 + 2.5 * phase) +
+    0.22 * sampleNoise(xKm / 1.6, yKm / 1.3, zKm / 2 + 4 * phase)
+  );
+}
+
+/** Weak echo is patchier than a core. */
+export function applyTexture(dbz: number, texture: number): number {
+  return dbz + texture * interpolate(11, 5.5, smoothstep(25, 58, dbz));
+}
+
+/** The reflectivity that a growing or decaying storm lacks. */
+export function getImmaturityDb(maturity: number): number {
+  return 75 * (1 - maturity) ** 2;
+}

@@ -1,0 +1,79 @@
+import {
+  applyTexture,
+  distortPoint,
+  getImmaturityDb,
+  getTexturePhase,
+  sampleTexture,
+} from './echo-shape.ts';
+import { interpolate, smoothMax, smoothstep } from './interpolation.ts';
+import { NO_ECHO_DBZ, resolveVector, type StormField, type StormPoint } from './storm-field.ts';
+import { getDebrisFraction, getMaturity, getTornadoIntensity, type Supercell } from './storm.ts';
+import {
+  getBodyDbz,
+  getDebrisDbz,
+  getHookDbz,
+  getVortexRainDbz,
+  getZdrArcDb,
+  isNearBody,
+} from './supercell-echo.ts';
+import { CIRCULATION_REACH_KM, createSupercellWind } from './supercell-wind.ts';
+
+const FIELD_RADIUS_KM = 95;
+const GUST_MPS = 4;
+
+export function createSupercellField(storm: Supercell, timeMs: number): StormField {
+  const phase = getTexturePhase(storm, timeMs);
+  const maturity = getMaturity(storm, timeMs);
+  const immaturityDb = getImmaturityDb(maturity);
+  // The hook is the last part to form and the first to go.
+  const hookDeficitDb = 60 * (1 - maturity);
+  const tornadoIntensity = getTornadoIntensity(storm, timeMs);
+  const debrisFraction = getDebrisFraction(storm, timeMs);
+  const tilt = resolveVector(storm.tilt.slope, storm.tilt.headingDeg, storm.motion.headingDeg);
+  const getWind = createSupercellWind(storm, timeMs);
+
+  const toAxisRelative = ({ xKm, yKm, zKm }: StormPoint): StormPoint => ({
+    xKm: xKm - tilt.x * zKm,
+    yKm: yKm - tilt.y * zKm,
+    zKm,
+  });
+
+  return {
+    radiusKm: FIELD_RADIUS_KM,
+
+    isNear(stormPoint) {
+      const point = toAxisRelative(stormPoint);
+      return getRadiusKm(point) < CIRCULATION_REACH_KM + 1 || isNearBody(point);
+    },
+
+    sample(stormPoint) {
+      const point = toAxisRelative(stormPoint);
+      const radiusKm = getRadiusKm(point);
+      // Distortion and gusts fade toward the axis, so that the hook stays on the known vortex.
+      const irregularity = smoothstep(1, 12, radiusKm);
+      const distorted = distortPoint(point, phase, interpolate(0.4, 1.7, irregularity));
+      const texture = sampleTexture(point, phase);
+
+      const hookDbz = smoothMax(getHookDbz(distorted), getVortexRainDbz(radiusKm, point.zKm), 6);
+      const shapeDbz = smoothMax(getBodyDbz(distorted), hookDbz - hookDeficitDb, 6);
+      const precipitationDbz = applyTexture(shapeDbz - immaturityDb, texture);
+      const debrisDbz = getDebrisDbz(radiusKm, point.zKm, tornadoIntensity) + 3 * texture;
+
+      const wind = getWind(point, radiusKm);
+      const gustMps = GUST_MPS * irregularity * smoothstep(0, 45, precipitationDbz);
+      const shearMps = (3 * maturity + 7 * tornadoIntensity) / (1 + radiusKm * radiusKm);
+      return {
+        precipitationDbz,
+        debrisDbz: interpolate(NO_ECHO_DBZ, debrisDbz, debrisFraction),
+        excessZdrDb: maturity * getZdrArcDb(distorted),
+        turbulenceMps: gustMps / 2 + shearMps,
+        windXMps: wind.xMps + gustMps * texture,
+        windYMps: wind.yMps + gustMps * texture,
+      };
+    },
+  };
+}
+
+function getRadiusKm({ xKm, yKm }: StormPoint): number {
+  return Math.sqrt(xKm * xKm + yKm * yKm);
+}

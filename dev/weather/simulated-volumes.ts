@@ -1,0 +1,28 @@
+import { findSite } from '@tornado/model/sites';
+import { MS_PER_DAY } from '@tornado/model/units';
+
+import { VOLUME_INTERVAL_MS } from '../simulation/scan-plan.ts';
+import type { Simulator } from '../simulation/simulator.ts';
+import { formatLevel2Key, parseLevel2Prefix } from './level2-key.ts';
+import { isNearRecordedDay } from './recorded-volumes.ts';
+import type { BucketObject } from './s3-bucket.ts';
+
+/** A volume is simulated only when it is fetched, so a listing cannot know its size. */
+const ESTIMATED_VOLUME_BYTES = 5_000_000;
+
+/** The whole day of volumes that `prefix` names; none where they could pass for a recording's. */
+export function listSimulatedVolumes(simulator: Simulator, prefix: string): BucketObject[] {
+  const siteDay = parseLevel2Prefix(prefix);
+  const site = siteDay && findSite(siteDay.siteId);
+  if (!site || isNearRecordedDay(siteDay.dayStartMs)) return [];
+
+  return Array.from({ length: MS_PER_DAY / VOLUME_INTERVAL_MS }, (_, volumeIndex) => {
+    const startTimeMs = siteDay.dayStartMs + volumeIndex * VOLUME_INTERVAL_MS;
+    return {
+      key: formatLevel2Key(site.id, startTimeMs, '_V06.gz'),
+      lastModifiedMs: startTimeMs + VOLUME_INTERVAL_MS,
+      sizeBytes: ESTIMATED_VOLUME_BYTES,
+      readBody: () => simulator.readVolume(site, startTimeMs),
+    };
+  });
+}
