@@ -26,6 +26,7 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
     DATABASE_URL: databaseUrl,
     PORT: '0',
     LOG_LEVEL: 'silent',
+    WORKER_THREADS: '2',
     ...weather.environment,
     ...options.environment,
   };

@@ -1,17 +1,77 @@
 import type { Clock } from '@tornado/model/clock';
-import type { PgBoss } from 'pg-boss';
+import { BYTES_PER_MB } from '@tornado/model/units';
+import { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 
-import type { Database } from './database/connection.ts';
+import { CacheTable } from './cache/cache-table.ts';
+import { ResponseCache } from './cache/response-cache.ts';
+import { AdvisoryLocks } from './database/advisory-locks.ts';
+import { connectDatabase, type Database } from './database/connection.ts';
+import { migrateDatabase } from './database/migrations.ts';
 import type { Settings } from './settings.ts';
+import { HttpClient } from './upstream/http-client.ts';
+import { WorkerPool } from './workers/worker-pool.ts';
 
-/** The process-wide resources that every feature receives. */
-export interface ServerContext {
+const JOB_QUEUE_MAX_CONNECTIONS = 3;
+
+interface ContextInputs {
   settings: Settings;
   clock: Clock;
   logger: Logger;
-  database: Database;
-  jobQueue: PgBoss;
   /** Runs its callbacks in reverse order on shutdown, before the database closes. */
   cleanup: AsyncDisposableStack;
+}
+
+/** The process-wide resources that every feature receives. */
+export interface ServerContext extends ContextInputs {
+  database: Database;
+  locks: AdvisoryLocks;
+  jobQueue: PgBoss;
+  cacheTable: CacheTable;
+  responseCache: ResponseCache;
+  httpClient: HttpClient;
+  workerPool: WorkerPool;
+}
+
+export async function createServerContext(inputs: ContextInputs): Promise<ServerContext> {
+  const { settings, logger, cleanup } = inputs;
+
+  // Created first, so that the threads load their modules while the database migrates.
+  const workerPool = new WorkerPool(settings.WORKER_THREADS, logger);
+  cleanup.defer(() => workerPool.destroy());
+
+  const database = connectDatabase(settings.DATABASE_URL, logger);
+  cleanup.defer(() => database.destroy());
+  await migrateDatabase(database);
+
+  const locks = new AdvisoryLocks(settings.DATABASE_URL, logger);
+  cleanup.defer(() => locks.close());
+
+  const jobQueue = new PgBoss({
+    connectionString: settings.DATABASE_URL,
+    max: JOB_QUEUE_MAX_CONNECTIONS,
+  });
+  jobQueue.on('error', (error) => logger.error(`Job queue failed: ${error.message}`));
+  await jobQueue.start();
+  cleanup.defer(() => jobQueue.stop());
+
+  const httpClient = new HttpClient({
+    userAgent: settings.UPSTREAM_USER_AGENT,
+    idleTimeoutMs: settings.UPSTREAM_IDLE_TIMEOUT_MS,
+  });
+  cleanup.defer(() => httpClient.abortRequests());
+
+  const cacheTable = new CacheTable(database, settings.CACHE_TABLE_MB * BYTES_PER_MB, logger);
+  const responseCache = new ResponseCache(cacheTable, settings.CACHE_MEMORY_MB * BYTES_PER_MB);
+
+  return {
+    ...inputs,
+    database,
+    locks,
+    jobQueue,
+    cacheTable,
+    responseCache,
+    httpClient,
+    workerPool,
+  };
 }

@@ -2,10 +2,17 @@ import type { ServerContext } from './context.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import type { App } from './http/app.ts';
 import { registerMapRoutes } from './map/routes.ts';
+import { registerPatchRoutes } from './radar/patch-routes.ts';
+import { createRadar } from './radar/radar.ts';
+import { registerScanRoutes } from './radar/scan-routes.ts';
 
 /** The composition root: creates each feature and passes it the features that it depends on. */
 export function registerFeatures(app: App, context: ServerContext): Promise<void> {
   registerHealthRoutes(app, context);
   registerMapRoutes(app, context);
+
+  const radar = createRadar(context);
+  registerScanRoutes(app, context, radar);
+  registerPatchRoutes(app, context, radar);
   return Promise.resolve();
 }

@@ -1,15 +1,11 @@
 import type { Clock } from '@tornado/model/clock';
-import { PgBoss } from 'pg-boss';
 import { pino, type DestinationStream } from 'pino';
 
-import { connectDatabase } from './database/connection.ts';
-import { migrateDatabase } from './database/migrations.ts';
+import { createServerContext } from './context.ts';
 import { registerFeatures } from './features.ts';
 import { createApp, registerPlugins } from './http/app.ts';
 import { parseSettings, type Environment } from './settings.ts';
 import { systemClock } from './system-clock.ts';
-
-const JOB_QUEUE_MAX_CONNECTIONS = 3;
 
 export interface ServerOptions {
   environment: Environment;
@@ -30,21 +26,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const cleanup = new AsyncDisposableStack();
 
   try {
-    const database = connectDatabase(settings.DATABASE_URL, logger);
-    cleanup.defer(() => database.destroy());
-    await migrateDatabase(database);
-
-    const jobQueue = new PgBoss({
-      connectionString: settings.DATABASE_URL,
-      max: JOB_QUEUE_MAX_CONNECTIONS,
-    });
-    jobQueue.on('error', (error) => logger.error(`Job queue failed: ${error.message}`));
-    await jobQueue.start();
-    cleanup.defer(() => jobQueue.stop());
-
+    const context = await createServerContext({ settings, clock, logger, cleanup });
     const app = createApp(logger);
     await registerPlugins(app);
-    await registerFeatures(app, { settings, clock, logger, database, jobQueue, cleanup });
+    await registerFeatures(app, context);
     cleanup.defer(() => app.close());
 
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });

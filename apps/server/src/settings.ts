@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
+import { cacheSettings } from './cache/settings.ts';
 import { mapSettings } from './map/settings.ts';
+import { radarSettings } from './radar/settings.ts';
+import { upstreamSettings } from './upstream/settings.ts';
+import { workerSettings } from './workers/settings.ts';
 
 const coreSettings = {
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -13,7 +17,11 @@ const coreSettings = {
 
 const settingsSchema = z.object({
   ...coreSettings,
+  ...cacheSettings,
   ...mapSettings,
+  ...radarSettings,
+  ...upstreamSettings,
+  ...workerSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -2,8 +2,17 @@ import { z } from 'zod';
 
 import { patchProductSchema, type PatchProduct } from './product.ts';
 
+const SCAN_ID_PATTERN = /^(\d{4})(\d\d)(\d\d)_(\d\d)(\d\d)(\d\d)$/;
+
 /** A volume's start time in UTC as `YYYYMMDD_HHMMSS`; unique within a site. */
-export const scanIdSchema = z.string().regex(/^\d{8}_\d{6}$/);
+export const scanIdSchema = z
+  .string()
+  .regex(SCAN_ID_PATTERN)
+  .refine((scanId) => !Number.isNaN(getScanStartTimeMs(scanId)), 'Invalid date or time');
+
+export function getScanStartTimeMs(scanId: string): number {
+  return Date.parse(scanId.replace(SCAN_ID_PATTERN, '$1-$2-$3T$4:$5:$6Z'));
+}
 
 /** One visit to one elevation angle: a single sweep, or the sweeps of a split cut. */
 export const cutSummarySchema = z.object({
@@ -29,11 +38,16 @@ export const scanDetailSchema = z.object({
 });
 export type ScanDetail = z.infer<typeof scanDetailSchema>;
 
-export const scanSummarySchema = scanDetailSchema.pick({
-  scanId: true,
-  startTimeMs: true,
-  revision: true,
-});
+export const scanSummarySchema = scanDetailSchema
+  .pick({
+    scanId: true,
+    startTimeMs: true,
+    revision: true,
+  })
+  .extend({
+    /** Present when the server has it in memory, which saves the client a request. */
+    detail: scanDetailSchema.optional(),
+  });
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
 
 /** GET /sites/:siteId/scans: the newest volumes, oldest first. Decodes nothing. */

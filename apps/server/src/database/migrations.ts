@@ -1,9 +1,12 @@
 import { Migrator, type Migration } from 'kysely/migration';
 
+import { cacheMigrations } from '../cache/migrations.ts';
 import type { Database } from './connection.ts';
 
 /** Each feature owns its migrations, named `<feature>-<NNN>-<change>`. */
-const migrations: Record<string, Migration> = {};
+const migrations: Record<string, Migration> = {
+  ...cacheMigrations,
+};
 
 /** Safe under concurrent start: Kysely holds an advisory lock while it migrates. */
 export async function migrateDatabase(database: Database): Promise<void> {

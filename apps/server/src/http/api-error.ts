@@ -1,6 +1,8 @@
 import type { ApiErrorBody } from '@tornado/model/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+const RETRY_AFTER_SECONDS = 2;
+
 /** An error whose status and body are meant for the client. */
 export class ApiError extends Error {
   override name = 'ApiError';
@@ -16,7 +18,10 @@ export class ApiError extends Error {
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, body } = toApiError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  // Refusals under load are expected, and logging each one would add to the load.
+  if (statusCode >= 500 && body.code !== 'busy')
+    request.log.error({ err: error }, 'Request failed');
+  if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   return reply.code(statusCode).header('cache-control', 'no-store').send(body);
 }
 

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
@@ -33,6 +34,7 @@ export async function registerPlugins(app: App): Promise<void> {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(swagger, {
     openapi: { info: { title: 'Tornado Radar Weather API', version: '1' } },
     transform: jsonSchemaTransform,

@@ -6,6 +6,9 @@ export const MAX_VOLUME_BYTES = 256 * BYTES_PER_MIB;
 /** Applies before and after decompression. A record of 120 radials expands to about 1.5 MB. */
 export const MAX_RECORD_BYTES = 16 * BYTES_PER_MIB;
 
+/** Whole volumes have 50 to 150 records. */
+export const MAX_RECORD_COUNT = 1000;
+
 /** Applies to a sweep and to a record. A super-resolution sweep has 720 radials. */
 export const MAX_RADIAL_COUNT = 1500;
 

@@ -29,8 +29,6 @@ const MESSAGE_READERS: Record<number, (body: Buffer) => MessageContent> = {
   [MESSAGE_TYPE.radial]: readRadialMessage,
 };
 
-const TYPICAL_RECORD_BYTES = 1_000_000;
-
 let bzip2Promise: Promise<Bzip2> | undefined;
 
 /** Damage is reported in `problems`. Throws FormatError only for a record over a limit. */
@@ -41,8 +39,7 @@ export async function decodeRecord({ compression, bytes }: Level2Record): Promis
   if (messageBytes) return readMessages(messageBytes);
   const message = `Skipped a record of ${bytes.length} bytes that is not valid bzip2 data`;
   const problems = [{ code: 'damaged-record', message }];
-  // The work spent on a damaged record is unknown, so it counts as a typical one.
-  return { metadata: {}, segments: [], expandedBytes: TYPICAL_RECORD_BYTES, problems };
+  return { metadata: {}, segments: [], expandedBytes: 0, problems };
 }
 
 /** Null when the data is damaged. */

@@ -1,7 +1,7 @@
 import { FormatError, type Problem } from '@tornado/model/problem';
 import type { Sweep, Volume } from '@tornado/model/volume';
 
-import { MAX_SWEEP_COUNT, MAX_VOLUME_BYTES } from './limits.ts';
+import { MAX_RECORD_COUNT, MAX_SWEEP_COUNT, MAX_VOLUME_BYTES } from './limits.ts';
 import type { VolumeMetadata } from './message.ts';
 import type { DecodedRecord } from './record.ts';
 import { buildSweep, haveSameLayout, RADIAL_STATUS, type SweepSegment } from './segment.ts';
@@ -19,6 +19,7 @@ export class VolumeAssembler {
   #metadata: VolumeMetadata = {};
   #openSegments: SweepSegment[] = [];
   #hasVolumeEnded = false;
+  #recordCount = 0;
   #expandedBytes = 0;
   #sweepBytes = 0;
 
@@ -38,6 +39,7 @@ export class VolumeAssembler {
 
   /** Throws FormatError when the volume exceeds a limit. */
   addRecord(record: DecodedRecord): void {
+    this.#recordCount++;
     this.#expandedBytes += record.expandedBytes;
     this.#enforceLimits();
     this.addMetadata(record.metadata);
@@ -92,6 +94,9 @@ export class VolumeAssembler {
     // Padding of short radials can make the sweeps larger than the messages that they came from.
     if (Math.max(this.#expandedBytes, this.#sweepBytes) > MAX_VOLUME_BYTES) {
       throw new FormatError(`The file expands past the limit of ${MAX_VOLUME_BYTES} bytes`);
+    }
+    if (this.#recordCount > MAX_RECORD_COUNT) {
+      throw new FormatError(`The file exceeds the limit of ${MAX_RECORD_COUNT} records`);
     }
     if (this.#sweeps.length > MAX_SWEEP_COUNT) {
       throw new FormatError(`The file exceeds the limit of ${MAX_SWEEP_COUNT} sweeps`);

@@ -1,0 +1,73 @@
+import { sql, type Generated, type Kysely } from 'kysely';
+import type { Logger } from 'pino';
+
+import type { Database } from '../database/connection.ts';
+
+/** Each process evicts after writing this fraction of the limit, which bounds the overshoot. */
+const EVICTION_INTERVAL_FRACTION = 0.02;
+
+type CacheTables = {
+  cacheEntries: { key: string; value: Buffer; lastUsedAt: Generated<Date> };
+};
+
+/**
+ * A size-bounded, least-recently-used store of immutable values, shared by all processes. A
+ * database failure is logged and treated as a miss, so that callers keep working without it.
+ */
+export class CacheTable {
+  readonly #database: Kysely<CacheTables>;
+  readonly #maxBytes: number;
+  readonly #logger: Logger;
+  /** Starts at infinity so that the first write evicts, however often the process restarts. */
+  #bytesSinceEviction = Infinity;
+
+  constructor(database: Database, maxBytes: number, logger: Logger) {
+    this.#database = database.$extendTables<CacheTables>();
+    this.#maxBytes = maxBytes;
+    this.#logger = logger;
+  }
+
+  async get(key: string): Promise<Buffer | undefined> {
+    try {
+      const row = await this.#database
+        .updateTable('cacheEntries')
+        .set({ lastUsedAt: sql`now()` })
+        .where('key', '=', key)
+        .returning('value')
+        .executeTakeFirst();
+      return row?.value;
+    } catch (error) {
+      this.#logger.warn({ err: error, key }, 'Cache read failed');
+      return undefined;
+    }
+  }
+
+  async set(key: string, value: Buffer): Promise<void> {
+    try {
+      await this.#database
+        .insertInto('cacheEntries')
+        .values({ key, value })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+      this.#bytesSinceEviction += value.length;
+      if (this.#bytesSinceEviction > this.#maxBytes * EVICTION_INTERVAL_FRACTION) {
+        this.#bytesSinceEviction = 0;
+        await this.#evictEntries();
+      }
+    } catch (error) {
+      this.#logger.warn({ err: error, key }, 'Cache write failed');
+    }
+  }
+
+  async #evictEntries(): Promise<void> {
+    await sql`
+      delete from cache_entries where key in (
+        select key from (
+          select key, sum(octet_length(value)) over (order by last_used_at desc, key) as total_bytes
+          from cache_entries
+        ) as ranked_entries
+        where total_bytes > ${this.#maxBytes}
+      )
+    `.execute(this.#database);
+  }
+}

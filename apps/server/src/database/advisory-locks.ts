@@ -1,0 +1,64 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export interface AdvisoryLock {
+  /** Never rejects. */
+  release: () => Promise<void>;
+}
+
+/**
+ * Named locks across all server processes. They share one dedicated connection, so holding many
+ * does not drain the query pool, and PostgreSQL frees them all if this process dies. They are also
+ * lost if that connection drops, so the work that they guard must be safe to repeat.
+ */
+export class AdvisoryLocks {
+  readonly #pool: pg.Pool;
+  readonly #logger: Logger;
+  /** PostgreSQL grants a session the same lock again, so holders in this process are tracked here. */
+  readonly #heldNames = new Set<string>();
+
+  constructor(databaseUrl: string, logger: Logger) {
+    this.#logger = logger;
+    this.#pool = new pg.Pool({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      max: 1,
+      idleTimeoutMillis: 0,
+    });
+    this.#pool.on('error', (error) => logger.warn(`Lock connection failed: ${error.message}`));
+  }
+
+  /** Resolves to null when another caller, in any process, holds the lock. */
+  async tryAcquire(name: string): Promise<AdvisoryLock | null> {
+    if (this.#heldNames.has(name)) return null;
+
+    this.#heldNames.add(name);
+    let isAcquired = false;
+    try {
+      const { rows } = await this.#pool.query<{ acquired: boolean }>(
+        'select pg_try_advisory_lock(hashtextextended($1, 0)) as acquired',
+        [name],
+      );
+      isAcquired = rows[0]!.acquired;
+    } finally {
+      if (!isAcquired) this.#heldNames.delete(name);
+    }
+    return isAcquired ? { release: () => this.#releaseLock(name) } : null;
+  }
+
+  close(): Promise<void> {
+    return this.#pool.end();
+  }
+
+  async #releaseLock(name: string): Promise<void> {
+    try {
+      await this.#pool.query('select pg_advisory_unlock(hashtextextended($1, 0))', [name]);
+    } catch (error) {
+      this.#logger.warn({ err: error, lockName: name }, 'Lock release failed');
+    } finally {
+      this.#heldNames.delete(name);
+    }
+  }
+}

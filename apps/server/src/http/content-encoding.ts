@@ -1,0 +1,26 @@
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+import { negotiate } from '@fastify/accept-negotiator';
+
+export type ContentEncoding = 'br' | 'gzip' | 'identity';
+
+/** Quality 11 makes a sweep only 7% smaller and takes 70 times as long. */
+const BROTLI_QUALITY = 5;
+
+export function chooseContentEncoding(acceptEncoding = ''): ContentEncoding {
+  return negotiate(acceptEncoding, ['br', 'gzip']) ?? 'identity';
+}
+
+/** Synchronous, so call it on a worker thread. */
+export function compressBody(body: Uint8Array, encoding: ContentEncoding): Uint8Array {
+  switch (encoding) {
+    case 'br':
+      return brotliCompressSync(body, {
+        params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
+      });
+    case 'gzip':
+      return gzipSync(body);
+    case 'identity':
+      return body;
+  }
+}

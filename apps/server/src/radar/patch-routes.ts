@@ -1,0 +1,69 @@
+import { apiErrorSchema } from '@tornado/model/api-error';
+import { parsePatchRegion, patchRegionNameSchema } from '@tornado/model/patch-window';
+import { patchProductSchema } from '@tornado/model/product';
+import { getPatchPath, type PatchAddress } from '@tornado/model/radar-api';
+import type { Cut } from '@tornado/science/cuts';
+import { findProductSweep } from '@tornado/science/patches/products';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { App } from '../http/app.ts';
+import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
+import type { Radar } from './radar.ts';
+import { cutParamsSchema } from './route-params.ts';
+import { getScanPriority, type Scan } from './scan.ts';
+
+const PATCH_CONTENT_TYPE = 'application/octet-stream';
+
+const schema = {
+  summary: 'One region of one product of one cut',
+  params: cutParamsSchema.extend({ product: patchProductSchema, region: patchRegionNameSchema }),
+  response: {
+    200: {
+      description: 'A big-endian u16 header length, a JSON header, then one byte for each gate',
+      content: {
+        [PATCH_CONTENT_TYPE]: { schema: z.unknown().meta({ type: 'string', format: 'binary' }) },
+      },
+    },
+    default: apiErrorSchema,
+  },
+};
+
+export function registerPatchRoutes(app: App, context: ServerContext, radar: Radar): void {
+  const { responseCache, workerPool } = context;
+
+  async function createPatchBody(address: PatchAddress & Scan, encoding: ContentEncoding) {
+    const { cutIndex, product, region, ...scan } = address;
+    const hasProduct = (cut: Cut) => findProductSweep(cut, product) !== undefined;
+    const cut = await radar.volumes.getCut(scan, cutIndex, hasProduct);
+    const sweep = cut && findProductSweep(cut, product);
+    if (!sweep) {
+      const message = `Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`;
+      throw new ApiError(404, { code: 'not-found', message });
+    }
+    const input = { sweep, product, region: parsePatchRegion(region)!, encoding };
+    return workerPool.runTask('renderPatch', input, getScanPriority(scan, 'response'));
+  }
+
+  app.get(
+    '/sites/:siteId/scans/:scanId/:revision/cuts/:cutIndex/:product/:region',
+    // Patches are compressed once, before they are cached.
+    { schema, compress: false },
+    async (request, reply) => {
+      const { isLive, cacheScope } = await radar.authorizeScan(request);
+      const encoding = chooseContentEncoding(request.headers['accept-encoding']);
+      const body = await responseCache.getOrCreate(
+        `${getPatchPath(request.params)}.${encoding}`,
+        () => createPatchBody({ ...request.params, isLive }, encoding),
+      );
+
+      if (encoding !== 'identity') reply.header('content-encoding', encoding);
+      return reply
+        .type(PATCH_CONTENT_TYPE)
+        .header('cache-control', `${cacheScope}, max-age=31536000, immutable`)
+        .header('vary', 'accept-encoding')
+        .send(body);
+    },
+  );
+}

@@ -1,0 +1,49 @@
+import { encodePatch, type Patch } from '@tornado/model/patch';
+import type { PatchRegion } from '@tornado/model/patch-window';
+import type { PatchProduct } from '@tornado/model/product';
+import type { Sweep } from '@tornado/model/volume';
+import { cropPatch } from '@tornado/science/patches/crop';
+import { downsamplePatch, type PatchResolution } from '@tornado/science/patches/downsample';
+import { createFullPatch } from '@tornado/science/patches/full-patch';
+import { PRODUCT_DEFINITIONS } from '@tornado/science/patches/products';
+
+import { compressBody, type ContentEncoding } from '../http/content-encoding.ts';
+
+/** 70 kB on the wire, less the response headers. */
+const MAX_OVERVIEW_BYTES = 69_000;
+
+/** Finest first. */
+const OVERVIEW_RESOLUTIONS: PatchResolution[] = [
+  { azimuthStepDeg: 1, gateSpacingM: 1000 },
+  { azimuthStepDeg: 1, gateSpacingM: 1500 },
+];
+/** Fits the limit even when the data is incompressible. */
+const COARSEST_RESOLUTION: PatchResolution = { azimuthStepDeg: 1.5, gateSpacingM: 2000 };
+
+export interface RenderPatchInput {
+  sweep: Sweep;
+  product: PatchProduct;
+  region: PatchRegion;
+  encoding: ContentEncoding;
+}
+
+/** A worker task: builds the body of a patch response. */
+export function renderPatch({ sweep, product, region, encoding }: RenderPatchInput): Uint8Array {
+  const patch = selectRegion(createFullPatch(sweep, product), product, region);
+  return compressBody(encodePatch(patch), encoding);
+}
+
+function selectRegion(fullPatch: Patch, product: PatchProduct, region: PatchRegion): Patch {
+  if (region === 'full') return fullPatch;
+  return region === 'overview' ? createOverview(fullPatch, product) : cropPatch(fullPatch, region);
+}
+
+/** Sized by gzip, the weaker encoding, so that every client gets the same patch from one URL. */
+function createOverview(fullPatch: Patch, product: PatchProduct): Patch {
+  const { downsamplingMethod } = PRODUCT_DEFINITIONS[product];
+  for (const resolution of OVERVIEW_RESOLUTIONS) {
+    const overview = downsamplePatch(fullPatch, resolution, downsamplingMethod);
+    if (compressBody(encodePatch(overview), 'gzip').length <= MAX_OVERVIEW_BYTES) return overview;
+  }
+  return downsamplePatch(fullPatch, COARSEST_RESOLUTION, downsamplingMethod);
+}

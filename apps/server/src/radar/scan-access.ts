@@ -1,0 +1,22 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { ScanCatalog } from './scan-catalog.ts';
+import type { ScanAddress } from './scan.ts';
+
+export interface ScanAccess {
+  isLive: boolean;
+  /** The Cache-Control scope: `public` only for data that every tier may fetch. */
+  cacheScope: 'public' | 'private';
+}
+
+export type AuthorizeScan = (
+  request: FastifyRequest<{ Params: ScanAddress }>,
+) => Promise<ScanAccess>;
+
+/** Every route that returns data from a scan calls this first, before it reads any cache. */
+export function createScanAuthorizer(catalog: ScanCatalog): AuthorizeScan {
+  return async (request) => {
+    const isLive = await catalog.isLiveScan(request.params);
+    return { isLive, cacheScope: isLive ? 'public' : 'private' };
+  };
+}

@@ -1,0 +1,67 @@
+import { apiErrorSchema } from '@tornado/model/api-error';
+import { scanDetailSchema, scanListSchema } from '@tornado/model/radar-api';
+import { radarSiteSchema } from '@tornado/model/site';
+import { RADAR_SITES } from '@tornado/model/sites';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context.ts';
+import type { App } from '../http/app.ts';
+import type { Radar } from './radar.ts';
+import { scanParamsSchema, siteParamsSchema } from './route-params.ts';
+
+export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Radar): void {
+  const { catalog, volumes, authorizeScan } = radar;
+
+  app.get(
+    '/sites',
+    {
+      schema: {
+        summary: 'Every radar site',
+        response: { 200: z.object({ sites: z.array(radarSiteSchema) }) },
+      },
+    },
+    (_request, reply) => {
+      reply.header('cache-control', 'public, max-age=86400');
+      return { sites: RADAR_SITES };
+    },
+  );
+
+  app.get(
+    '/sites/:siteId/scans',
+    {
+      schema: {
+        summary: 'The last 12 volumes of a site, oldest first',
+        params: siteParamsSchema,
+        response: { 200: scanListSchema, default: apiErrorSchema },
+      },
+    },
+    async (request, reply) => {
+      const { siteId } = request.params;
+      const scans = (await catalog.listRecentScans(siteId)).map(({ object, ...summary }) => ({
+        ...summary,
+        detail: volumes.getDetailFromMemory({ siteId, ...summary }),
+      }));
+      // A cached serverTimeMs would make old sweeps look newer than they are.
+      reply.header('cache-control', 'no-store');
+      return { serverTimeMs: clock.getTimeMs(), scans };
+    },
+  );
+
+  app.get(
+    '/sites/:siteId/scans/:scanId',
+    {
+      schema: {
+        summary: 'The cuts and products of one volume',
+        params: scanParamsSchema,
+        response: { 200: scanDetailSchema, default: apiErrorSchema },
+      },
+    },
+    async (request, reply) => {
+      const { isLive, cacheScope } = await authorizeScan(request);
+      const { revision } = await catalog.getScan(request.params);
+      const detail = await volumes.getDetail({ ...request.params, revision, isLive });
+      reply.header('cache-control', `${cacheScope}, max-age=60`);
+      return detail;
+    },
+  );
+}

@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+export const upstreamSettings = {
+  /** Providers ask that this names the operator and a way to contact them. */
+  UPSTREAM_USER_AGENT: z.string().min(1).default('tornado-radar-weather'),
+  /** A request fails when the provider sends nothing for this long. */
+  UPSTREAM_IDLE_TIMEOUT_MS: z.coerce.number().int().positive().default(15_000),
+};

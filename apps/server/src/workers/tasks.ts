@@ -1,0 +1,27 @@
+// The entry point of every worker thread.
+import { decodeRecord } from '@tornado/formats/level2/record';
+import { FormatError } from '@tornado/model/problem';
+
+import { renderPatch } from '../radar/render-patch.ts';
+
+/** Every function that can run on a worker. Its one argument and its result must be cloneable. */
+const tasks = {
+  decodeRecord,
+  renderPatch,
+};
+
+export type TaskName = keyof typeof tasks;
+export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
+export type TaskOutput<Name extends TaskName> = Awaited<ReturnType<(typeof tasks)[Name]>>;
+
+/** An error loses its class between threads, so a FormatError is returned as data. */
+export type TaskResult = { output: unknown } | { formatErrorMessage: string };
+
+export default async function runTask(task: { name: TaskName; input: never }): Promise<TaskResult> {
+  try {
+    return { output: await tasks[task.name](task.input) };
+  } catch (error) {
+    if (error instanceof FormatError) return { formatErrorMessage: error.message };
+    throw error;
+  }
+}
