@@ -44,14 +44,10 @@ export async function openContainer(
   }
 
   const start = await reader.peek(RECORD_SEARCH_BYTES);
+  const hasVolumeHeader = startsWithVolumeHeader(start);
   const firstRecordOffset = findRecordStart(start);
-  const hasVolumeHeader = VOLUME_HEADER_PATTERN.test(
-    start.toString('latin1', 0, VOLUME_HEADER_BYTES),
-  );
   if (!hasVolumeHeader && firstRecordOffset !== 0) {
-    throw new FormatError(
-      'Not a NEXRAD Level II file: no Archive II header or record at its start',
-    );
+    throw new FormatError('Not a NEXRAD Level II file: it starts with no volume header or record');
   }
 
   if (hasVolumeHeader) await reader.read(VOLUME_HEADER_BYTES);
@@ -60,6 +56,20 @@ export async function openContainer(
     siteId: hasVolumeHeader ? readSiteId(start, SITE_ID_OFFSET) : null,
     records: readRecords(reader, reportProblem),
   };
+}
+
+/** Whether `bytes` starts as a Level II file does. Any gzip file passes. */
+export function hasLevel2Signature(bytes: Buffer): boolean {
+  const start = bytes.subarray(0, VOLUME_HEADER_BYTES);
+  return (
+    start.indexOf(GZIP_SIGNATURE) === 0 ||
+    startsWithVolumeHeader(start) ||
+    findRecordStart(start) === 0
+  );
+}
+
+function startsWithVolumeHeader(bytes: Buffer): boolean {
+  return VOLUME_HEADER_PATTERN.test(bytes.toString('latin1', 0, VOLUME_HEADER_BYTES));
 }
 
 function findRecordStart(bytes: Buffer): number {
