@@ -1,18 +1,20 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFlatList,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { IsInsideSheetContext } from './sheet-context';
+import { useSheetRegistration } from './sheet-host';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { MARGIN, RADIUS, SIZE, SPACING } from './tokens';
@@ -23,7 +25,7 @@ const ANIMATION = { duration: 220 };
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called when the user closes the sheet. */
+  /** Called when the user asks to close. The sheet stays open until `isOpen` is false. */
   onClose: () => void;
   title: string;
   subtitle?: string;
@@ -41,7 +43,31 @@ interface SheetProps {
  * A modal bottom sheet. Its children render in a portal at the root, so they can read the app's
  * contexts (services, theme, queries, navigation) but not those that a screen provides.
  */
-export function Sheet({
+export function Sheet(props: SheetProps) {
+  // A sheet is hidden while another screen, such as the paywall, covers its own.
+  const isVisible = useIsFocused() && props.isOpen;
+  // The last content stays on screen during the closing animation.
+  const [shownProps, setShownProps] = useState<SheetProps>();
+  if (isVisible && shownProps !== props) setShownProps(props);
+
+  useDismissKey(isVisible, props.onClose);
+  useSheetRegistration(isVisible);
+  useEffect(() => {
+    if (isVisible || !shownProps) return;
+    Keyboard.dismiss();
+    const timer = setTimeout(() => setShownProps(undefined), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isVisible, shownProps]);
+
+  if (!shownProps) return null;
+  return (
+    <Portal>
+      <SheetSurface {...shownProps} isOpen={isVisible} />
+    </Portal>
+  );
+}
+
+function SheetSurface({
   isOpen,
   onClose,
   title,
@@ -53,18 +79,20 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const modalRef = useRef<BottomSheetModal>(null);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [dragCloseCount, setDragCloseCount] = useState(0);
 
-  useDismissKey(isOpen, onClose);
+  // Also runs after a drag closed the sheet, and reopens it if the owner kept `isOpen` true.
   useEffect(() => {
+    if (isOpen) sheetRef.current?.snapToIndex(0);
+    else sheetRef.current?.close();
+  }, [isOpen, dragCloseCount]);
+
+  function handleClosed() {
     if (!isOpen) return;
-    const modal = modalRef.current;
-    modal?.present();
-    return () => {
-      Keyboard.dismiss();
-      modal?.dismiss();
-    };
-  }, [isOpen]);
+    onClose();
+    setDragCloseCount((count) => count + 1);
+  }
 
   const titleRow = (
     <View style={styles.top}>
@@ -88,48 +116,50 @@ export function Sheet({
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={ANIMATION}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={null}
-      enableDynamicSizing={layout === 'content'}
-      snapPoints={layout === 'list' ? FULL_HEIGHT_SNAP_POINTS : undefined}
-      topInset={insets.top + SPACING.xl}
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      stackBehavior="push"
-      style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
-      onDismiss={isOpen ? onClose : undefined}
-    >
-      <IsInsideSheetContext value>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={styles.dialog}
-        >
-          {layout === 'list' ? (
-            <>
-              {titleRow}
-              <View style={[styles.body, styles.fill]}>{children}</View>
-            </>
-          ) : (
-            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
-              {titleRow}
-              <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          )}
-        </View>
-      </IsInsideSheetContext>
-    </BottomSheetModal>
+    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+      <BottomSheet
+        ref={sheetRef}
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={null}
+        enableDynamicSizing={layout === 'content'}
+        snapPoints={layout === 'list' ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + SPACING.xl}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
+        onClose={handleClosed}
+      >
+        <IsInsideSheetContext value>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={styles.dialog}
+          >
+            {layout === 'list' ? (
+              <>
+                {titleRow}
+                <View style={[styles.body, styles.fill]}>{children}</View>
+              </>
+            ) : (
+              <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+                {titleRow}
+                <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            )}
+          </View>
+        </IsInsideSheetContext>
+      </BottomSheet>
+    </View>
   );
 }
 
@@ -167,6 +197,7 @@ const TOP_CORNERS = { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: R
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
   background: { ...TOP_CORNERS, backgroundColor: colors.surface, pointerEvents: 'none' },
   dialog: { ...TOP_CORNERS, flex: 1, overflow: 'hidden' },

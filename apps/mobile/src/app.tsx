@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+import { AppProviders } from './app-providers';
+import { RootStack } from './navigation/root-stack';
+import { createQueryClient } from './services/query-client';
+import type { Services } from './services/services';
+import { useClockSynchronization } from './services/use-clock-synchronization';
+
+/** Runs the hooks that stay active whichever screen is open. */
+function AppEffects() {
+  useClockSynchronization();
+  return null;
+}
+
+export function App({ services }: { services: Services }) {
+  const [queryClient] = useState(() => createQueryClient(services));
+  return (
+    <AppProviders services={services} queryClient={queryClient}>
+      <AppEffects />
+      <RootStack />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,10 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_SERVER_URL?: string;
+  }
+}
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}

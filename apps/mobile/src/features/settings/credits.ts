@@ -1,0 +1,15 @@
+/** The providers of the data that the app shows, in display order. */
+export const CREDITS = [
+  {
+    subject: 'Radar',
+    source:
+      'NEXRAD and TDWR data from NOAA’s National Weather Service and the FAA, distributed by NSF Unidata.',
+  },
+  { subject: 'Roads and water', source: '© OpenStreetMap contributors, © OpenMapTiles.' },
+  { subject: 'States and counties', source: 'US Census Bureau, through us-atlas.' },
+  { subject: 'Towns', source: 'US Census Bureau gazetteer.' },
+  {
+    subject: 'Type and icons',
+    source: 'Inter, under the SIL Open Font License. Lucide, under the ISC License.',
+  },
+];

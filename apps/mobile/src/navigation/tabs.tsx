@@ -1,0 +1,59 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Settings from 'lucide-react-native/icons/settings';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from '../ui/error-boundary';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { FONT_FAMILY } from '../ui/tokens';
+import { createLazyScreen } from './lazy-screen';
+import type { TabParamList } from './routes';
+
+const TAB_BAR_HEIGHT = 54;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const SettingsScreen = createLazyScreen(
+  'SettingsScreen',
+  () => import('../features/settings/settings-screen'),
+);
+
+function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={icon} color={focused ? 'accent' : 'muted'} size={22} />
+    ),
+    // Tab labels keep their size, as the system's do; iOS enlarges one on a long press.
+    tabBarLabel: ({ focused, children }) => (
+      <Text
+        variant="caption"
+        color={focused ? 'accent' : 'muted'}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={focused && { fontFamily: FONT_FAMILY.semibold }}
+      >
+        {children}
+      </Text>
+    ),
+  };
+}
+
+export function Tabs() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen name="Settings" component={SettingsScreen} options={createTabOptions(Settings)} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function getServerUrl(): string {
+  return process.env.EXPO_PUBLIC_SERVER_URL || window.location.origin;
+}

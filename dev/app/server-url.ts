@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+const DEFAULT_SERVER_PORT = '8080';
+
+/** The test web server names its backend in the page, so one build serves backends on any port. */
+function getServerUrlFromPage(): string | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  return document.querySelector<HTMLMetaElement>('meta[name="server-url"]')?.content;
+}
+
+function getBundlerHostname(): string {
+  if (Platform.OS === 'web') return window.location.hostname;
+  return new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
+}
+
+export function getServerUrl(): string {
+  const port = String(process.env.EXPO_PUBLIC_SERVER_PORT ?? DEFAULT_SERVER_PORT);
+  return (
+    getServerUrlFromPage() ??
+    process.env.EXPO_PUBLIC_SERVER_URL ??
+    `http://${getBundlerHostname()}:${port}`
+  );
+}
