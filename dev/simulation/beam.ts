@@ -5,9 +5,10 @@ import { getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
 
 import { createCellField } from './cell-field.ts';
 import { getEnvironmentWind } from './environment-wind.ts';
+import { interpolate } from './interpolation.ts';
 import { FIRST_GATE_M, GATE_SPACING_M, type Cut } from './scan-plan.ts';
 import type { Scene } from './scene.ts';
-import { NO_ECHO_DBZ, resolveVector, type StormField } from './storm-field.ts';
+import { NO_ECHO_DBZ, resolveVector, type StormField, type StormSample } from './storm-field.ts';
 import { getStormPosition, type Storm } from './storm.ts';
 import { createSupercellField } from './supercell-field.ts';
 
@@ -91,19 +92,52 @@ function addStorm(beam: Beam, azimuthDeg: number, { field, headingDeg, radarKm }
     zKm: beam.heightsKm[gate]!,
   });
 
-  for (let startGate = 0; startGate < beam.gateCount; startGate += GATES_PER_SEGMENT) {
-    const endGate = Math.min(startGate + GATES_PER_SEGMENT, beam.gateCount);
+  const lastGate = beam.gateCount - 1;
+  let farSample: StormSample | null = null;
+  for (let startGate = 0; startGate < lastGate; startGate += GATES_PER_SEGMENT) {
+    const endGate = Math.min(startGate + GATES_PER_SEGMENT, lastGate);
     const middleGate = Math.floor((startGate + endGate) / 2);
-    if (Math.abs(beam.groundRangesKm[middleGate]! - closestRangeKm) > halfChordKm) continue;
-    if (!field.isNear(getGatePoint(middleGate))) continue;
-
-    for (let gate = startGate; gate < endGate; gate++) {
-      const sample = field.sample(getGatePoint(gate));
-      beam.precipitationDbz[gate] = Math.max(beam.precipitationDbz[gate]!, sample.precipitationDbz);
-      beam.debrisDbz[gate] = Math.max(beam.debrisDbz[gate]!, sample.debrisDbz);
-      beam.excessZdrDb[gate]! += sample.excessZdrDb;
-      beam.turbulenceMps[gate]! += sample.turbulenceMps;
-      beam.outboundWindMps[gate]! += sample.windXMps * direction.x + sample.windYMps * direction.y;
+    const isInRadius = Math.abs(beam.groundRangesKm[middleGate]! - closestRangeKm) < halfChordKm;
+    if (!isInRadius || !field.isNear(getGatePoint(middleGate))) {
+      farSample = null;
+      continue;
     }
+
+    const stride = field.getSampleStride(getGatePoint(middleGate));
+    for (let nearGate = startGate; nearGate < endGate; nearGate += stride) {
+      const farGate = Math.min(nearGate + stride, endGate);
+      const nearSample = farSample ?? field.sample(getGatePoint(nearGate));
+      farSample = field.sample(getGatePoint(farGate));
+      addSamples(beam, nearGate, farGate, nearSample, farSample, direction);
+    }
+  }
+}
+
+/** Interpolates two samples onto the gates from `nearGate` up to, but not including, `farGate`. */
+function addSamples(
+  beam: Beam,
+  nearGate: number,
+  farGate: number,
+  near: StormSample,
+  far: StormSample,
+  direction: { x: number; y: number },
+): void {
+  const { precipitationDbz, debrisDbz, excessZdrDb, turbulenceMps, outboundWindMps } = beam;
+  const nearWindMps = near.windXMps * direction.x + near.windYMps * direction.y;
+  const farWindMps = far.windXMps * direction.x + far.windYMps * direction.y;
+
+  for (let gate = nearGate; gate < farGate; gate++) {
+    const fraction = (gate - nearGate) / (farGate - nearGate);
+    const stormPrecipitationDbz = interpolate(
+      near.precipitationDbz,
+      far.precipitationDbz,
+      fraction,
+    );
+    const stormDebrisDbz = interpolate(near.debrisDbz, far.debrisDbz, fraction);
+    precipitationDbz[gate] = Math.max(precipitationDbz[gate]!, stormPrecipitationDbz);
+    debrisDbz[gate] = Math.max(debrisDbz[gate]!, stormDebrisDbz);
+    excessZdrDb[gate]! += interpolate(near.excessZdrDb, far.excessZdrDb, fraction);
+    turbulenceMps[gate]! += interpolate(near.turbulenceMps, far.turbulenceMps, fraction);
+    outboundWindMps[gate]! += interpolate(nearWindMps, farWindMps, fraction);
   }
 }

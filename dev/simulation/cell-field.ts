@@ -55,6 +55,7 @@ export function createCellField(cell: Cell, timeMs: number): StormField {
   return {
     radiusKm: 42 * cell.scale + 5,
     isNear: createBoundsTest(ellipsoids),
+    getSampleStride: () => 4,
     sample(point) {
       const texture = sampleTexture(point, phase);
       const shapeDbz = getBlendedDbz(ellipsoids, distortPoint(point, phase, DISTORTION_KM));

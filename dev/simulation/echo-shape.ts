@@ -84,9 +84,10 @@ export function sampleTexture({ xKm, yKm, zKm }: StormPoint, phase: number): num
   );
 }
 
-/** Weak echo is patchier than a core. */
-export function applyTexture(dbz: number, texture: number): number {
-  return dbz + texture * interpolate(11, 5.5, smoothstep(25, 58, dbz));
+/** Weak echo is patchier than a core, and ends quickly below 5 dBZ. */
+export function applyTexture(shapeDbz: number, texture: number): number {
+  const dbz = shapeDbz + texture * interpolate(12, 6, smoothstep(30, 60, shapeDbz));
+  return dbz - 3 * Math.max(0, 5 - dbz);
 }
 
 /** The reflectivity that a growing or decaying storm lacks. */

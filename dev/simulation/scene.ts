@@ -82,7 +82,7 @@ function createLiveCell(site: RadarSite, peakTimeMs: number): Cell {
     peakTimeMs,
     endTimeMs: peakTimeMs + CELL_LIFETIME_MS / 2,
     seed: random(),
-    peakDbz: pickBetween(42, 57),
-    scale: pickBetween(0.6, 1.3),
+    peakDbz: pickBetween(45, 56),
+    scale: pickBetween(0.8, 1.8),
   };
 }

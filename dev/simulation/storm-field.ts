@@ -30,6 +30,8 @@ export interface StormField {
   radiusKm: number;
   /** A cheap test that is false only when there is nothing to sample within 1 km of `point`. */
   isNear(point: StormPoint): boolean;
+  /** How many gates apart samples near `point` can be without losing detail. */
+  getSampleStride(point: StormPoint): 1 | 2 | 4;
   sample(point: StormPoint): StormSample;
 }
 

@@ -46,18 +46,25 @@ export function createSupercellField(storm: Supercell, timeMs: number): StormFie
       return getRadiusKm(point) < CIRCULATION_REACH_KM + 1 || isNearBody(point);
     },
 
+    getSampleStride(stormPoint) {
+      const radiusKm = getRadiusKm(toAxisRelative(stormPoint));
+      if (radiusKm < 4) return 1;
+      return radiusKm < CIRCULATION_REACH_KM ? 2 : 4;
+    },
+
     sample(stormPoint) {
       const point = toAxisRelative(stormPoint);
       const radiusKm = getRadiusKm(point);
       // Distortion and gusts fade toward the axis, so that the hook stays on the known vortex.
       const irregularity = smoothstep(1, 12, radiusKm);
-      const distorted = distortPoint(point, phase, interpolate(0.4, 1.7, irregularity));
+      const distorted = distortPoint(point, phase, interpolate(0.5, 2, irregularity));
       const texture = sampleTexture(point, phase);
 
-      const hookDbz = smoothMax(getHookDbz(distorted), getVortexRainDbz(radiusKm, point.zKm), 6);
+      const vortexRainDbz = getVortexRainDbz(radiusKm, point.zKm, texture);
+      const hookDbz = smoothMax(getHookDbz(distorted, texture), vortexRainDbz, 6);
       const shapeDbz = smoothMax(getBodyDbz(distorted), hookDbz - hookDeficitDb, 6);
       const precipitationDbz = applyTexture(shapeDbz - immaturityDb, texture);
-      const debrisDbz = getDebrisDbz(radiusKm, point.zKm, tornadoIntensity) + 3 * texture;
+      const debrisDbz = getDebrisDbz(radiusKm, point.zKm, tornadoIntensity) + 4 * texture;
 
       const wind = getWind(point, radiusKm);
       const gustMps = GUST_MPS * irregularity * smoothstep(0, 45, precipitationDbz);

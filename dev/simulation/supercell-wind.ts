@@ -11,6 +11,7 @@ import {
 
 /** Beyond this distance from the axis, only the outflow at the storm's top disturbs the wind. */
 export const CIRCULATION_REACH_KM = 14;
+const OUTFLOW_BASE_KM = 8;
 const INFLOW_MPS = 8;
 const REAR_FLANK_OUTFLOW_MPS = 9;
 const STORM_TOP_OUTFLOW_MPS = 16;
@@ -25,7 +26,7 @@ function getTangentialWindMps({ deltaVMps, diameterM }: Circulation, radiusKm: n
 /** Convergence into the updraft near the ground, and divergence from it in the anvil. */
 function getOutwardWindMps(radiusKm: number, zKm: number): number {
   const inflow = smoothstep(CIRCULATION_REACH_KM, 6, radiusKm) * smoothstep(3.5, 0.5, zKm);
-  const outflow = smoothstep(40, 8, radiusKm) * smoothstep(8, 12, zKm);
+  const outflow = smoothstep(40, 8, radiusKm) * smoothstep(OUTFLOW_BASE_KM, 12, zKm);
   return smoothstep(2.5, 7, radiusKm) * (STORM_TOP_OUTFLOW_MPS * outflow - INFLOW_MPS * inflow);
 }
 
@@ -46,6 +47,8 @@ export function createSupercellWind(storm: Supercell, timeMs: number) {
   const north = resolveVector(1, 0, storm.motion.headingDeg);
 
   return (point: StormPoint, radiusKm: number) => {
+    if (radiusKm > CIRCULATION_REACH_KM && point.zKm < OUTFLOW_BASE_KM) return { xMps: 0, yMps: 0 };
+
     const heightM = 1000 * point.zKm;
     const weight = smoothstep(CIRCULATION_REACH_KM, 2.5, radiusKm);
     const tornadoMps = getTangentialWindMps(getTornado(storm, timeMs, heightM), radiusKm);
