@@ -81,6 +81,11 @@ export function getVisibleWorldBox(camera: MapCamera, viewport: Size, margin = 0
   return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
 }
 
+export function isPointInBox({ x, y }: Point, box: Box): boolean {
+  'worklet';
+  return x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
+}
+
 export function doBoxesIntersect(first: Box, second: Box): boolean {
   'worklet';
   return (

@@ -1,0 +1,86 @@
+import type { LatLon } from '@tornado/model/geo';
+
+import { getWorldSize, isPointInBox, projectToWorld, type Size } from './camera.ts';
+import { getSquareBox, type PlacedMarker } from './marker-layout.ts';
+import { getObjectId } from './object-id.ts';
+import type { MarkerLabel } from './overlay.ts';
+import { measureTextWidth, recordPicture, type Painter, type RenderContext } from './painter.ts';
+import type { PictureCache } from './picture-cache.ts';
+import type { AnchoredPicture } from './scene.ts';
+
+const DEFAULT_TEXT_SIZE = 13;
+/** Both as multiples of the text size. */
+const LINE_HEIGHT = 1.2;
+const BASELINE_OFFSET = 0.96;
+/** The fraction of a label's spare width that lies to the left of each line. */
+const ALIGNMENT_BY_SIDE = { right: 0, above: 0.5, below: 0.5, left: 1 };
+/** Room around a symbol's radius and its label for halos and casings. */
+const PICTURE_PADDING = 16;
+/** Half of a 44-point touch target. */
+const MIN_PRESS_RADIUS = 22;
+
+const labelSizes = new WeakMap<MarkerLabel, Size>();
+
+export function measureLabel(context: RenderContext, label: MarkerLabel): Size {
+  const cached = labelSizes.get(label);
+  if (cached) return cached;
+
+  const labelSize = { width: 0, height: 0 };
+  for (const { text, size = DEFAULT_TEXT_SIZE } of label.lines) {
+    labelSize.width = Math.max(labelSize.width, measureTextWidth(context, text, size));
+    labelSize.height += size * LINE_HEIGHT;
+  }
+  if (context.typeface) labelSizes.set(label, labelSize);
+  return labelSize;
+}
+
+function drawLabel(painter: Painter, { marker, labelPlacement }: PlacedMarker): void {
+  if (!marker.label || !labelPlacement) return;
+  const { context } = painter;
+  const { side, box } = labelPlacement;
+  let top = box.minY;
+  for (const { text, color = context.theme.text, size = DEFAULT_TEXT_SIZE } of marker.label.lines) {
+    const spareWidth = box.maxX - box.minX - measureTextWidth(context, text, size);
+    const x = box.minX + spareWidth * ALIGNMENT_BY_SIDE[side];
+    painter.drawText(text, { x, y: top + size * BASELINE_OFFSET }, { color, size });
+    top += size * LINE_HEIGHT;
+  }
+}
+
+export function buildMarkerPicture(
+  context: RenderContext,
+  pictures: PictureCache,
+  placed: PlacedMarker,
+): AnchoredPicture {
+  const { marker, anchor, labelPlacement } = placed;
+  const labelId = labelPlacement && getObjectId(marker.label);
+  const keyParts = ['marker', getObjectId(marker.symbol), labelId, labelPlacement?.side];
+  const picture = pictures.getOrRecord(keyParts, () => {
+    const { minX, minY, maxX, maxY } = labelPlacement?.box ?? getSquareBox(marker.symbol.radius);
+    const bounds = getSquareBox(Math.max(-minX, -minY, maxX, maxY) + PICTURE_PADDING);
+    return recordPicture(context, bounds, (painter) => {
+      drawLabel(painter, placed);
+      marker.symbol.draw(painter);
+    });
+  });
+  return { picture, anchor, zoom: null };
+}
+
+/** The id of the nearest marker whose touch target or label contains `position`. */
+export function findMarkerId(
+  markers: readonly PlacedMarker[],
+  position: LatLon,
+  zoom: number,
+): string | undefined {
+  const pressed = projectToWorld(position);
+  const worldSize = getWorldSize(zoom);
+  const hits = markers.flatMap(({ marker: { id, symbol }, anchor, labelPlacement }) => {
+    const x = (pressed.x - anchor.x) * worldSize;
+    const y = (pressed.y - anchor.y) * worldSize;
+    const distance = Math.hypot(x, y);
+    const isOnLabel = labelPlacement && isPointInBox({ x, y }, labelPlacement.box);
+    const isOnSymbol = distance <= Math.max(symbol.radius, MIN_PRESS_RADIUS);
+    return id !== undefined && (isOnSymbol || isOnLabel) ? [{ id, distance }] : [];
+  });
+  return hits.sort((first, second) => first.distance - second.distance)[0]?.id;
+}

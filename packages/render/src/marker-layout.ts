@@ -1,0 +1,102 @@
+// Decides which markers and labels fit, and on which side of its symbol each label goes.
+import RBush from 'rbush';
+
+import { isPointInBox, projectToWorld, type Box, type Point, type Size } from './camera.ts';
+import { projectToRegion, type LayoutRegion } from './layout-region.ts';
+import type { LabelSide, MapMarker, MarkerLabel } from './overlay.ts';
+
+const LABEL_GAP = 3;
+const ALL_SIDES: LabelSide[] = ['right', 'left', 'above', 'below'];
+
+export interface PlacedMarker {
+  marker: MapMarker;
+  /** In world units. */
+  anchor: Point;
+  /** The box is in screen points from the anchor. Absent when no label is drawn. */
+  labelPlacement?: { side: LabelSide; box: Box };
+}
+
+type MeasureLabel = (label: MarkerLabel) => Size;
+
+export function getSquareBox(radius: number): Box {
+  return { minX: -radius, minY: -radius, maxX: radius, maxY: radius };
+}
+
+function getLabelBox(side: LabelSide, { width, height }: Size, symbolRadius: number): Box {
+  const distance = symbolRadius + LABEL_GAP;
+  const { x, y } = {
+    right: { x: distance, y: -height / 2 },
+    left: { x: -distance - width, y: -height / 2 },
+    above: { x: -width / 2, y: -distance - height },
+    below: { x: -width / 2, y: distance },
+  }[side];
+  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+}
+
+/** The screen space that is already taken. Boxes are in screen points from a world anchor. */
+class CollisionIndex {
+  private readonly tree = new RBush<Box>();
+  private readonly region: LayoutRegion;
+
+  constructor(region: LayoutRegion) {
+    this.region = region;
+  }
+
+  isFree(anchor: Point, box: Box): boolean {
+    return !this.tree.collides(this.translateBox(anchor, box));
+  }
+
+  reserveBox(anchor: Point, box: Box): void {
+    this.tree.insert(this.translateBox(anchor, box));
+  }
+
+  private translateBox(anchor: Point, box: Box): Box {
+    const { x, y } = projectToRegion(anchor, this.region);
+    return { minX: box.minX + x, minY: box.minY + y, maxX: box.maxX + x, maxY: box.maxY + y };
+  }
+}
+
+/**
+ * Places marker symbols, then their labels, then towns in the space that remains. All lists
+ * are in descending priority. Collisions depend on the zoom only, never on the pan.
+ */
+export function layOutMarkers(
+  markers: readonly MapMarker[],
+  towns: readonly MapMarker[],
+  region: LayoutRegion,
+  measureLabel: MeasureLabel,
+): { markers: PlacedMarker[]; towns: PlacedMarker[] } {
+  const collisions = new CollisionIndex(region);
+  const placedMarkers: PlacedMarker[] = [];
+
+  function placeLabel({ marker: { label, symbol }, anchor }: PlacedMarker) {
+    if (!label || region.zoom < (label.minZoom ?? 0)) return undefined;
+    const size = measureLabel(label);
+    for (const side of label.sides ?? ALL_SIDES) {
+      const box = getLabelBox(side, size, symbol.radius);
+      if (!collisions.isFree(anchor, box)) continue;
+      collisions.reserveBox(anchor, box);
+      return { side, box };
+    }
+    return undefined;
+  }
+
+  for (const marker of markers) {
+    const placed = { marker, anchor: projectToWorld(marker.position) };
+    if (region.zoom < (marker.minZoom ?? 0) || !isPointInBox(placed.anchor, region.box)) continue;
+    const symbolBox = getSquareBox(marker.symbol.radius);
+    if (marker.isOptional && !collisions.isFree(placed.anchor, symbolBox)) continue;
+    collisions.reserveBox(placed.anchor, symbolBox);
+    placedMarkers.push(placed);
+  }
+  for (const placed of placedMarkers) placed.labelPlacement = placeLabel(placed);
+
+  const placedTowns: PlacedMarker[] = [];
+  for (const marker of towns) {
+    const anchor = projectToWorld(marker.position);
+    if (!collisions.isFree(anchor, getSquareBox(marker.symbol.radius))) continue;
+    const labelPlacement = placeLabel({ marker, anchor });
+    if (labelPlacement) placedTowns.push({ marker, anchor, labelPlacement });
+  }
+  return { markers: placedMarkers, towns: placedTowns };
+}

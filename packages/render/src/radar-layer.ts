@@ -1,0 +1,144 @@
+import { parseColor, type ColorTable } from '@tornado/model/color-table';
+import type { LatLon } from '@tornado/model/geo';
+import type { Patch } from '@tornado/model/patch';
+import type { StormMotion } from '@tornado/model/storm-motion';
+import { RADIANS_PER_DEGREE } from '@tornado/model/units';
+
+import { EARTH_RADIUS_M, getWorldSize, projectToWorld, type Box } from './camera.ts';
+import { getObjectId } from './object-id.ts';
+import { convertBoxToRect, recordPicture, type RenderContext } from './painter.ts';
+import type { PictureCache } from './picture-cache.ts';
+import { RADAR_SHADER_SOURCE } from './radar-shader.ts';
+import { createCodeShader, createPaletteShader } from './radar-textures.ts';
+import type { AnchoredPicture } from './scene.ts';
+import { BLEND_MODE_DST_IN, type SkShader } from './skia.ts';
+
+/** The zoom at which a screen point is one Mercator kilometre, the shader's unit. */
+const SHADER_ZOOM = Math.log2((2 * Math.PI * EARTH_RADIUS_M) / 1000 / getWorldSize(0));
+const HATCH_PERIOD_POINTS = 8;
+
+/** Only the alpha is used. */
+const WEAK_ECHO_MASK: ColorTable = {
+  stops: [
+    { value: 25, color: '#00000059' },
+    { value: 35, color: '#000000FF' },
+  ],
+  extendsBelow: true,
+  rangeFoldedColor: '#000000FF',
+};
+
+export interface RadarLayer {
+  site: LatLon;
+  /**
+   * Bottom to top: each patch replaces those before it wherever it has scanned. Textures are cached
+   * by object identity, so a patch must not be mutated.
+   */
+  patches: readonly Patch[];
+  /** Cached by object identity. */
+  colorTable: ColorTable;
+  isSmoothed: boolean;
+  /** Subtracted from velocity patches to show storm-relative velocity. */
+  stormMotion?: StormMotion;
+  /** Reflectivity of the whole cut. Gates under 35 dBZ in it are dimmed, since their CC is noisy. */
+  reflectivityMask?: Patch;
+}
+
+function getSinCos(angleDeg: number): number[] {
+  return [Math.sin(angleDeg * RADIANS_PER_DEGREE), Math.cos(angleDeg * RADIANS_PER_DEGREE)];
+}
+
+/** Draws the last of `layer.patches`, and defers to a shader for the others where it has no data. */
+function createPatchShader(context: RenderContext, layer: RadarLayer, zoom: number): SkShader {
+  const { skia, resources } = context;
+  const patch = layer.patches.at(-1);
+  if (!patch) return skia.Shader.MakeColor(skia.Color('transparent'));
+
+  const uniforms: Record<string, number | number[]> = {
+    hasLowerPatch: Number(layer.patches.length > 1),
+    isSmoothed: Number(layer.isSmoothed),
+    siteLatSinCos: getSinCos(layer.site.lat),
+    elevationSinCos: getSinCos(patch.elevationDeg),
+    firstAzimuthDeg: patch.firstAzimuthDeg,
+    azimuthStepDeg: patch.azimuthStepDeg,
+    azimuthCount: patch.azimuthCount,
+    firstGateM: patch.firstGateM,
+    gateSpacingM: patch.gateSpacingM,
+    gateCount: patch.gateCount,
+    stormHeadingDeg: layer.stormMotion?.headingDeg ?? 0,
+    stormSpeedCodes: (layer.stormMotion?.speedMps ?? 0) * patch.scale,
+    hatchPeriodKm: HATCH_PERIOD_POINTS * 2 ** (SHADER_ZOOM - zoom),
+    rangeFoldedColor: parseColor(layer.colorTable.rangeFoldedColor).map((channel) => channel / 255),
+  };
+  const children = [
+    createCodeShader(context, patch),
+    createPaletteShader(context, layer.colorTable, patch),
+    createPatchShader(context, { ...layer, patches: layer.patches.slice(0, -1) }, zoom),
+  ];
+  const effect = resources.getOrCreate('radar-effect', RADAR_SHADER_SOURCE.length, () => {
+    const compiled = skia.RuntimeEffect.Make(RADAR_SHADER_SOURCE);
+    if (!compiled) throw new Error('The radar shader does not compile');
+    return compiled;
+  });
+  const uniformValues = Array.from({ length: effect.getUniformCount() }).flatMap(
+    (_, index) => uniforms[effect.getUniformName(index)] ?? [],
+  );
+  const shader = effect.makeShaderWithChildren(uniformValues, children);
+  children.forEach((child) => child.dispose());
+  return shader;
+}
+
+function createLayerShader(context: RenderContext, layer: RadarLayer, zoom: number): SkShader {
+  const shader = createPatchShader(context, layer, zoom);
+  if (!layer.reflectivityMask) return shader;
+
+  const maskLayer = {
+    site: layer.site,
+    patches: [layer.reflectivityMask],
+    colorTable: WEAK_ECHO_MASK,
+    isSmoothed: false,
+  };
+  const mask = createPatchShader(context, maskLayer, zoom);
+  const maskedShader = context.skia.Shader.MakeBlend(BLEND_MODE_DST_IN, shader, mask);
+  shader.dispose();
+  mask.dispose();
+  return maskedShader;
+}
+
+/** A square around the radar, in Mercator kilometres, that contains every gate. */
+function getCoverageBox({ site, patches }: RadarLayer): Box {
+  const rangeM = Math.max(
+    0,
+    ...patches.map((patch) => patch.firstGateM + patch.gateCount * patch.gateSpacingM),
+  );
+  const polewardLatRad = Math.abs(site.lat) * RADIANS_PER_DEGREE + rangeM / EARTH_RADIUS_M;
+  const radiusKm = rangeM / 1000 / Math.cos(polewardLatRad);
+  return { minX: -radiusKm, minY: -radiusKm, maxX: radiusKm, maxY: radiusKm };
+}
+
+export function buildRadarPicture(
+  context: RenderContext,
+  pictures: PictureCache,
+  layer: RadarLayer,
+  cameraZoom: number,
+): AnchoredPicture {
+  const zoom = Math.round(cameraZoom);
+  const { site, patches, colorTable, isSmoothed, stormMotion, reflectivityMask } = layer;
+  const keyParts = [
+    ...['radar', zoom, site.lat, site.lon, isSmoothed],
+    ...[stormMotion?.headingDeg, stormMotion?.speedMps],
+    ...[colorTable, reflectivityMask, ...patches].map(getObjectId),
+  ];
+  const picture = pictures.getOrRecord(keyParts, () => {
+    const box = getCoverageBox(layer);
+    return recordPicture(context, box, ({ canvas }) => {
+      const shader = createLayerShader(context, layer, zoom);
+      const paint = context.skia.Paint();
+      paint.setAntiAlias(false);
+      paint.setShader(shader);
+      canvas.drawRect(convertBoxToRect(box), paint);
+      paint.dispose();
+      shader.dispose();
+    });
+  });
+  return { picture, anchor: projectToWorld(site), zoom: SHADER_ZOOM };
+}

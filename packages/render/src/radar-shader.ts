@@ -1,0 +1,183 @@
+import { CODE_NOT_SCANNED } from '@tornado/model/patch';
+import { CODE_RANGE_FOLDED } from '@tornado/model/volume';
+import { EFFECTIVE_EARTH_RADIUS_M } from '@tornado/science/beam-geometry';
+
+import { EARTH_RADIUS_M } from './camera.ts';
+
+/**
+ * The palette is indexed by gate code, so every code gets exactly its table colour. It extends past
+ * 0 to 255 because subtracting the storm motion moves codes out of that range.
+ */
+export const PALETTE_FIRST_CODE = -256;
+export const PALETTE_CODE_COUNT = 768;
+
+/** SkSL that draws one patch. Its coordinates are Mercator kilometres from the radar, y down. */
+export const RADAR_SHADER_SOURCE = `
+uniform shader codes;
+uniform shader palette;
+uniform shader lowerPatch;
+
+uniform float hasLowerPatch;
+uniform float isSmoothed;
+uniform float2 siteLatSinCos;
+uniform float2 elevationSinCos;
+uniform float firstAzimuthDeg;
+uniform float azimuthStepDeg;
+uniform float azimuthCount;
+uniform float firstGateM;
+uniform float gateSpacingM;
+uniform float gateCount;
+uniform float stormHeadingDeg;
+uniform float stormSpeedCodes;
+uniform float hatchPeriodKm;
+uniform float4 rangeFoldedColor;
+
+const float EARTH_RADIUS_M = ${EARTH_RADIUS_M.toFixed(1)};
+const float EFFECTIVE_EARTH_RADIUS_M = ${EFFECTIVE_EARTH_RADIUS_M.toFixed(1)};
+const float CODE_RANGE_FOLDED = ${CODE_RANGE_FOLDED.toFixed(1)};
+const float CODE_NOT_SCANNED = ${CODE_NOT_SCANNED.toFixed(1)};
+const float PALETTE_FIRST_CODE = ${PALETTE_FIRST_CODE.toFixed(1)};
+const half4 TRANSPARENT = half4(0.0);
+
+// The projection uses series in small offsets from the radar. The built-in atan, exp and sin are
+// too coarse on some backends, and put pixels in the wrong gate.
+
+// For 0 <= x <= 1. Abramowitz and Stegun (1964), formula 4.4.49.
+float getArctangent(float x) {
+  float square = x * x;
+  float sum = -0.0161657367 + square * 0.0028662257;
+  sum = 0.0429096138 + square * sum;
+  sum = -0.07528964 + square * sum;
+  sum = 0.1065626393 + square * sum;
+  sum = -0.1420889944 + square * sum;
+  sum = 0.1999355085 + square * sum;
+  sum = -0.3333314528 + square * sum;
+  return x * (1.0 + square * sum);
+}
+
+float getAzimuthDeg(float2 eastNorth) {
+  float2 size = abs(eastNorth);
+  float angle = degrees(getArctangent(min(size.x, size.y) / max(max(size.x, size.y), 1e-20)));
+  if (size.x > size.y) angle = 90.0 - angle;
+  if (eastNorth.y < 0.0) angle = 180.0 - angle;
+  return eastNorth.x < 0.0 ? 360.0 - angle : angle;
+}
+
+// The east and north components, at the radar, of the unit vector from the earth's centre to the
+// point at a Mercator offset in radians. Their length is the sine of the great-circle arc.
+float2 getEastNorth(float2 offset) {
+  float sinSiteLat = siteLatSinCos.x;
+  float cosSiteLat = siteLatSinCos.y;
+  float halfY = 0.5 * offset.y;
+  float tanhHalfY = halfY * (1.0 - halfY * halfY * (1.0 / 3.0 - halfY * halfY * 2.0 / 15.0));
+  float tanHalfLatDelta = cosSiteLat * tanhHalfY / (1.0 + sinSiteLat * tanhHalfY);
+  float sinLatDelta = 2.0 * tanHalfLatDelta / (1.0 + tanHalfLatDelta * tanHalfLatDelta);
+  float cosLat = cosSiteLat * (1.0 - tanHalfLatDelta * sinLatDelta) - sinSiteLat * sinLatDelta;
+  float lonSquare = offset.x * offset.x;
+  float sinLonDelta = offset.x * (1.0 - lonSquare * (1.0 / 6.0 - lonSquare / 120.0));
+  float versineLonDelta = lonSquare * (0.5 - lonSquare / 24.0);
+  return float2(cosLat * sinLonDelta, sinLatDelta + sinSiteLat * cosLat * versineLonDelta);
+}
+
+// r = R sin(s / R) / cos(e + s / R) for ground range s, as in beam-geometry.ts.
+float getSlantRangeM(float sinArc) {
+  float square = sinArc * sinArc;
+  float groundRangeM = EARTH_RADIUS_M * sinArc * (1.0 + square * (1.0 / 6.0 + square * 0.075));
+  float angle = groundRangeM / EFFECTIVE_EARTH_RADIUS_M;
+  float sinAngle = angle * (1.0 - angle * angle / 6.0);
+  float cosAngle = 1.0 - angle * angle / 2.0;
+  float cosSum = elevationSinCos.y * cosAngle - elevationSinCos.x * sinAngle;
+  return EFFECTIVE_EARTH_RADIUS_M * sinAngle / cosSum;
+}
+
+// A cell is (gate column, azimuth row).
+float readCode(float2 cell) {
+  return floor(float(codes.eval(cell + 0.5).a) * 255.0 + 0.5);
+}
+
+float4 readFourGates(float2 cell) {
+  return float4(
+    readCode(cell + float2(-1.0, 0.0)),
+    readCode(cell),
+    readCode(cell + float2(1.0, 0.0)),
+    readCode(cell + float2(2.0, 0.0)));
+}
+
+// 1 for each code that holds a value, 0 for each flag.
+float4 getValueMask(float4 gateCodes) {
+  return step(CODE_RANGE_FOLDED + 0.5, gateCodes) - step(CODE_NOT_SCANNED - 0.5, gateCodes);
+}
+
+float4 getCatmullRomWeights(float t) {
+  return 0.5 * float4(
+    t * (t * (2.0 - t) - 1.0),
+    t * t * (3.0 * t - 5.0) + 2.0,
+    t * (t * (4.0 - 3.0 * t) + 1.0),
+    t * t * (t - 1.0));
+}
+
+// Returns (code, opacity). A flag never enters the sum: it is replaced by the mean of the nearest
+// values, and a below-threshold one only rounds off the echo's outline. The result is clamped to
+// the gates that were read, so smoothing cannot show a peak that the radar did not measure.
+float2 interpolateCode(float2 position) {
+  float2 cell = floor(position - 0.5);
+  float2 t = position - 0.5 - cell;
+  float4x4 rows;
+  rows[1] = readFourGates(cell);
+  rows[2] = readFourGates(cell + float2(0.0, 1.0));
+  float4 nearest = float4(rows[1].yz, rows[2].yz);
+  float4 bilinear = float2(1.0 - t.x, t.x).xyxy * float2(1.0 - t.y, t.y).xxyy;
+  bilinear *= getValueMask(nearest);
+  float bilinearSum = dot(bilinear, float4(1.0));
+  if (bilinearSum < 0.01) return float2(0.0);
+
+  rows[0] = readFourGates(cell + float2(0.0, -1.0));
+  rows[3] = readFourGates(cell + float2(0.0, 2.0));
+  float4 mean = float4(dot(bilinear, nearest) / bilinearSum);
+  float4 gateWeights = getCatmullRomWeights(t.x);
+  float4 rowWeights = getCatmullRomWeights(t.y);
+  float4 lowest = mean;
+  float4 highest = mean;
+  float code = 0.0;
+  float coverage = 0.0;
+  for (int row = 0; row < 4; row++) {
+    float4 values = mix(mean, rows[row], getValueMask(rows[row]));
+    code += rowWeights[row] * dot(gateWeights, values);
+    coverage += rowWeights[row] * dot(gateWeights, step(0.5, rows[row]));
+    lowest = min(lowest, values);
+    highest = max(highest, values);
+  }
+  float minCode = min(min(lowest.x, lowest.y), min(lowest.z, lowest.w));
+  float maxCode = max(max(highest.x, highest.y), max(highest.z, highest.w));
+  return float2(clamp(code, minCode, maxCode), smoothstep(0.3, 0.7, coverage));
+}
+
+half4 getHatchColor(float2 offsetKm) {
+  float phase = abs(fract((offsetKm.x + offsetKm.y) / hatchPeriodKm) - 0.5);
+  return half4(0.5, 0.55, 0.6, 1.0) * half(0.08 + 0.25 * smoothstep(0.3, 0.45, phase));
+}
+
+half4 main(float2 offsetKm) {
+  float2 eastNorth = getEastNorth(float2(offsetKm.x, -offsetKm.y) * (1000.0 / EARTH_RADIUS_M));
+  float2 position = float2(
+    (getSlantRangeM(length(eastNorth)) - firstGateM) / gateSpacingM + 0.5,
+    min(mod(getAzimuthDeg(eastNorth) - firstAzimuthDeg, 360.0), 359.999) / azimuthStepDeg);
+  if (position.x < 0.0 || position.x >= gateCount || position.y >= azimuthCount) {
+    return lowerPatch.eval(offsetKm);
+  }
+
+  float code = readCode(floor(position));
+  if (code == CODE_NOT_SCANNED) {
+    return hasLowerPatch > 0.5 ? lowerPatch.eval(offsetKm) : getHatchColor(offsetKm);
+  }
+  if (code == CODE_RANGE_FOLDED) return half4(rangeFoldedColor.rgb1 * rangeFoldedColor.a);
+
+  float2 codeAndOpacity = float2(code, step(0.5, code));
+  if (isSmoothed > 0.5) codeAndOpacity = interpolateCode(position);
+  float radialAzimuthDeg = firstAzimuthDeg + (floor(position.y) + 0.5) * azimuthStepDeg;
+  float stormCodes = stormSpeedCodes * cos(radians(radialAzimuthDeg - stormHeadingDeg));
+  // The 0.01 keeps a rounding error from dropping a whole code into the texel below it.
+  float texel = floor(codeAndOpacity.x - stormCodes - PALETTE_FIRST_CODE + 0.01);
+  return palette.eval(float2(texel + 0.5, 0.5)) * half(codeAndOpacity.y);
+}
+`;

@@ -1,0 +1,71 @@
+// Reads roads and water from Mapbox Vector Tiles in the OpenMapTiles schema.
+import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
+import { PbfReader } from 'pbf';
+
+import type { Point } from './camera.ts';
+import type { SkiaApi, SkPath } from './skia.ts';
+import { TILE_EXTENT } from './tile-address.ts';
+import { createPath, PATH_BYTES_PER_POINT } from './world-path.ts';
+
+export type FeatureClass = 'ocean' | 'lake' | 'river' | 'minorRoad' | 'majorRoad' | 'motorway';
+
+const ROAD_CLASSES = new Map<unknown, FeatureClass>([
+  ['motorway', 'motorway'],
+  ['trunk', 'majorRoad'],
+  ['primary', 'majorRoad'],
+  ['secondary', 'minorRoad'],
+  ['tertiary', 'minorRoad'],
+  ['minor', 'minorRoad'],
+]);
+
+type Classifier = (properties: VectorTileFeature['properties']) => FeatureClass | undefined;
+
+const CLASSIFIERS_BY_LAYER: Record<string, Classifier> = {
+  water: (properties) => (properties.class === 'ocean' ? 'ocean' : 'lake'),
+  waterway: (properties) => (properties.brunnel === 'tunnel' ? undefined : 'river'),
+  transportation: (properties) => {
+    const roadClass = ROAD_CLASSES.get(properties.class);
+    return roadClass && properties.ramp === 1 ? 'minorRoad' : roadClass;
+  },
+};
+
+export interface DecodedTile {
+  paths: Map<FeatureClass, SkPath>;
+  byteCount: number;
+}
+
+function readLines(bytes: Uint8Array): Map<FeatureClass, Point[][]> {
+  const { layers } = new VectorTile(new PbfReader(bytes));
+  const linesByClass = new Map<FeatureClass, Point[][]>();
+  for (const [layerName, classify] of Object.entries(CLASSIFIERS_BY_LAYER)) {
+    const layer = layers[layerName];
+    if (!layer) continue;
+    const scale = TILE_EXTENT / layer.extent;
+    for (let index = 0; index < layer.length; index++) {
+      const feature = layer.feature(index);
+      const featureClass = classify(feature.properties);
+      if (!featureClass) continue;
+      const lines = linesByClass.get(featureClass) ?? [];
+      linesByClass.set(featureClass, lines);
+      for (const line of feature.loadGeometry()) {
+        lines.push(scale === 1 ? line : line.map((point) => point.mult(scale)));
+      }
+    }
+  }
+  return linesByClass;
+}
+
+/** Empty `bytes` are an empty tile. Throws on malformed input. Release with disposeTile. */
+export function decodeTile(skia: SkiaApi, bytes: Uint8Array): DecodedTile {
+  const tile: DecodedTile = { paths: new Map(), byteCount: 0 };
+  for (const [featureClass, lines] of readLines(bytes)) {
+    const path = createPath(skia, lines);
+    tile.paths.set(featureClass, path);
+    tile.byteCount += path.countPoints() * PATH_BYTES_PER_POINT;
+  }
+  return tile;
+}
+
+export function disposeTile(tile: DecodedTile): void {
+  tile.paths.forEach((path) => path.dispose());
+}
