@@ -58,5 +58,7 @@ export function isLayoutStale(layoutCamera: MapCamera, camera: MapCamera): boole
   const from = projectToWorld(layoutCamera);
   const to = projectToWorld(camera);
   const panDistance = Math.hypot(to.x - from.x, to.y - from.y) * getWorldSize(camera.zoom);
-  return panDistance > MAX_PAN_DISTANCE || Math.abs(camera.zoom - layoutCamera.zoom) > MAX_ZOOM_DELTA;
+  return (
+    panDistance > MAX_PAN_DISTANCE || Math.abs(camera.zoom - layoutCamera.zoom) > MAX_ZOOM_DELTA
+  );
 }

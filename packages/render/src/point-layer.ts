@@ -43,7 +43,13 @@ function createDiscShader(skia: SkiaApi, { color, radius }: MapPointSet): SkShad
   const outerColor = Float32Array.of(...innerColor.subarray(0, 3), 0);
   const stops = [Math.max(0, 1 - EDGE_WIDTH / radius), 1];
   const center = { x: 0, y: 0 };
-  return skia.Shader.MakeRadialGradient(center, 1, [innerColor, outerColor], stops, TILE_MODE_CLAMP);
+  return skia.Shader.MakeRadialGradient(
+    center,
+    1,
+    [innerColor, outerColor],
+    stops,
+    TILE_MODE_CLAMP,
+  );
 }
 
 export function drawPointSet(painter: Painter, region: LayoutRegion, pointSet: MapPointSet): void {

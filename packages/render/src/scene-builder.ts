@@ -74,6 +74,7 @@ export class SceneBuilder {
     const attribution = tiles && visibleTiles.length > 0 ? tiles.attribution : '';
     const markers = this.placeMarkers(context, content, region);
     const scene = {
+      viewport,
       backgroundColor: context.theme.page,
       pictures: [
         buildLayer(`water/${tilesKey}`, (painter) => drawWaterFill(painter, region, visibleTiles)),

@@ -16,6 +16,7 @@ export interface AnchoredPicture {
 
 /** Plain data and pictures only, so that it can be copied to the UI thread. */
 export interface MapScene {
+  viewport: Size;
   backgroundColor: string;
   /** Bottom to top. */
   pictures: AnchoredPicture[];
@@ -27,10 +28,9 @@ export function drawScene(
   canvas: SkCanvas,
   scene: MapScene,
   camera: MapCamera,
-  viewport: Size,
 ): void {
   'worklet';
-  const { minX, minY } = getVisibleWorldBox(camera, viewport);
+  const { minX, minY } = getVisibleWorldBox(camera, scene.viewport);
   const worldSize = getWorldSize(camera.zoom);
   canvas.drawColor(skia.Color(scene.backgroundColor));
   for (const { picture, anchor, zoom } of scene.pictures) {

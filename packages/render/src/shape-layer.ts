@@ -37,7 +37,10 @@ function createShapePath(skia: SkiaApi, { lines, box }: ProjectedShape): SkPath 
   const builder = skia.PathBuilder.Make();
   builder.setFillType(FILL_TYPE_EVEN_ODD);
   for (const line of lines) {
-    const points = line.map(({ x, y }) => ({ x: (x - box.minX) * scale, y: (y - box.minY) * scale }));
+    const points = line.map(({ x, y }) => ({
+      x: (x - box.minX) * scale,
+      y: (y - box.minY) * scale,
+    }));
     builder.addPoly(points, false);
   }
   const path = builder.build();

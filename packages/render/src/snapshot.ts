@@ -19,6 +19,6 @@ export function drawMapSnapshot(
 ): void {
   const builder = new SceneBuilder();
   const { scene } = builder.buildScene(context, content, camera, viewport);
-  drawScene(context.skia, canvas, scene, camera, viewport);
+  drawScene(context.skia, canvas, scene, camera);
   builder.releasePictures().forEach((picture) => picture.dispose());
 }

@@ -1,0 +1,49 @@
+import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
+import type { MapCamera } from '@tornado/model/radar-view';
+import { drawScene, type MapScene } from '@tornado/render/scene';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+interface MapCanvasProps {
+  scene: SharedValue<MapScene | null>;
+  camera: SharedValue<MapCamera>;
+}
+
+function recordFrame(scene: MapScene | null, camera: MapCamera): SkPicture {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  const canvas = recorder.beginRecording();
+  if (scene) drawScene(Skia, canvas, scene, camera);
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
+/** Draws a frame on the UI thread when the scene or the camera changes, and at no other time. */
+export const MapCanvas = memo(function MapCanvas({ scene, camera }: MapCanvasProps) {
+  const frame = useDerivedValue(() => recordFrame(scene.get(), camera.get()));
+
+  // A frame keeps its textures alive, so it must not wait for garbage collection. It is disposed
+  // one frame late, because a mounting Canvas reads the current frame from the JavaScript thread.
+  const retiredFrame = useSharedValue<SkPicture | null>(null);
+  useAnimatedReaction(
+    () => frame.get(),
+    (current, previous) => {
+      if (current === previous) return;
+      retiredFrame.get()?.dispose();
+      retiredFrame.set(previous);
+    },
+  );
+
+  return (
+    <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
+      <Picture picture={frame} />
+    </Canvas>
+  );
+});

@@ -1,0 +1,139 @@
+import type { LatLon } from '@tornado/model/geo';
+import { NO_INSETS, type Insets, type Size } from '@tornado/render/camera';
+import { findMarkerId } from '@tornado/render/marker-layer';
+import type { MapOverlay } from '@tornado/render/overlay';
+import type { RadarLayer } from '@tornado/render/radar-layer';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { createThemedStyles } from '../../ui/theme';
+import { MARGIN, SPACING } from '../../ui/tokens';
+import { useFormat } from '../settings/use-format';
+import type { CameraController } from './camera-controller';
+import { MapCanvas } from './map-canvas';
+import { useMapGestures, type PressType } from './use-map-gestures';
+import { useMapScene } from './use-map-scene';
+import { useWheelZoom } from './use-wheel-zoom';
+
+const EMPTY_VIEWPORT: Size = { width: 0, height: 0 };
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'zoomIn', label: 'Zoom in' },
+  { name: 'zoomOut', label: 'Zoom out' },
+];
+
+export interface MapPress {
+  position: LatLon;
+  /** The marker under the finger, if any. */
+  markerId?: string;
+}
+
+interface MapViewProps {
+  camera: CameraController;
+  accessibilityLabel: string;
+  radar?: RadarLayer;
+  /** Bottom to top. */
+  overlays?: readonly MapOverlay[];
+  ownPosition?: LatLon;
+  /** The edges that controls cover. The scale bar and attribution stay inside them. */
+  insets?: Insets;
+  onPress?: (press: MapPress) => void;
+  onLongPress?: (press: MapPress) => void;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  /** Laid out over the map. */
+  children?: ReactNode;
+}
+
+export function MapView(props: MapViewProps) {
+  const { camera, radar, overlays, ownPosition, onPress, onLongPress } = props;
+  const styles = useStyles();
+  const [viewport, setViewport] = useState<Size>();
+
+  const { symbol, size: lengthM } = useFormat().getUnit('distance');
+  const { left, bottom } = props.insets ?? NO_INSETS;
+  const x = left + MARGIN.map;
+  const y = (viewport?.height ?? 0) - bottom - SPACING.xs;
+  const content = useMemo(
+    () => ({
+      radar,
+      overlays,
+      ownPosition,
+      scaleBar: { unit: { symbol, lengthM }, corner: { x, y } },
+    }),
+    [radar, overlays, ownPosition, symbol, lengthM, x, y],
+  );
+  const { scene, publisher } = useMapScene(camera, viewport, content);
+
+  const pressListeners = useRef({ tap: onPress, longPress: onLongPress });
+  useEffect(() => {
+    pressListeners.current = { tap: onPress, longPress: onLongPress };
+  });
+  const handlePress = useCallback(
+    (type: PressType, position: LatLon) => {
+      const markerId = findMarkerId(publisher.markers, position, camera.get().zoom);
+      pressListeners.current[type]?.({ position, markerId });
+    },
+    [camera, publisher],
+  );
+  const gesture = useMapGestures(
+    camera.state,
+    viewport ?? EMPTY_VIEWPORT,
+    handlePress,
+    Boolean(onLongPress),
+  );
+  const surfaceRef = useRef<ComponentRef<typeof View>>(null);
+  useWheelZoom(surfaceRef, camera);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const { width, height } = layout;
+    // A browser lays out a hidden tab with no size.
+    if (width === 0 || height === 0) return;
+    if (width === viewport?.width && height === viewport.height) return;
+    setViewport({ width, height });
+    camera.setViewport({ width, height });
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    camera.animateTo({ zoom: camera.get().zoom + (nativeEvent.actionName === 'zoomIn' ? 1 : -1) });
+  }
+
+  return (
+    <View style={[styles.map, props.style]} testID={props.testID} onLayout={handleLayout}>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surfaceRef}
+          style={StyleSheet.absoluteFill}
+          collapsable={false}
+          accessible
+          role="img"
+          aria-label={props.accessibilityLabel}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+        >
+          <MapCanvas scene={scene} camera={camera.state.current} />
+        </View>
+      </GestureDetector>
+      {props.children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+}));

@@ -1,0 +1,87 @@
+import type { MapCamera } from '@tornado/model/radar-view';
+import type { Size } from '@tornado/render/camera';
+import type { PlacedMarker } from '@tornado/render/marker-layout';
+import type { RenderContext } from '@tornado/render/painter';
+import type { MapScene } from '@tornado/render/scene';
+import { SceneBuilder, type MapContent } from '@tornado/render/scene-builder';
+import type { SkPicture } from '@tornado/render/skia';
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import type { TileStore } from './tile-store';
+
+export interface SceneInputs {
+  context: RenderContext;
+  content: Omit<MapContent, 'tiles'>;
+  viewport: Size;
+}
+
+/** Runs on the thread that draws, so no frame can fall between the swap and the disposal. */
+function replaceScene(
+  target: SharedValue<MapScene | null>,
+  scene: MapScene | null,
+  unusedPictures: SkPicture[],
+): void {
+  'worklet';
+  target.set(scene);
+  for (const picture of unusedPictures) picture.dispose();
+}
+
+/** Rebuilds one map's scene when its inputs, camera or tiles change, and sends it to the UI thread. */
+export class ScenePublisher {
+  /** The markers of the latest scene. */
+  markers: PlacedMarker[] = [];
+
+  private readonly builder = new SceneBuilder();
+  private readonly target: SharedValue<MapScene | null>;
+  private readonly tileStore: TileStore;
+  private inputs: SceneInputs | undefined;
+  private camera: MapCamera | undefined;
+  private frameRequest: number | undefined;
+
+  constructor(target: SharedValue<MapScene | null>, tileStore: TileStore) {
+    this.target = target;
+    this.tileStore = tileStore;
+  }
+
+  /** Publishes at once, so that the map changes together with the controls around it. */
+  setInputs(inputs: SceneInputs): void {
+    this.inputs = inputs;
+    this.publishScene();
+  }
+
+  setCamera(camera: MapCamera): void {
+    this.camera = camera;
+    this.requestScene();
+  }
+
+  /** Releases the scene. `setInputs` starts publishing again. */
+  stopPublishing(): void {
+    this.inputs = undefined;
+    this.cancelRequest();
+    this.tileStore.removeView(this.requestScene);
+    scheduleOnUI(replaceScene, this.target, null, this.builder.releasePictures());
+  }
+
+  /** Coalesces a burst of camera and tile updates into one scene. */
+  private readonly requestScene = (): void => {
+    this.frameRequest ??= requestAnimationFrame(() => this.publishScene());
+  };
+
+  private cancelRequest(): void {
+    if (this.frameRequest !== undefined) cancelAnimationFrame(this.frameRequest);
+    this.frameRequest = undefined;
+  }
+
+  private publishScene(): void {
+    this.cancelRequest();
+    const { inputs, camera, tileStore } = this;
+    if (!inputs || !camera) return;
+    const { context, viewport } = inputs;
+    const content = { ...inputs.content, tiles: tileStore.getTileSet() };
+    const update = this.builder.buildScene(context, content, camera, viewport);
+    this.markers = update.markers;
+    scheduleOnUI(replaceScene, this.target, update.scene, update.unusedPictures);
+    tileStore.setView(this.requestScene, { camera, viewport });
+  }
+}
