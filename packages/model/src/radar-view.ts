@@ -6,7 +6,7 @@ import { productSchema, type Product } from './product.ts';
 import { siteIdSchema, type RadarSite } from './site.ts';
 
 /** Below every scan plan, so that the nearest tilt is always a volume's lowest. */
-const LOWEST_TILT_DEG = -1;
+export const LOWEST_TILT_DEG = -1;
 /** About 200 km across a phone. */
 const DEFAULT_ZOOM = 7;
 
@@ -30,6 +30,10 @@ export const radarViewSchema = z.object({
 });
 export type RadarView = z.infer<typeof radarViewSchema>;
 
+export function getDefaultCamera({ lat, lon }: LatLon): MapCamera {
+  return { lat, lon, zoom: DEFAULT_ZOOM };
+}
+
 /** The newest base reflectivity of `site`, with the map centred on `center`. */
 export function createRadarView(site: RadarSite, center: LatLon = site): RadarView {
   return {
@@ -38,7 +42,7 @@ export function createRadarView(site: RadarSite, center: LatLon = site): RadarVi
     frameTimeMs: 'live',
     product: 'REF',
     tiltDeg: LOWEST_TILT_DEG,
-    camera: { lat: center.lat, lon: center.lon, zoom: DEFAULT_ZOOM },
+    camera: getDefaultCamera(center),
     isSmoothed: true,
     colorSet: 'default',
   };

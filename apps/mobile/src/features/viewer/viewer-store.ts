@@ -1,5 +1,9 @@
-import type { LatLon } from '@tornado/model/geo';
-import { createRadarView, type RadarView } from '@tornado/model/radar-view';
+import {
+  getDefaultCamera,
+  LOWEST_TILT_DEG,
+  type MapCamera,
+  type RadarView,
+} from '@tornado/model/radar-view';
 import type { RadarSite } from '@tornado/model/site';
 import { findSite } from '@tornado/model/sites';
 import type { Size } from '@tornado/render/camera';
@@ -19,8 +23,8 @@ export interface ViewerState {
   framesPerSecond: number;
 
   updateView: (changes: Partial<RadarView>) => void;
-  /** Shows the newest lowest sweep of `site`, with the map centred on `center`. */
-  selectSite: (site: RadarSite, center?: LatLon) => void;
+  /** Shows the newest lowest sweep of `site`. `camera` defaults to one centred on it. */
+  selectSite: (site: RadarSite, camera?: MapCamera) => void;
 }
 
 export type ViewerStore = StoreApi<ViewerState>;
@@ -38,13 +42,9 @@ export function createViewerStore(initialView: RadarView, viewport: Size): Viewe
       const view = { ...get().view, ...changes };
       set({ view, site: getSite(view.siteId) });
     },
-    selectSite: (site, center) => {
-      const { siteId, frameTimeMs, tiltDeg, camera } = createRadarView(site, center);
-      set({
-        view: { ...get().view, siteId, frameTimeMs, tiltDeg, camera },
-        site,
-        isPlaying: false,
-      });
+    selectSite: (site, camera = getDefaultCamera(site)) => {
+      const changes = { siteId: site.id, frameTimeMs: 'live', tiltDeg: LOWEST_TILT_DEG } as const;
+      set({ view: { ...get().view, ...changes, camera }, site, isPlaying: false });
     },
   }));
 }

@@ -34,3 +34,8 @@ export const INITIAL_FRAME_STATE: FrameState = {
   selectedIndex: -1,
   picture: null,
 };
+
+/** The selected frame's volume, or the newest one if no volume has the selected product. */
+export function getSelectedScan({ frames, selectedIndex, scans }: FrameState): Scan | undefined {
+  return frames[selectedIndex]?.scan ?? scans.at(-1);
+}

@@ -1,0 +1,68 @@
+import { getDefaultCamera } from '@tornado/model/radar-view';
+import { useState } from 'react';
+
+import { useCurrentTimeMs } from '../../services/use-current-time';
+import { SitePicker } from '../sites/site-picker';
+import { getLastSweepTimeMs } from '../viewer/frames/timeline';
+import { getFreshness } from '../viewer/status/freshness';
+import { useIsLoading } from '../viewer/status/use-is-loading';
+import { useScanListStatus } from '../viewer/status/use-scan-list-status';
+import { useFrameState, useViewerFormat, useViewerState } from '../viewer/viewer-context';
+import { SitePill } from './site-pill';
+
+const INDICATORS = {
+  fresh: { color: 'fresh', description: 'Live' },
+  delayed: { color: 'caution', description: 'Delayed' },
+  disconnected: { color: 'caution', description: 'Not updating' },
+  stale: { color: 'danger', description: 'Not live' },
+  inactive: { color: 'muted', description: 'Not live' },
+} as const;
+
+/** Names the radar and the age of the sweep on screen, and opens the site picker. */
+export function LiveSitePill() {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const site = useViewerState((state) => state.site);
+  const selectSite = useViewerState((state) => state.selectSite);
+  return (
+    <>
+      <SweepAgePill onPress={() => setIsPickerOpen(true)} />
+      <SitePicker
+        isOpen={isPickerOpen}
+        selectedSite={site}
+        onSelect={(newSite, center) => selectSite(newSite, getDefaultCamera(center))}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}
+
+function SweepAgePill({ onPress }: { onPress: () => void }) {
+  const { formatAge } = useViewerFormat();
+  const site = useViewerState((state) => state.site);
+  const isFollowingLive = useViewerState((state) => state.view.frameTimeMs === 'live');
+  const picture = useFrameState((state) => state.picture);
+  const { status: scanListStatus } = useScanListStatus();
+  const isLoading = useIsLoading();
+  const timeMs = useCurrentTimeMs();
+
+  const getIndicator = () => {
+    if (!picture || !isFollowingLive) return INDICATORS.inactive;
+    const freshness = getFreshness(timeMs - getLastSweepTimeMs(picture.frame.scan));
+    const isDisconnected = freshness === 'fresh' && scanListStatus !== 'loaded';
+    return isDisconnected ? INDICATORS.disconnected : INDICATORS[freshness];
+  };
+  const indicator = getIndicator();
+  const placeholder = isLoading ? 'Loading…' : 'No data';
+  const status = picture ? formatAge(timeMs - picture.timeMs) : placeholder;
+
+  return (
+    <SitePill
+      title={site.id}
+      status={status}
+      dotColor={indicator.color}
+      isLoading={isLoading}
+      aria-label={`Radar site: ${site.id}, ${site.name}. ${indicator.description}. ${status}`}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createThemedStyles, useTheme } from '../../ui/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING, type ColorName } from '../../ui/tokens';
+import { Touchable, type TouchableProps } from '../../ui/touchable';
+
+interface SitePillProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  status: string;
+  dotColor: ColorName;
+  isLoading: boolean;
+}
+
+export function SitePill({ title, status, dotColor, isLoading, ...props }: SitePillProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable testID="site-pill" aria-busy={isLoading} {...props} style={styles.pill}>
+      <View style={styles.indicator}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.muted} style={styles.spinner} />
+        ) : (
+          <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />
+        )}
+      </View>
+      <View style={styles.text}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color={dotColor === 'fresh' ? 'muted' : dotColor}
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        >
+          {status}
+        </Text>
+      </View>
+      <Icon icon={ChevronDown} color="muted" size={SIZE.smallIcon} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  indicator: { width: SIZE.smallIcon, alignItems: 'center' },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
+  spinner: { transform: [{ scale: 0.7 }] },
+  // Wide enough for "59 min ago", so that the pill keeps its size while the loop plays.
+  text: { minWidth: 62, paddingBottom: 2 },
+}));

@@ -1,0 +1,33 @@
+import { Section } from '../../../ui/section';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { ToggleRow } from '../../../ui/toggle-row';
+import { useViewerState } from '../viewer-context';
+
+const COLOR_SET_OPTIONS = [
+  { value: 'default', label: 'Default' },
+  { value: 'classic', label: 'Classic' },
+] as const;
+
+export function DisplayOptions() {
+  const isSmoothed = useViewerState((state) => state.view.isSmoothed);
+  const colorSet = useViewerState((state) => state.view.colorSet);
+  const updateView = useViewerState((state) => state.updateView);
+  return (
+    <>
+      <ToggleRow
+        title="Smooth reflectivity"
+        subtitle="Turn off to see the radar’s raw gates"
+        isOn={isSmoothed}
+        onChange={(isOn) => updateView({ isSmoothed: isOn })}
+      />
+      <Section title="Colors" footnote="Classic shows wind toward the radar in green, away in red.">
+        <SegmentedControl
+          label="Colors"
+          options={COLOR_SET_OPTIONS}
+          value={colorSet}
+          onChange={(value) => updateView({ colorSet: value })}
+        />
+      </Section>
+    </>
+  );
+}

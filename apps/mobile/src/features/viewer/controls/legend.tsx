@@ -1,0 +1,62 @@
+import { getColorTableRange } from '@tornado/model/color-table';
+import { getPatchProduct, type Product } from '@tornado/model/product';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../ui/text';
+import { MARGIN } from '../../../ui/tokens';
+import { getDisplayUnit, PRODUCT_INFO } from '../products';
+import { useColorTable } from '../use-color-table';
+import { useViewerFormat } from '../viewer-context';
+import { ColorBar } from './color-bar';
+import { getLegendTicks } from './legend-ticks';
+
+const BAR_HEIGHT = 5;
+const TICK_WIDTH = 80;
+/** Larger labels would overlap their neighbours. */
+const LABEL_PROPS = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
+
+export const Legend = memo(function Legend({ product }: { product: Product }) {
+  const format = useViewerFormat();
+  const colorTable = useColorTable(product);
+  const { symbol, factor } = getDisplayUnit(product, format);
+  const { min, max } = getColorTableRange(colorTable);
+  const ticks = getLegendTicks(min * factor, max * factor);
+
+  const formatValue = (value: number) =>
+    format.formatNumber(value, PRODUCT_INFO[product].fractionDigits);
+  const formatTick = (value: number, index: number) => {
+    if (getPatchProduct(product) !== 'VEL') return formatValue(value);
+    const speed = formatValue(Math.abs(value));
+    if (index === 0 && value < 0) return `${speed} toward`;
+    return index === ticks.length - 1 && value > 0 ? `${speed} away` : speed;
+  };
+  const range = `${formatValue(min * factor)} to ${formatValue(max * factor)} ${symbol}`.trim();
+
+  return (
+    <View accessible role="img" aria-label={`Legend: ${range}`}>
+      <ColorBar colorTable={colorTable} height={BAR_HEIGHT} />
+      <View style={styles.labels}>
+        <Text {...LABEL_PROPS} style={styles.unit}>
+          {symbol || product}
+        </Text>
+        {ticks.map(({ value, position }, index) => (
+          <Text key={index} {...LABEL_PROPS} style={[styles.tick, { left: `${position * 100}%` }]}>
+            {formatTick(value, index)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  labels: { marginTop: 2, overflow: 'hidden' },
+  unit: { marginLeft: MARGIN.map },
+  tick: {
+    position: 'absolute',
+    width: TICK_WIDTH,
+    marginLeft: -TICK_WIDTH / 2,
+    textAlign: 'center',
+  },
+});

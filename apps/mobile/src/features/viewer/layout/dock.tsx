@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../../ui/theme';
+import { MARGIN, SPACING } from '../../../ui/tokens';
+import { Legend } from '../controls/legend';
+import { ProductChip } from '../controls/product-picker';
+import { TiltChip } from '../controls/tilt-picker';
+import { useViewerState } from '../viewer-context';
+import { useBottomInset } from './use-bottom-inset';
+
+export interface PanelProps {
+  readouts: ReactNode;
+  chips: ReactNode;
+  playback: ReactNode;
+}
+
+/** The controls under the map on a phone. */
+export function Dock({ readouts, chips, playback }: PanelProps) {
+  const styles = useStyles();
+  const product = useViewerState((state) => state.view.product);
+  return (
+    <View style={[styles.dock, { paddingBottom: useBottomInset() }]}>
+      <Legend product={product} />
+      {readouts}
+      <View style={styles.chips}>
+        <ProductChip />
+        <TiltChip />
+        {chips}
+      </View>
+      {playback}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dock: { backgroundColor: colors.surface },
+  chips: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: MARGIN.map },
+}));

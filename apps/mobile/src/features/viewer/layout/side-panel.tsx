@@ -1,0 +1,55 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Section } from '../../../ui/section';
+import { createThemedStyles } from '../../../ui/theme';
+import { MARGIN, SPACING } from '../../../ui/tokens';
+import { Legend } from '../controls/legend';
+import { ProductOptions } from '../controls/product-picker';
+import { TiltOptions } from '../controls/tilt-picker';
+import { useViewerState } from '../viewer-context';
+import type { PanelProps } from './dock';
+import { useBottomInset } from './use-bottom-inset';
+
+const PANEL_WIDTH = 340;
+
+/** The controls beside the map on a wide screen, with the pickers laid open. */
+export function SidePanel({ readouts, chips, playback }: PanelProps) {
+  const styles = useStyles();
+  const { top, right } = useSafeAreaInsets();
+  const product = useViewerState((state) => state.view.product);
+  const safeAreaStyle = {
+    width: PANEL_WIDTH + right,
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: useBottomInset(),
+  };
+
+  return (
+    <View style={[styles.panel, safeAreaStyle]}>
+      <ScrollView contentContainerStyle={styles.pickers}>
+        <Section title="Product">
+          <ProductOptions />
+        </Section>
+        <Section title="Tilt">
+          <TiltOptions />
+        </Section>
+      </ScrollView>
+      <Legend product={product} />
+      {readouts}
+      <View style={styles.chips}>{chips}</View>
+      {playback}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { borderLeftWidth: 1, borderLeftColor: colors.line, backgroundColor: colors.surface },
+  pickers: { gap: SPACING.lg, padding: MARGIN.page },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+    paddingHorizontal: MARGIN.map,
+  },
+}));

@@ -1,0 +1,27 @@
+import type { Insets } from '@tornado/render/camera';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MARGIN, SIZE } from '../../../ui/tokens';
+
+const MIN_TABLET_WIDTH = 740;
+const MIN_LANDSCAPE_WIDTH = 560;
+
+interface ViewerLayout {
+  /** Tablets and landscape phones get a side panel in place of the dock. */
+  hasSidePanel: boolean;
+  /** The edges of the map that floating controls cover. */
+  mapInsets: Insets;
+}
+
+export function useViewerLayout(): ViewerLayout {
+  const { width, height } = useWindowDimensions();
+  const { top, left } = useSafeAreaInsets();
+  const mapInsets = useMemo(() => {
+    const controlSize = MARGIN.map + SIZE.touchTarget;
+    return { top: top + controlSize, right: 0, bottom: 0, left: left + controlSize };
+  }, [top, left]);
+  const hasSidePanel = width >= (width > height ? MIN_LANDSCAPE_WIDTH : MIN_TABLET_WIDTH);
+  return { hasSidePanel, mapInsets };
+}

@@ -1,0 +1,77 @@
+import { getPatchProduct, type Product } from '@tornado/model/product';
+
+import type { Format } from '../settings/use-format';
+import type { Scan } from './frames/frame-source';
+import { getTiltsDeg } from './frames/timeline';
+
+interface ProductInfo {
+  name: string;
+  /** Fits the dock's chip. */
+  shortName: string;
+  description: string;
+  /** A unit symbol, or `velocity` for m/s shown in the user's unit. */
+  unit: string;
+  fractionDigits: number;
+  isDualPol: boolean;
+}
+
+export const PRODUCT_INFO: Record<Product, ProductInfo> = {
+  REF: {
+    name: 'Reflectivity',
+    shortName: 'Reflectivity',
+    description: 'Where rain and hail are, and how heavy',
+    unit: 'dBZ',
+    fractionDigits: 0,
+    isDualPol: false,
+  },
+  VEL: {
+    name: 'Velocity',
+    shortName: 'Velocity',
+    description: 'Wind toward or away from the radar',
+    unit: 'velocity',
+    fractionDigits: 0,
+    isDualPol: false,
+  },
+  SW: {
+    name: 'Spectrum width',
+    shortName: 'Spectrum width',
+    description: 'How turbulent the wind is',
+    unit: 'velocity',
+    fractionDigits: 0,
+    isDualPol: false,
+  },
+  ZDR: {
+    name: 'Differential reflectivity (ZDR)',
+    shortName: 'ZDR',
+    description: 'High in big raindrops, near zero in hail',
+    unit: 'dB',
+    fractionDigits: 1,
+    isDualPol: true,
+  },
+  CC: {
+    name: 'Correlation coefficient (CC)',
+    shortName: 'Correlation',
+    description: 'High in plain rain, low in possible debris',
+    unit: '',
+    fractionDigits: 2,
+    isDualPol: true,
+  },
+};
+
+/** The unit in which the user reads `product`, and the factor that converts a gate's value to it. */
+export function getDisplayUnit(
+  product: Product,
+  format: Format,
+): { symbol: string; factor: number } {
+  const { unit } = PRODUCT_INFO[product];
+  if (unit !== 'velocity') return { symbol: unit, factor: 1 };
+  return { symbol: format.getUnit(unit).symbol, factor: format.convertQuantity(unit, 1) };
+}
+
+/** Why `scan` cannot show `product`; null if it can, or if its detail has not loaded. */
+export function getUnavailableReason(product: Product, scan: Scan | undefined): string | null {
+  if (!scan?.detail || getTiltsDeg(scan, getPatchProduct(product)).length > 0) return null;
+  return PRODUCT_INFO[product].isDualPol
+    ? 'Needs dual polarization, which this scan lacks'
+    : 'Not recorded in this scan';
+}

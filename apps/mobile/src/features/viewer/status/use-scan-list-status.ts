@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { NetworkError } from '../../../services/api-client';
+import { useIsOnline } from '../../../services/use-device-status';
+import { getScanListQuery } from '../use-frame-loading';
+import { useViewerSession, useViewerState } from '../viewer-context';
+
+export type ScanListStatus = 'loading' | 'offline' | 'failed' | 'empty' | 'loaded';
+
+/** Observes the scan list that the provider fetches. */
+export function useScanListStatus(): { status: ScanListStatus; retryLoading: () => void } {
+  const { source, loader } = useViewerSession();
+  const siteId = useViewerState((state) => state.site.id);
+  const isOnline = useIsOnline();
+  const { data, error, refetch } = useQuery({
+    ...getScanListQuery(source, siteId),
+    enabled: false,
+  });
+
+  const getStatus = (): ScanListStatus => {
+    if ((source.isLive && !isOnline) || error instanceof NetworkError) return 'offline';
+    if (error) return 'failed';
+    if (!data) return 'loading';
+    return data.length === 0 ? 'empty' : 'loaded';
+  };
+  const retryLoading = () => {
+    loader.retryFailedDownloads();
+    void refetch();
+  };
+  return { status: getStatus(), retryLoading };
+}

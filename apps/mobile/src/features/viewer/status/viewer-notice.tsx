@@ -1,0 +1,96 @@
+import { MS_PER_SECOND } from '@tornado/model/units';
+
+import { useCurrentTimeMs } from '../../../services/use-current-time';
+import { Banner } from '../../../ui/banner';
+import { findNearestSite } from '../../sites/nearest-site';
+import type { FrameState } from '../frames/frame-state';
+import { PRODUCT_INFO } from '../products';
+import {
+  useFrameState,
+  useViewerFormat,
+  useViewerSession,
+  useViewerState,
+} from '../viewer-context';
+import { getFreshness, getNewestSweepTimeMs } from './freshness';
+import { useScanListStatus } from './use-scan-list-status';
+
+const CLOCK_INTERVAL_MS = 10 * MS_PER_SECOND;
+
+function findFrameProblem({ scans, frames, statuses, selectedIndex, picture }: FrameState) {
+  if (scans.length === 0) return 'unreadable';
+  if (frames.length === 0) return 'missing-product';
+  if (statuses[selectedIndex] === 'failed') return 'download-failed';
+  return picture?.frame.scan.detail?.problems.length ? 'damaged' : null;
+}
+
+/** Explains the most important reason, if any, why the map is empty, old or incomplete. */
+export function ViewerNotice() {
+  const { source } = useViewerSession();
+  const { formatDuration } = useViewerFormat();
+  const siteId = useViewerState((state) => state.site.id);
+  const { status, retryLoading } = useScanListStatus();
+  const problem = useFrameState(findFrameProblem);
+  const timeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
+  const silenceMs = timeMs - (useFrameState(getNewestSweepTimeMs) ?? timeMs);
+  const retryAction = { label: 'Try again', onPress: retryLoading };
+
+  if (status === 'loading') return null;
+  if (status === 'offline') return <OfflineBanner onRetry={retryLoading} />;
+  if (status === 'failed') {
+    return <Banner tone="error" message={`Can’t get scans from ${siteId}.`} action={retryAction} />;
+  }
+  if (status === 'empty') {
+    const message = source.isLive
+      ? `${siteId} has sent no recent scans. It may be down.`
+      : 'No radar archived for this site and time.';
+    return <OtherSiteBanner message={message} />;
+  }
+  if (problem === 'unreadable') {
+    return <OtherSiteBanner message={`The scans from ${siteId} are too damaged to show.`} />;
+  }
+  if (problem === 'missing-product') return <MissingProductBanner />;
+  if (problem === 'download-failed') {
+    return <Banner tone="error" message="The selected sweep didn’t load." action={retryAction} />;
+  }
+  if (source.isLive && getFreshness(silenceMs) === 'stale') {
+    const message = `Not live: ${siteId} has sent nothing for ${formatDuration(silenceMs)}.`;
+    return <OtherSiteBanner message={message} />;
+  }
+  if (problem === 'damaged') {
+    return <Banner tone="caution" message="Part of this scan is missing. Gaps may hide storms." />;
+  }
+  return null;
+}
+
+function OfflineBanner({ onRetry }: { onRetry: () => void }) {
+  const { formatTime } = useViewerFormat();
+  const timeMs = useFrameState((state) => state.picture?.timeMs);
+  const message =
+    timeMs === undefined
+      ? 'Offline – radar will load when you reconnect'
+      : `Offline – showing data from ${formatTime(timeMs)}`;
+  return <Banner tone="offline" message={message} action={{ label: 'Retry', onPress: onRetry }} />;
+}
+
+function MissingProductBanner() {
+  const productName = useViewerState((state) => PRODUCT_INFO[state.view.product].name);
+  const updateView = useViewerState((state) => state.updateView);
+  return (
+    <Banner
+      message={`${productName} isn’t in these scans.`}
+      action={{ label: 'Show reflectivity', onPress: () => updateView({ product: 'REF' }) }}
+    />
+  );
+}
+
+/** Offers the radar that is next nearest to the area in view. */
+function OtherSiteBanner({ message }: { message: string }) {
+  const siteId = useViewerState((state) => state.site.id);
+  const camera = useViewerState((state) => state.view.camera);
+  const selectSite = useViewerState((state) => state.selectSite);
+  const otherSite = findNearestSite(camera, siteId);
+  const action = otherSite
+    ? { label: `Use ${otherSite.id}`, onPress: () => selectSite(otherSite, camera) }
+    : undefined;
+  return <Banner tone="caution" message={message} action={action} />;
+}

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { RadarView } from '@tornado/model/radar-view';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Dimensions } from 'react-native';
+
+import { useIsForeground } from '../../services/use-device-status';
+import type { FrameSource } from './frames/frame-source';
+import { useFrameLoading } from './use-frame-loading';
+import { useLoopTimer } from './use-loop-timer';
+import { useViewerCamera } from './use-viewer-camera';
+import { ViewerContext } from './viewer-context';
+import { createViewerSession } from './viewer-session';
+
+interface ViewerProviderProps {
+  /** `source` and `initialView` are read once. Change the provider's `key` to replace them. */
+  source: FrameSource;
+  initialView: RadarView;
+  children: ReactNode;
+}
+
+/** Owns one viewer's state. It loads and plays only while its screen is visible. */
+export function ViewerProvider({ source, initialView, children }: ViewerProviderProps) {
+  const [session] = useState(() =>
+    createViewerSession(source, initialView, Dimensions.get('window')),
+  );
+  const isForeground = useIsForeground();
+  const isVisible = useIsFocused() && isForeground;
+  const camera = useViewerCamera(session.viewerStore);
+  useFrameLoading(session, isVisible);
+  useLoopTimer(session, isVisible);
+
+  const value = useMemo(() => ({ ...session, camera }), [session, camera]);
+  return <ViewerContext value={value}>{children}</ViewerContext>;
+}
