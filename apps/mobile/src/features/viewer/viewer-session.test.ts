@@ -69,7 +69,7 @@ describe('load order', () => {
 
   it('finishes loading at every frame of a timeline larger than the cache', async () => {
     const details = createScanDetails(12, { tiltsDeg: [0.5, 1, 0.5, 2, 0.5, 3, 0.5] });
-    const { session, source } = startSession(details, { ...WIDE_CAMERA, zoom: 7 });
+    const { session, source } = startSession(details, { ...WIDE_CAMERA, zoom: 7.4 });
     await source.settleAll();
     for (let frameIndex = 0; frameIndex < 48; frameIndex++) {
       selectFrame(session, frameIndex);

@@ -1,7 +1,7 @@
 import type { Patch } from '@tornado/model/patch';
 import { formatPatchRegion, type PatchRegion } from '@tornado/model/patch-window';
 import { getPatchProduct, type Product } from '@tornado/model/product';
-import { getPatchPath, type ScanDetail } from '@tornado/model/radar-api';
+import { getPatchPath } from '@tornado/model/radar-api';
 import { getPaneProducts } from '@tornado/model/radar-view';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -16,6 +16,7 @@ import {
   type Picture,
 } from './frame-state';
 import { getFirstRegion, planLoading, type Resource } from './load-plan';
+import { ScanCatalog } from './scan-catalog';
 import { SweepCache, type SweepAddress } from './sweep-cache';
 import { buildFrames, findCut, findFrameIndex, type Frame } from './timeline';
 import { getVisibleWindow } from './visible-window';
@@ -28,8 +29,7 @@ export class FrameLoader {
   private readonly source: FrameSource;
   private readonly cache = new SweepCache();
   private readonly queue = new DownloadQueue(() => this.update());
-  private scans: Scan[] = [];
-  private unreadableScanKeys = new Set<string>();
+  private catalog: ScanCatalog;
   private frames: Frame[] = [];
   private frameInputs: unknown[] = [];
   private isStarted = false;
@@ -37,8 +37,9 @@ export class FrameLoader {
   constructor(viewerStore: ViewerStore, source: FrameSource) {
     this.viewerStore = viewerStore;
     this.source = source;
+    this.catalog = new ScanCatalog(viewerStore.getState().site.id);
     viewerStore.subscribe((state, previous) => {
-      if (state.site !== previous.site) this.scans = [];
+      if (state.site !== previous.site) this.catalog = new ScanCatalog(state.site.id);
       this.update();
     });
   }
@@ -56,11 +57,8 @@ export class FrameLoader {
 
   /** Replaces the scan list, keeping the details already loaded, and retries failed downloads. */
   setScans(siteId: string, scans: Scan[]): void {
-    if (siteId !== this.viewerStore.getState().site.id) return;
-    const details = new Map(this.scans.map((scan) => [this.getScanKey(scan), scan.detail]));
-    this.scans = scans
-      .filter((scan) => !this.unreadableScanKeys.has(this.getScanKey(scan)))
-      .map((scan) => ({ ...scan, detail: scan.detail ?? details.get(this.getScanKey(scan)) }));
+    if (siteId !== this.catalog.siteId) return;
+    this.catalog.setScans(scans);
     this.retryFailedDownloads();
   }
 
@@ -87,7 +85,7 @@ export class FrameLoader {
     const drawnFrame = statuses[drawnIndex] === 'loaded' ? frames[drawnIndex] : undefined;
 
     this.frameStore.setState({
-      scans: this.scans,
+      scans: this.catalog.scans,
       frames,
       statuses: shallow(statuses, previous.statuses) ? previous.statuses : statuses,
       selectedIndex,
@@ -98,7 +96,7 @@ export class FrameLoader {
   /** Memoised, so that a frame step does not render the timeline's track again. */
   private getFrames(): Frame[] {
     const { product, tiltDeg } = this.viewerStore.getState().view;
-    const inputs = [this.scans, getPatchProduct(product), tiltDeg] as const;
+    const inputs = [this.catalog.scans, getPatchProduct(product), tiltDeg] as const;
     if (!shallow<readonly unknown[]>(inputs, this.frameInputs)) {
       this.frameInputs = [...inputs];
       this.frames = buildFrames(...inputs);
@@ -108,12 +106,13 @@ export class FrameLoader {
 
   private getStatus(frame: Frame, firstRegion: PatchRegion): FrameStatus {
     const sweep = this.getSweep(frame, this.viewerStore.getState().view.product);
-    if (!sweep) return this.queue.hasFailed(this.getScanKey(frame.scan)) ? 'failed' : 'loading';
+    if (!sweep) return this.queue.hasFailed(this.catalog.getKey(frame.scan)) ? 'failed' : 'loading';
     if (this.cache.hasRegion(sweep, firstRegion) || this.cache.hasRegion(sweep, 'overview')) {
       return 'loaded';
     }
+    // Until the detail arrives, cut 0 is a guess, and may simply lack the product.
     const isDetailPending =
-      !frame.scan.detail && !this.queue.hasFailed(this.getScanKey(frame.scan));
+      !frame.scan.detail && !this.queue.hasFailed(this.catalog.getKey(frame.scan));
     const key = getPatchPath({ ...sweep, region: formatPatchRegion(firstRegion) });
     return this.queue.hasFailed(key) && !isDetailPending ? 'failed' : 'loading';
   }
@@ -149,17 +148,11 @@ export class FrameLoader {
 
   private listDetailDownloads(scan: Scan): Download[] {
     if (scan.detail) return [];
-    const siteId = this.viewerStore.getState().site.id;
-    const key = this.getScanKey(scan);
+    const { catalog, source } = this;
     const run = async (signal: AbortSignal) => {
-      const detail = await this.source.fetchScanDetail(siteId, scan, signal);
-      if (!detail) this.unreadableScanKeys.add(key);
-      this.scans = this.scans.flatMap((other) => {
-        if (this.getScanKey(other) !== key) return other;
-        return detail ? { ...other, detail } : [];
-      });
+      catalog.setDetail(scan, await source.fetchScanDetail(catalog.siteId, scan, signal));
     };
-    return [{ key, run }];
+    return [{ key: catalog.getKey(scan), run }];
   }
 
   private listPatchDownloads(frame: Frame, region: PatchRegion): Download[] {
@@ -179,12 +172,8 @@ export class FrameLoader {
     const patchProduct = getPatchProduct(product);
     const cut = findCut(frame);
     if (frame.cutIndex === null || (cut && !(patchProduct in cut.sweepTimesMs))) return null;
-    const siteId = this.viewerStore.getState().site.id;
+    const { siteId } = this.catalog;
     const { scanId, revision } = frame.scan;
     return { siteId, scanId, revision, cutIndex: frame.cutIndex, product: patchProduct };
-  }
-
-  private getScanKey({ scanId, revision }: Scan): string {
-    return `${this.viewerStore.getState().site.id}/${scanId}/${revision}`;
   }
 }

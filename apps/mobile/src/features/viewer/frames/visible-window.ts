@@ -5,8 +5,8 @@ import { clamp, getMetersPerPoint, getVisibleBounds, type Size } from '@tornado/
 import { getSlantRangeM } from '@tornado/science/beam-geometry';
 import { getAzimuthDifferenceDeg, getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
 
-/** Above this scale an overview's 1 km gates span under two points, so finer gates add nothing. */
-const MAX_WINDOW_METERS_PER_POINT = 550;
+/** Above this scale an overview's 1 km gates span under 2.5 points, so finer gates add little. */
+const MAX_WINDOW_METERS_PER_POINT = 400;
 
 /** The part of a sweep in view, or null if the overview is enough or the radar is out of view. */
 export function getVisibleWindow(
