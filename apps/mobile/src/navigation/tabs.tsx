@@ -3,9 +3,11 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RadarScreen } from '../features/radar/radar-screen';
 import { ErrorBoundary } from '../ui/error-boundary';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -53,6 +55,7 @@ export function Tabs() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
+      <Tab.Screen name="Radar" component={RadarScreen} options={createTabOptions(Radar)} />
       <Tab.Screen name="Settings" component={SettingsScreen} options={createTabOptions(Settings)} />
     </Tab.Navigator>
   );

@@ -11,7 +11,7 @@ import { getTileZoom, type TileSet } from '@tornado/render/tile-layer';
 import { decodeTile, disposeTile, type DecodedTile } from '@tornado/render/vector-tile';
 import { LRUCache } from 'lru-cache';
 
-import { DownloadQueue, type Download } from '../viewer/frames/download-queue';
+import { DownloadQueue, type Download } from '../../services/download-queue';
 import type { TileClient, TileMetadata } from './tile-client';
 
 const MAX_MEMORY_BYTES = 24 * 1024 * 1024;

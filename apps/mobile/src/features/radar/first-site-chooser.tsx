@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocation } from '../../services/use-location';
-import { MapView, type MapPressEvent } from '../map/map-view';
+import { MapView, type MapPress } from '../map/map-view';
 import { useMapCamera } from '../map/use-map-camera';
 import { useSiteOverlay } from '../map/use-site-overlay';
 import { findNearestSite } from '../sites/nearest-site';
@@ -31,7 +31,7 @@ export function FirstSiteChooser({ onChoose }: { onChoose: (view: RadarView) => 
   const needsManualChoice = permission !== undefined && !isLocating && !nearestSite;
   const isPickerOpen = pickerState === 'automatic' ? needsManualChoice : pickerState === 'open';
 
-  const handleMapPress = ({ markerId }: MapPressEvent) => {
+  const handleMapPress = ({ markerId }: MapPress) => {
     const site = markerId === undefined ? undefined : findSite(markerId);
     if (site) onChoose(createRadarView(site));
   };

@@ -1,10 +1,10 @@
 import type { MapOverlay } from '@tornado/render/overlay';
 
-import type { MapPressEvent } from '../map/map-view';
+import type { MapPress } from '../map/map-view';
 
 /** What a feature adds to the map. Memoise it: a new overlay is recorded and drawn again. */
 export interface MapLayer {
   overlay: MapOverlay;
   /** Returns true if it handled the tap. Layers are asked from the top down. */
-  onPress?: (event: MapPressEvent) => boolean;
+  onPress?: (event: MapPress) => boolean;
 }

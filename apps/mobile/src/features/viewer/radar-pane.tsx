@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useLocation } from '../../services/use-location';
-import { MapView, type MapPressEvent } from '../map/map-view';
+import { MapView, type MapPress } from '../map/map-view';
 import type { MapLayer } from './map-layer';
 import { PRODUCT_INFO } from './products';
 import { useColorTable } from './use-color-table';
@@ -33,7 +33,7 @@ export function RadarPane({ paneIndex, product, layers, insets }: RadarPaneProps
   );
   const overlays = useMemo(() => layers.map((layer) => layer.overlay), [layers]);
 
-  const handlePress = (event: MapPressEvent) => {
+  const handlePress = (event: MapPress) => {
     for (const layer of [...layers].reverse()) {
       if (layer.onPress?.(event)) return;
     }

@@ -1,11 +1,12 @@
 import type { MapCamera } from '@tornado/model/radar-view';
 import { useEffect, useRef } from 'react';
 
-import { useMapCamera, type MapCameraController } from '../map/use-map-camera';
+import type { CameraController } from '../map/camera-controller';
+import { useMapCamera } from '../map/use-map-camera';
 import type { ViewerStore } from './viewer-store';
 
 /** Keeps the map's camera and `view.camera` equal, whichever of them changes. */
-export function useViewerCamera(viewerStore: ViewerStore): MapCameraController {
+export function useViewerCamera(viewerStore: ViewerStore): CameraController {
   const settledCameraRef = useRef<MapCamera>(undefined);
   const camera = useMapCamera(viewerStore.getInitialState().view.camera, (settledCamera) => {
     settledCameraRef.current = settledCamera;

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { MapCameraController } from '../map/use-map-camera';
+import type { CameraController } from '../map/camera-controller';
 import { useFormat, type Format } from '../settings/use-format';
 import type { FrameState } from './frames/frame-state';
 import type { ViewerSession } from './viewer-session';
@@ -9,7 +9,7 @@ import type { ViewerState } from './viewer-store';
 
 interface ViewerContextValue extends ViewerSession {
   /** Shared by all panes. `view.camera` follows it whenever it comes to rest. */
-  camera: MapCameraController;
+  camera: CameraController;
 }
 
 export const ViewerContext = createContext<ViewerContextValue | undefined>(undefined);

@@ -6,8 +6,8 @@ import { getPaneProducts } from '@tornado/model/radar-view';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { DownloadQueue, type Download } from '../../../services/download-queue';
 import type { ViewerStore } from '../viewer-store';
-import { DownloadQueue, type Download } from './download-queue';
 import type { FrameSource, Scan } from './frame-source';
 import {
   INITIAL_FRAME_STATE,

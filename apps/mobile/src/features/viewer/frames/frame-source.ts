@@ -2,9 +2,7 @@ import type { Patch } from '@tornado/model/patch';
 import type { PatchAddress, ScanDetail, ScanSummary } from '@tornado/model/radar-api';
 
 /** A volume scan. Its cuts are unknown until `detail` has loaded. */
-export interface Scan extends ScanSummary {
-  detail?: ScanDetail;
-}
+export type Scan = ScanSummary;
 
 /** Where a viewer's radar data comes from. Scan details and patches must be immutable. */
 export interface FrameSource {
@@ -14,7 +12,7 @@ export interface FrameSource {
   isLive: boolean;
   /** Oldest first. */
   fetchScans(siteId: string, signal: AbortSignal): Promise<Scan[]>;
-  /** Resolves to null if the scan is missing or unreadable; rejects if a retry could succeed. */
-  fetchScanDetail(siteId: string, scan: Scan, signal: AbortSignal): Promise<ScanDetail | null>;
+  /** An unreadable scan has no cuts. */
+  fetchScanDetail(siteId: string, scan: Scan, signal: AbortSignal): Promise<ScanDetail>;
   fetchPatch(address: PatchAddress, signal: AbortSignal): Promise<Patch>;
 }

@@ -7,7 +7,7 @@ export class ScanCatalog {
   readonly siteId: string;
   /** The readable scans, oldest first. Replaced, never mutated, on a change. */
   scans: Scan[] = [];
-  private readonly unreadableKeys = new Set<string>();
+  private listedScans: Scan[] = [];
 
   constructor(siteId: string) {
     this.siteId = siteId;
@@ -18,19 +18,17 @@ export class ScanCatalog {
   }
 
   setScans(scans: Scan[]): void {
-    const details = new Map(this.scans.map((scan) => [this.getKey(scan), scan.detail]));
-    this.scans = scans
-      .filter((scan) => !this.unreadableKeys.has(this.getKey(scan)))
-      .map((scan) => ({ ...scan, detail: scan.detail ?? details.get(this.getKey(scan)) }));
+    const details = new Map(this.listedScans.map((scan) => [this.getKey(scan), scan.detail]));
+    this.listedScans = scans.map((scan) => ({
+      ...scan,
+      detail: scan.detail ?? details.get(this.getKey(scan)),
+    }));
+    this.scans = this.listedScans.filter(({ detail }) => !detail || detail.cuts.length > 0);
   }
 
-  /** A null `detail` removes the scan until its revision changes. */
-  setDetail(scan: Scan, detail: ScanDetail | null): void {
-    const key = this.getKey(scan);
-    if (!detail) this.unreadableKeys.add(key);
-    this.scans = this.scans.flatMap((other) => {
-      if (this.getKey(other) !== key) return other;
-      return detail ? { ...other, detail } : [];
-    });
+  setDetail({ scanId }: Scan, detail: ScanDetail): void {
+    this.setScans(
+      this.listedScans.map((scan) => (scan.scanId === scanId ? { ...scan, detail } : scan)),
+    );
   }
 }

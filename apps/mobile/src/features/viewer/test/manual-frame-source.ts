@@ -76,10 +76,11 @@ export function createManualFrameSource(details) {
     isLive: true,
     fetchScans: async () => details.map(getScanSummary),
     fetchScanDetail: (_siteId, { scanId }, signal) =>
-      createRequest(`scan ${getScanIndex(scanId)} detail`, signal, () => {
-        const detail = details[getScanIndex(scanId)];
-        return detail.cuts.length > 0 ? detail : null;
-      }),
+      createRequest(
+        `scan ${getScanIndex(scanId)} detail`,
+        signal,
+        () => details[getScanIndex(scanId)],
+      ),
     fetchPatch: (address, signal) => {
       const { scanId, cutIndex, product, region } = address;
       const name = `scan ${getScanIndex(scanId)} cut ${cutIndex} ${product} ${region}`;
