@@ -5,6 +5,7 @@ import { createSimulator } from '../simulation/simulator.ts';
 import { registerFaults } from './faults.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
 import { registerBucket } from './s3-bucket.ts';
+import { registerTiles, TILE_JSON_PATH } from './tiles.ts';
 
 export interface WeatherServerOptions {
   clock: Clock;
@@ -25,6 +26,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   app.addHook('onClose', () => simulator.stop());
 
   registerBucket(app, '/level2', createLevel2Bucket(clock, simulator));
+  await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   return {
@@ -32,7 +34,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     /** The server settings that point each upstream client here. */
     environment: {
       LEVEL2_BUCKET_URL: `${url}/level2`,
-      MAP_TILEJSON_URL: `${url}/tiles/planet`,
+      MAP_TILEJSON_URL: `${url}${TILE_JSON_PATH}`,
     },
     /** The path and query of every request received, in order. */
     requestUrls,
