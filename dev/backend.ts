@@ -4,11 +4,16 @@ import { systemClock } from '@tornado/server/system-clock';
 import { createTemporaryDatabase } from './database.ts';
 import { startWeatherServer } from './weather/server.ts';
 
+interface BackendOptions extends Partial<ServerOptions> {
+  /** Leaves the weather feeds at their real addresses. Only `npm run dev:live` sets it. */
+  hasLiveWeather?: boolean;
+}
+
 /**
  * Starts the real server on a free port with a stand-in behind every upstream. Unless
  * `environment` names a DATABASE_URL, it runs on a temporary database that `stop` drops.
  */
-export async function startBackend(options: Partial<ServerOptions> = {}) {
+export async function startBackend({ hasLiveWeather = false, ...options }: BackendOptions = {}) {
   const { clock = systemClock } = options;
   await using cleanup = new AsyncDisposableStack();
 
@@ -23,12 +28,12 @@ export async function startBackend(options: Partial<ServerOptions> = {}) {
   cleanup.defer(weather.stop);
 
   const environment = {
-    DATABASE_URL: databaseUrl,
     PORT: '0',
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
-    ...weather.environment,
+    ...(hasLiveWeather ? {} : weather.environment),
     ...options.environment,
+    DATABASE_URL: databaseUrl,
   };
   const server = await startServer({ ...options, environment, clock });
   cleanup.defer(server.stop);
