@@ -4,6 +4,7 @@ import { MOMENT_NAMES, type Sweep } from '@tornado/model/volume';
 import { dealiasVolume } from '@tornado/science/dealias/dealias';
 import { getMomentField } from '@tornado/science/polar-field';
 
+import { describeCouplets } from './couplets.ts';
 import { listGateValues, summarizeField } from './field-summary.ts';
 import type { Inspector, InspectRequest } from './inspector.ts';
 
@@ -13,7 +14,7 @@ export const level2Inspector: Inspector = {
   inspect: inspectLevel2,
 };
 
-async function inspectLevel2({ bytes, includesGates }: InspectRequest) {
+async function inspectLevel2({ inputPath, bytes, includesGates }: InspectRequest) {
   const decodeStartMs = performance.now();
   const { volume, problems } = await decodeLevel2(bytes);
   const dealiasStartMs = performance.now();
@@ -28,7 +29,8 @@ async function inspectLevel2({ bytes, includesGates }: InspectRequest) {
     const dealiasedMps = includesGates && velocityField ? listGateValues(velocityField) : undefined;
     return { ...describeSweep(sweep), dealiasedMps };
   });
-  return { ...volume, sweeps, problems, timingsMs };
+  const couplets = describeCouplets(volume, velocityFields, inputPath);
+  return { ...volume, sweeps, couplets, problems, timingsMs };
 }
 
 function describeSweep(sweep: Sweep) {

@@ -11,7 +11,7 @@ export type RotationKind = z.infer<typeof rotationKindSchema>;
 const rotationSenseSchema = z.enum(['cyclonic', 'anticyclonic']);
 export type RotationSense = z.infer<typeof rotationSenseSchema>;
 
-/** A circulation as measured on one cut, centred between its two velocity extremes. */
+/** A circulation as measured on one cut, at the centre of the vortex fitted there. */
 const rotationRingSchema = latLonSchema.extend({
   cutIndex: z.int().nonnegative(),
   tiltDeg: z.number(),
@@ -23,6 +23,8 @@ const rotationRingSchema = latLonSchema.extend({
   /** Maximum outbound plus maximum inbound, from unsmoothed gates. */
   deltaVMps: z.number().nonnegative(),
   kind: rotationKindSchema,
+  /** The extremes within 2.5 km of the centre; the ring's own when nothing there is stronger. */
+  mesocyclone: z.object({ radiusM: z.number().nonnegative(), deltaVMps: z.number().nonnegative() }),
 });
 export type RotationRing = z.infer<typeof rotationRingSchema>;
 
@@ -30,6 +32,8 @@ export type RotationRing = z.infer<typeof rotationRingSchema>;
 const possibleDebrisSchema = z.object({
   cutIndex: z.int().nonnegative(),
   tiltDeg: z.number(),
+  /** The centre of the circulation, which the gates were searched around. */
+  center: latLonSchema,
   beamHeightM: z.number(),
   gateCount: z.int().positive(),
   minCorrelation: z.number(),
@@ -49,14 +53,17 @@ const rotationEvidenceSchema = z.object({
   /** Ground-relative radial velocities, positive away from the radar. They may share a sign. */
   minVelocityMps: z.number(),
   maxVelocityMps: z.number(),
-  /** Quality-controlled gates in the inbound and outbound halves together. */
+  /** Quality-controlled gates in and just around the core. */
   gateCount: z.int().nonnegative(),
+  /** The fraction of the local velocity variance that an ideal vortex explains, 0.5 to 1. */
+  explainedVariance: z.number(),
+  /** Within 4 km of the centre. */
   maxReflectivityDbz: z.number(),
   /** False without dual-pol data, where an empty `possibleDebris` says nothing. */
   hasCorrelationData: z.boolean(),
 });
 
-/** One marker. Its position, time, range and beam height are those of its lowest ring. */
+/** One marker. Its position and time are those of the lowest tilt that it was detected on. */
 const circulationSchema = latLonSchema.extend({
   kind: rotationKindSchema,
   sense: rotationSenseSchema,

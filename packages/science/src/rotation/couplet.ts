@@ -1,0 +1,93 @@
+// Measures the couplet at one shear segment. Detection and vertical tracing both use it.
+import type { RotationSense } from '@tornado/model/rotation';
+import { RADIANS_PER_DEGREE } from '@tornado/model/units';
+
+import { KINDS_STRONGEST_FIRST, SHEAR_SIGN } from './criteria.ts';
+import { findStrongestPair, type GatePair } from './gate-pair.ts';
+import { addOffset, getGatesAround, type PolarPosition, type WindowGate } from './gate-window.ts';
+import type { CleanCut } from './quality-control.ts';
+import type { ShearSegment } from './shear-segments.ts';
+import { fitVortex, getVortexVelocityMps, type VortexFit } from './vortex-fit.ts';
+
+/** The fit needs the flow around the core too: six gates each way, and two radials each side. */
+const MIN_WINDOW_RADIUS_M = 1500;
+const MIN_WINDOW_RADIUS_RADIALS = 1.7;
+
+/** Ample for six parameters. Near the radar a window holds thousands of gates. */
+const MAX_FITTED_GATE_COUNT = 300;
+
+/** A vortex at the tip of a hook has echo on about half of its window. Clutter is patchier. */
+const MIN_ECHO_COVERAGE = 0.4;
+
+/** Real velocity peaks lie up to a few gates outside the core of the fitted, symmetric vortex. */
+const CORE_MARGIN_M = 750;
+
+/** Below this ratio of fitted to measured ΔV, the two gates are outliers and not the vortex. */
+const MIN_FITTED_DELTA_V_FRACTION = 0.6;
+
+/** The position is the fitted centre, which the gates' offsets are relative to. */
+export interface Couplet extends PolarPosition, GatePair {
+  cut: CleanCut;
+  sense: RotationSense;
+  fit: VortexFit;
+  coreGates: WindowGate[];
+}
+
+export function getGateAreaM2(cut: CleanCut, slantRangeM: number): number {
+  return getRadialSpacingM(cut, slantRangeM) * cut.velocity.gateSpacingM;
+}
+
+/** The distance between adjacent radials at `slantRangeM`. */
+function getRadialSpacingM(cut: CleanCut, slantRangeM: number): number {
+  return slantRangeM * cut.velocitySweep.azimuthSpacingDeg * RADIANS_PER_DEGREE;
+}
+
+/** Null when the fitted vortex turns against the segment's sense, or is below meso level. */
+export function measureCouplet(
+  cut: CleanCut,
+  segment: ShearSegment,
+  fit: VortexFit,
+): Couplet | null {
+  const { sense } = segment;
+  if (Math.sign(fit.rotationMps) !== SHEAR_SIGN[sense]) return null;
+
+  const center = addOffset(segment, fit);
+  const marginM = Math.max(CORE_MARGIN_M, getRadialSpacingM(cut, center.slantRangeM));
+  const coreGates = getGatesAround(cut.velocity, center, fit.radiusM + marginM);
+  const fittedMps = coreGates.map((gate) => getVortexVelocityMps(fit, gate));
+  const fittedDeltaVMps = Math.max(...fittedMps) - Math.min(...fittedMps);
+
+  for (const kind of KINDS_STRONGEST_FIRST) {
+    const pair = findStrongestPair(coreGates, fit.backgroundMps, sense, kind);
+    if (pair && fittedDeltaVMps >= MIN_FITTED_DELTA_V_FRACTION * pair.deltaVMps) {
+      return { ...center, ...pair, cut, sense, fit, coreGates };
+    }
+  }
+  return null;
+}
+
+/** Null when the segment has too little echo around it. */
+export function fitVortexAt(cut: CleanCut, segment: ShearSegment): VortexFit | null {
+  const { gateSpacingM } = cut.velocity;
+  const radialSpacingM = getRadialSpacingM(cut, segment.slantRangeM);
+  const windowRadiusM = Math.max(
+    segment.widthM,
+    MIN_WINDOW_RADIUS_M,
+    MIN_WINDOW_RADIUS_RADIALS * radialSpacingM,
+  );
+  const gates = getGatesAround(cut.velocity, segment, windowRadiusM);
+  const echoAreaM2 = gates.length * getGateAreaM2(cut, segment.slantRangeM);
+  if (echoAreaM2 < MIN_ECHO_COVERAGE * Math.PI * windowRadiusM ** 2) return null;
+
+  // A core narrower than the gate grid is not resolved.
+  const minRadiusM = Math.max(radialSpacingM, gateSpacingM) / 2;
+  const stride = Math.ceil(gates.length / MAX_FITTED_GATE_COUNT);
+  return fitVortex(
+    gates.filter((_, index) => index % stride === 0),
+    { acrossM: 0, alongM: 0, radiusM: Math.max(minRadiusM, segment.widthM / 2) },
+    ({ acrossM, alongM, radiusM }) =>
+      radiusM >= minRadiusM &&
+      radiusM <= windowRadiusM &&
+      Math.hypot(acrossM, alongM) <= windowRadiusM / 2,
+  );
+}
