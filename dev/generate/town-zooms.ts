@@ -6,13 +6,13 @@ import { getWorldSize, MAX_ZOOM, MIN_ZOOM, projectToWorld, type Box } from '@tor
 import RBush from 'rbush';
 
 /** The space that a town keeps to itself, in screen points. */
-const CHARACTER_WIDTH = 7.5;
-const HORIZONTAL_PADDING = 44;
-const RESERVED_HEIGHT = 72;
+const CHARACTER_WIDTH = 7;
+const HORIZONTAL_PADDING = 26;
+const RESERVED_HEIGHT = 50;
 
 /** Keeps villages off the continental view, even where there is room for them. */
 function getMinPopulation(zoom: number): number {
-  return zoom >= 9 ? 0 : 1_000_000 / 4.5 ** (zoom - MIN_ZOOM);
+  return zoom >= 9 ? 0 : 800_000 / 4 ** (zoom - MIN_ZOOM);
 }
 
 function getReservedBox(town: Town, zoom: number): Box {
@@ -36,9 +36,15 @@ for (let zoomTenths = MIN_ZOOM * 10; zoomTenths < MAX_ZOOM * 10; zoomTenths++) {
   for (const town of towns) {
     if (minZoomTenthsByTown.has(town) || town.population < getMinPopulation(zoom)) continue;
     const box = getReservedBox(town, zoom);
-    if (!reservedBoxes.collides(box)) minZoomTenthsByTown.set(town, zoomTenths);
-    // A blocked town reserves its space too, so that a suburb never appears before its city.
-    reservedBoxes.insert(box);
+    if (reservedBoxes.collides(box)) {
+      // Reserving a blocked town's centre keeps its smaller neighbours from appearing before it.
+      const x = (box.minX + box.maxX) / 2;
+      const y = (box.minY + box.maxY) / 2;
+      reservedBoxes.insert({ minX: x, minY: y, maxX: x, maxY: y });
+    } else {
+      reservedBoxes.insert(box);
+      minZoomTenthsByTown.set(town, zoomTenths);
+    }
   }
 }
 

@@ -38,7 +38,7 @@ const DEFAULT_DARK: ProductTables = {
     MPS_PER_KNOT,
   ),
   SW: createTable(
-    '0 1C2633, 6 2A4468, 12 5B58A6, 18 B0569E, 24 EE6F55, 30 FBB84A, 40 FFF6D0',
+    '0 1C2633, 6 1F4560, 12 2B8A8C, 18 C9C25A, 24 F5923A, 30 E8483C, 40 FFE3F1',
     MPS_PER_KNOT,
   ),
   ZDR: createTable(
@@ -63,7 +63,7 @@ const DEFAULT_LIGHT: ProductTables = {
     MPS_PER_KNOT,
   ),
   SW: createTable(
-    '0 DDE2E6, 6 B4C8E2, 12 9490D2, 18 C765AE, 24 E8553F, 30 A8142F, 40 4F0A38',
+    '0 DDE2E6, 6 B1CFDE, 12 63B5AC, 18 E3CF55, 24 F08A34, 30 C9252F, 40 4F0A38',
     MPS_PER_KNOT,
   ),
   ZDR: createTable(

@@ -54,9 +54,9 @@ export function buildMarkerPicture(
 ): AnchoredPicture {
   const { marker, anchor, labelPlacement } = placed;
   const labelId = labelPlacement && getObjectId(marker.label);
-  const keyParts = ['marker', getObjectId(marker.symbol), labelId, labelPlacement?.side];
+  const { minX, minY, maxX, maxY } = labelPlacement?.box ?? getSquareBox(marker.symbol.radius);
+  const keyParts = ['marker', getObjectId(marker.symbol), labelId, minX, minY];
   const picture = pictures.getOrRecord(keyParts, () => {
-    const { minX, minY, maxX, maxY } = labelPlacement?.box ?? getSquareBox(marker.symbol.radius);
     const bounds = getSquareBox(Math.max(-minX, -minY, maxX, maxY) + PICTURE_PADDING);
     return recordPicture(context, bounds, (painter) => {
       drawLabel(painter, placed);

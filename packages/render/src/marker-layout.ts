@@ -6,6 +6,8 @@ import { projectToRegion, type LayoutRegion } from './layout-region.ts';
 import type { LabelSide, MapMarker, MarkerLabel } from './overlay.ts';
 
 const LABEL_GAP = 3;
+/** A town under a marker is the one that matters most, so its name moves this far out to stay. */
+const COVERED_TOWN_RADIUS = 20;
 const ALL_SIDES: LabelSide[] = ['right', 'left', 'above', 'below'];
 
 export interface PlacedMarker {
@@ -69,11 +71,11 @@ export function layOutMarkers(
   const collisions = new CollisionIndex(region);
   const placedMarkers: PlacedMarker[] = [];
 
-  function placeLabel({ marker: { label, symbol }, anchor }: PlacedMarker) {
+  function placeLabel({ marker: { label, symbol }, anchor }: PlacedMarker, radius = symbol.radius) {
     if (!label || region.zoom < (label.minZoom ?? 0)) return undefined;
     const size = measureLabel(label);
     for (const side of label.sides ?? ALL_SIDES) {
-      const box = getLabelBox(side, size, symbol.radius);
+      const box = getLabelBox(side, size, radius);
       if (!collisions.isFree(anchor, box)) continue;
       collisions.reserveBox(anchor, box);
       return { side, box };
@@ -94,8 +96,8 @@ export function layOutMarkers(
   const placedTowns: PlacedMarker[] = [];
   for (const marker of towns) {
     const anchor = projectToWorld(marker.position);
-    if (!collisions.isFree(anchor, getSquareBox(marker.symbol.radius))) continue;
-    const labelPlacement = placeLabel({ marker, anchor });
+    const labelPlacement =
+      placeLabel({ marker, anchor }) ?? placeLabel({ marker, anchor }, COVERED_TOWN_RADIUS);
     if (labelPlacement) placedTowns.push({ marker, anchor, labelPlacement });
   }
   return { markers: placedMarkers, towns: placedTowns };

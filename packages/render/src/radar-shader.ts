@@ -116,6 +116,17 @@ float4 getCatmullRomWeights(float t) {
     t * t * (t - 1.0));
 }
 
+float4 getBSplineWeights(float t) {
+  float s = 1.0 - t;
+  return float4(s * s * s, 4.0 - t * t * (6.0 - 3.0 * t), 4.0 - s * s * (6.0 - 3.0 * s), t * t * t) / 6.0;
+}
+
+// Super-resolution cells are finer than the beam and noisy, so a B-spline averages them. Coarser
+// cells get Catmull-Rom, which passes through every value and so keeps the peaks.
+float4 getCubicWeights(float t, bool isSuperResolution) {
+  return isSuperResolution ? getBSplineWeights(t) : getCatmullRomWeights(t);
+}
+
 // Returns (code, opacity). A flag never enters the sum: it is replaced by the mean of the nearest
 // values, and a below-threshold one only rounds off the echo's outline. The result is clamped to
 // the gates that were read, so smoothing cannot show a peak that the radar did not measure.
@@ -134,8 +145,8 @@ float2 interpolateCode(float2 position) {
   rows[0] = readFourGates(cell + float2(0.0, -1.0));
   rows[3] = readFourGates(cell + float2(0.0, 2.0));
   float4 mean = float4(dot(bilinear, nearest) / bilinearSum);
-  float4 gateWeights = getCatmullRomWeights(t.x);
-  float4 rowWeights = getCatmullRomWeights(t.y);
+  float4 gateWeights = getCubicWeights(t.x, gateSpacingM < 400.0);
+  float4 rowWeights = getCubicWeights(t.y, azimuthStepDeg < 0.75);
   float4 lowest = mean;
   float4 highest = mean;
   float code = 0.0;

@@ -74,7 +74,7 @@ export function drawWaterFill(painter: Painter, region: LayoutRegion, tiles: Vis
 export function drawTileLines(painter: Painter, region: LayoutRegion, tiles: VisibleTile[]): void {
   const { theme } = painter.context;
   const { zoom } = region;
-  const widthScale = clamp(1 + (zoom - 9) * 0.16, 0.4, 2);
+  const widthScale = clamp(1 + (zoom - 9) * 0.22, 0.25, 2);
   const drawLines = (featureClass: FeatureClass, color: string, width: number) =>
     drawFeatures(painter, region, tiles, featureClass, { color, width: width * widthScale });
 

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 
 import { useTheme } from '../../ui/theme';
 
-const MIN_LABEL_ZOOM = 4;
+const MIN_LABEL_ZOOM = 4.5;
 /** Airport radars crowd their NEXRAD neighbours in a regional view. */
 const MIN_TDWR_ZOOM = 6.5;
 
