@@ -15,3 +15,8 @@ export type Product = z.infer<typeof productSchema>;
 export function getPatchProduct(product: Product): PatchProduct {
   return product;
 }
+
+/** Whether `product` is mostly noise where reflectivity is low, and so is drawn dimmed there. */
+export function isDimmedInWeakEcho(product: Product): boolean {
+  return product === 'CC';
+}

@@ -9,9 +9,9 @@ export function createLiveFrameSource(api: ApiClient): FrameSource {
   return {
     key: 'live',
     isLive: true,
-    async fetchScans(siteId, signal) {
+    fetchScanList(siteId, signal) {
       const options = { signal, isAnonymous: true };
-      return (await api.requestJson(`/sites/${siteId}/scans`, scanListSchema, options)).scans;
+      return api.requestJson(`/sites/${siteId}/scans`, scanListSchema, options);
     },
     fetchScanDetail(siteId, { scanId }, signal) {
       const path = `/sites/${siteId}/scans/${scanId}`;

@@ -41,9 +41,10 @@ function SweepAgePill({ onPress }: { onPress: () => void }) {
   const site = useViewerState((state) => state.site);
   const isFollowingLive = useViewerState((state) => state.view.frameTimeMs === 'live');
   const picture = useFrameState((state) => state.picture);
-  const { status: scanListStatus } = useScanListStatus();
+  const { status: scanListStatus, fetchTimeMs } = useScanListStatus();
   const isLoading = useIsLoading();
-  const timeMs = useCurrentTimeMs();
+  // A slow device clock must not make a sweep look new before the clock has been synchronised.
+  const timeMs = Math.max(useCurrentTimeMs(), fetchTimeMs);
 
   const getIndicator = () => {
     if (!picture || !isFollowingLive) return INDICATORS.inactive;

@@ -25,11 +25,21 @@ export function searchSites(query: string, origin: LatLon | null): SiteMatch[] {
   const siteMatches = RADAR_SITES.filter((site) => isSiteMatch(site, normalizedQuery))
     .map((site) => ({ site, distanceM: origin && getDistanceM(origin, site) }))
     .sort(compareMatches);
+  if (normalizedQuery === '') return siteMatches;
+
   const townMatches = searchTowns(query, MAX_TOWN_COUNT).flatMap((town) => {
     const site = findNearestSite(town);
     return site ? { site, town, distanceM: getDistanceM(town, site) } : [];
   });
-  return [...siteMatches, ...townMatches];
+  return [...siteMatches, ...townMatches].sort(
+    (first, second) => getRank(first.site) - getRank(second.site),
+  );
+}
+
+/** "Norman" must lead to KTLX before the airport and test radars that bear that name. */
+function getRank(site: RadarSite): number {
+  if (!site.isOperational) return 2;
+  return site.type === 'TDWR' ? 1 : 0;
 }
 
 function isSiteMatch(site: RadarSite, normalizedQuery: string): boolean {

@@ -19,7 +19,7 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
   REF: {
     name: 'Reflectivity',
     shortName: 'Reflectivity',
-    description: 'Where rain and hail are, and how heavy',
+    description: 'How heavy the rain and hail are',
     unit: 'dBZ',
     fractionDigits: 0,
     isDualPol: false,
@@ -43,7 +43,7 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
   ZDR: {
     name: 'Differential reflectivity (ZDR)',
     shortName: 'ZDR',
-    description: 'High in big raindrops, near zero in hail',
+    description: 'High in big drops, near zero in hail',
     unit: 'dB',
     fractionDigits: 1,
     isDualPol: true,
@@ -51,7 +51,7 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
   CC: {
     name: 'Correlation coefficient (CC)',
     shortName: 'Correlation',
-    description: 'High in plain rain, low in possible debris',
+    description: 'High in rain, low in possible debris',
     unit: '',
     fractionDigits: 2,
     isDualPol: true,

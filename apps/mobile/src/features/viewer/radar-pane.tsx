@@ -1,4 +1,4 @@
-import type { Product } from '@tornado/model/product';
+import { isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import type { Insets } from '@tornado/render/camera';
 import { useMemo } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
@@ -24,12 +24,15 @@ export function RadarPane({ paneIndex, product, layers, insets }: RadarPaneProps
   const site = useViewerState((state) => state.site);
   const isSmoothed = useViewerState((state) => state.view.isSmoothed && product === 'REF');
   const patches = useFrameState((state) => state.picture?.patchesByPane[paneIndex]);
+  const reflectivityMask = useFrameState((state) =>
+    isDimmedInWeakEcho(product) ? state.picture?.reflectivityMask : undefined,
+  );
   const colorTable = useColorTable(product);
   const { position } = useLocation();
 
   const radar = useMemo(
-    () => patches && { site, patches, colorTable, isSmoothed },
-    [site, patches, colorTable, isSmoothed],
+    () => patches && { site, patches, colorTable, isSmoothed, reflectivityMask },
+    [site, patches, colorTable, isSmoothed, reflectivityMask],
   );
   const overlays = useMemo(() => layers.map((layer) => layer.overlay), [layers]);
 

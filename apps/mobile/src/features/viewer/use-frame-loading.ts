@@ -7,23 +7,30 @@ import type { FrameSource } from './frames/frame-source';
 import type { ViewerSession } from './viewer-session';
 
 const POLL_INTERVAL_MS = 20 * MS_PER_SECOND;
+const RETRY_INTERVAL_MS = 5 * MS_PER_SECOND;
 
 export function getScanListQuery(source: FrameSource, siteId: string) {
   return queryOptions({
     queryKey: ['scans', source.key, siteId],
-    queryFn: ({ signal }) => source.fetchScans(siteId, signal),
-    refetchInterval: source.isLive && POLL_INTERVAL_MS,
+    queryFn: ({ signal }) => source.fetchScanList(siteId, signal),
   });
 }
 
 /** Runs the session's loader and keeps its scan list current while `isEnabled`. */
 export function useFrameLoading(session: ViewerSession, isEnabled: boolean): void {
-  const { source, viewerStore, loader } = session;
+  const { source, viewerStore, frameStore, loader } = session;
   const siteId = useStore(viewerStore, (state) => state.site.id);
-  const { data: scans, dataUpdatedAt } = useQuery({
+  const hasFailed = useStore(
+    frameStore,
+    (state) => state.statuses[state.selectedIndex] === 'failed',
+  );
+  const { data, dataUpdatedAt } = useQuery({
     ...getScanListQuery(source, siteId),
     enabled: isEnabled,
+    refetchInterval: ({ state }) =>
+      hasFailed && !state.error ? RETRY_INTERVAL_MS : source.isLive && POLL_INTERVAL_MS,
   });
+  const scans = data?.scans;
 
   // `dataUpdatedAt` makes every successful poll retry failed downloads, even with no new scan.
   useLayoutEffect(() => {
@@ -32,7 +39,7 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): voi
 
   useEffect(() => {
     if (!isEnabled) return;
-    loader.start();
-    return () => loader.stop();
+    loader.startLoading();
+    return () => loader.stopLoading();
   }, [loader, isEnabled]);
 }

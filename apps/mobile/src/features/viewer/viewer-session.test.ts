@@ -18,7 +18,7 @@ function startSession(details = createScanDetails(3), camera = WIDE_CAMERA) {
   const source = createManualFrameSource(details);
   const view = { ...createRadarView(findSite('KTLX')), camera };
   const session = createViewerSession(source, view, { width: 390, height: 660 });
-  session.loader.start();
+  session.loader.startLoading();
   session.loader.setScans('KTLX', details.map(getScanSummary));
   const { updateView } = session.viewerStore.getState();
   const getPicture = () => session.frameStore.getState().picture;
@@ -54,7 +54,7 @@ describe('load order', () => {
 
   it('aborts every download when stopped', () => {
     const { session, source } = startSession();
-    session.loader.stop();
+    session.loader.stopLoading();
     expect(source.getPendingNames()).toEqual([]);
   });
 
@@ -120,6 +120,21 @@ describe('picture', () => {
     session.loader.setScans('KTLX', details.slice(1).map(getScanSummary));
     await source.settleAll();
     expect(getPicture().timeMs).toBe(details[1].startTimeMs);
+  });
+
+  it('returns to live when the selected frame leaves the timeline', async () => {
+    const { session, source, details } = startSession();
+    await source.settleAll();
+    selectFrame(session, 0);
+    session.loader.setScans('KTLX', details.slice(1).map(getScanSummary));
+    expect(session.viewerStore.getState().view.frameTimeMs).toBe('live');
+  });
+
+  it('includes reflectivity as a mask for CC', async () => {
+    const { source, updateView, getPicture } = startSession();
+    updateView({ product: 'CC' });
+    await source.settleAll();
+    expect(getPicture().reflectivityMask.sweepTimeMs).toBe(getPicture().timeMs);
   });
 
   it('falls back to the previous volume when the newest is unreadable', async () => {

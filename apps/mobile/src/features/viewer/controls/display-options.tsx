@@ -20,7 +20,7 @@ export function DisplayOptions() {
         isOn={isSmoothed}
         onChange={(isOn) => updateView({ isSmoothed: isOn })}
       />
-      <Section title="Colors" footnote="Classic shows wind toward the radar in green, away in red.">
+      <Section title="Colors" footnote="Classic: green is toward the radar, red is away.">
         <SegmentedControl
           label="Colors"
           options={COLOR_SET_OPTIONS}

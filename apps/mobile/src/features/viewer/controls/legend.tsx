@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/text';
-import { MARGIN } from '../../../ui/tokens';
+import { MARGIN, SPACING } from '../../../ui/tokens';
 import { getDisplayUnit, PRODUCT_INFO } from '../products';
 import { useColorTable } from '../use-color-table';
 import { useViewerFormat } from '../viewer-context';
@@ -45,6 +45,12 @@ export const Legend = memo(function Legend({ product }: { product: Product }) {
             {formatTick(value, index)}
           </Text>
         ))}
+        {getPatchProduct(product) === 'VEL' && (
+          <View style={styles.rangeFolded}>
+            <View style={[styles.swatch, { backgroundColor: colorTable.rangeFoldedColor }]} />
+            <Text {...LABEL_PROPS}>RF</Text>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -53,6 +59,14 @@ export const Legend = memo(function Legend({ product }: { product: Product }) {
 const styles = StyleSheet.create({
   labels: { marginTop: 2, overflow: 'hidden' },
   unit: { marginLeft: MARGIN.map },
+  rangeFolded: {
+    position: 'absolute',
+    right: MARGIN.map,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxs,
+  },
+  swatch: { width: 8, height: 8, borderRadius: 2 },
   tick: {
     position: 'absolute',
     width: TICK_WIDTH,

@@ -37,12 +37,7 @@ export function TiltChip() {
         disabled={tiltDeg === undefined}
         onPress={() => setIsOpen(true)}
       />
-      <ViewerSheet
-        title="Tilt"
-        subtitle="The lowest looks nearest the ground"
-        isOpen={isOpen}
-        onClose={closeSheet}
-      >
+      <ViewerSheet title="Tilt" isOpen={isOpen} onClose={closeSheet}>
         <TiltOptions onSelect={closeSheet} />
       </ViewerSheet>
     </>
@@ -86,7 +81,8 @@ function BeamHeightNote({ tiltDeg }: { tiltDeg: number }) {
   const heightM = getBeamHeightM(getSlantRangeM(distanceM, tiltDeg), tiltDeg);
   return (
     <Text variant="detail" color="muted">
-      Beam at the map’s center: {formatHeight(heightM)} above the radar
+      Low tilts look nearest the ground. At the center of the map, this one is{' '}
+      {formatHeight(heightM)} above the radar.
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import type { Patch } from '@tornado/model/patch';
-import type { PatchAddress, ScanDetail, ScanSummary } from '@tornado/model/radar-api';
+import type { PatchAddress, ScanDetail, ScanList, ScanSummary } from '@tornado/model/radar-api';
 
 /** A volume scan. Its cuts are unknown until `detail` has loaded. */
 export type Scan = ScanSummary;
@@ -10,8 +10,7 @@ export interface FrameSource {
   key: string;
   /** A live source is polled for new scans, and its age is shown. */
   isLive: boolean;
-  /** Oldest first. */
-  fetchScans(siteId: string, signal: AbortSignal): Promise<Scan[]>;
+  fetchScanList(siteId: string, signal: AbortSignal): Promise<ScanList>;
   /** An unreadable scan has no cuts. */
   fetchScanDetail(siteId: string, scan: Scan, signal: AbortSignal): Promise<ScanDetail>;
   fetchPatch(address: PatchAddress, signal: AbortSignal): Promise<Patch>;

@@ -13,6 +13,8 @@ export interface Picture {
   tiltDeg: number;
   /** Parallel to `getPaneProducts(view)`. Only a later pane's list can be empty. */
   patchesByPane: Patch[][];
+  /** The whole cut's reflectivity, loaded while a pane dims its weak echoes. */
+  reflectivityMask: Patch | undefined;
 }
 
 export interface FrameState {

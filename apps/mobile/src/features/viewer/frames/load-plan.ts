@@ -17,7 +17,8 @@ interface LoadPlanInput {
   frames: Frame[];
   selectedIndex: number;
   visibleWindow: PatchWindow | null;
-  paneCount: number;
+  /** The number of products loaded for each frame. */
+  productCount: number;
   isPlaying: boolean;
   isScrubbing: boolean;
 }
@@ -46,8 +47,8 @@ export function* planLoading(input: LoadPlanInput): Generator<Resource[]> {
   const loopFrames = listLoopFrames(input);
   yield listResources(loopFrames, firstRegion);
   if (visibleWindow) {
-    const bytesPerPane = LOOP_BUDGET_BYTES / input.paneCount;
-    const windowBudgetBytes = bytesPerPane - loopFrames.length * OVERVIEW_BYTES;
+    const bytesPerProduct = LOOP_BUDGET_BYTES / input.productCount;
+    const windowBudgetBytes = bytesPerProduct - loopFrames.length * OVERVIEW_BYTES;
     const windowCount = Math.floor(windowBudgetBytes / estimateWindowBytes(visibleWindow));
     yield listResources(loopFrames.slice(0, windowCount), visibleWindow);
     yield listResources(loopFrames, 'overview');
@@ -62,13 +63,18 @@ function listResources(frames: Frame[], region: PatchRegion): Resource[] {
 }
 
 /** The frames that fit in memory, in the order in which the user is likely to reach them. */
-function listLoopFrames({ frames, selectedIndex, paneCount, isPlaying }: LoadPlanInput): Frame[] {
+function listLoopFrames({
+  frames,
+  selectedIndex,
+  productCount,
+  isPlaying,
+}: LoadPlanInput): Frame[] {
   const getStepCount = (index: number) =>
     isPlaying
       ? (index - selectedIndex + frames.length) % frames.length
       : Math.abs(index - selectedIndex);
   // A frame holds at least its overview and a first region of half that size.
-  const maxFrameCount = Math.floor(LOOP_BUDGET_BYTES / (1.5 * OVERVIEW_BYTES * paneCount));
+  const maxFrameCount = Math.floor(LOOP_BUDGET_BYTES / (1.5 * OVERVIEW_BYTES * productCount));
   return frames
     .map((frame, index) => ({ frame, stepCount: getStepCount(index) }))
     .sort((first, second) => first.stepCount - second.stepCount)

@@ -5,7 +5,8 @@ import { LRUCache } from 'lru-cache';
 
 import { isWindowInside } from './visible-window';
 
-export const SWEEP_CACHE_BYTES = 28_000_000;
+/** With the map's texture cache, this keeps a viewer under 60 MB. */
+export const SWEEP_CACHE_BYTES = 24_000_000;
 
 export type SweepAddress = Omit<PatchAddress, 'region'>;
 

@@ -1,6 +1,3 @@
-import { MS_PER_SECOND } from '@tornado/model/units';
-
-import { useCurrentTimeMs } from '../../../services/use-current-time';
 import { Banner } from '../../../ui/banner';
 import { findNearestSite } from '../../sites/nearest-site';
 import type { FrameState } from '../frames/frame-state';
@@ -14,8 +11,6 @@ import {
 import { getFreshness, getNewestSweepTimeMs } from './freshness';
 import { useScanListStatus } from './use-scan-list-status';
 
-const CLOCK_INTERVAL_MS = 10 * MS_PER_SECOND;
-
 function findFrameProblem({ scans, frames, statuses, selectedIndex, picture }: FrameState) {
   if (scans.length === 0) return 'unreadable';
   if (frames.length === 0) return 'missing-product';
@@ -28,10 +23,10 @@ export function ViewerNotice() {
   const { source } = useViewerSession();
   const { formatDuration } = useViewerFormat();
   const siteId = useViewerState((state) => state.site.id);
-  const { status, retryLoading } = useScanListStatus();
+  const { status, fetchTimeMs, retryLoading } = useScanListStatus();
   const problem = useFrameState(findFrameProblem);
-  const timeMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
-  const silenceMs = timeMs - (useFrameState(getNewestSweepTimeMs) ?? timeMs);
+  // Measured at the last fetch, so that time spent in the background is not blamed on the radar.
+  const silenceMs = fetchTimeMs - (useFrameState(getNewestSweepTimeMs) ?? fetchTimeMs);
   const retryAction = { label: 'Try again', onPress: retryLoading };
 
   if (status === 'loading') return null;

@@ -74,7 +74,6 @@ export function createManualFrameSource(details) {
   const source = {
     key: 'manual',
     isLive: true,
-    fetchScans: async () => details.map(getScanSummary),
     fetchScanDetail: (_siteId, { scanId }, signal) =>
       createRequest(
         `scan ${getScanIndex(scanId)} detail`,
