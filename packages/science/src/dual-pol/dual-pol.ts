@@ -1,0 +1,78 @@
+// KDP and hydrometeor classes, which Level II does not hold, for one cut at a time.
+import { HYDROMETEOR_CLASSES } from '@tornado/model/hydrometeor';
+import type { PolarField } from '@tornado/model/volume';
+
+import { findSweepWithMoment, type Cut } from '../cuts.ts';
+import { matchRadials } from '../match-radials.ts';
+import { classifyRadial, getCandidatesByGate, type MeltingHeights } from './classify.ts';
+import { estimateSystemPhaseDeg } from './phase.ts';
+import { preprocessRadial } from './preprocess.ts';
+import { isDualPolSweep, readDualPolRadial, sampleRadial, type DualPolSweep } from './radials.ts';
+
+/** Both fields lie on the radials and gates of the cut's RHO moment. */
+export interface DualPolProducts {
+  /** °/km; NaN outside precipitation. */
+  kdp: PolarField;
+  /** Values of HYDROMETEOR_CLASSES; NaN without echo. */
+  classes: PolarField;
+}
+
+function createEmptyField({ azimuthsDeg, moments }: DualPolSweep): PolarField {
+  const { gateCount, firstGateM, gateSpacingM, codes } = moments.RHO;
+  const values = new Float32Array(codes.length).fill(NaN);
+  return { azimuthsDeg, gateCount, firstGateM, gateSpacingM, values };
+}
+
+/** Reads the cut's velocity on the first `gateCount` gates of a dual-pol radial, if it has any. */
+function createVelocityReader(cut: Cut, { azimuthsDeg, moments }: DualPolSweep) {
+  const sweep = findSweepWithMoment(cut, 'VEL');
+  if (!sweep) return () => null;
+
+  const { firstGateM, gateSpacingM } = moments.RHO;
+  const sourceIndexes = matchRadials(azimuthsDeg, sweep.azimuthsDeg);
+  return (radialIndex: number, gateCount: number) => {
+    const sourceIndex = sourceIndexes[radialIndex]!;
+    if (sourceIndex < 0) return null;
+    return sampleRadial(sweep.moments.VEL!, sourceIndex, { firstGateM, gateSpacingM, gateCount });
+  };
+}
+
+/**
+ * Null when the cut has no dual-pol moments. Needs no later cut, and accepts a cut that is still
+ * being scanned: the Doppler sweep only serves to rule out ground clutter.
+ */
+export function computeDualPolProducts(
+  cut: Cut,
+  meltingLayer: MeltingHeights,
+): DualPolProducts | null {
+  const sweep = cut.sweeps.find(isDualPolSweep);
+  if (!sweep) return null;
+
+  const systemPhaseDeg = estimateSystemPhaseDeg(sweep);
+  const readVelocity = createVelocityReader(cut, sweep);
+  const candidatesByGate = getCandidatesByGate(sweep.moments.RHO, sweep.elevationDeg, meltingLayer);
+  const kdp = createEmptyField(sweep);
+  const classes = createEmptyField(sweep);
+  for (let radialIndex = 0; radialIndex < sweep.azimuthsDeg.length; radialIndex++) {
+    const inputs = preprocessRadial(readDualPolRadial(sweep, radialIndex), systemPhaseDeg);
+    const velocityMps = readVelocity(radialIndex, inputs.correlation.length);
+    const rowOffset = radialIndex * kdp.gateCount;
+    kdp.values.set(inputs.kdpDegPerKm, rowOffset);
+    classes.values.set(classifyRadial(inputs, velocityMps, candidatesByGate), rowOffset);
+  }
+  return { kdp, classes };
+}
+
+/** A copy of `classes` with possible debris wherever `debrisMask`, on the same gates, is not 0. */
+export function markPossibleDebris(classes: PolarField, debrisMask: Uint8Array): PolarField {
+  if (debrisMask.length !== classes.values.length) {
+    throw new RangeError(
+      `debrisMask has ${debrisMask.length} gates, expected ${classes.values.length}`,
+    );
+  }
+  const values = classes.values.slice();
+  for (let index = 0; index < values.length; index++) {
+    if (debrisMask[index]) values[index] = HYDROMETEOR_CLASSES.possibleDebris.value;
+  }
+  return { ...classes, values };
+}
