@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   createContext,
   use,
-  useEffect,
+  useId,
+  useLayoutEffect,
   useState,
   type Dispatch,
   type ReactNode,
@@ -16,31 +16,55 @@ const HIDDEN_PROPS = Platform.select({
   default: { 'aria-hidden': true },
 });
 
-const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | undefined>(
-  undefined,
-);
+interface SheetPortalProps {
+  /** False during the closing animation. */
+  isOpen: boolean;
+  children: ReactNode;
+}
 
-/** Renders open sheets above its children, and hides those children from screen readers meanwhile. */
+type SheetsById = Record<string, SheetPortalProps>;
+
+const SetSheetsContext = createContext<Dispatch<SetStateAction<SheetsById>> | undefined>(undefined);
+
+/** Renders sheets above its children. Screen readers reach only the topmost open layer. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [sheetsById, setSheets] = useState<SheetsById>({});
+  const topSheet = Object.values(sheetsById).findLast((sheet) => sheet.isOpen);
   return (
-    <SetOpenSheetCountContext value={setOpenSheetCount}>
-      <PortalProvider>
-        <View collapsable={false} style={styles.content} {...(openSheetCount > 0 && HIDDEN_PROPS)}>
-          {children}
+    <SetSheetsContext value={setSheets}>
+      <View collapsable={false} style={styles.content} {...(topSheet && HIDDEN_PROPS)}>
+        {children}
+      </View>
+      {Object.entries(sheetsById).map(([id, sheet]) => (
+        <View
+          key={id}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, !sheet.isOpen && styles.closing]}
+          {...(sheet !== topSheet && HIDDEN_PROPS)}
+        >
+          {sheet.children}
         </View>
-      </PortalProvider>
-    </SetOpenSheetCountContext>
+      ))}
+    </SetSheetsContext>
   );
 }
 
-export function useSheetRegistration(isOpen: boolean): void {
-  const setOpenSheetCount = use(SetOpenSheetCountContext);
-  useEffect(() => {
-    if (!isOpen) return;
-    setOpenSheetCount?.((count) => count + 1);
-    return () => setOpenSheetCount?.((count) => count - 1);
-  }, [isOpen, setOpenSheetCount]);
+/** Renders its children in the `SheetHost`. */
+export function SheetPortal({ isOpen, children }: SheetPortalProps) {
+  const id = useId();
+  const setSheets = use(SetSheetsContext);
+  if (!setSheets) throw new Error('SheetPortal requires a SheetHost ancestor');
+
+  // A layout effect delivers the children within the same event. The bottom-sheet library's own
+  // portal delivers them later, which makes a controlled text input drop characters.
+  useLayoutEffect(() => {
+    setSheets((sheets) => ({ ...sheets, [id]: { isOpen, children } }));
+  }, [children, id, isOpen, setSheets]);
+  useLayoutEffect(() => {
+    return () => setSheets(({ [id]: removedSheet, ...otherSheets }) => otherSheets);
+  }, [id, setSheets]);
+
+  return null;
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 }, closing: { pointerEvents: 'none' } });

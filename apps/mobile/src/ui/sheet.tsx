@@ -5,16 +5,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { IsInsideSheetContext } from './sheet-context';
-import { useSheetRegistration } from './sheet-host';
+import { SheetPortal } from './sheet-host';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { MARGIN, RADIUS, SIZE, SPACING } from './tokens';
@@ -51,7 +50,6 @@ export function Sheet(props: SheetProps) {
   if (isVisible && shownProps !== props) setShownProps(props);
 
   useDismissKey(isVisible, props.onClose);
-  useSheetRegistration(isVisible);
   useEffect(() => {
     if (isVisible || !shownProps) return;
     Keyboard.dismiss();
@@ -61,9 +59,9 @@ export function Sheet(props: SheetProps) {
 
   if (!shownProps) return null;
   return (
-    <Portal>
+    <SheetPortal isOpen={isVisible}>
       <SheetSurface {...shownProps} isOpen={isVisible} />
-    </Portal>
+    </SheetPortal>
   );
 }
 
@@ -116,50 +114,51 @@ function SheetSurface({
   );
 
   return (
-    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
-      <BottomSheet
-        ref={sheetRef}
-        enablePanDownToClose
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={null}
-        enableDynamicSizing={layout === 'content'}
-        snapPoints={layout === 'list' ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + SPACING.xl}
-        keyboardBlurBehavior="restore"
-        enableBlurKeyboardOnGesture
-        style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
-        onClose={handleClosed}
-      >
-        <IsInsideSheetContext value>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={styles.dialog}
-          >
-            {layout === 'list' ? (
-              <>
-                {titleRow}
-                <View style={[styles.body, styles.fill]}>{children}</View>
-              </>
-            ) : (
-              <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
-                {titleRow}
-                <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            )}
-          </View>
-        </IsInsideSheetContext>
-      </BottomSheet>
-    </View>
+    <BottomSheet
+      ref={sheetRef}
+      enablePanDownToClose
+      // Over-drag pads the sheet below the screen, and browsers scroll into that padding on focus.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={null}
+      enableDynamicSizing={layout === 'content'}
+      snapPoints={layout === 'list' ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top + SPACING.xl}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
+      onClose={handleClosed}
+    >
+      <IsInsideSheetContext value>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
+          {layout === 'list' ? (
+            <>
+              {titleRow}
+              <View style={[styles.body, styles.fill]}>{children}</View>
+            </>
+          ) : (
+            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+              {titleRow}
+              <View style={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </View>
+      </IsInsideSheetContext>
+    </BottomSheet>
   );
 }
 
@@ -216,7 +215,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: SPACING.lg,
-    paddingBottom: SPACING.xxs,
+    paddingBottom: SPACING.sm,
     paddingLeft: MARGIN.page,
     paddingRight: SPACING.xxs,
   },
