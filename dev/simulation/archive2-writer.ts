@@ -10,7 +10,7 @@ import {
   GATE_SPACING_M,
   VCP_NUMBER,
   getVolumeNumber,
-  type PlannedRadial,
+  type Cut,
   type Waveform,
 } from './scan-plan.ts';
 
@@ -36,6 +36,23 @@ const RADIAL_STATUS = {
 const WAVEFORM_CODES: Record<Waveform, number> = { surveillance: 1, doppler: 2, batch: 4 };
 /** Bit 0 marks a SAILS cut and bits 1 to 3 hold its sequence number. */
 const FIRST_SAILS_CUT_FLAGS = 0b11;
+
+/** What each radial records of its volume's scan plan. */
+export interface PlanSummary {
+  vcp: number;
+  cutCount: number;
+}
+
+const SIMULATED_PLAN: PlanSummary = { vcp: VCP_NUMBER, cutCount: CUTS.length };
+
+interface Radial {
+  cut: Pick<
+    Cut,
+    'elevationNumber' | 'elevationDeg' | 'radialCount' | 'nyquistMps' | 'unambiguousRangeM'
+  >;
+  radialIndex: number;
+  azimuthDeg: number;
+}
 
 export interface RadialMoment extends GateEncoding {
   name: MomentName;
@@ -64,11 +81,12 @@ export function writeMetadataRecord(startTimeMs: number): Buffer {
 export function writeRadialMessage(
   site: RadarSite,
   timeMs: number,
-  radial: PlannedRadial,
+  radial: Radial,
   moments: RadialMoment[],
+  plan = SIMULATED_PLAN,
 ): Buffer[] {
   const blocks = [
-    writeVolumeBlock(site),
+    writeVolumeBlock(site, plan.vcp),
     createConstantsBlock('RELV', 12),
     writeRadialBlock(radial),
     ...moments.map(writeMomentBlock),
@@ -87,7 +105,7 @@ export function writeRadialMessage(
   header.writeFloatBE(radial.azimuthDeg, 12);
   header.writeUInt16BE(bodyLength, 18);
   header.writeUInt8(720 / radial.cut.radialCount, 20); // Azimuth spacing in half degrees.
-  header.writeUInt8(getRadialStatus(radial), 21);
+  header.writeUInt8(getRadialStatus(radial, plan.cutCount), 21);
   header.writeUInt8(radial.cut.elevationNumber, 22);
   header.writeFloatBE(radial.cut.elevationDeg, 24);
   header.writeUInt16BE(blocks.length, 30);
@@ -105,8 +123,8 @@ function getArchiveDate(timeMs: number): number {
   return Math.floor(timeMs / MS_PER_DAY) + 1;
 }
 
-function getRadialStatus({ cut, radialIndex }: PlannedRadial): number {
-  const isLastCut = cut.elevationNumber === CUTS.length;
+function getRadialStatus({ cut, radialIndex }: Radial, cutCount: number): number {
+  const isLastCut = cut.elevationNumber === cutCount;
   if (radialIndex === cut.radialCount - 1) {
     return isLastCut ? RADIAL_STATUS.volumeEnd : RADIAL_STATUS.sweepEnd;
   }
@@ -150,18 +168,18 @@ function createConstantsBlock(name: string, byteLength: number): Buffer {
   return block;
 }
 
-function writeVolumeBlock(site: RadarSite): Buffer {
+function writeVolumeBlock(site: RadarSite, vcp: number): Buffer {
   const block = createConstantsBlock('RVOL', 44);
   block.writeUInt8(2, 6); // Major version.
   block.writeFloatBE(site.lat, 8);
   block.writeFloatBE(site.lon, 12);
   block.writeInt16BE(Math.round(site.elevationM) - FEEDHORN_HEIGHT_M, 16);
   block.writeUInt16BE(FEEDHORN_HEIGHT_M, 18);
-  block.writeUInt16BE(VCP_NUMBER, 40);
+  block.writeUInt16BE(vcp, 40);
   return block;
 }
 
-function writeRadialBlock({ cut }: PlannedRadial): Buffer {
+function writeRadialBlock({ cut }: Radial): Buffer {
   const block = createConstantsBlock('RRAD', 28);
   block.writeUInt16BE(Math.round(cut.unambiguousRangeM / 100), 6);
   block.writeUInt16BE(Math.round(cut.nyquistMps * 100), 16);

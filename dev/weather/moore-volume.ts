@@ -14,7 +14,7 @@ import { getRecordingPath } from '../recordings.ts';
 const MOORE_DIRECTORY = getRecordingPath('radar', 'level3', 'KTLX_20130520_2016_moore');
 
 /** The second character of a product id names its tilt: 0.5, 0.9, 1.3, 1.8, 2.4 and 3.1°. */
-export const MOORE_TILT_IDS = ['0', 'A', '1', 'B', '2', '3'];
+const MOORE_TILT_IDS = ['0', 'A', '1', 'B', '2', '3'];
 
 /** These products store the same codes as Level II, so their levels are used unchanged. */
 const ENCODINGS = {

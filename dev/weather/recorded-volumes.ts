@@ -6,6 +6,7 @@ import { MS_PER_DAY } from '@tornado/model/units';
 
 import { getRecordingPath, hasRecordings } from '../recordings.ts';
 import { formatLevel2Key } from './level2-key.ts';
+import { MOORE_VOLUME_OBJECT } from './moore-archive.ts';
 import type { BucketObject } from './s3-bucket.ts';
 
 export interface RecordedVolume extends BucketObject {
@@ -33,7 +34,8 @@ export function getRecordedVolumes(): RecordedVolume[] {
   recordedVolumes ??= listRecordingPaths('radar/expected/level2')
     .map((summaryPath) => JSON.parse(readFileSync(summaryPath, 'utf8')) as RecordingSummary)
     .filter((summary) => summary.tape)
-    .map(toRecordedVolume);
+    .map(toRecordedVolume)
+    .concat(hasRecordings ? [MOORE_VOLUME_OBJECT] : []);
   return recordedVolumes;
 }
 

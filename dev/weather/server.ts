@@ -4,6 +4,9 @@ import Fastify from 'fastify';
 import { createSimulator } from '../simulation/simulator.ts';
 import { registerFaults } from './faults.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
+import { createLevel3Bucket } from './level3-bucket.ts';
+import { createLevel3FileLister } from './level3-files.ts';
+import { NWS_FILE_SERVER_PATH, registerNwsFileServer } from './nws-file-server.ts';
 import { registerBucket } from './s3-bucket.ts';
 import { registerTiles, TILE_JSON_PATH } from './tiles.ts';
 
@@ -26,6 +29,9 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   app.addHook('onClose', () => simulator.stop());
 
   registerBucket(app, '/level2', createLevel2Bucket(clock, simulator));
+  const listLevel3Files = createLevel3FileLister(clock, simulator);
+  registerBucket(app, '/level3', createLevel3Bucket(listLevel3Files));
+  registerNwsFileServer(app, clock, listLevel3Files);
   await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -34,6 +40,8 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     /** The server settings that point each upstream client here. */
     environment: {
       LEVEL2_BUCKET_URL: `${url}/level2`,
+      LEVEL3_BUCKET_URL: `${url}/level3`,
+      NWS_FILE_SERVER_URL: `${url}${NWS_FILE_SERVER_PATH}`,
       MAP_TILEJSON_URL: `${url}${TILE_JSON_PATH}`,
     },
     /** The path and query of every request received, in order. */

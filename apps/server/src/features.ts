@@ -2,6 +2,8 @@ import type { ServerContext } from './context.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import type { App } from './http/app.ts';
 import { registerMapRoutes } from './map/routes.ts';
+import { OfficialMarkerStore } from './official-markers/official-marker-store.ts';
+import { registerOfficialMarkerRoutes } from './official-markers/routes.ts';
 import { registerPatchRoutes } from './radar/patch-routes.ts';
 import { createRadar } from './radar/radar.ts';
 import { registerScanRoutes } from './radar/scan-routes.ts';
@@ -14,5 +16,8 @@ export function registerFeatures(app: App, context: ServerContext): Promise<void
   const radar = createRadar(context);
   registerScanRoutes(app, context, radar);
   registerPatchRoutes(app, context, radar);
+
+  const officialMarkers = new OfficialMarkerStore(context);
+  registerOfficialMarkerRoutes(app, radar, officialMarkers);
   return Promise.resolve();
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { cacheSettings } from './cache/settings.ts';
 import { mapSettings } from './map/settings.ts';
+import { officialMarkerSettings } from './official-markers/settings.ts';
 import { radarSettings } from './radar/settings.ts';
 import { upstreamSettings } from './upstream/settings.ts';
 import { workerSettings } from './workers/settings.ts';
@@ -19,6 +20,7 @@ const settingsSchema = z.object({
   ...coreSettings,
   ...cacheSettings,
   ...mapSettings,
+  ...officialMarkerSettings,
   ...radarSettings,
   ...upstreamSettings,
   ...workerSettings,

@@ -85,12 +85,8 @@ describe('possible debris', () => {
   const { hail, possibleDebris } = HYDROMETEOR_CLASSES;
   const classes = { values: Float32Array.of(hail.value, hail.value) };
 
-  it('replaces the class of masked gates only', () => {
-    const { values } = markPossibleDebris(classes, Uint8Array.of(0, 1));
+  it('replaces the class of the listed gates only', () => {
+    const { values } = markPossibleDebris(classes, [1]);
     expect([...values]).toEqual([hail.value, possibleDebris.value]);
-  });
-
-  it('rejects a mask of another size', () => {
-    expect(() => markPossibleDebris(classes, Uint8Array.of(1))).toThrow('expected 2');
   });
 });

@@ -63,16 +63,9 @@ export function computeDualPolProducts(
   return { kdp, classes };
 }
 
-/** A copy of `classes` with possible debris wherever `debrisMask`, on the same gates, is not 0. */
-export function markPossibleDebris(classes: PolarField, debrisMask: Uint8Array): PolarField {
-  if (debrisMask.length !== classes.values.length) {
-    throw new RangeError(
-      `debrisMask has ${debrisMask.length} gates, expected ${classes.values.length}`,
-    );
-  }
+/** A copy of `classes` with possible debris at `gateIndexes`, as findDebrisGateIndexes gives them. */
+export function markPossibleDebris(classes: PolarField, gateIndexes: Iterable<number>): PolarField {
   const values = classes.values.slice();
-  for (let index = 0; index < values.length; index++) {
-    if (debrisMask[index]) values[index] = HYDROMETEOR_CLASSES.possibleDebris.value;
-  }
+  for (const index of gateIndexes) values[index] = HYDROMETEOR_CLASSES.possibleDebris.value;
   return { ...classes, values };
 }
