@@ -1,68 +1,86 @@
-import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import { BoundaryTable } from './boundary-table.ts';
-import type { Regions } from './regions.ts';
-import { getClockwiseAngleDeg } from './velocity-sweep.ts';
-import type { VelocitySweep } from './velocity-sweep.ts';
+import { NO_LABEL, type Regions } from './regions.ts';
+import { getArcLengthM, NO_RADIAL, type VelocitySweep } from './velocity-sweep.ts';
 
 /** Beyond the width of a storm's updraft, one gate says little about another. */
 const MAX_GAP_M = 5000;
+/** Over this angle the radial component of a 50 m/s wind changes by at most 9 m/s. */
+const MAX_GAP_DEG = 10;
+/** The separation at which a pair's weight halves: the size of a storm's larger eddies. */
 const CORRELATION_LENGTH_M = 1000;
 
-function getPairWeight(distanceM: number, stepCount: number): number {
-  return CORRELATION_LENGTH_M / (CORRELATION_LENGTH_M + distanceM) / Math.sqrt(stepCount);
-}
-
 /** Compares each gate with the nearest one before it in range and in azimuth, across short gaps. */
-export function measureBoundaries(
-  sweep: VelocitySweep,
-  radialOrder: number[],
-  { labels, labelCount }: Regions,
-): BoundaryTable {
-  const { values, gateCount, firstGateM, gateSpacingM, azimuthsDeg, nyquistMps } = sweep;
-  const boundaries = new BoundaryTable(labelCount, 2 * values.length);
-  const lastPositions = new Int32Array(gateCount).fill(-1);
-  const radialCount = radialOrder.length;
-  for (let position = Math.max(0, radialCount - 10); position < radialCount; position++) {
-    for (let gate = 0; gate < gateCount; gate++) {
-      if (labels[radialOrder[position]! * gateCount + gate] !== 0) lastPositions[gate] = position;
-    }
-  }
-
-  for (let position = 0; position < radialCount; position++) {
-    const radial = radialOrder[position]!;
-    const nyquist = nyquistMps[radial]!;
-    const start = radial * gateCount;
-    let lastGate = -1;
-    for (let gate = 0; gate < gateCount; gate++) {
-      const label = labels[start + gate]!;
-      if (label === 0) continue;
-      if (lastGate >= 0 && labels[start + lastGate] !== label) {
-        const distanceM = (gate - lastGate) * gateSpacingM;
-        if (distanceM <= MAX_GAP_M) {
-          const weight = getPairWeight(distanceM, gate - lastGate);
-          const difference = (values[start + gate]! - values[start + lastGate]!) / (2 * nyquist);
-          boundaries.add(label, labels[start + lastGate]!, weight, weight * difference);
-        }
-      }
-      lastGate = gate;
-
-      const lastPosition = lastPositions[gate]!;
-      lastPositions[gate] = position;
-      if (lastPosition < 0) continue;
-      const lastRadial = radialOrder[lastPosition]!;
-      const neighbor = lastRadial * gateCount + gate;
-      if (labels[neighbor] === label || nyquistMps[lastRadial] !== nyquist) continue;
-      const angleDeg = getClockwiseAngleDeg(azimuthsDeg[lastRadial]!, azimuthsDeg[radial]!);
-      const distanceM = angleDeg * RADIANS_PER_DEGREE * Math.abs(firstGateM + gate * gateSpacingM);
-      if (distanceM <= MAX_GAP_M && angleDeg <= 10) {
-        const weight = getPairWeight(
-          distanceM,
-          (position - lastPosition + radialCount) % radialCount,
-        );
-        const difference = (values[start + gate]! - values[neighbor]!) / (2 * nyquist);
-        boundaries.add(label, labels[neighbor]!, weight, weight * difference);
-      }
-    }
+export function measureBoundaries(sweep: VelocitySweep, regions: Regions): BoundaryTable {
+  const boundaries = new BoundaryTable(regions.gateCounts.length);
+  for (const radial of sweep.radialOrder) {
+    addRangePairs(boundaries, sweep, regions.labels, radial);
+    addAzimuthPairs(boundaries, sweep, regions.labels, radial);
   }
   return boundaries;
+}
+
+/** `stepCount` is 1 for adjacent gates. Gates beside a gap have weak signal and count for less. */
+function getPairWeight(distanceM: number, stepCount: number): number {
+  return CORRELATION_LENGTH_M / ((CORRELATION_LENGTH_M + distanceM) * Math.sqrt(stepCount));
+}
+
+function addRangePairs(
+  boundaries: BoundaryTable,
+  sweep: VelocitySweep,
+  labels: Int32Array,
+  radial: number,
+): void {
+  const { values, gateCount, gateSpacingM } = sweep;
+  const intervalMps = 2 * sweep.nyquistMps[radial]!;
+  const end = (radial + 1) * gateCount;
+  let neighborIndex = 0;
+  let neighborLabel = NO_LABEL;
+  for (let index = radial * gateCount; index < end; index++) {
+    const label = labels[index]!;
+    if (label === NO_LABEL) continue;
+    if (label !== neighborLabel && neighborLabel !== NO_LABEL) {
+      const stepCount = index - neighborIndex;
+      const distanceM = stepCount * gateSpacingM;
+      if (distanceM <= MAX_GAP_M) {
+        const difference = (values[index]! - values[neighborIndex]!) / intervalMps;
+        boundaries.add(label, neighborLabel, getPairWeight(distanceM, stepCount), difference);
+      }
+    }
+    neighborIndex = index;
+    neighborLabel = label;
+  }
+}
+
+function addAzimuthPairs(
+  boundaries: BoundaryTable,
+  sweep: VelocitySweep,
+  labels: Int32Array,
+  radial: number,
+): void {
+  const { values, gateCount, azimuthSpacingDeg, previousRadials } = sweep;
+  const previousRadial = previousRadials[radial]!;
+  if (previousRadial === NO_RADIAL) return;
+  const intervalMps = 2 * sweep.nyquistMps[radial]!;
+  const start = radial * gateCount;
+  const previousStart = previousRadial * gateCount;
+  for (let gate = 0; gate < gateCount; gate++) {
+    const label = labels[start + gate]!;
+    if (label === labels[previousStart + gate] || label === NO_LABEL) continue;
+
+    let neighborRadial = previousRadial;
+    for (let stepCount = 1; neighborRadial !== NO_RADIAL; stepCount++) {
+      const angleDeg = stepCount * azimuthSpacingDeg;
+      const distanceM = getArcLengthM(sweep, gate, angleDeg);
+      if (stepCount > 1 && (distanceM > MAX_GAP_M || angleDeg > MAX_GAP_DEG)) break;
+      const neighborIndex = neighborRadial * gateCount + gate;
+      const neighborLabel = labels[neighborIndex]!;
+      if (neighborLabel === label) break;
+      if (neighborLabel !== NO_LABEL) {
+        const difference = (values[start + gate]! - values[neighborIndex]!) / intervalMps;
+        boundaries.add(label, neighborLabel, getPairWeight(distanceM, stepCount), difference);
+        break;
+      }
+      neighborRadial = previousRadials[neighborRadial]!;
+    }
+  }
 }

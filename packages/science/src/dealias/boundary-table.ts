@@ -1,46 +1,50 @@
+const NO_ENTRY = -1;
+
 /**
- * Weighted velocity differences summed per pair of labels. An open-addressing hash table on typed
- * arrays, because a sweep adds several hundred thousand gate pairs.
+ * Weighted velocity differences summed per pair of region labels. Entries are parallel arrays,
+ * chained by their higher label: a Map of objects is too slow for a million gate pairs a volume.
  */
 export class BoundaryTable {
-  count = 0;
-  readonly lowLabels: Int32Array;
-  readonly highLabels: Int32Array;
-  readonly weights: Float32Array;
+  entryCount = 0;
+  readonly lowLabels: number[] = [];
+  readonly highLabels: number[] = [];
+  readonly weights: number[] = [];
   /** The weighted sum of (low label's velocity - high label's velocity), in Nyquist intervals. */
-  readonly differenceSums: Float32Array;
-  private readonly nextEntries: Int32Array;
+  readonly differenceSums: number[] = [];
+  private readonly nextEntries: number[] = [];
   private readonly firstEntries: Int32Array;
 
-  constructor(labelCount: number, capacity: number) {
-    this.lowLabels = new Int32Array(capacity);
-    this.highLabels = new Int32Array(capacity);
-    this.weights = new Float32Array(capacity);
-    this.differenceSums = new Float32Array(capacity);
-    this.nextEntries = new Int32Array(capacity);
-    this.firstEntries = new Int32Array(labelCount).fill(-1);
+  constructor(labelCount: number) {
+    this.firstEntries = new Int32Array(labelCount).fill(NO_ENTRY);
   }
 
+  /** Old entries stay readable until `add` overwrites them, in order: this allows compaction. */
   clear(): void {
-    this.count = 0;
-    this.firstEntries.fill(-1);
+    this.entryCount = 0;
+    this.firstEntries.fill(NO_ENTRY);
   }
 
-  add(firstLabel: number, secondLabel: number, weight: number, differenceSum: number): void {
+  /** `difference` is the first label's velocity minus the second's, in Nyquist intervals. */
+  add(firstLabel: number, secondLabel: number, weight: number, difference: number): void {
     const lowLabel = Math.min(firstLabel, secondLabel);
     const highLabel = Math.max(firstLabel, secondLabel);
     let entry = this.firstEntries[highLabel]!;
-    while (entry >= 0 && this.lowLabels[entry] !== lowLabel) entry = this.nextEntries[entry]!;
-    if (entry < 0) {
-      entry = this.count++;
-      this.lowLabels[entry] = lowLabel;
-      this.highLabels[entry] = highLabel;
-      this.weights[entry] = 0;
-      this.differenceSums[entry] = 0;
-      this.nextEntries[entry] = this.firstEntries[highLabel]!;
-      this.firstEntries[highLabel] = entry;
+    while (entry !== NO_ENTRY && this.lowLabels[entry] !== lowLabel) {
+      entry = this.nextEntries[entry]!;
     }
+    if (entry === NO_ENTRY) entry = this.createEntry(lowLabel, highLabel);
     this.weights[entry]! += weight;
-    this.differenceSums[entry]! += firstLabel === lowLabel ? differenceSum : -differenceSum;
+    this.differenceSums[entry]! += weight * (firstLabel === lowLabel ? difference : -difference);
+  }
+
+  private createEntry(lowLabel: number, highLabel: number): number {
+    const entry = this.entryCount++;
+    this.lowLabels[entry] = lowLabel;
+    this.highLabels[entry] = highLabel;
+    this.weights[entry] = 0;
+    this.differenceSums[entry] = 0;
+    this.nextEntries[entry] = this.firstEntries[highLabel]!;
+    this.firstEntries[highLabel] = entry;
+    return entry;
   }
 }

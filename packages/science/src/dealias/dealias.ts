@@ -1,48 +1,65 @@
+// A radar measures radial velocity modulo twice its Nyquist velocity. Dealiasing finds each gate's
+// fold count: the number of those intervals to add. docs/dealiasing.md describes the method.
 import type { PolarField, Sweep } from '@tornado/model/volume';
-import { getMomentField } from '../polar-field.ts';
-import type { WindProfile } from '../wind-profile.ts';
+
+import { fitWindProfile, type WindProfile, type WindSums } from '../wind-profile.ts';
+import { anchorEchoes } from './anchor-echoes.ts';
+import { createBlockGrid, type BlockGrid } from './block-grid.ts';
 import { measureBoundaries } from './boundaries.ts';
+import { listEchoes } from './echoes.ts';
 import { mergeRegions } from './merge-regions.ts';
 import { labelRegions } from './regions.ts';
-import { sortRadialsByAzimuth } from './velocity-sweep.ts';
+import { resolveShearZones } from './shear-zones.ts';
+import { createVelocitySweep, type VelocitySweep } from './velocity-sweep.ts';
 
 /** What the earlier sweeps of a volume pass on. Plain data: it survives structured cloning. */
 export interface DealiasState {
   windProfile: WindProfile;
+  windSums: WindSums;
+  /** One per velocity sweep, newest first. */
+  grids: BlockGrid[];
 }
 
-export const INITIAL_DEALIAS_STATE: DealiasState = { windProfile: [] };
+export const INITIAL_DEALIAS_STATE: DealiasState = {
+  windProfile: [],
+  windSums: new Map(),
+  grids: [],
+};
 
-/** Dealiases one sweep. `field` is null when the sweep has no velocity. */
+/**
+ * Dealiases one sweep, given the state that the sweep before it returned; changes neither argument.
+ * `field` is in m/s, positive away from the radar, with NaN at below-threshold and range-folded
+ * gates. It is null when the sweep has no velocity. Radials with no Nyquist velocity stay as stored.
+ */
 export function dealiasSweep(
   sweep: Sweep,
   state: DealiasState = INITIAL_DEALIAS_STATE,
 ): { field: PolarField | null; state: DealiasState } {
-  const field = getMomentField(sweep, 'VEL');
-  if (!field) return { field, state };
-  const velocity = { ...field, elevationDeg: sweep.elevationDeg, nyquistMps: sweep.nyquistMps };
-  const radialOrder = sortRadialsByAzimuth(field.azimuthsDeg);
-  const regions = labelRegions(velocity, radialOrder);
-  const { labels, labelCount } = regions;
-  const { roots, folds } = mergeRegions(
-    measureBoundaries(velocity, radialOrder, regions),
-    labelCount,
+  const velocity = createVelocitySweep(sweep);
+  if (!velocity) return { field: null, state };
+
+  const regions = labelRegions(velocity);
+  const merged = mergeRegions(measureBoundaries(velocity, regions), regions.gateCounts);
+  const echoes = listEchoes(velocity, regions.labels, merged);
+
+  const grid = createBlockGrid(sweep.elevationDeg);
+  const windSums = structuredClone(state.windSums);
+  const earlierGrid = findNearestTilt(state.grids, sweep.elevationDeg);
+  const echoFoldCounts = anchorEchoes(echoes, grid, windSums, earlierGrid);
+  const regionFoldCounts = merged.foldCounts.map(
+    (foldCount, label) => foldCount + (echoFoldCounts.get(merged.roots[label]!) ?? 0),
   );
-  const foldSums = new Float64Array(labelCount);
-  const gateCounts = new Float64Array(labelCount);
-  for (const label of labels) {
-    foldSums[roots[label]!]! += folds[label]!;
-    gateCounts[roots[label]!]!++;
-  }
-  labels.forEach((label, index) => {
-    if (label === 0) return;
-    const fold = folds[label]! - Math.round(foldSums[roots[label]!]! / gateCounts[roots[label]!]!);
-    field.values[index]! += 2 * fold * sweep.nyquistMps[Math.floor(index / field.gateCount)]!;
-  });
-  return { field, state };
+  unfoldRegions(velocity, regions.labels, regionFoldCounts);
+  resolveShearZones(velocity, sweep.moments.SW);
+
+  const { azimuthsDeg, gateCount, firstGateM, gateSpacingM, values } = velocity;
+  return {
+    field: { azimuthsDeg, gateCount, firstGateM, gateSpacingM, values },
+    state: { windProfile: fitWindProfile(windSums), windSums, grids: [grid, ...state.grids] },
+  };
 }
 
-/** Dealiases sweeps in scan order. `fields[i]` belongs to `sweeps[i]`. */
+/** Dealiases sweeps in scan order, exactly as a live feed would. `fields[i]` is of `sweeps[i]`. */
 export function dealiasVolume(sweeps: Sweep[]): {
   fields: (PolarField | null)[];
   windProfile: WindProfile;
@@ -54,4 +71,22 @@ export function dealiasVolume(sweeps: Sweep[]): {
     return result.field;
   });
   return { fields, windProfile: state.windProfile };
+}
+
+/** Usually the tilt below; for a SAILS or MRLE cut, an earlier visit to the same tilt. */
+function findNearestTilt(grids: BlockGrid[], elevationDeg: number): BlockGrid | undefined {
+  const getSeparationDeg = (grid: BlockGrid) => Math.abs(grid.elevationDeg - elevationDeg);
+  return [...grids].sort((first, second) => getSeparationDeg(first) - getSeparationDeg(second))[0];
+}
+
+function unfoldRegions(sweep: VelocitySweep, labels: Int32Array, foldCounts: Int32Array): void {
+  const { values, gateCount, nyquistMps } = sweep;
+  for (let radial = 0; radial < nyquistMps.length; radial++) {
+    const intervalMps = 2 * nyquistMps[radial]!;
+    const end = (radial + 1) * gateCount;
+    for (let index = radial * gateCount; index < end; index++) {
+      const foldCount = foldCounts[labels[index]!]!;
+      if (foldCount !== 0) values[index]! += foldCount * intervalMps;
+    }
+  }
 }

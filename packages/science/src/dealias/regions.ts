@@ -1,20 +1,70 @@
-import { getClockwiseAngleDeg } from './velocity-sweep.ts';
-import type { VelocitySweep } from './velocity-sweep.ts';
+import { NO_RADIAL, type VelocitySweep } from './velocity-sweep.ts';
 
-/** A fold inside one band needs a true jump of 1.6 times the Nyquist velocity. */
+/** With five bands, a fold can hide inside one only at a true jump of 1.6 times the Nyquist. */
 const BAND_COUNT = 5;
-/** Wider than the most uneven Message 1 spacing, narrower than a missing sector. */
-const MAX_ADJACENT_ANGLE_DEG = 2;
+const NO_BAND = -1;
+
+export const NO_LABEL = 0;
 
 /** Connected gates within one band of the Nyquist interval, which therefore share a fold count. */
 export interface Regions {
-  /** Per gate, from 1; 0 where there is no data. */
+  /** Per gate; NO_LABEL where there is no data. */
   labels: Int32Array;
-  /** One more than the highest label. */
-  labelCount: number;
+  /** Indexed by label. */
+  gateCounts: Int32Array;
 }
 
-function findRoot(parents: Int32Array, label: number): number {
+/** Two-pass connected-component labelling. */
+export function labelRegions(sweep: VelocitySweep): Regions {
+  const labels = new Int32Array(sweep.values.length);
+  const parents = [NO_LABEL];
+  const bands = new Int8Array(sweep.gateCount).fill(NO_BAND);
+  for (const radial of sweep.radialOrder) {
+    if (sweep.previousRadials[radial] === NO_RADIAL) bands.fill(NO_BAND);
+    labelRadial(sweep, radial, bands, labels, parents);
+  }
+  return resolveLabels(labels, parents);
+}
+
+/** `bands` holds the previous radial's bands on entry, and this radial's on return. */
+function labelRadial(
+  sweep: VelocitySweep,
+  radial: number,
+  bands: Int8Array,
+  labels: Int32Array,
+  parents: number[],
+): void {
+  const { values, gateCount } = sweep;
+  const nyquistMps = sweep.nyquistMps[radial]!;
+  const bandsPerMps = BAND_COUNT / (2 * nyquistMps);
+  const start = radial * gateCount;
+  const previousStart = sweep.previousRadials[radial]! * gateCount;
+  let runBand = NO_BAND;
+  let label = NO_LABEL;
+  for (let gate = 0; gate < gateCount; gate++) {
+    const velocityMps = values[start + gate]!;
+    if (Number.isNaN(velocityMps)) {
+      runBand = NO_BAND;
+      bands[gate] = NO_BAND;
+      continue;
+    }
+    const unclampedBand = ((velocityMps + nyquistMps) * bandsPerMps) | 0;
+    const band = Math.min(BAND_COUNT - 1, Math.max(0, unclampedBand));
+    if (bands[gate] === band) {
+      const neighborLabel = labels[previousStart + gate]!;
+      if (band === runBand && neighborLabel !== label) joinLabels(parents, label, neighborLabel);
+      label = neighborLabel;
+    } else if (band !== runBand) {
+      label = parents.length;
+      parents.push(label);
+    }
+    labels[start + gate] = label;
+    runBand = band;
+    bands[gate] = band;
+  }
+}
+
+function findRoot(parents: number[], label: number): number {
   let root = label;
   while (parents[root] !== root) {
     parents[root] = parents[parents[root]!]!;
@@ -23,59 +73,27 @@ function findRoot(parents: Int32Array, label: number): number {
   return root;
 }
 
-/** Two-pass connected-component labelling. Radials with a Nyquist velocity of 0 get no labels. */
-export function labelRegions(sweep: VelocitySweep, radialOrder: number[]): Regions {
-  const { values, gateCount, azimuthsDeg, nyquistMps } = sweep;
-  const labels = new Int32Array(values.length);
-  const parents = new Int32Array(values.length + 1);
-  const previousBands = new Int8Array(gateCount).fill(-1);
-  let provisionalCount = 1;
-  let previousRadial = radialOrder[0]!;
+function joinLabels(parents: number[], firstLabel: number, secondLabel: number): void {
+  const firstRoot = findRoot(parents, firstLabel);
+  const secondRoot = findRoot(parents, secondLabel);
+  parents[Math.max(firstRoot, secondRoot)] = Math.min(firstRoot, secondRoot);
+}
 
-  for (const radial of radialOrder) {
-    const nyquist = nyquistMps[radial]!;
-    if (!(nyquist > 0)) continue;
-    const angleDeg = getClockwiseAngleDeg(azimuthsDeg[previousRadial]!, azimuthsDeg[radial]!);
-    if (angleDeg > MAX_ADJACENT_ANGLE_DEG || nyquist !== nyquistMps[previousRadial]) {
-      previousBands.fill(-1);
-    }
-    const bandsPerMps = BAND_COUNT / (2 * nyquist);
-    const start = radial * gateCount;
-    const previousStart = previousRadial * gateCount;
-    let runBand = -1;
-    let label = 0;
-    for (let gate = 0; gate < gateCount; gate++) {
-      const value = values[start + gate]!;
-      if (Number.isNaN(value)) {
-        runBand = previousBands[gate] = -1;
-        continue;
-      }
-      const band = Math.min(BAND_COUNT - 1, Math.max(0, ((value + nyquist) * bandsPerMps) | 0));
-      const neighborLabel = previousBands[gate] === band ? labels[previousStart + gate]! : 0;
-      if (band !== runBand) {
-        label = neighborLabel;
-        if (label === 0) {
-          label = provisionalCount++;
-          parents[label] = label;
-        }
-      } else if (neighborLabel !== 0 && neighborLabel !== label) {
-        const root = findRoot(parents, label);
-        const neighborRoot = findRoot(parents, neighborLabel);
-        parents[Math.max(root, neighborRoot)] = Math.min(root, neighborRoot);
-        label = neighborLabel;
-      }
-      labels[start + gate] = label;
-      runBand = previousBands[gate] = band;
-    }
-    previousRadial = radial;
-  }
+/** Replaces provisional labels, in place, by consecutive final ones. */
+function resolveLabels(labels: Int32Array, parents: number[]): Regions {
+  const finalLabels = new Int32Array(parents.length);
+  let labelCount = 0;
+  // A parent's label is lower than its child's, so one ascending pass resolves every root.
+  parents.forEach((parent, label) => {
+    finalLabels[label] = parent === label ? labelCount++ : finalLabels[parent]!;
+  });
 
-  // A parent always has a lower label than its child, so one ascending pass resolves every root.
-  const finalLabels = new Int32Array(provisionalCount);
-  let labelCount = 1;
-  for (let label = 1; label < provisionalCount; label++) {
-    finalLabels[label] = parents[label] === label ? labelCount++ : finalLabels[parents[label]!]!;
+  const gateCounts = new Int32Array(labelCount);
+  for (let index = 0; index < labels.length; index++) {
+    if (labels[index] === NO_LABEL) continue;
+    const label = finalLabels[labels[index]!]!;
+    labels[index] = label;
+    gateCounts[label]!++;
   }
-  for (let index = 0; index < labels.length; index++) labels[index] = finalLabels[labels[index]!]!;
-  return { labels, labelCount };
+  return { labels, gateCounts };
 }
