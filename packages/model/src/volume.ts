@@ -27,8 +27,11 @@ export interface Moment extends GateGeometry, GateEncoding {
   codes: Uint8Array | Uint16Array;
 }
 
-/** One rotation of the antenna. Per-radial arrays are in scan order, from any start azimuth. */
-export interface Sweep {
+/**
+ * One rotation of the antenna. Per-radial arrays are in scan order, from any start azimuth.
+ * `MomentData` is another type only while the gates are still in a storage format.
+ */
+export interface Sweep<MomentData = Moment> {
   /** The 1-based position in the scan plan. */
   elevationNumber: number;
   /** The mean of the radials' measured elevations. */
@@ -43,7 +46,7 @@ export interface Sweep {
   azimuthsDeg: Float32Array;
   /** Per radial; 0 where the radar reports none. */
   nyquistMps: Float32Array;
-  moments: Partial<Record<MomentName, Moment>>;
+  moments: Partial<Record<MomentName, MomentData>>;
 }
 
 export interface AntennaLocation extends LatLon {
@@ -51,7 +54,7 @@ export interface AntennaLocation extends LatLon {
   elevationM: number;
 }
 
-export interface Volume {
+export interface Volume<MomentData = Moment> {
   /** Null in files that do not store it (ARCHIVE2). */
   siteId: string | null;
   /** Null in files that do not store it (Message 1). */
@@ -59,7 +62,7 @@ export interface Volume {
   /** Volume coverage pattern number. */
   vcp: number | null;
   /** In scan order. */
-  sweeps: Sweep[];
+  sweeps: Sweep<MomentData>[];
 }
 
 /** Physical values on a sweep's radials: the input and output of the science functions. */
@@ -67,4 +70,13 @@ export interface PolarField extends GateGeometry {
   azimuthsDeg: Float32Array;
   /** Indexed `radialIndex * gateCount + gateIndex`; NaN where there is no data. */
   values: Float32Array;
+}
+
+export function mapMoments<Source, Target>(
+  moments: Sweep<Source>['moments'],
+  convertMoment: (moment: Source) => Target,
+): Sweep<Target>['moments'] {
+  return Object.fromEntries(
+    Object.entries(moments).map(([momentName, moment]) => [momentName, convertMoment(moment)]),
+  );
 }

@@ -1,20 +1,20 @@
-import type { MomentName, Sweep } from '@tornado/model/volume';
+import type { Moment, MomentName, Sweep } from '@tornado/model/volume';
 
 /** Less than the smallest step between the tilts of any scan plan. */
 const SAME_TILT_TOLERANCE_DEG = 0.15;
 
 /** One visit to one elevation angle: a single sweep, or the sweeps of a split cut. */
-export interface Cut {
+export interface Cut<MomentData = Moment> {
   /** The position in scan order. */
   cutIndex: number;
   /** The nominal angle to 0.1°; equal for SAILS and MRLE repeats of one tilt. */
   tiltDeg: number;
-  sweeps: Sweep[];
+  sweeps: Sweep<MomentData>[];
 }
 
 /** A Doppler sweep joins the cut before it when both are at the same angle. */
-export function groupSweepsIntoCuts(sweeps: Sweep[]): Cut[] {
-  const cuts: Cut[] = [];
+export function groupSweepsIntoCuts<MomentData>(sweeps: Sweep<MomentData>[]): Cut<MomentData>[] {
+  const cuts: Cut<MomentData>[] = [];
   for (const sweep of sweeps) {
     const elevationDeg = sweep.targetElevationDeg ?? sweep.elevationDeg;
     const sameTiltCut = cuts.find(
@@ -32,6 +32,9 @@ export function groupSweepsIntoCuts(sweeps: Sweep[]): Cut[] {
 }
 
 /** The first match wins, so a split cut's reflectivity is the long-range surveillance sweep's. */
-export function findSweepWithMoment(cut: Cut, momentName: MomentName): Sweep | undefined {
+export function findSweepWithMoment<MomentData>(
+  cut: Cut<MomentData>,
+  momentName: MomentName,
+): Sweep<MomentData> | undefined {
   return cut.sweeps.find((sweep) => sweep.moments[momentName]);
 }

@@ -1,19 +1,11 @@
-import { promisify } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
-import { constants, zstdCompress, zstdDecompress } from 'node:zlib';
 
 import type { LRUCache } from 'lru-cache';
 
 import type { CacheTable } from './cache-table.ts';
 import { SingleFlight } from './single-flight.ts';
 
-const ZSTD_CHUNK_BYTES = 256 * 1024;
-const ZSTD_PARAMETERS = { [constants.ZSTD_c_compressionLevel]: 1 };
-
-const compress = promisify(zstdCompress);
-const decompress = promisify(zstdDecompress);
-
-/** Immutable cloneable values, typed arrays included: as objects in memory, compressed in the table. */
+/** Immutable cloneable values, typed arrays included: objects in memory, serialised in the table. */
 export class ObjectCache<Value extends object> {
   readonly #table: CacheTable;
   readonly #values: LRUCache<string, Value>;
@@ -34,14 +26,13 @@ export class ObjectCache<Value extends object> {
 
   async set(key: string, value: Value): Promise<void> {
     this.#values.set(key, value);
-    const options = { chunkSize: ZSTD_CHUNK_BYTES, params: ZSTD_PARAMETERS };
-    await this.#table.set(key, await compress(serialize(value), options));
+    await this.#table.set(key, serialize(value));
   }
 
   async #loadValue(key: string): Promise<Value | undefined> {
     const bytes = await this.#table.get(key);
     if (!bytes) return undefined;
-    const value = deserialize(await decompress(bytes, { chunkSize: ZSTD_CHUNK_BYTES })) as Value;
+    const value = deserialize(bytes) as Value;
     this.#values.set(key, value);
     return value;
   }

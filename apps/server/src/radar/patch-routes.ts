@@ -2,7 +2,6 @@ import { apiErrorSchema } from '@tornado/model/api-error';
 import { parsePatchRegion, patchRegionNameSchema } from '@tornado/model/patch-window';
 import { patchProductSchema } from '@tornado/model/product';
 import { getPatchPath, type PatchAddress } from '@tornado/model/radar-api';
-import type { Cut } from '@tornado/science/cuts';
 import { findProductSweep } from '@tornado/science/patches/products';
 import { z } from 'zod';
 
@@ -10,6 +9,7 @@ import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
+import type { PackedCut } from './packed-sweep.ts';
 import type { Radar } from './radar.ts';
 import { cutParamsSchema } from './route-params.ts';
 import { getScanPriority, type Scan } from './scan.ts';
@@ -35,7 +35,7 @@ export function registerPatchRoutes(app: App, context: ServerContext, radar: Rad
 
   async function createPatchBody(address: PatchAddress & Scan, encoding: ContentEncoding) {
     const { cutIndex, product, region, ...scan } = address;
-    const hasProduct = (cut: Cut) => findProductSweep(cut, product) !== undefined;
+    const hasProduct = (cut: PackedCut) => findProductSweep(cut, product) !== undefined;
     const cut = await radar.volumes.getCut(scan, cutIndex, hasProduct);
     const sweep = cut && findProductSweep(cut, product);
     if (!sweep) {

@@ -1,18 +1,19 @@
 import type { ScanDetail } from '@tornado/model/radar-api';
-import type { Sweep } from '@tornado/model/volume';
-import { groupSweepsIntoCuts, type Cut } from '@tornado/science/cuts';
+import { groupSweepsIntoCuts } from '@tornado/science/cuts';
+
+import type { PackedCut, PackedSweep } from './packed-sweep.ts';
 
 /** Whether a cut that may still gain sweeps already has what the caller needs. */
-export type CutPredicate = (cut: Cut) => boolean;
+export type CutPredicate = (cut: PackedCut) => boolean;
 
 /** A volume that is being decoded. Readers wait for the part that they need, not for all of it. */
 export class PendingVolume {
-  readonly #sweeps: Sweep[] = [];
-  #cuts: Cut[] = [];
+  readonly #sweeps: PackedSweep[] = [];
+  #cuts: PackedCut[] = [];
   #outcome: { detail: ScanDetail } | { error: unknown } | undefined;
   #nextChange = Promise.withResolvers<void>();
 
-  addSweep(sweep: Sweep): void {
+  addSweep(sweep: PackedSweep): void {
     this.#sweeps.push(sweep);
     this.#cuts = groupSweepsIntoCuts(this.#sweeps);
     this.#notifyReaders();
@@ -35,7 +36,7 @@ export class PendingVolume {
   }
 
   /** Resolves once the cut is complete or sufficient; to undefined if the volume ends without it. */
-  async waitForCut(cutIndex: number, isSufficient?: CutPredicate): Promise<Cut | undefined> {
+  async waitForCut(cutIndex: number, isSufficient?: CutPredicate): Promise<PackedCut | undefined> {
     while (true) {
       const cut = this.#cuts[cutIndex];
       const hasNextCut = cutIndex + 1 < this.#cuts.length;

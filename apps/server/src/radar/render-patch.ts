@@ -1,13 +1,13 @@
 import { encodePatch, type Patch } from '@tornado/model/patch';
 import type { PatchRegion } from '@tornado/model/patch-window';
 import type { PatchProduct } from '@tornado/model/product';
-import type { Sweep } from '@tornado/model/volume';
 import { cropPatch } from '@tornado/science/patches/crop';
 import { downsamplePatch, type PatchResolution } from '@tornado/science/patches/downsample';
 import { createFullPatch } from '@tornado/science/patches/full-patch';
 import { PRODUCT_DEFINITIONS } from '@tornado/science/patches/products';
 
 import { compressBody, type ContentEncoding } from '../http/content-encoding.ts';
+import { unpackSweep, type PackedSweep } from './packed-sweep.ts';
 
 /** 70 kB on the wire, less the response headers. */
 const MAX_OVERVIEW_BYTES = 69_000;
@@ -21,7 +21,7 @@ const OVERVIEW_RESOLUTIONS: PatchResolution[] = [
 const COARSEST_RESOLUTION: PatchResolution = { azimuthStepDeg: 1.5, gateSpacingM: 2000 };
 
 export interface RenderPatchInput {
-  sweep: Sweep;
+  sweep: PackedSweep;
   product: PatchProduct;
   region: PatchRegion;
   encoding: ContentEncoding;
@@ -29,7 +29,7 @@ export interface RenderPatchInput {
 
 /** A worker task: builds the body of a patch response. */
 export function renderPatch({ sweep, product, region, encoding }: RenderPatchInput): Uint8Array {
-  const patch = selectRegion(createFullPatch(sweep, product), product, region);
+  const patch = selectRegion(createFullPatch(unpackSweep(sweep), product), product, region);
   return compressBody(encodePatch(patch), encoding);
 }
 

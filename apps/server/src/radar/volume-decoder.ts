@@ -1,13 +1,13 @@
 import { decodeLevel2Stream } from '@tornado/formats/level2/decode';
 import { FormatError } from '@tornado/model/problem';
 import type { ScanDetail } from '@tornado/model/radar-api';
-import type { Sweep } from '@tornado/model/volume';
 import { groupSweepsIntoCuts } from '@tornado/science/cuts';
 import { summarizeCut } from '@tornado/science/patches/products';
 
 import { ApiError } from '../http/api-error.ts';
 import type { S3Bucket } from '../upstream/s3-bucket.ts';
 import type { WorkerPool } from '../workers/worker-pool.ts';
+import type { PackedSweep } from './packed-sweep.ts';
 import type { ScanCatalog } from './scan-catalog.ts';
 import { getScanPriority, type Scan } from './scan.ts';
 
@@ -15,7 +15,10 @@ import { getScanPriority, type Scan } from './scan.ts';
 const CONCURRENT_RECORDS = 12;
 
 /** Produces a scan's sweeps in scan order, then its detail. */
-export type VolumeDecoder = (scan: Scan, onSweep: (sweep: Sweep) => void) => Promise<ScanDetail>;
+export type VolumeDecoder = (
+  scan: Scan,
+  onSweep: (sweep: PackedSweep) => void,
+) => Promise<ScanDetail>;
 
 /** Decodes a file from the bucket on worker threads while it is still downloading. */
 export function createVolumeDecoder(
@@ -33,9 +36,9 @@ export function createVolumeDecoder(
     const priority = getScanPriority(scan, 'decode');
     try {
       const { volume, problems } = await decodeLevel2Stream(await bucket.downloadObject(object), {
-        recordDecoder: (record) => workerPool.runTask('decodeRecord', record, priority),
+        recordDecoder: (record) => workerPool.runTask('decodeAndPackRecord', record, priority),
         concurrency: CONCURRENT_RECORDS,
-        onSweep: (sweep) => onSweep(removeClutterPower(sweep)),
+        onSweep,
       });
       const cuts = groupSweepsIntoCuts(volume.sweeps).map(summarizeCut);
       return { ...summary, vcp: volume.vcp, cuts, problems };
@@ -46,10 +49,4 @@ export function createVolumeDecoder(
       return { ...summary, vcp: null, cuts: [], problems };
     }
   };
-}
-
-/** No product uses CFP, which is a sixth of a modern volume. */
-function removeClutterPower(sweep: Sweep): Sweep {
-  const { CFP, ...moments } = sweep.moments;
-  return { ...sweep, moments };
 }

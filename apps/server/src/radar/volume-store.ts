@@ -2,13 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { getScanStartTimeMs, type ScanDetail } from '@tornado/model/radar-api';
 import { BYTES_PER_MB, MS_PER_MINUTE } from '@tornado/model/units';
-import type { Cut } from '@tornado/science/cuts';
 import { LRUCache } from 'lru-cache';
 
 import { ObjectCache } from '../cache/object-cache.ts';
 import type { ServerContext } from '../context.ts';
 import type { AdvisoryLock } from '../database/advisory-locks.ts';
 import { BusyError } from '../http/busy-error.ts';
+import type { PackedCut } from './packed-sweep.ts';
 import { PendingVolume, type CutPredicate } from './pending-volume.ts';
 import { getScanKey, type Scan } from './scan.ts';
 import type { VolumeDecoder } from './volume-decoder.ts';
@@ -39,7 +39,7 @@ export class VolumeStore {
   readonly #context: ServerContext;
   readonly #decodeVolume: VolumeDecoder;
   readonly #details: ObjectCache<ScanDetail>;
-  readonly #cuts: ObjectCache<Cut>;
+  readonly #cuts: ObjectCache<PackedCut>;
   readonly #pendingVolumes = new Map<string, PendingVolume>();
 
   constructor(context: ServerContext, decodeVolume: VolumeDecoder) {
@@ -71,7 +71,7 @@ export class VolumeStore {
    * Waits only for this cut, or for less of it when `isSufficient` accepts a part. Resolves to null
    * when the volume has no such cut. The result is shared, so callers must not modify it.
    */
-  getCut(scan: Scan, cutIndex: number, isSufficient?: CutPredicate): Promise<Cut | null> {
+  getCut(scan: Scan, cutIndex: number, isSufficient?: CutPredicate): Promise<PackedCut | null> {
     return this.#runQuery(scan, {
       readCached: async () => {
         const cut = await this.#cuts.get(getCutKey(scan, cutIndex));
@@ -164,10 +164,10 @@ function getCutKey(scan: Scan, cutIndex: number): string {
   return `${getScanKey(scan)}/cuts/${cutIndex}`;
 }
 
-function getCutBytes({ sweeps }: Cut): number {
+function getCutBytes({ sweeps }: PackedCut): number {
   const arrays = sweeps.flatMap(({ azimuthsDeg, moments }) => [
     azimuthsDeg,
-    ...Object.values(moments).map((moment) => moment.codes),
+    ...Object.values(moments).flatMap(({ parts }) => parts.map((part) => part.gateBytes)),
   ]);
   return arrays.reduce((totalBytes, array) => totalBytes + array.byteLength, 0);
 }

@@ -1,12 +1,12 @@
 // The entry point of every worker thread.
-import { decodeRecord } from '@tornado/formats/level2/record';
 import { FormatError } from '@tornado/model/problem';
 
+import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
 import { renderPatch } from '../radar/render-patch.ts';
 
 /** Every function that can run on a worker. Its one argument and its result must be cloneable. */
 const tasks = {
-  decodeRecord,
+  decodeAndPackRecord,
   renderPatch,
 };
 

@@ -3,6 +3,7 @@ import type { Sweep } from '@tornado/model/volume';
 import type { ByteSource } from './byte-reader.ts';
 import { openContainer } from './container.ts';
 import { decodeRecord, type DecodedRecord, type Level2Record } from './record.ts';
+import { joinSweep, type SegmentedMoment } from './segmented-sweep.ts';
 import { VolumeAssembler, type DecodedVolume } from './volume-assembler.ts';
 
 export interface StreamOptions {
@@ -11,7 +12,7 @@ export interface StreamOptions {
   /** How many records may be in `recordDecoder` at once. */
   concurrency?: number;
   /** Called with each sweep in scan order, without waiting for the rest of the source. */
-  onSweep?: (sweep: Sweep) => void;
+  onSweep?: (sweep: Sweep<SegmentedMoment>) => void;
 }
 
 /**
@@ -19,15 +20,19 @@ export interface StreamOptions {
  * damaged file yields its readable sweeps and a list of problems. Throws FormatError for a file that
  * is empty, in another format, or over one of the limits in limits.ts.
  */
-export function decodeLevel2(bytes: Uint8Array): Promise<DecodedVolume> {
-  return decodeLevel2Stream([bytes]);
+export async function decodeLevel2(bytes: Uint8Array): Promise<DecodedVolume> {
+  const { volume, problems } = await decodeLevel2Stream([bytes]);
+  return { volume: { ...volume, sweeps: volume.sweeps.map(joinSweep) }, problems };
 }
 
-/** Like decodeLevel2, for bytes that are still arriving. An error from `source` is rethrown. */
+/**
+ * Like decodeLevel2, for bytes that are still arriving. The gate buffers from `recordDecoder` are
+ * passed on unread. An error from `source` is rethrown.
+ */
 export async function decodeLevel2Stream(
   source: ByteSource,
   { recordDecoder = decodeRecord, concurrency = 1, onSweep }: StreamOptions = {},
-): Promise<DecodedVolume> {
+): Promise<DecodedVolume<SegmentedMoment>> {
   const assembler = new VolumeAssembler(onSweep);
   const { siteId, records } = await openContainer(source, (problem) =>
     assembler.addProblem(problem),

@@ -1,8 +1,8 @@
 import { createGunzip } from 'node:zlib';
 
-import { FormatError, type Problem } from '@tornado/model/problem';
+import type { Problem } from '@tornado/model/problem';
 
-import { MAX_VOLUME_BYTES } from './limits.ts';
+import { enforceLimit, MAX_VOLUME_BYTES } from './limits.ts';
 
 const OUTPUT_CHUNK_BYTES = 256 * 1024;
 
@@ -22,9 +22,7 @@ export async function* gunzipChunks(
   try {
     for await (const chunk of gunzip as AsyncIterable<Buffer>) {
       expandedBytes += chunk.length;
-      if (expandedBytes > MAX_VOLUME_BYTES) {
-        throw new FormatError(`The file expands past the limit of ${MAX_VOLUME_BYTES} bytes`);
-      }
+      enforceLimit(expandedBytes, MAX_VOLUME_BYTES, 'expanded bytes');
       yield chunk;
     }
   } catch (error) {

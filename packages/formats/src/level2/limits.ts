@@ -1,3 +1,5 @@
+import { FormatError } from '@tornado/model/problem';
+
 const BYTES_PER_MIB = 2 ** 20;
 
 /** A dual-pol volume of widespread storms with one SAILS repeat expands to about 68 MB. */
@@ -17,3 +19,7 @@ export const MAX_GATE_COUNT = 2048;
 
 /** The longest scan plans have fewer than 30 sweeps. */
 export const MAX_SWEEP_COUNT = 100;
+
+export function enforceLimit(count: number, limit: number, unit: string): void {
+  if (count > limit) throw new FormatError(`The file exceeds the limit of ${limit} ${unit}`);
+}

@@ -2,12 +2,13 @@ import Bzip2 from '@foxglove/wasm-bz2';
 import { FormatError, type Problem } from '@tornado/model/problem';
 
 import { FRAME_HEADER_BYTES, MESSAGE_TYPE, readFrameHeader } from './frame.ts';
-import { MAX_RADIAL_COUNT, MAX_RECORD_BYTES } from './limits.ts';
+import { enforceLimit, MAX_RADIAL_COUNT, MAX_RECORD_BYTES } from './limits.ts';
 import { readLegacyRadialMessage } from './message-1.ts';
 import { readRadialMessage } from './message-31.ts';
 import { readScanPlanMessage } from './message-5.ts';
 import type { MessageContent, VolumeMetadata } from './message.ts';
-import { haveSameLayout, joinSegments, validateSegment, type SweepSegment } from './segment.ts';
+import { haveSameLayout, validateSegment, type SweepSegment } from './segment.ts';
+import { joinSegments } from './segmented-sweep.ts';
 
 /** A run of whole messages that decodes independently of the rest of its file. */
 export interface Level2Record {
@@ -76,9 +77,11 @@ function readMessages(messageBytes: Uint8Array): DecodedRecord {
       if (!(error instanceof RangeError)) throw error;
       damagedMessageCount++;
     }
-    if (radialSegments.length + damagedMessageCount > MAX_RADIAL_COUNT) {
-      throw new FormatError(`A record exceeds the limit of ${MAX_RADIAL_COUNT} radials`);
-    }
+    enforceLimit(
+      radialSegments.length + damagedMessageCount,
+      MAX_RADIAL_COUNT,
+      'radials in a record',
+    );
   }
 
   const message = `Skipped ${damagedMessageCount} message(s) with out-of-range fields`;

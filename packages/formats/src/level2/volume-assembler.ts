@@ -1,20 +1,27 @@
 import { FormatError, type Problem } from '@tornado/model/problem';
-import type { Sweep, Volume } from '@tornado/model/volume';
+import type { Moment, Sweep, Volume } from '@tornado/model/volume';
 
-import { MAX_RECORD_COUNT, MAX_SWEEP_COUNT, MAX_VOLUME_BYTES } from './limits.ts';
+import {
+  enforceLimit,
+  MAX_RADIAL_COUNT,
+  MAX_RECORD_COUNT,
+  MAX_SWEEP_COUNT,
+  MAX_VOLUME_BYTES,
+} from './limits.ts';
 import type { VolumeMetadata } from './message.ts';
 import type { DecodedRecord } from './record.ts';
-import { buildSweep, haveSameLayout, RADIAL_STATUS, type SweepSegment } from './segment.ts';
+import { haveSameLayout, RADIAL_STATUS, type SweepSegment } from './segment.ts';
+import { createSegmentedSweep, type SegmentedMoment } from './segmented-sweep.ts';
 
-export interface DecodedVolume {
-  volume: Volume;
+export interface DecodedVolume<MomentData = Moment> {
+  volume: Volume<MomentData>;
   problems: Problem[];
 }
 
 /** Builds a volume from decoded records, which must be added in file order. */
 export class VolumeAssembler {
-  readonly #onSweep: ((sweep: Sweep) => void) | undefined;
-  readonly #sweeps: Sweep[] = [];
+  readonly #onSweep: ((sweep: Sweep<SegmentedMoment>) => void) | undefined;
+  readonly #sweeps: Sweep<SegmentedMoment>[] = [];
   readonly #problems: Problem[] = [];
   #metadata: VolumeMetadata = {};
   #openSegments: SweepSegment[] = [];
@@ -24,7 +31,7 @@ export class VolumeAssembler {
   #sweepBytes = 0;
 
   /** `onSweep` is called as soon as each sweep's last radial has been added. */
-  constructor(onSweep?: (sweep: Sweep) => void) {
+  constructor(onSweep?: (sweep: Sweep<SegmentedMoment>) => void) {
     this.#onSweep = onSweep;
   }
 
@@ -41,13 +48,14 @@ export class VolumeAssembler {
   addRecord(record: DecodedRecord): void {
     this.#recordCount++;
     this.#expandedBytes += record.expandedBytes;
-    this.#enforceLimits();
+    enforceLimit(this.#recordCount, MAX_RECORD_COUNT, 'records');
+    enforceLimit(this.#expandedBytes, MAX_VOLUME_BYTES, 'expanded bytes');
     this.addMetadata(record.metadata);
     this.#problems.push(...record.problems);
     for (const segment of record.segments) this.#addSegment(segment);
   }
 
-  finish(): DecodedVolume {
+  finish(): DecodedVolume<SegmentedMoment> {
     this.#closeSweep();
     if (this.#sweeps.length === 0) {
       this.addProblem({ code: 'no-radials', message: 'The file holds no radials' });
@@ -82,24 +90,20 @@ export class VolumeAssembler {
 
     const targetElevationDeg =
       this.#metadata.plannedElevationsDeg?.[firstSegment.elevationNumber - 1];
-    const sweep = buildSweep(this.#openSegments, targetElevationDeg ?? null);
+    const sweep = createSegmentedSweep(this.#openSegments, targetElevationDeg ?? null);
     this.#openSegments = [];
     this.#sweeps.push(sweep);
-    for (const { codes } of Object.values(sweep.moments)) this.#sweepBytes += codes.byteLength;
-    this.#enforceLimits();
+    this.#enforceSweepLimits(sweep);
     this.#onSweep?.(sweep);
   }
 
-  #enforceLimits(): void {
+  #enforceSweepLimits({ azimuthsDeg, moments }: Sweep<SegmentedMoment>): void {
+    enforceLimit(this.#sweeps.length, MAX_SWEEP_COUNT, 'sweeps');
+    enforceLimit(azimuthsDeg.length, MAX_RADIAL_COUNT, 'radials in a sweep');
     // Padding of short radials can make the sweeps larger than the messages that they came from.
-    if (Math.max(this.#expandedBytes, this.#sweepBytes) > MAX_VOLUME_BYTES) {
-      throw new FormatError(`The file expands past the limit of ${MAX_VOLUME_BYTES} bytes`);
+    for (const { gateCount, bytesPerGate } of Object.values(moments)) {
+      this.#sweepBytes += azimuthsDeg.length * gateCount * bytesPerGate;
     }
-    if (this.#recordCount > MAX_RECORD_COUNT) {
-      throw new FormatError(`The file exceeds the limit of ${MAX_RECORD_COUNT} records`);
-    }
-    if (this.#sweeps.length > MAX_SWEEP_COUNT) {
-      throw new FormatError(`The file exceeds the limit of ${MAX_SWEEP_COUNT} sweeps`);
-    }
+    enforceLimit(this.#sweepBytes, MAX_VOLUME_BYTES, 'expanded bytes');
   }
 }

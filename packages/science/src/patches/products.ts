@@ -22,13 +22,16 @@ export const PRODUCT_DEFINITIONS: Record<PatchProduct, ProductDefinition> = {
 };
 
 /** The sweep behind a product, with only the moments that the product needs. */
-export function findProductSweep(cut: Cut, product: PatchProduct): Sweep | undefined {
+export function findProductSweep<MomentData>(
+  cut: Cut<MomentData>,
+  product: PatchProduct,
+): Sweep<MomentData> | undefined {
   const { momentName } = PRODUCT_DEFINITIONS[product];
   const sweep = findSweepWithMoment(cut, momentName);
   return sweep && { ...sweep, moments: { [momentName]: sweep.moments[momentName] } };
 }
 
-export function summarizeCut(cut: Cut): CutSummary {
+export function summarizeCut(cut: Cut<unknown>): CutSummary {
   const sweepTimesMs: CutSummary['sweepTimesMs'] = {};
   for (const product of patchProductSchema.options) {
     const sweep = findProductSweep(cut, product);
