@@ -11,7 +11,15 @@ import { joinSweep, type SegmentedMoment } from '@tornado/formats/level2/segment
 import { mapMoments, type Sweep } from '@tornado/model/volume';
 import type { Cut } from '@tornado/science/cuts';
 
-const ZSTD_OPTIONS = { params: { [constants.ZSTD_c_compressionLevel]: 1 } };
+/** Gates are noise between runs of zeros, so the smallest match table is as good and faster. */
+const ZSTD_OPTIONS = {
+  params: {
+    [constants.ZSTD_c_compressionLevel]: 1,
+    [constants.ZSTD_c_hashLog]: 6,
+    [constants.ZSTD_c_minMatch]: 7,
+    [constants.ZSTD_c_windowLog]: 15,
+  },
+};
 
 /** A sweep in which every `gateBytes` buffer is a Zstandard frame. */
 export type PackedSweep = Sweep<SegmentedMoment>;

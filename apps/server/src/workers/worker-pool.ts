@@ -3,26 +3,31 @@ import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 
 import { BusyError } from '../http/busy-error.ts';
-import { PriorityTaskQueue, type TaskPriority } from './priority-queue.ts';
+import { PriorityQueue, type TaskPriority } from './priority-queue.ts';
 import type { TaskInput, TaskName, TaskOutput, TaskResult } from './tasks.ts';
 
 /** Per priority level, so that a flood at one level never causes a refusal at another. */
 const MAX_QUEUED_TASKS = 1000;
 
+/** Frequent minor collections free the tasks' large buffers before they force a major one. */
+const YOUNG_GENERATION_MB = 6;
+
 /** The process's one pool of threads for CPU-bound work. Tasks are registered in tasks.ts. */
 export class WorkerPool {
-  readonly #taskQueue = new PriorityTaskQueue();
   readonly #piscina: Piscina<object, TaskResult>;
+  readonly #waitingTasks = new PriorityQueue<() => void>();
+  #freeThreadCount: number;
+  #isDestroyed = false;
 
-  constructor(threadCount: number, logger: Logger) {
+  constructor(threadCount: number, logger: Pick<Logger, 'error'>) {
+    this.#freeThreadCount = threadCount;
     this.#piscina = new Piscina({
       filename: new URL('./tasks.ts', import.meta.url).href,
       minThreads: threadCount,
       maxThreads: threadCount,
-      taskQueue: this.#taskQueue,
-      stricterFIFO: true,
       // A worker that blocks in Atomics.wait never collects the buffers of its last tasks.
       atomics: 'disabled',
+      resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
     });
     this.#piscina.on('error', (error: Error) => logger.error({ err: error }, 'Worker failed'));
   }
@@ -33,15 +38,37 @@ export class WorkerPool {
     input: TaskInput<Name>,
     priority: TaskPriority,
   ): Promise<TaskOutput<Name>> {
-    if (this.#taskQueue.countTasks(priority.level) >= MAX_QUEUED_TASKS) throw new BusyError();
-
-    const result = await this.#piscina.run({ name, input, [Piscina.queueOptionsSymbol]: priority });
-    if ('formatErrorMessage' in result) throw new FormatError(result.formatErrorMessage);
-    return result.output as TaskOutput<Name>;
+    await this.#acquireThread(priority);
+    try {
+      // A destroyed Piscina pool would start new threads for the task.
+      if (this.#isDestroyed) throw new Error(`Cannot run ${name}: the worker pool is destroyed`);
+      const result = await this.#piscina.run({ name, input });
+      if ('formatErrorMessage' in result) throw new FormatError(result.formatErrorMessage);
+      return result.output as TaskOutput<Name>;
+    } finally {
+      // Deferred, so that an urgent task that was waiting for this result can take the thread.
+      setImmediate(() => this.#releaseThread());
+    }
   }
 
   /** Rejects the tasks that are queued or running. */
   destroy(): Promise<void> {
+    this.#isDestroyed = true;
     return this.#piscina.destroy();
+  }
+
+  async #acquireThread(priority: TaskPriority): Promise<void> {
+    if (this.#freeThreadCount > 0) {
+      this.#freeThreadCount--;
+      return;
+    }
+    if (this.#waitingTasks.countItems(priority.level) >= MAX_QUEUED_TASKS) throw new BusyError();
+    await new Promise<void>((resolve) => this.#waitingTasks.enqueue(resolve, priority));
+  }
+
+  #releaseThread(): void {
+    const startNextTask = this.#waitingTasks.dequeue();
+    if (startNextTask) startNextTask();
+    else this.#freeThreadCount++;
   }
 }

@@ -99,7 +99,8 @@ async function* readCompressedRecords(
       const message = `The file ends ${bytes.length} bytes into a record of ${recordBytes} bytes`;
       return reportProblem({ code: 'truncated-record', message });
     }
-    yield { compression: 'bzip2', bytes };
+    // Copied, because posting a view to a worker thread would clone its whole backing buffer.
+    yield { compression: 'bzip2', bytes: new Uint8Array(bytes) };
   }
 }
 
