@@ -19,6 +19,11 @@ const NO_IO_OR_REACT = {
   regex: '^(node:(?!zlib$)|ofetch$|react$|react-native$|expo)',
   message: 'Packages must not use the network, the disk or React.',
 };
+const NO_ICON_INDEX = {
+  regex: '^lucide-react-native$',
+  allowTypeImports: true,
+  message: 'Import lucide-react-native/icons/NAME: the index bundles every icon.',
+};
 
 function restrictImports(directory, forbiddenWorkspaces, extraPatterns = []) {
   const wrongDirection = {
@@ -79,7 +84,7 @@ export default defineConfig(
     ),
   ),
   restrictImports('apps/server', ['render', 'mobile']),
-  restrictImports('apps/mobile', ['server']),
+  restrictImports('apps/mobile', ['server'], [NO_ICON_INDEX]),
   {
     files: ['packages/*/src/**'],
     ignores: TEST_FILES,

@@ -20,6 +20,8 @@ export function createLazyScreen<Name extends string>(
       queryFn: async () => ({ Screen: (await importModule())[exportName] as ComponentType }),
       staleTime: 'static',
       gcTime: Infinity,
+      // Anything but a failed download is a defect, which the error boundary reports.
+      throwOnError: (error) => error.name !== 'AsyncRequireError',
     });
 
     if (data) return <data.Screen {...props} />;

@@ -67,7 +67,7 @@ function parseJsonBody<Value>({ status, bytes }: RawResponse, schema: z.ZodType<
   }
 }
 
-export function createApiClient(serverUrl: string, fetchClient = ofetch): ApiClient {
+export function createApiClient(serverUrl: string): ApiClient {
   let tokenProvider: TokenProvider | undefined;
 
   async function sendRequest(
@@ -84,7 +84,7 @@ export function createApiClient(serverUrl: string, fetchClient = ofetch): ApiCli
     if (signal?.aborted) abortRequest();
 
     try {
-      const response = await fetchClient.raw(path, {
+      const response = await ofetch.raw(path, {
         baseURL: serverUrl,
         method,
         query,
@@ -110,7 +110,8 @@ export function createApiClient(serverUrl: string, fetchClient = ofetch): ApiCli
   }
 
   async function sendAuthorizedRequest(path: string, options: RequestOptions = {}) {
-    const provider = options.isAnonymous ? undefined : tokenProvider;
+    // An absolute URL, such as a map tile's, may name another host and never gets the token.
+    const provider = path.startsWith('/') && !options.isAnonymous ? tokenProvider : undefined;
     let response = await sendRequest(path, options, await provider?.getAccessToken());
     if (response.status === 401) {
       const refreshedToken = await provider?.refreshAccessToken();

@@ -1,3 +1,4 @@
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorBoundary as ReactErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
@@ -16,5 +17,10 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
 
 /** Replaces children that throw while rendering with a message and a retry button. */
 export function ErrorBoundary({ children }: { children: ReactNode }) {
-  return <ReactErrorBoundary FallbackComponent={ErrorFallback}>{children}</ReactErrorBoundary>;
+  const { reset } = useQueryErrorResetBoundary();
+  return (
+    <ReactErrorBoundary onReset={reset} FallbackComponent={ErrorFallback}>
+      {children}
+    </ReactErrorBoundary>
+  );
 }

@@ -1,0 +1,23 @@
+import { startRecordingWorklets, takeWorkletViolations } from './worklet-closure';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+// Jest has no UI runtime for Gesture Handler to install its bindings in.
+jest.mock(
+  'react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings',
+  () => ({ installUIRuntimeBindings: () => undefined }),
+);
+
+jest.mock('react-native-gesture-handler', () =>
+  jest
+    .requireActual('./worklet-closure')
+    .exemptJavaScriptGestures(jest.requireActual('react-native-gesture-handler')),
+);
+startRecordingWorklets();
+afterEach(() => expect(takeWorkletViolations()).toEqual([]));
