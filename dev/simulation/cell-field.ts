@@ -9,39 +9,43 @@ import {
   sampleTexture,
 } from './echo-shape.ts';
 import { smoothstep } from './interpolation.ts';
+import { createUniformPicker } from './noise.ts';
 import { NO_ECHO_DBZ, type StormField } from './storm-field.ts';
 import { getMaturity, type Cell } from './storm.ts';
 
 const DISTORTION_KM = 2.6;
 const GUST_MPS = 3;
 
-/** A main core, a younger one upwind, and light rain and an anvil downwind. */
+/** A main core, two lesser ones around it, and light rain and an anvil downwind. */
 function createCellEllipsoids({ peakDbz, scale, seed }: Cell) {
-  const flankYKm = (seed - 0.7) * 14 * scale;
+  const pickBetween = createUniformPicker(`cell shape ${seed}`);
+  const createLesserCore = () =>
+    createEllipsoid({
+      peakDbz: peakDbz - pickBetween(3, 12),
+      centerKm: [pickBetween(-12, 8) * scale, pickBetween(-9, 9) * scale, 3],
+      radiiKm: [pickBetween(6, 9) * scale, pickBetween(3.5, 5.5) * scale, 6, 12],
+      angleDeg: pickBetween(0, 50),
+    });
   const topKm = peakDbz / 5;
   return [
     createEllipsoid({
       peakDbz,
       centerKm: [0, 0, 2],
-      radiiKm: [10 * scale, 6.5 * scale, topKm, 20],
-      angleDeg: 20,
+      radiiKm: [9 * scale, 5.5 * scale, topKm, 20],
+      angleDeg: pickBetween(0, 50),
     }),
-    createEllipsoid({
-      peakDbz: peakDbz - 6,
-      centerKm: [-11 * scale, flankYKm, 3],
-      radiiKm: [6 * scale, 4.5 * scale, 6, 12],
-      angleDeg: 30,
-    }),
+    createLesserCore(),
+    createLesserCore(),
     createEllipsoid({
       peakDbz: peakDbz - 19,
-      centerKm: [10 * scale, 2, 2],
-      radiiKm: [18 * scale, 10 * scale, 8, 12],
+      centerKm: [7 * scale, 2, 2],
+      radiiKm: [20 * scale, 12 * scale, 8, 12],
       angleDeg: 5,
     }),
     createEllipsoid({
       peakDbz: peakDbz - 28,
       centerKm: [14 * scale, 0, topKm - 2],
-      radiiKm: [25 * scale, 12 * scale, 2.5, 4],
+      radiiKm: [22 * scale, 12 * scale, 2.5, 4],
       angleDeg: -8,
     }),
   ];
@@ -53,8 +57,8 @@ export function createCellField(cell: Cell, timeMs: number): StormField {
   const immaturityDb = getImmaturityDb(getMaturity(cell, timeMs));
 
   return {
-    radiusKm: 42 * cell.scale + 5,
-    isNear: createBoundsTest(ellipsoids),
+    radiusKm: 38 * cell.scale + 3,
+    isNear: createBoundsTest(ellipsoids, immaturityDb),
     getSampleStride: () => 4,
     sample(point) {
       const texture = sampleTexture(point, phase);

@@ -4,11 +4,11 @@ import { sampleNoise } from './noise.ts';
 import { NO_ECHO_DBZ } from './storm-field.ts';
 
 /** Insects and clutter lie below this height. */
-export const CLEAR_AIR_TOP_KM = 0.7;
-const CLUTTER_TOP_KM = 0.16;
+export const CLEAR_AIR_TOP_KM = 0.45;
+const CLUTTER_TOP_KM = 0.12;
 
 export function getInsectDbz(heightKm: number): number {
-  return 2 - 50 * (heightKm / CLEAR_AIR_TOP_KM) ** 2;
+  return 2 - 28 * (heightKm / CLEAR_AIR_TOP_KM) ** 2;
 }
 
 /** What the clutter filter leaves of towers and hills: fixed specks under the lowest beams. */

@@ -7,9 +7,10 @@ import { NO_ECHO_DBZ, type StormPoint } from './storm-field.ts';
 import type { Storm } from './storm.ts';
 
 const BLEND_WIDTH_DB = 8;
-/** How far outside an ellipsoid distortion and texture can still put an echo. */
-const HORIZONTAL_MARGIN_KM = 4;
-const VERTICAL_MARGIN_KM = 1;
+/** Texture and distortion rarely carry an echo further outside its ellipsoid than these margins. */
+const TEXTURE_MARGIN_DB = 6;
+const HORIZONTAL_MARGIN_KM = 2;
+const VERTICAL_MARGIN_KM = 0.3;
 
 /** Reflectivity falls parabolically from `peakDbz` at the centre to 0 dBZ at the radii. */
 interface EllipsoidOptions {
@@ -20,7 +21,7 @@ interface EllipsoidOptions {
   angleDeg: number;
 }
 
-type Ellipsoid = ReturnType<typeof createEllipsoid>;
+export type Ellipsoid = ReturnType<typeof createEllipsoid>;
 
 export function createEllipsoid({ peakDbz, centerKm, radiiKm, angleDeg }: EllipsoidOptions) {
   const [xKm, yKm, zKm] = centerKm;
@@ -30,16 +31,23 @@ export function createEllipsoid({ peakDbz, centerKm, radiiKm, angleDeg }: Ellips
   return { peakDbz, xKm, yKm, zKm, majorKm, minorKm, upKm, downKm, cosAngle, sinAngle };
 }
 
-/** Returns a test for points that the finished echo of `ellipsoids` can reach. */
-export function createBoundsTest(ellipsoids: Ellipsoid[]): (point: StormPoint) => boolean {
-  const bounds = ellipsoids.map((ellipsoid) => ({
+/** Returns a test for points that the echo of `ellipsoids`, weakened by `deficitDb`, can reach. */
+export function createBoundsTest(ellipsoids: Ellipsoid[], deficitDb: number) {
+  const bounds = ellipsoids.flatMap((ellipsoid) => {
+    const squaredReach = 1 + (TEXTURE_MARGIN_DB - deficitDb) / ellipsoid.peakDbz;
+    return squaredReach > 0 ? [expandEllipsoid(ellipsoid, Math.sqrt(squaredReach))] : [];
+  });
+  return (point: StormPoint) => bounds.some((bound) => getSquaredDistance(bound, point) < 1);
+}
+
+function expandEllipsoid(ellipsoid: Ellipsoid, factor: number): Ellipsoid {
+  return {
     ...ellipsoid,
-    majorKm: ellipsoid.majorKm * 1.1 + HORIZONTAL_MARGIN_KM,
-    minorKm: ellipsoid.minorKm * 1.1 + HORIZONTAL_MARGIN_KM,
-    upKm: ellipsoid.upKm + VERTICAL_MARGIN_KM,
-    downKm: ellipsoid.downKm + VERTICAL_MARGIN_KM,
-  }));
-  return (point) => bounds.some((ellipsoid) => getSquaredDistance(ellipsoid, point) < 1);
+    majorKm: ellipsoid.majorKm * factor + HORIZONTAL_MARGIN_KM,
+    minorKm: ellipsoid.minorKm * factor + HORIZONTAL_MARGIN_KM,
+    upKm: ellipsoid.upKm * factor + VERTICAL_MARGIN_KM,
+    downKm: ellipsoid.downKm * factor + VERTICAL_MARGIN_KM,
+  };
 }
 
 /** In units of the ellipsoid's radii. */
@@ -87,7 +95,7 @@ export function sampleTexture({ xKm, yKm, zKm }: StormPoint, phase: number): num
 /** Weak echo is patchier than a core, and ends quickly below 5 dBZ. */
 export function applyTexture(shapeDbz: number, texture: number): number {
   const dbz = shapeDbz + texture * interpolate(12, 6, smoothstep(30, 60, shapeDbz));
-  return dbz - 3 * Math.max(0, 5 - dbz);
+  return dbz - 4 * Math.max(0, 5 - dbz);
 }
 
 /** The reflectivity that a growing or decaying storm lacks. */

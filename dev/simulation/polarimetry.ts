@@ -17,6 +17,7 @@ function getHailFraction(dbz: number): number {
 
 /** Heavier rain has larger, flatter drops; hail and snow look round. */
 export function getPrecipitationZdrDb(dbz: number, heightKm: number): number {
+  if (dbz < 0) return ICE_ZDR_DB;
   const rainZdrDb = 0.2 + 0.00095 * dbz * dbz;
   const rainFraction = getLiquidFraction(heightKm) * (1 - getHailFraction(dbz));
   return interpolate(ICE_ZDR_DB, rainZdrDb, rainFraction);

@@ -22,7 +22,7 @@ const ROTATION_DURATION_MS: Record<Waveform, number> = {
   batch: 12.5 * MS_PER_SECOND,
 };
 
-/** Gates end at 230 km, or near 18 km of height: a real radar's further gates would be empty. */
+/** Gates end at 230 km, or near 16 km of height: a real radar's further gates would be empty. */
 const CUT_TABLE: [elevationDeg: number, Waveform, nyquistMps: number, gateCount: number][] = [
   [0.483, 'surveillance', 8.32, 912],
   [0.483, 'doppler', 28.34, 912],
@@ -35,14 +35,14 @@ const CUT_TABLE: [elevationDeg: number, Waveform, nyquistMps: number, gateCount:
   [3.12, 'batch', 26.24, 912],
   [0.483, 'surveillance', 8.32, 912],
   [0.483, 'doppler', 28.34, 912],
-  [3.999, 'batch', 26.24, 864],
-  [5.098, 'batch', 26.24, 716],
-  [6.416, 'batch', 26.24, 592],
-  [7.998, 'batch', 28.34, 484],
-  [10.02, 'batch', 30.6, 392],
-  [12.48, 'batch', 33.21, 320],
-  [15.601, 'batch', 33.21, 256],
-  [19.512, 'batch', 33.21, 208],
+  [3.999, 'batch', 26.24, 776],
+  [5.098, 'batch', 26.24, 644],
+  [6.416, 'batch', 26.24, 528],
+  [7.998, 'batch', 28.34, 432],
+  [10.02, 'batch', 30.6, 352],
+  [12.48, 'batch', 33.21, 284],
+  [15.601, 'batch', 33.21, 228],
+  [19.512, 'batch', 33.21, 184],
 ];
 const SAILS_ELEVATION_NUMBERS = [10, 11];
 

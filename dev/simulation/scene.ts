@@ -1,10 +1,8 @@
-import type { LatLon } from '@tornado/model/geo';
 import type { RadarSite } from '@tornado/model/site';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import { getDestination } from '@tornado/science/geodesy';
 
-import { interpolate } from './interpolation.ts';
-import { createRandomSource } from './noise.ts';
+import { createRandomSource, createUniformPicker } from './noise.ts';
 import { createSupercell, getMaturity, type Cell, type Storm, type Supercell } from './storm.ts';
 
 const SUPERCELL_INTERVAL_MS = 2 * MS_PER_HOUR;
@@ -67,10 +65,9 @@ function listPeakTimesMs(timeMs: number, intervalMs: number, neighborCount: numb
 }
 
 function createLiveCell(site: RadarSite, peakTimeMs: number): Cell {
-  const random = createRandomSource(`cell ${site.id} ${peakTimeMs}`);
-  const pickBetween = (min: number, max: number) => interpolate(min, max, random());
+  const pickBetween = createUniformPicker(`cell ${site.id} ${peakTimeMs}`);
   const sector = CELL_SECTORS.at((peakTimeMs / CELL_INTERVAL_MS) % CELL_SECTORS.length)!;
-  const position: LatLon = getDestination(
+  const position = getDestination(
     site,
     sector.bearingDeg + pickBetween(-6, 6),
     sector.distanceM * pickBetween(0.92, 1.08),
@@ -81,7 +78,7 @@ function createLiveCell(site: RadarSite, peakTimeMs: number): Cell {
     startTimeMs: peakTimeMs - CELL_LIFETIME_MS / 2,
     peakTimeMs,
     endTimeMs: peakTimeMs + CELL_LIFETIME_MS / 2,
-    seed: random(),
+    seed: pickBetween(0, 1),
     peakDbz: pickBetween(45, 56),
     scale: pickBetween(0.8, 1.8),
   };

@@ -51,6 +51,8 @@ export function createSimulator() {
   }
 
   return {
+    /** Changes whenever the simulation's code does. */
+    sourceHash,
     getScene: (site: RadarSite, timeMs: number) => sceneSource(site, timeMs),
     /** Replaces the live scene. Call it before the server has cached any scan of the site. */
     setSceneSource(source: SceneSource): void {

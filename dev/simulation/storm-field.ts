@@ -28,7 +28,7 @@ export interface StormSample {
 export interface StormField {
   /** Everything in the field lies within this horizontal distance of its origin. */
   radiusKm: number;
-  /** A cheap test that is false only when there is nothing to sample within 1 km of `point`. */
+  /** A cheap test of whether there may be anything to sample within 1 km of `point`. */
   isNear(point: StormPoint): boolean;
   /** How many gates apart samples near `point` can be without losing detail. */
   getSampleStride(point: StormPoint): 1 | 2 | 4;

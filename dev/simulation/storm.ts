@@ -20,7 +20,7 @@ export interface Storm {
   startTimeMs: number;
   peakTimeMs: number;
   endTimeMs: number;
-  /** Selects the texture. */
+  /** From 0 to 1; varies the echo's outline and texture, and no known answer. */
   seed: number;
 }
 

@@ -1,85 +1,14 @@
 // The reflectivity of a classic right-moving supercell. Points are relative to the vortex axis at
 // their own height. The dimensions were fitted by eye to KTLX scans of 1999-05-03 and 2013-05-20.
-import { createBoundsTest, createEllipsoid, getBlendedDbz } from './echo-shape.ts';
+import { getBlendedDbz, type Ellipsoid } from './echo-shape.ts';
 import { interpolate, smoothMin, smoothstep } from './interpolation.ts';
 import { NO_ECHO_DBZ, type StormPoint } from './storm-field.ts';
 
 const HOOK_REACH_KM = 12;
 const ZDR_ARC_TOP_KM = 2.8;
 
-const BODY_PARTS = Object.values({
-  hailCore: createEllipsoid({
-    peakDbz: 59,
-    centerKm: [4.5, 8, 2],
-    radiiKm: [16, 8.5, 14, 20],
-    angleDeg: 24,
-  }),
-  forwardFlank: createEllipsoid({
-    peakDbz: 49,
-    centerKm: [18, 6, 1],
-    radiiKm: [28, 11.5, 15, 20],
-    angleDeg: -2,
-  }),
-  leftFlank: createEllipsoid({
-    peakDbz: 48,
-    centerKm: [18, 17.5, 1],
-    radiiKm: [27, 9, 15, 20],
-    angleDeg: 32,
-  }),
-  lightRain: createEllipsoid({
-    peakDbz: 32,
-    centerKm: [29, 13, 3],
-    radiiKm: [40, 25, 10, 11],
-    angleDeg: 12,
-  }),
-  rearFlankDrizzle: createEllipsoid({
-    peakDbz: 24,
-    centerKm: [-4, 4, 2],
-    radiiKm: [12, 7.5, 9, 12],
-    angleDeg: 65,
-  }),
-  updraftTower: createEllipsoid({
-    peakDbz: 59,
-    centerKm: [3, 2.5, 7],
-    radiiKm: [14, 11, 9, 6.5],
-    angleDeg: 10,
-  }),
-  backShearedAnvil: createEllipsoid({
-    peakDbz: 37,
-    centerKm: [8, 3, 11.3],
-    radiiKm: [26, 20, 2.6, 3.2],
-    angleDeg: 5,
-  }),
-  anvil: createEllipsoid({
-    peakDbz: 32,
-    centerKm: [32, 8, 10.3],
-    radiiKm: [46, 25, 2.8, 4.5],
-    angleDeg: 6,
-  }),
-  firstFlankingTower: createEllipsoid({
-    peakDbz: 40,
-    centerKm: [-8.5, -2.5, 4],
-    radiiKm: [6.5, 3.4, 6, 7],
-    angleDeg: 28,
-  }),
-  secondFlankingTower: createEllipsoid({
-    peakDbz: 33,
-    centerKm: [-15.5, -7.5, 3],
-    radiiKm: [5, 2.6, 4.5, 7],
-    angleDeg: 35,
-  }),
-  thirdFlankingTower: createEllipsoid({
-    peakDbz: 27,
-    centerKm: [-24, -9.5, 2.5],
-    radiiKm: [3.5, 2.4, 3, 6],
-    angleDeg: 10,
-  }),
-});
-
-export const isNearBody = createBoundsTest(BODY_PARTS);
-
 /** The distance into the rain from its inflow edge, which has the notch and leans out aloft. */
-function getInflowEdgeDistanceKm({ xKm, yKm, zKm }: StormPoint): number {
+export function getInflowEdgeDistanceKm({ xKm, yKm, zKm }: StormPoint): number {
   const notchKm = 5 * smoothstep(15, 1, xKm);
   const rearFlankKm = 25 * smoothstep(-2, -10, xKm);
   const overhangKm = 11 * smoothstep(2, 7.5, zKm) + 20 * smoothstep(7, 11, zKm);
@@ -93,10 +22,10 @@ function getVaultFraction({ xKm, yKm, zKm }: StormPoint): number {
 }
 
 /** Everything except the hook and the debris. */
-export function getBodyDbz(point: StormPoint): number {
+export function getBodyDbz(bodyParts: Ellipsoid[], point: StormPoint): number {
   const edgeGradientDbPerKm = interpolate(13, 4.5, smoothstep(3, 25, point.xKm));
   const edgeLimitDbz = 15 + edgeGradientDbPerKm * getInflowEdgeDistanceKm(point);
-  const dbz = smoothMin(getBlendedDbz(BODY_PARTS, point), edgeLimitDbz, 12);
+  const dbz = smoothMin(getBlendedDbz(bodyParts, point), edgeLimitDbz, 12);
   return dbz - 0.7 * Math.max(dbz, 0) * getVaultFraction(point);
 }
 
@@ -121,6 +50,11 @@ export function getHookDbz({ xKm, yKm, zKm }: StormPoint, texture: number): numb
 export function getVortexRainDbz(radiusKm: number, zKm: number, texture: number): number {
   const offset = radiusKm / (2.7 + 0.25 * zKm + 0.4 * texture);
   return 44 - 44 * offset * offset * offset - 70 * smoothstep(9, 16, zKm);
+}
+
+/** Too faint to draw, but it gives velocities all around the mesocyclone, as dust and insects do. */
+export function getInflowHazeDbz(radiusKm: number, zKm: number): number {
+  return 4 - 0.2 * (radiusKm * radiusKm + zKm * zKm);
 }
 
 /** A stronger tornado lofts more debris, and higher. */

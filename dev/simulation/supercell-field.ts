@@ -1,5 +1,6 @@
 import {
   applyTexture,
+  createBoundsTest,
   distortPoint,
   getImmaturityDb,
   getTexturePhase,
@@ -8,17 +9,21 @@ import {
 import { interpolate, smoothMax, smoothstep } from './interpolation.ts';
 import { NO_ECHO_DBZ, resolveVector, type StormField, type StormPoint } from './storm-field.ts';
 import { getDebrisFraction, getMaturity, getTornadoIntensity, type Supercell } from './storm.ts';
+import { createBodyParts } from './supercell-body.ts';
 import {
   getBodyDbz,
   getDebrisDbz,
   getHookDbz,
+  getInflowEdgeDistanceKm,
+  getInflowHazeDbz,
   getVortexRainDbz,
   getZdrArcDb,
-  isNearBody,
 } from './supercell-echo.ts';
 import { CIRCULATION_REACH_KM, createSupercellWind } from './supercell-wind.ts';
 
 const FIELD_RADIUS_KM = 95;
+/** No echo lies further than this outside the inflow edge. */
+const INFLOW_EDGE_MARGIN_KM = 6;
 const GUST_MPS = 4;
 
 export function createSupercellField(storm: Supercell, timeMs: number): StormField {
@@ -30,6 +35,8 @@ export function createSupercellField(storm: Supercell, timeMs: number): StormFie
   const tornadoIntensity = getTornadoIntensity(storm, timeMs);
   const debrisFraction = getDebrisFraction(storm, timeMs);
   const tilt = resolveVector(storm.tilt.slope, storm.tilt.headingDeg, storm.motion.headingDeg);
+  const bodyParts = createBodyParts(storm.seed);
+  const isNearBody = createBoundsTest(bodyParts, immaturityDb);
   const getWind = createSupercellWind(storm, timeMs);
 
   const toAxisRelative = ({ xKm, yKm, zKm }: StormPoint): StormPoint => ({
@@ -43,13 +50,14 @@ export function createSupercellField(storm: Supercell, timeMs: number): StormFie
 
     isNear(stormPoint) {
       const point = toAxisRelative(stormPoint);
-      return getRadiusKm(point) < CIRCULATION_REACH_KM + 1 || isNearBody(point);
+      if (getRadiusKm(point) < CIRCULATION_REACH_KM) return true;
+      return getInflowEdgeDistanceKm(point) > -INFLOW_EDGE_MARGIN_KM && isNearBody(point);
     },
 
     getSampleStride(stormPoint) {
       const radiusKm = getRadiusKm(toAxisRelative(stormPoint));
       if (radiusKm < 4) return 1;
-      return radiusKm < CIRCULATION_REACH_KM ? 2 : 4;
+      return radiusKm < 10 ? 2 : 4;
     },
 
     sample(stormPoint) {
@@ -62,8 +70,9 @@ export function createSupercellField(storm: Supercell, timeMs: number): StormFie
 
       const vortexRainDbz = getVortexRainDbz(radiusKm, point.zKm, texture);
       const hookDbz = smoothMax(getHookDbz(distorted, texture), vortexRainDbz, 6);
-      const shapeDbz = smoothMax(getBodyDbz(distorted), hookDbz - hookDeficitDb, 6);
-      const precipitationDbz = applyTexture(shapeDbz - immaturityDb, texture);
+      const shapeDbz = smoothMax(getBodyDbz(bodyParts, distorted), hookDbz - hookDeficitDb, 6);
+      const hazeDbz = getInflowHazeDbz(radiusKm, point.zKm) - hookDeficitDb + 6 * texture;
+      const precipitationDbz = Math.max(applyTexture(shapeDbz - immaturityDb, texture), hazeDbz);
       const debrisDbz = getDebrisDbz(radiusKm, point.zKm, tornadoIntensity) + 4 * texture;
 
       const wind = getWind(point, radiusKm);

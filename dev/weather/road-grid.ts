@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@tornado/model/units';
+import { unprojectFromWorld } from '@tornado/render/camera';
 import type { Feature, LineString, Position } from 'geojson';
 import type { TileCoord } from 'geojson-vt';
 
@@ -49,8 +49,10 @@ export function createGridRoads(tile: TileCoord): Feature<LineString>[] {
 }
 
 function getTileBounds({ z, x, y }: TileCoord) {
-  const getLon = (column: number) => (360 * column) / 2 ** z - 180;
-  const getLat = (row: number) =>
-    Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) / RADIANS_PER_DEGREE;
-  return { west: getLon(x), south: getLat(y + 1), east: getLon(x + 1), north: getLat(y) };
+  const { lon: west, lat: north } = unprojectFromWorld({ x: x / 2 ** z, y: y / 2 ** z });
+  const { lon: east, lat: south } = unprojectFromWorld({
+    x: (x + 1) / 2 ** z,
+    y: (y + 1) / 2 ** z,
+  });
+  return { west, south, east, north };
 }

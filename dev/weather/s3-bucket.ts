@@ -11,6 +11,8 @@ export interface BucketObject {
   key: string;
   lastModifiedMs: number;
   sizeBytes: number;
+  /** For a body that can change under the same key: a value that changes with it. */
+  version?: string;
   readBody: () => Promise<Uint8Array>;
 }
 
@@ -99,9 +101,9 @@ function describeObject(object: BucketObject) {
   };
 }
 
-/** Hashes the key, not the body, so that a listing generates no body. */
-function getEtag({ key }: BucketObject): string {
-  return `"${hash('md5', key)}"`;
+/** Hashes the key and version, not the body, so that a listing generates no body. */
+function getEtag({ key, version = '' }: BucketObject): string {
+  return `"${hash('md5', key + version)}"`;
 }
 
 async function sendObject(request: BucketRequest, reply: FastifyReply, object: BucketObject) {

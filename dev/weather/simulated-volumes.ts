@@ -9,12 +9,15 @@ import type { BucketObject } from './s3-bucket.ts';
 
 /** A volume is simulated only when it is fetched, so a listing cannot know its size. */
 const ESTIMATED_VOLUME_BYTES = 5_000_000;
+/** The real bucket holds nothing older. */
+const ARCHIVE_START_MS = Date.parse('1991-06-01T00:00Z');
 
 /** The whole day of volumes that `prefix` names; none where they could pass for a recording's. */
 export function listSimulatedVolumes(simulator: Simulator, prefix: string): BucketObject[] {
   const siteDay = parseLevel2Prefix(prefix);
   const site = siteDay && findSite(siteDay.siteId);
-  if (!site || isNearRecordedDay(siteDay.dayStartMs)) return [];
+  if (!site || siteDay.dayStartMs < ARCHIVE_START_MS) return [];
+  if (isNearRecordedDay(siteDay.dayStartMs)) return [];
 
   return Array.from({ length: MS_PER_DAY / VOLUME_INTERVAL_MS }, (_, volumeIndex) => {
     const startTimeMs = siteDay.dayStartMs + volumeIndex * VOLUME_INTERVAL_MS;
@@ -22,6 +25,7 @@ export function listSimulatedVolumes(simulator: Simulator, prefix: string): Buck
       key: formatLevel2Key(site.id, startTimeMs, '_V06.gz'),
       lastModifiedMs: startTimeMs + VOLUME_INTERVAL_MS,
       sizeBytes: ESTIMATED_VOLUME_BYTES,
+      version: simulator.sourceHash,
       readBody: () => simulator.readVolume(site, startTimeMs),
     };
   });
