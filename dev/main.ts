@@ -5,7 +5,7 @@ import Fastify from 'fastify';
 
 import { startBackend } from './backend.ts';
 import { createClockStartingAt } from './clock.ts';
-import { ensureDatabase } from './database.ts';
+import { createTemporaryDatabase, ensureDatabase } from './database.ts';
 import { hasRecordings } from './recordings.ts';
 import { startBundler } from './startup/bundler.ts';
 import { ALL_INTERFACES, assertPortIsFree, getLanHostname } from './startup/network.ts';
@@ -14,25 +14,21 @@ import { StartupError } from './startup/startup-error.ts';
 import { isNearRecordedDay } from './weather/recorded-volumes.ts';
 import { registerTiles, TILE_JSON_PATH } from './weather/tiles.ts';
 
-/** A replay has none: each one rewinds the clock, so each gets a temporary database. */
-const DATABASE_NAMES = { 'stand-in': 'tornado_dev', live: 'tornado_dev_live' };
-
 async function runUntilStopped(options: DevOptions): Promise<number> {
   const { weatherSource, ports } = options;
   const stopSignalPromise = waitForStopSignal();
   const lanHostname = getLanHostname();
-  for (const port of Object.values(ports)) await assertPortIsFree(port);
   await using cleanup = new AsyncDisposableStack();
+
+  const databaseUrl = await prepareDatabase(weatherSource, cleanup);
+  for (const port of Object.values(ports)) await assertPortIsFree(port);
 
   const environment: NodeJS.ProcessEnv = {
     LOG_LEVEL: 'warn',
     ...process.env,
     HOST: ALL_INTERFACES,
     PORT: String(ports.api),
-    DATABASE_URL:
-      weatherSource.kind === 'replay'
-        ? undefined
-        : await ensureDatabase(DATABASE_NAMES[weatherSource.kind]),
+    DATABASE_URL: databaseUrl,
   };
 
   // The weather server stays on loopback, but a phone fetches tiles itself.
@@ -62,6 +58,19 @@ async function runUntilStopped(options: DevOptions): Promise<number> {
   cleanup.defer(bundler.stop);
 
   return await Promise.race([stopSignalPromise.then(() => 0), bundler.waitForExitCode()]);
+}
+
+async function prepareDatabase(
+  { kind }: WeatherSource,
+  cleanup: AsyncDisposableStack,
+): Promise<string> {
+  if (kind === 'stand-in') return ensureDatabase('tornado_dev');
+  if (kind === 'live') return ensureDatabase('tornado_dev_live');
+
+  // Each replay rewinds the clock, so the rows of an earlier one would lie in its future.
+  const database = await createTemporaryDatabase();
+  cleanup.defer(database.drop);
+  return database.url;
 }
 
 /** The listeners stay, because Ctrl-C arrives twice: from the terminal and forwarded by npm. */

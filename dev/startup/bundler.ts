@@ -20,6 +20,7 @@ export function startBundler({ weatherSource, ports }: DevOptions, lanHostname: 
         // Nothing here needs Expo's servers, and with no network its version check is fatal.
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
         ...process.env,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanHostname,
