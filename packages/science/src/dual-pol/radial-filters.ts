@@ -1,8 +1,11 @@
 // Filters along one radial. NaN marks a gate without data: it adds nothing and stays NaN.
 
-/** A plain array: a volume needs some 150,000 of these, and typed arrays are slow to allocate. */
+const emptyGates: number[] = [];
+
+/** All NaN. A volume needs some 150,000, and slicing a plain array is the fastest way to make one. */
 export function createGateArray(gateCount: number): number[] {
-  return new Array<number>(gateCount).fill(NaN);
+  while (emptyGates.length < gateCount) emptyGates.push(NaN);
+  return emptyGates.slice(0, gateCount);
 }
 
 /** The number of gates on each side of the centre gate in a window of about `windowM`. */

@@ -110,7 +110,8 @@ export function findBestClassIndex(
   const zdrTable = ZDR_TABLES[reflectivityIndex]!;
   const kdpTable = LOG_KDP_TABLES[reflectivityIndex]!;
   const zdrRow = getRowOffset(ZDR_AXIS, inputs.zdrDb[gate]!);
-  const kdpRow = getRowOffset(LOG_KDP_AXIS, 10 * Math.log10(inputs.kdpDegPerKm[gate]!));
+  const kdpDegPerKm = inputs.kdpDegPerKm[gate]!;
+  const kdpRow = kdpDegPerKm > 0 ? getRowOffset(LOG_KDP_AXIS, 10 * Math.log10(kdpDegPerKm)) : 0;
   const correlationRow = getRowOffset(CORRELATION_AXIS, inputs.correlation[gate]!);
   const textureRow = getRowOffset(REFLECTIVITY_TEXTURE_AXIS, inputs.reflectivityTextureDb[gate]!);
   const phaseTextureRow = getRowOffset(PHASE_TEXTURE_AXIS, inputs.phaseTextureDeg[gate]!);
