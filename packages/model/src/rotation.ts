@@ -57,7 +57,6 @@ const rotationEvidenceSchema = z.object({
   gateCount: z.int().nonnegative(),
   /** The fraction of the local velocity variance that an ideal vortex explains, 0.5 to 1. */
   explainedVariance: z.number(),
-  /** Within 4 km of the centre. */
   maxReflectivityDbz: z.number(),
   /** False without dual-pol data, where an empty `possibleDebris` says nothing. */
   hasCorrelationData: z.boolean(),

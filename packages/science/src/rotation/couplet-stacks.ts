@@ -5,12 +5,10 @@ import { getHorizontalDistanceM, getMaxDriftM } from './couplet-geometry.ts';
 import type { Couplet } from './couplet.ts';
 import { compareStrength } from './criteria.ts';
 import { getMergeDistanceM } from './detect-couplets.ts';
-
-/** A fit this good leaves little but measurement noise unexplained. */
-const CLEAR_EXPLAINED_VARIANCE = 0.85;
+import { isClearVortex } from './vortex-checks.ts';
 
 /**
- * A tilt scores 2 when its couplet is TVS-level or fits clearly, else 1. Nearly all tornadoes are
+ * A tilt scores 2 when its couplet is a clear vortex, else 1. Nearly all tornadoes are
  * cyclonic, while anticyclonic shear flanks every outflow jet, so that sense needs twice the score.
  */
 const MIN_EVIDENCE_SCORE: Record<RotationSense, number> = { cyclonic: 2, anticyclonic: 4 };
@@ -52,10 +50,7 @@ function canExtend(stack: CoupletStack, couplet: Couplet): boolean {
 }
 
 function hasEnoughEvidence(stack: CoupletStack): boolean {
-  const clearCouplets = stack.filter(
-    ({ kind, fit }) => kind === 'tvs' || fit.explainedVariance >= CLEAR_EXPLAINED_VARIANCE,
-  );
-  return stack.length + clearCouplets.length >= MIN_EVIDENCE_SCORE[stack[0].sense];
+  return stack.length + stack.filter(isClearVortex).length >= MIN_EVIDENCE_SCORE[stack[0].sense];
 }
 
 /** Ignores the sense: the outer side of a vortex's velocity peak is shear of the opposite sense. */

@@ -1,20 +1,17 @@
 // Measures the couplet at one shear segment. Detection and vertical tracing both use it.
 import type { RotationSense } from '@tornado/model/rotation';
-import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
 import { KINDS_STRONGEST_FIRST, SHEAR_SIGN } from './criteria.ts';
 import { findStrongestPair, type GatePair } from './gate-pair.ts';
 import { addOffset, getGatesAround, type PolarPosition, type WindowGate } from './gate-window.ts';
 import type { CleanCut } from './quality-control.ts';
+import { getRadialSpacingM, sampleGatesAround } from './sample-gates.ts';
 import type { ShearSegment } from './shear-segments.ts';
 import { fitVortex, getVortexVelocityMps, type VortexFit } from './vortex-fit.ts';
 
 /** The fit needs the flow around the core too: six gates each way, and two radials each side. */
 const MIN_WINDOW_RADIUS_M = 1500;
 const MIN_WINDOW_RADIUS_RADIALS = 1.7;
-
-/** Ample for six parameters. Near the radar a window holds thousands of gates. */
-const MAX_FITTED_GATE_COUNT = 300;
 
 /** A vortex at the tip of a hook has echo on about half of its window. Clutter is patchier. */
 const MIN_ECHO_COVERAGE = 0.4;
@@ -31,15 +28,6 @@ export interface Couplet extends PolarPosition, GatePair {
   sense: RotationSense;
   fit: VortexFit;
   coreGates: WindowGate[];
-}
-
-export function getGateAreaM2(cut: CleanCut, slantRangeM: number): number {
-  return getRadialSpacingM(cut, slantRangeM) * cut.velocity.gateSpacingM;
-}
-
-/** The distance between adjacent radials at `slantRangeM`. */
-function getRadialSpacingM(cut: CleanCut, slantRangeM: number): number {
-  return slantRangeM * cut.velocitySweep.azimuthSpacingDeg * RADIANS_PER_DEGREE;
 }
 
 /** Null when the fitted vortex turns against the segment's sense, or is below meso level. */
@@ -75,19 +63,24 @@ export function fitVortexAt(cut: CleanCut, segment: ShearSegment): VortexFit | n
     MIN_WINDOW_RADIUS_M,
     MIN_WINDOW_RADIUS_RADIALS * radialSpacingM,
   );
-  const gates = getGatesAround(cut.velocity, segment, windowRadiusM);
-  const echoAreaM2 = gates.length * getGateAreaM2(cut, segment.slantRangeM);
+  const { gates, areaPerGateM2 } = sampleGatesAround(cut, segment, windowRadiusM);
+  const echoAreaM2 = gates.length * areaPerGateM2;
   if (echoAreaM2 < MIN_ECHO_COVERAGE * Math.PI * windowRadiusM ** 2) return null;
 
   // A core narrower than the gate grid is not resolved.
   const minRadiusM = Math.max(radialSpacingM, gateSpacingM) / 2;
-  const stride = Math.ceil(gates.length / MAX_FITTED_GATE_COUNT);
-  return fitVortex(
-    gates.filter((_, index) => index % stride === 0),
-    { acrossM: 0, alongM: 0, radiusM: Math.max(minRadiusM, segment.widthM / 2) },
-    ({ acrossM, alongM, radiusM }) =>
-      radiusM >= minRadiusM &&
-      radiusM <= windowRadiusM &&
-      Math.hypot(acrossM, alongM) <= windowRadiusM / 2,
-  );
+  const fitProfile = (isCompact: boolean) =>
+    fitVortex(
+      gates,
+      { acrossM: 0, alongM: 0, radiusM: Math.max(minRadiusM, segment.widthM / 2), isCompact },
+      ({ acrossM, alongM, radiusM }) =>
+        radiusM >= minRadiusM &&
+        radiusM <= windowRadiusM &&
+        Math.hypot(acrossM, alongM) <= windowRadiusM / 2,
+    );
+
+  const rankineFit = fitProfile(false);
+  if (segment.kind !== 'tvs') return rankineFit;
+  const compactFit = fitProfile(true);
+  return compactFit.explainedVariance > rankineFit.explainedVariance ? compactFit : rankineFit;
 }

@@ -7,6 +7,9 @@ export const COUPLET_CRITERIA: Record<RotationKind, { minDeltaVMps: number; maxW
   meso: { minDeltaVMps: 40 * MPS_PER_KNOT, maxWidthM: 5000 },
 };
 
+/** Over a wider angle a uniform wind looks like shear: 92 kt changes by 40 kt across 25°. */
+export const MAX_SPAN_DEG = 25;
+
 export const KINDS_STRONGEST_FIRST: RotationKind[] = ['tvs', 'meso'];
 
 /** The sign of the velocity change with increasing azimuth across the centre. */

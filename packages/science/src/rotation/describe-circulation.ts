@@ -16,7 +16,6 @@ import { findPossibleDebris } from './debris.ts';
 import { findStrongestPair } from './gate-pair.ts';
 import { getGatesAround } from './gate-window.ts';
 import type { VelocityCut } from './quality-control.ts';
-import { getMaxReflectivityDbz } from './vortex-checks.ts';
 
 /** Extremes farther along the beam from the centre measure divergence rather than rotation. */
 const MESOCYCLONE_HALF_DEPTH_M = 1000;
@@ -70,6 +69,12 @@ export function describeCirculation(
 
 function getCenter(couplet: Couplet, antenna: LatLon): LatLon {
   return getLatLon(antenna, couplet, couplet.cut.velocitySweep.elevationDeg);
+}
+
+function getMaxReflectivityDbz({ cut, coreGates }: Couplet): number {
+  return Math.max(
+    ...coreGates.map((gate) => cut.getReflectivityDbz(gate.radialIndex, gate.slantRangeM)),
+  );
 }
 
 function describeRing(couplet: Couplet, antenna: LatLon): RotationRing {

@@ -26,6 +26,7 @@ export function getGatesAround(
   field: Omit<PolarField, 'values'> & { values: ArrayLike<number> },
   center: PolarPosition,
   radiusM: number,
+  stride = { radials: 1, gates: 1 },
 ): WindowGate[] {
   const { azimuthsDeg, values, gateCount, firstGateM, gateSpacingM } = field;
   const centerGate = (center.slantRangeM - firstGateM) / gateSpacingM;
@@ -37,12 +38,12 @@ export function getGatesAround(
       : 180;
 
   const gates: WindowGate[] = [];
-  for (let radialIndex = 0; radialIndex < azimuthsDeg.length; radialIndex++) {
+  for (let radialIndex = 0; radialIndex < azimuthsDeg.length; radialIndex += stride.radials) {
     const angleDeg = azimuthsDeg[radialIndex]! - center.azimuthDeg;
     if (Math.abs(angleDeg) > maxAngleDeg && Math.abs(angleDeg) < 360 - maxAngleDeg) continue;
     const sinAngle = Math.sin(angleDeg * RADIANS_PER_DEGREE);
     const cosAngle = Math.cos(angleDeg * RADIANS_PER_DEGREE);
-    for (let gateIndex = firstGate; gateIndex <= lastGate; gateIndex++) {
+    for (let gateIndex = firstGate; gateIndex <= lastGate; gateIndex += stride.gates) {
       const value = values[radialIndex * gateCount + gateIndex]!;
       const slantRangeM = firstGateM + gateIndex * gateSpacingM;
       const acrossM = slantRangeM * sinAngle;

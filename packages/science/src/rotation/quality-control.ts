@@ -59,6 +59,7 @@ export function applyQualityControl(cut: VelocityCut): CleanCut {
   const reflectivityRadials = matchRadials(azimuthsDeg, reflectivitySweep.azimuthsDeg);
 
   const { gateCount, firstGateM, gateSpacingM } = dealiased;
+  const isLegacyResolution = velocitySweep.azimuthSpacingDeg === 1;
   const values = new Float32Array(sourceRadials.length * gateCount);
   sourceRadials.forEach((sourceRadial, radialIndex) => {
     const radialMps = values.subarray(radialIndex * gateCount, (radialIndex + 1) * gateCount);
@@ -66,7 +67,7 @@ export function applyQualityControl(cut: VelocityCut): CleanCut {
       dealiased.values.subarray(sourceRadial * gateCount, (sourceRadial + 1) * gateCount),
     );
     removeWeakEcho(radialMps, dealiased, reflectivity, reflectivityRadials[radialIndex]!);
-    removeBlankedGates(radialMps, velocitySweep, sourceRadial);
+    if (isLegacyResolution) removeBlankedGates(radialMps, velocitySweep, sourceRadial);
   });
   const velocity = { azimuthsDeg, gateCount, firstGateM, gateSpacingM, values };
   for (const index of findSpeckles(velocity)) values[index] = NaN;

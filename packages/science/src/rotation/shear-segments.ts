@@ -4,7 +4,7 @@ import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import type { PolarField } from '@tornado/model/volume';
 
 import { normalizeAzimuthDeg } from '../geodesy.ts';
-import { compareStrength, COUPLET_CRITERIA } from './criteria.ts';
+import { compareStrength, COUPLET_CRITERIA, MAX_SPAN_DEG } from './criteria.ts';
 import { getPolarDistanceM, type PolarPosition } from './gate-window.ts';
 
 /** Velocity is averaged along the beam only, over half the depth of a tornado-scale couplet. */
@@ -12,9 +12,6 @@ const BAND_DEPTH_M = 750;
 
 /** A Rankine vortex 1 km wide keeps at least this fraction of its ΔV in its best band. */
 const MIN_AVERAGED_FRACTION = 0.6;
-
-/** Over a wider angle a uniform wind looks like shear: 115 kt changes by 40 kt across 20°. */
-const MAX_SPAN_DEG = 20;
 
 /** Two gates at one range. The position is their midpoint. */
 export interface ShearSegment extends PolarPosition {

@@ -1,11 +1,21 @@
 // Tells a storm's vortex from the other things that put fast inbound next to fast outbound.
-import { getMean } from '../statistics.ts';
-import { getGateAreaM2, type Couplet } from './couplet.ts';
-import { getGatesAround, type WindowGate } from './gate-window.ts';
+import { RADIANS_PER_DEGREE } from '@tornado/model/units';
+
+import { getMean, getMedian } from '../statistics.ts';
+import type { Couplet } from './couplet.ts';
+import { COUPLET_CRITERIA, MAX_SPAN_DEG, SHEAR_SIGN } from './criteria.ts';
+import type { WindowGate } from './gate-window.ts';
+import { sampleGatesAround } from './sample-gates.ts';
 import type { VortexFit } from './vortex-fit.ts';
 
 /** The vortex must account for most of the variation in its window. */
 const MIN_EXPLAINED_VARIANCE = 0.5;
+
+/** A fit this good leaves little but measurement noise unexplained. */
+const CLEAR_EXPLAINED_VARIANCE = 0.85;
+
+/** Of ΔV: one half in a symmetric vortex, and only the noise beside a one-sided feature. */
+const MIN_WEAKER_HALF_FRACTION = 0.15;
 
 /** Mesocyclones are at most 9.2 km across (Lee and White 1998). A hurricane's eye is larger. */
 const MAX_CORE_RADIUS_M = 4600;
@@ -40,34 +50,47 @@ export function isRotationFit(fit: VortexFit): boolean {
 
 export function isStormVortex(couplet: Couplet): boolean {
   return (
+    getCoreSpanDeg(couplet) <= MAX_SPAN_DEG &&
     !isShearLine(couplet) &&
+    !isLargeScaleShear(couplet) &&
     getStormAreaM2(couplet) >= MIN_STORM_AREA_M2 &&
     getRoughnessMps(couplet) <= MAX_ROUGHNESS_MPS
   );
 }
 
-export function getMaxReflectivityDbz(couplet: Couplet): number {
-  return Math.max(...getSurroundingReflectivitiesDbz(couplet));
+/**
+ * Whether one tilt alone is convincing. The edge of a jet, of clutter or of a wrongly dealiased
+ * patch also fits a vortex well, but only one of its halves differs from the surrounding flow.
+ */
+export function isClearVortex(couplet: Couplet): boolean {
+  const { cut, kind, fit, inbound, outbound, deltaVMps } = couplet;
+  if (kind !== 'tvs' && fit.explainedVariance < CLEAR_EXPLAINED_VARIANCE) return false;
+
+  const { gates } = sampleGatesAround(cut, couplet, SURROUNDINGS_RADIUS_M);
+  const medianMps = getMedian(gates.map((gate) => gate.value));
+  const weakerHalfMps = Math.min(outbound.value - medianMps, medianMps - inbound.value);
+  return weakerHalfMps >= MIN_WEAKER_HALF_FRACTION * deltaVMps;
+}
+
+function getCoreSpanDeg({ fit, slantRangeM }: Couplet): number {
+  return (2 * fit.radiusM) / slantRangeM / RADIANS_PER_DEGREE;
 }
 
 function getStormAreaM2(couplet: Couplet): number {
-  const stormGateCount = getSurroundingReflectivitiesDbz(couplet).filter(
-    (dbz) => dbz >= MIN_STORM_REFLECTIVITY_DBZ,
-  ).length;
-  return stormGateCount * getGateAreaM2(couplet.cut, couplet.slantRangeM);
-}
-
-function getSurroundingReflectivitiesDbz(couplet: Couplet): number[] {
-  const { velocity, getReflectivityDbz } = couplet.cut;
-  return getGatesAround(velocity, couplet, SURROUNDINGS_RADIUS_M).map((gate) =>
-    getReflectivityDbz(gate.radialIndex, gate.slantRangeM),
+  const { gates, areaPerGateM2 } = sampleGatesAround(couplet.cut, couplet, SURROUNDINGS_RADIUS_M);
+  const stormGates = gates.filter(
+    (gate) =>
+      couplet.cut.getReflectivityDbz(gate.radialIndex, gate.slantRangeM) >=
+      MIN_STORM_REFLECTIVITY_DBZ,
   );
+  return stormGates.length * areaPerGateM2;
 }
 
 /** Each accepted gate is compared with the next gate as measured, so removed speckles count. */
 function getRoughnessMps(couplet: Couplet): number {
-  const { velocity, dealiased, sourceRadials } = couplet.cut;
-  const changesMps = getGatesAround(velocity, couplet, SURROUNDINGS_RADIUS_M).map((gate) => {
+  const { dealiased, sourceRadials } = couplet.cut;
+  const { gates } = sampleGatesAround(couplet.cut, couplet, SURROUNDINGS_RADIUS_M);
+  const changesMps = gates.map((gate) => {
     const nextIndex = sourceRadials[gate.radialIndex]! * dealiased.gateCount + gate.gateIndex + 1;
     return Math.abs(dealiased.values[nextIndex]! - gate.value);
   });
@@ -84,7 +107,7 @@ function isShearLine(couplet: Couplet): boolean {
     (gate.acrossM * rotationMps + gate.alongM * divergenceMps) / scale;
   const getAlongLineRadii = (gate: WindowGate) =>
     (gate.alongM * rotationMps - gate.acrossM * divergenceMps) / scale;
-  const stripGates = getGatesAround(couplet.cut.velocity, couplet, reachM).filter(
+  const stripGates = sampleGatesAround(couplet.cut, couplet, reachM).gates.filter(
     (gate) => Math.abs(getTowardOutboundRadii(gate)) <= STRIP_HALF_WIDTH_RADII,
   );
 
@@ -92,9 +115,7 @@ function isShearLine(couplet: Couplet): boolean {
     const gates = stripGates.filter(
       (gate) => getAlongLineRadii(gate) >= startRadii && getAlongLineRadii(gate) <= endRadii,
     );
-    const outbound = gates.filter((gate) => getTowardOutboundRadii(gate) > 0);
-    const inbound = gates.filter((gate) => getTowardOutboundRadii(gate) < 0);
-    return getMean(outbound.map((gate) => gate.value)) - getMean(inbound.map((gate) => gate.value));
+    return getMeanDifferenceMps(gates, getTowardOutboundRadii);
   }
 
   const flankShearsMps = [
@@ -103,4 +124,29 @@ function isShearLine(couplet: Couplet): boolean {
   ].filter((shearMps) => !Number.isNaN(shearMps));
   if (flankShearsMps.length === 0) return false;
   return getMean(flankShearsMps) > MAX_FLANK_SHEAR_FRACTION * getShearMps(-1, 1);
+}
+
+/** Whether the wind keeps rising beyond a core over 5 km wide, as it does across a hurricane. */
+function isLargeScaleShear(couplet: Couplet): boolean {
+  const { radiusM } = couplet.fit;
+  if (2 * radiusM <= COUPLET_CRITERIA.meso.maxWidthM) return false;
+
+  const { gates } = sampleGatesAround(couplet.cut, couplet, 2.5 * radiusM);
+  const getDifferenceAtMps = (distanceRadii: number) =>
+    getMeanDifferenceMps(
+      gates.filter(
+        (gate) =>
+          Math.abs(gate.alongM) <= radiusM &&
+          Math.round(Math.abs(gate.acrossM) / radiusM) === distanceRadii,
+      ),
+      (gate) => SHEAR_SIGN[couplet.sense] * gate.acrossM,
+    );
+  return getDifferenceAtMps(2) > getDifferenceAtMps(1);
+}
+
+/** The mean velocity where `getSide` is positive, minus the mean where it is negative. */
+function getMeanDifferenceMps(gates: WindowGate[], getSide: (gate: WindowGate) => number): number {
+  const getSideMeanMps = (sign: number) =>
+    getMean(gates.filter((gate) => Math.sign(getSide(gate)) === sign).map((gate) => gate.value));
+  return getSideMeanMps(1) - getSideMeanMps(-1);
 }

@@ -4,8 +4,10 @@
 // where `rotation` and `divergence` are the tangential and outward speeds at the core's edge.
 import type { BeamOffset, WindowGate } from './gate-window.ts';
 
-export interface VortexShape extends BeamOffset {
+interface VortexShape extends BeamOffset {
   radiusM: number;
+  /** The wind outside the core falls as 1/d³ instead of 1/d: a vortex with no parent circulation. */
+  isCompact: boolean;
 }
 
 export interface VortexFit extends VortexShape {
@@ -14,11 +16,11 @@ export interface VortexFit extends VortexShape {
   rotationMps: number;
   /** Negative for convergence. */
   divergenceMps: number;
-  /** The fraction of the gates' variance that the vortex explains, 0 to 1. */
+  /** The fraction of the gates' variance that the vortex explains, 0 to 1; NaN if undetermined. */
   explainedVariance: number;
 }
 
-/** A quarter of a gate: the data cannot place the centre more finely. */
+/** A quarter of a gate: the data cannot locate the centre more finely. */
 const MIN_STEP_M = 60;
 
 /** Refines the centre and radius of `guess` by compass search, among the shapes that `isAllowed`. */
@@ -43,33 +45,33 @@ export function fitVortex(
 /** The fitted radial velocity at an offset from the fitted centre, without the background. */
 export function getVortexVelocityMps(fit: VortexFit, { acrossM, alongM }: BeamOffset): number {
   return (
-    (fit.rotationMps * acrossM + fit.divergenceMps * alongM) *
-    getProfile(acrossM, alongM, fit.radiusM)
+    (fit.rotationMps * acrossM + fit.divergenceMps * alongM) * getProfile(fit, acrossM, alongM)
   );
 }
 
-function getProfile(xM: number, yM: number, radiusM: number): number {
-  return radiusM / Math.max(xM * xM + yM * yM, radiusM * radiusM);
+function getProfile({ radiusM, isCompact }: VortexShape, xM: number, yM: number): number {
+  const decay = Math.min(1, (radiusM * radiusM) / (xM * xM + yM * yM));
+  return (isCompact ? decay * decay : decay) / radiusM;
 }
 
 function getAdjacentShapes(
-  { acrossM, alongM, radiusM }: VortexShape,
+  { acrossM, alongM, radiusM, isCompact }: VortexShape,
   stepM: number,
 ): VortexShape[] {
   return [-stepM, stepM].flatMap((changeM) => [
-    { acrossM: acrossM + changeM, alongM, radiusM },
-    { acrossM, alongM: alongM + changeM, radiusM },
-    { acrossM, alongM, radiusM: radiusM + changeM },
+    { acrossM: acrossM + changeM, alongM, radiusM, isCompact },
+    { acrossM, alongM: alongM + changeM, radiusM, isCompact },
+    { acrossM, alongM, radiusM: radiusM + changeM, isCompact },
   ]);
 }
 
 /** With the shape fixed, the model is a linear regression of v on the scaled x and y. */
-function fitSpeeds(gates: WindowGate[], { acrossM, alongM, radiusM }: VortexShape): VortexFit {
+function fitSpeeds(gates: WindowGate[], shape: VortexShape): VortexFit {
   const sums = { x: 0, y: 0, v: 0, xx: 0, yy: 0, vv: 0, xy: 0, xv: 0, yv: 0 };
   for (const gate of gates) {
-    const xM = gate.acrossM - acrossM;
-    const yM = gate.alongM - alongM;
-    const profile = getProfile(xM, yM, radiusM);
+    const xM = gate.acrossM - shape.acrossM;
+    const yM = gate.alongM - shape.alongM;
+    const profile = getProfile(shape, xM, yM);
     const x = xM * profile;
     const y = yM * profile;
     const v = gate.value;
@@ -94,12 +96,10 @@ function fitSpeeds(gates: WindowGate[], { acrossM, alongM, radiusM }: VortexShap
   const rotationMps = (xv * yy - yv * xy) / determinant;
   const divergenceMps = (yv * xx - xv * xy) / determinant;
   return {
-    acrossM,
-    alongM,
-    radiusM,
     backgroundMps: (sums.v - rotationMps * sums.x - divergenceMps * sums.y) / count,
     rotationMps,
     divergenceMps,
     explainedVariance: (rotationMps * xv + divergenceMps * yv) / vv,
+    ...shape,
   };
 }
