@@ -84,7 +84,8 @@ export class ScanCatalog {
   /** Throws a 404 ApiError when the bucket has no such volume. */
   async getScan({ siteId, scanId }: ScanAddress): Promise<ListedScan> {
     const dayStartMs = getDayStartMs(getScanStartTimeMs(scanId));
-    for (const maxAgeMs of [OPEN_DAY_MAX_AGE_MS, UNKNOWN_SCAN_MAX_AGE_MS]) {
+    // A scan that is already known needs no fresh listing.
+    for (const maxAgeMs of [CLOSED_DAY_MAX_AGE_MS, UNKNOWN_SCAN_MAX_AGE_MS]) {
       const scans = await this.#listDay(siteId, dayStartMs, maxAgeMs);
       const scan = scans.find((candidate) => candidate.scanId === scanId);
       if (scan) return scan;

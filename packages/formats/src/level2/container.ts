@@ -4,7 +4,7 @@ import { ByteReader, type ByteSource } from './byte-reader.ts';
 import { readSiteId } from './fields.ts';
 import { FRAME_HEADER_BYTES, readFrameHeader } from './frame.ts';
 import { gunzipChunks } from './gunzip.ts';
-import { MAX_RECORD_BYTES } from './limits.ts';
+import { MAX_RADIAL_COUNT, MAX_RECORD_BYTES } from './limits.ts';
 import type { Level2Record } from './record.ts';
 
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
@@ -18,7 +18,7 @@ const RECORD_START_PATTERN = /.{4}BZh[1-9]1AY&SY/s;
 const RECORD_START_BYTES = 14;
 /** Holds the first two records of a compressed file: the metadata record is a few kilobytes. */
 const RECORD_SEARCH_BYTES = 32 * 1024;
-const FRAMES_PER_UNCOMPRESSED_RECORD = 360;
+const UNCOMPRESSED_RECORD_BYTES = 2 ** 20;
 
 type ReportProblem = (problem: Problem) => void;
 
@@ -43,15 +43,18 @@ export async function openContainer(
     reader = new ByteReader(gunzipChunks(reader.readRemaining(), reportProblem));
   }
 
-  const start = await reader.peek(RECORD_SEARCH_BYTES);
+  const start = await reader.peek(VOLUME_HEADER_BYTES);
   const hasVolumeHeader = startsWithVolumeHeader(start);
-  const firstRecordOffset = findRecordStart(start);
-  if (!hasVolumeHeader && firstRecordOffset !== 0) {
+  if (!hasVolumeHeader && findRecordStart(start) !== 0) {
     throw new FormatError('Not a NEXRAD Level II file: it starts with no volume header or record');
   }
 
   if (hasVolumeHeader) await reader.read(VOLUME_HEADER_BYTES);
-  const readRecords = firstRecordOffset >= 0 ? readCompressedRecords : readUncompressedRecords;
+  // The wider search recognises a compressed file whose first record is damaged.
+  const isCompressed =
+    findRecordStart(await reader.peek(RECORD_START_BYTES)) === 0 ||
+    findRecordStart(await reader.peek(RECORD_SEARCH_BYTES)) >= 0;
+  const readRecords = isCompressed ? readCompressedRecords : readUncompressedRecords;
   return {
     siteId: hasVolumeHeader ? readSiteId(start, SITE_ID_OFFSET) : null,
     records: readRecords(reader, reportProblem),
@@ -99,8 +102,7 @@ async function* readCompressedRecords(
       const message = `The file ends ${bytes.length} bytes into a record of ${recordBytes} bytes`;
       return reportProblem({ code: 'truncated-record', message });
     }
-    // Copied, because posting a view to a worker thread would clone its whole backing buffer.
-    yield { compression: 'bzip2', bytes: new Uint8Array(bytes) };
+    yield createRecord('bzip2', bytes);
   }
 }
 
@@ -124,32 +126,30 @@ async function* readUncompressedRecords(
   reader: ByteReader,
   reportProblem: ReportProblem,
 ): AsyncGenerator<Level2Record> {
-  let frames: Buffer[] = [];
-  for await (const frame of readFrames(reader, reportProblem)) {
-    frames.push(frame);
-    if (frames.length === FRAMES_PER_UNCOMPRESSED_RECORD) {
-      yield { compression: 'none', bytes: Buffer.concat(frames) };
-      frames = [];
+  while (true) {
+    const recordBytes = measureFrames(await reader.peek(UNCOMPRESSED_RECORD_BYTES));
+    if (recordBytes === 0) return;
+
+    const bytes = await reader.read(recordBytes);
+    if (bytes.length < recordBytes) {
+      const message = `The file ends ${recordBytes - bytes.length} bytes before the end of a message`;
+      reportProblem({ code: 'truncated-message', message });
     }
+    yield createRecord('none', bytes);
   }
-  if (frames.length > 0) yield { compression: 'none', bytes: Buffer.concat(frames) };
 }
 
-async function* readFrames(
-  reader: ByteReader,
-  reportProblem: ReportProblem,
-): AsyncGenerator<Buffer> {
-  while (true) {
-    const header = await reader.peek(FRAME_HEADER_BYTES);
-    if (header.length === 0) return;
-
-    const isHeaderComplete = header.length === FRAME_HEADER_BYTES;
-    const frameBytes = isHeaderComplete ? readFrameHeader(header).frameBytes : FRAME_HEADER_BYTES;
-    const frame = await reader.read(frameBytes);
-    if (frame.length < frameBytes) {
-      const message = `The file ends ${frame.length} bytes into a message of ${frameBytes} bytes`;
-      return reportProblem({ code: 'truncated-message', message });
-    }
-    yield frame;
+/** The total length of the frames whose headers are in `window`; the last may end beyond it. */
+function measureFrames(window: Buffer): number {
+  let offset = 0;
+  for (let frameCount = 0; frameCount < MAX_RADIAL_COUNT; frameCount++) {
+    if (offset + FRAME_HEADER_BYTES > window.length) break;
+    offset += readFrameHeader(window.subarray(offset)).frameBytes;
   }
+  return offset;
+}
+
+function createRecord(compression: Level2Record['compression'], bytes: Buffer): Level2Record {
+  // Copied, because posting a view to a worker thread would clone its whole backing buffer.
+  return { compression, bytes: new Uint8Array(bytes) };
 }

@@ -1,4 +1,4 @@
-import { createGunzip } from 'node:zlib';
+import { constants, createGunzip } from 'node:zlib';
 
 import type { Problem } from '@tornado/model/problem';
 
@@ -11,7 +11,11 @@ export async function* gunzipChunks(
   source: AsyncIterable<Uint8Array>,
   reportProblem: (problem: Problem) => void,
 ): AsyncGenerator<Uint8Array> {
-  const gunzip = createGunzip({ chunkSize: OUTPUT_CHUNK_BYTES });
+  // Z_SYNC_FLUSH yields all the output of truncated data, whose last message then shows the cut.
+  const gunzip = createGunzip({
+    chunkSize: OUTPUT_CHUNK_BYTES,
+    finishFlush: constants.Z_SYNC_FLUSH,
+  });
   const writeSource = async () => {
     for await (const chunk of source) gunzip.write(chunk);
     gunzip.end();

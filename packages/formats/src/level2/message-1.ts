@@ -31,6 +31,7 @@ export function readLegacyRadialMessage(body: Buffer): MessageContent {
   }
 
   const radial = {
+    azimuthNumber: body.readUInt16BE(10),
     timeMs: decodeTimeMs(body.readUInt16BE(4), body.readUInt32BE(0)),
     azimuthDeg: decodeAzimuthDeg(body.readUInt16BE(8)),
     elevationDeg: decodeElevationDeg(body.readUInt16BE(14)),

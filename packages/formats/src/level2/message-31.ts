@@ -49,6 +49,7 @@ export function readRadialMessage(body: Buffer): MessageContent {
   }
 
   const radial = {
+    azimuthNumber: body.readUInt16BE(10),
     timeMs: decodeTimeMs(body.readUInt16BE(8), body.readUInt32BE(4)),
     azimuthDeg: body.readFloatBE(12),
     elevationDeg: body.readFloatBE(24),

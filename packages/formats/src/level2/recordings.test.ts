@@ -8,7 +8,12 @@ import { describe, expect, test } from 'vitest';
 import { decodeLevel2 } from './decode.ts';
 
 const EXPECTED_DIRECTORY = 'radar/expected/level2';
-const INCOMPLETE_FILE_PATTERN = /\.partial$|single_chunk$|KHDX\/351$/;
+const FILE_PATTERN_BY_PROBLEM = {
+  // The top sweep of the 1995 volume has only 336 radials.
+  'missing-radials': /KLOT1995|single_chunk/,
+  'incomplete-volume': /partial|single_chunk|KHDX/,
+  'no-radials': /KJGX|KJKL/,
+};
 
 function describeMoment({ codes, gateCount, firstGateM, gateSpacingM, scale, offset }) {
   const bytes = Buffer.copyBytesFrom(codes);
@@ -54,9 +59,8 @@ function describeExpectedSweep(sweep) {
   };
 }
 
-function getExpectedProblemCodes({ file, sweeps }) {
-  if (sweeps.length === 0) return ['no-radials'];
-  return INCOMPLETE_FILE_PATTERN.test(file) ? ['incomplete-volume'] : [];
+function getExpectedProblemCodes({ file }) {
+  return Object.keys(FILE_PATTERN_BY_PROBLEM).filter((code) => FILE_PATTERN_BY_PROBLEM[code].test(file));
 }
 
 describe.skipIf(!hasRecordings)('recorded Level II files', () => {

@@ -6,6 +6,8 @@ import { MAX_GATE_COUNT } from './limits.ts';
 export const RADIAL_STATUS = { sweepEnd: 2, volumeEnd: 4 } as const;
 
 interface RadialHeader {
+  /** The 1-based position in the sweep. */
+  azimuthNumber: number;
   timeMs: number;
   azimuthDeg: number;
   elevationDeg: number;

@@ -91,10 +91,19 @@ export class VolumeAssembler {
     const targetElevationDeg =
       this.#metadata.plannedElevationsDeg?.[firstSegment.elevationNumber - 1];
     const sweep = createSegmentedSweep(this.#openSegments, targetElevationDeg ?? null);
+    this.#reportMissingRadials(sweep);
     this.#openSegments = [];
     this.#sweeps.push(sweep);
     this.#enforceSweepLimits(sweep);
     this.#onSweep?.(sweep);
+  }
+
+  #reportMissingRadials({ azimuthsDeg, elevationNumber }: Sweep<SegmentedMoment>): void {
+    const lastAzimuthNumber = this.#openSegments.at(-1)!.radials.at(-1)!.azimuthNumber;
+    const missingCount = lastAzimuthNumber - azimuthsDeg.length;
+    if (missingCount <= 0) return;
+    const message = `Elevation ${elevationNumber} lacks ${missingCount} of ${lastAzimuthNumber} radials`;
+    this.addProblem({ code: 'missing-radials', message });
   }
 
   #enforceSweepLimits({ azimuthsDeg, moments }: Sweep<SegmentedMoment>): void {
