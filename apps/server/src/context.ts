@@ -62,6 +62,7 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
   cleanup.defer(() => httpClient.abortRequests());
 
   const cacheTable = new CacheTable(database, settings.CACHE_TABLE_MB * BYTES_PER_MB, logger);
+  cleanup.defer(() => cacheTable.close());
   const responseCache = new ResponseCache(cacheTable, settings.CACHE_MEMORY_MB * BYTES_PER_MB);
 
   return {

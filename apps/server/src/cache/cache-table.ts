@@ -20,6 +20,7 @@ export class CacheTable {
   readonly #logger: Logger;
   /** Starts at infinity so that the first write evicts, however often the process restarts. */
   #bytesSinceEviction = Infinity;
+  #isClosed = false;
 
   constructor(database: Database, maxBytes: number, logger: Logger) {
     this.#database = database.$extendTables<CacheTables>();
@@ -28,6 +29,7 @@ export class CacheTable {
   }
 
   async get(key: string): Promise<Buffer | undefined> {
+    if (this.#isClosed) return undefined;
     try {
       const row = await this.#database
         .updateTable('cacheEntries')
@@ -43,6 +45,7 @@ export class CacheTable {
   }
 
   async set(key: string, value: Buffer): Promise<void> {
+    if (this.#isClosed) return;
     try {
       await this.#database
         .insertInto('cacheEntries')
@@ -57,6 +60,11 @@ export class CacheTable {
     } catch (error) {
       this.#logger.warn({ err: error, key }, 'Cache write failed');
     }
+  }
+
+  /** Makes later calls do nothing, because background work can outlive the database connection. */
+  close(): void {
+    this.#isClosed = true;
   }
 
   async #evictEntries(): Promise<void> {

@@ -53,6 +53,8 @@ export class AdvisoryLocks {
   }
 
   async #releaseLock(name: string): Promise<void> {
+    // Closing the connection has released every lock.
+    if (this.#pool.ending) return;
     try {
       await this.#pool.query('select pg_advisory_unlock(hashtextextended($1, 0))', [name]);
     } catch (error) {

@@ -18,9 +18,9 @@ export class ApiError extends Error {
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, body } = toApiError(error);
-  // Refusals under load are expected, and logging each one would add to the load.
-  if (statusCode >= 500 && body.code !== 'busy')
-    request.log.error({ err: error }, 'Request failed');
+  // Refusals under load and work cancelled by a shutdown are not faults.
+  const isExpected = body.code === 'busy' || !request.server.server.listening;
+  if (statusCode >= 500 && !isExpected) request.log.error({ err: error }, 'Request failed');
   if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   return reply.code(statusCode).header('cache-control', 'no-store').send(body);
 }

@@ -31,7 +31,7 @@ export async function* gunzipChunks(
     }
   } catch (error) {
     if (!isZlibError(error)) throw error;
-    const message = `The gzip data is invalid after ${expandedBytes} bytes of output: ${error.message}`;
+    const message = `Invalid gzip data (${error.message}) detected at output byte ${expandedBytes}; gates before it may be wrong`;
     reportProblem({ code: 'damaged-gzip', message });
   }
 }

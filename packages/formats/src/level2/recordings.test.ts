@@ -60,7 +60,9 @@ function describeExpectedSweep(sweep) {
 }
 
 function getExpectedProblemCodes({ file }) {
-  return Object.keys(FILE_PATTERN_BY_PROBLEM).filter((code) => FILE_PATTERN_BY_PROBLEM[code].test(file));
+  return Object.keys(FILE_PATTERN_BY_PROBLEM).filter((code) =>
+    FILE_PATTERN_BY_PROBLEM[code].test(file),
+  );
 }
 
 describe.skipIf(!hasRecordings)('recorded Level II files', () => {
