@@ -1,6 +1,10 @@
 // The text tables of the marker products. Their units are degrees, nautical miles, knots and kft.
 import type { BoundedLength } from '@tornado/model/official-markers';
-import { stormMotionSchema, type StormMotion } from '@tornado/model/storm-motion';
+import {
+  convertOfficialMotion,
+  stormMotionSchema,
+  type StormMotion,
+} from '@tornado/model/storm-motion';
 import {
   METERS_PER_FOOT,
   METERS_PER_NAUTICAL_MILE,
@@ -82,7 +86,7 @@ function parseOffset(azimuthDeg: string | undefined, rangeNm: string | undefined
 
 /** Converts the tables' from-direction to a heading. Null for `NEW`, blank or implausible motion. */
 function parseMotion(fromDeg: string | undefined, knots: string | undefined): StormMotion | null {
-  const motion = { headingDeg: (Number(fromDeg) + 180) % 360, speedMps: parseSpeedMps(knots) };
+  const motion = convertOfficialMotion(Number(fromDeg), Number(knots));
   return stormMotionSchema.safeParse(motion).data ?? null;
 }
 

@@ -22,40 +22,44 @@ const CORE_MARGIN_M = 750;
 /** Below this ratio of fitted to measured ΔV, the two gates are outliers and not the vortex. */
 const MIN_FITTED_DELTA_V_FRACTION = 0.6;
 
-/** The position is the fitted centre, which the gates' offsets are relative to. */
-export interface Couplet extends PolarPosition, GatePair {
+/** The position is the fitted centre. */
+export interface Vortex extends PolarPosition {
   cut: CleanCut;
   sense: RotationSense;
   fit: VortexFit;
+}
+
+/** A vortex at meso level or more. Its gates' offsets are relative to its centre. */
+export interface Couplet extends Vortex, GatePair {
   coreGates: WindowGate[];
 }
 
-/** Null when the fitted vortex turns against the segment's sense, or is below meso level. */
-export function measureCouplet(
-  cut: CleanCut,
-  segment: ShearSegment,
-  fit: VortexFit,
-): Couplet | null {
-  const { sense } = segment;
-  if (Math.sign(fit.rotationMps) !== SHEAR_SIGN[sense]) return null;
-
-  const center = addOffset(segment, fit);
-  const marginM = Math.max(CORE_MARGIN_M, getRadialSpacingM(cut, center.slantRangeM));
-  const coreGates = getGatesAround(cut.velocity, center, fit.radiusM + marginM);
+/** Applies the thresholds to the unsmoothed gates of the core; null below meso level. */
+export function measureCouplet(vortex: Vortex): Couplet | null {
+  const { cut, sense, fit } = vortex;
+  const marginM = Math.max(CORE_MARGIN_M, getRadialSpacingM(cut, vortex.slantRangeM));
+  const coreGates = getGatesAround(cut.velocity, vortex, fit.radiusM + marginM);
   const fittedMps = coreGates.map((gate) => getVortexVelocityMps(fit, gate));
   const fittedDeltaVMps = Math.max(...fittedMps) - Math.min(...fittedMps);
 
   for (const kind of KINDS_STRONGEST_FIRST) {
     const pair = findStrongestPair(coreGates, fit.backgroundMps, sense, kind);
     if (pair && fittedDeltaVMps >= MIN_FITTED_DELTA_V_FRACTION * pair.deltaVMps) {
-      return { ...center, ...pair, cut, sense, fit, coreGates };
+      return { ...vortex, ...pair, coreGates };
     }
   }
   return null;
 }
 
-/** Null when the segment has too little echo around it. */
-export function fitVortexAt(cut: CleanCut, segment: ShearSegment): VortexFit | null {
+/** Null when the segment has too little echo around it, or the fit turns against its sense. */
+export function findVortexAt(cut: CleanCut, segment: ShearSegment): Vortex | null {
+  const { sense } = segment;
+  const fit = fitWindow(cut, segment);
+  if (!fit || Math.sign(fit.rotationMps) !== SHEAR_SIGN[sense]) return null;
+  return { ...addOffset(segment, fit), cut, sense, fit };
+}
+
+function fitWindow(cut: CleanCut, segment: ShearSegment): VortexFit | null {
   const { gateSpacingM } = cut.velocity;
   const radialSpacingM = getRadialSpacingM(cut, segment.slantRangeM);
   const windowRadiusM = Math.max(

@@ -1,9 +1,9 @@
-import { fitVortexAt, measureCouplet, type Couplet } from './couplet.ts';
+import { findVortexAt, measureCouplet, type Couplet } from './couplet.ts';
 import { compareStrength } from './criteria.ts';
 import { getPolarDistanceM } from './gate-window.ts';
 import type { CleanCut } from './quality-control.ts';
 import { findShearSegments, selectPeakSegments } from './shear-segments.ts';
-import { isRotationFit, isStormVortex } from './vortex-checks.ts';
+import { isStormVortex } from './vortex-checks.ts';
 
 /** Nearer than this, a couplet overlaps the radar's blind zone. */
 const MIN_RANGE_M = 3000;
@@ -16,29 +16,27 @@ const MIN_CORE_GAP_M = 2000;
 
 /** The couplets of one cut, one per circulation, strongest first. */
 export function detectCouplets(cut: CleanCut): Couplet[] {
-  const vortices: Couplet[] = [];
-  for (const segment of selectPeakSegments(
-    findShearSegments(cut.velocity, MIN_RANGE_M, MAX_RANGE_M),
-  )) {
-    const isMeasured = vortices.some(
-      (vortex) =>
-        vortex.sense === segment.sense && getPolarDistanceM(vortex, segment) < MIN_CORE_GAP_M,
+  const segments = selectPeakSegments(findShearSegments(cut.velocity, MIN_RANGE_M, MAX_RANGE_M));
+  const candidates: Couplet[] = [];
+  for (const segment of segments) {
+    const isMeasured = candidates.some(
+      (candidate) =>
+        candidate.sense === segment.sense && getPolarDistanceM(candidate, segment) < MIN_CORE_GAP_M,
     );
     if (isMeasured) continue;
-    const fit = fitVortexAt(cut, segment);
-    if (!fit || !isRotationFit(fit)) continue;
-    const couplet = measureCouplet(cut, segment, fit);
-    if (couplet && isStormVortex(couplet)) vortices.push(couplet);
+    const vortex = findVortexAt(cut, segment);
+    const couplet = vortex && isStormVortex(vortex) ? measureCouplet(vortex) : null;
+    if (couplet) candidates.push(couplet);
   }
 
   const couplets: Couplet[] = [];
-  for (const vortex of vortices.sort(compareStrength)) {
+  for (const candidate of candidates.sort(compareStrength)) {
     const isDuplicate = couplets.some(
       (stronger) =>
-        stronger.sense === vortex.sense &&
-        getPolarDistanceM(stronger, vortex) < getMergeDistanceM(stronger, vortex),
+        stronger.sense === candidate.sense &&
+        getPolarDistanceM(stronger, candidate) < getMergeDistanceM(stronger, candidate),
     );
-    if (!isDuplicate) couplets.push(vortex);
+    if (!isDuplicate) couplets.push(candidate);
   }
   return couplets;
 }

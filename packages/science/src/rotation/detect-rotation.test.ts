@@ -1,5 +1,6 @@
 import { rotationFrameSchema } from '@tornado/model/rotation';
 import { MPS_PER_KNOT, RADIANS_PER_DEGREE } from '@tornado/model/units';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getDistanceM } from '../geodesy.ts';
@@ -58,6 +59,23 @@ describe('a 75 kt couplet 1.5 km wide', () => {
       expect(getDistanceM(circulations[0], toLatLon(position))).toBeLessThan(250);
     },
   );
+
+  it('is TVS-level wherever it lies between the radials, given gates that measure 75 kt', () => {
+    const positions = fc.record({
+      azimuthDeg: fc.integer({ min: 0, max: 3599 }).map((tenths) => tenths / 10),
+      rangeM: fc.integer({ min: 8000, max: 80_000 }),
+    });
+    fc.assert(
+      fc.property(positions, fc.constantFrom(0.5, 1), (position, azimuthSpacingDeg) => {
+        const velocity = createLocalField(position, (acrossM, alongM) => {
+          if (Math.abs(acrossM) > 1500 || Math.abs(alongM) > 750) return 0;
+          return (acrossM > 0 ? 37.5 : -37.5) * MPS_PER_KNOT;
+        });
+        expect(detectKinds(velocity, { center: position, azimuthSpacingDeg })).toEqual(['tvs']);
+      }),
+      { numRuns: 25 },
+    );
+  });
 
   it('is TVS-level where the sweep starts and overlaps itself', () => {
     expect(detectKinds(tornado, { startAzimuthDeg: 240, radialCount: 367 })).toEqual(['tvs']);

@@ -71,8 +71,6 @@ export function getOffsetDistanceM(first: BeamOffset, second: BeamOffset): numbe
 /** The distance between two positions on one sweep. */
 export function getPolarDistanceM(first: PolarPosition, second: PolarPosition): number {
   const angleRad = (second.azimuthDeg - first.azimuthDeg) * RADIANS_PER_DEGREE;
-  return Math.hypot(
-    second.slantRangeM * Math.sin(angleRad),
-    second.slantRangeM * Math.cos(angleRad) - first.slantRangeM,
-  );
+  const chordM = 2 * Math.sqrt(first.slantRangeM * second.slantRangeM) * Math.sin(angleRad / 2);
+  return Math.sqrt((second.slantRangeM - first.slantRangeM) ** 2 + chordM ** 2);
 }

@@ -3,7 +3,7 @@
 import { getBeamHeightM } from '../beam-geometry.ts';
 import { getCoupletHeightM, getMaxDriftM, projectOntoCut } from './couplet-geometry.ts';
 import type { CoupletStack } from './couplet-stacks.ts';
-import { fitVortexAt, measureCouplet, type Couplet } from './couplet.ts';
+import { findVortexAt, measureCouplet, type Couplet } from './couplet.ts';
 import { getPolarDistanceM } from './gate-window.ts';
 import type { CleanCut, VelocityCut } from './quality-control.ts';
 import { findShearSegments, selectPeakSegments } from './shear-segments.ts';
@@ -58,8 +58,8 @@ function findContinuation(previous: Couplet, cut: CleanCut): Couplet | null {
   );
 
   for (const segment of selectPeakSegments(segments)) {
-    const fit = fitVortexAt(cut, segment);
-    const couplet = fit && measureCouplet(cut, segment, fit);
+    const vortex = findVortexAt(cut, segment);
+    const couplet = vortex && measureCouplet(vortex);
     if (couplet) return couplet;
   }
   return null;

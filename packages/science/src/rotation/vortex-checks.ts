@@ -2,11 +2,10 @@
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
 import { getMean, getMedian } from '../statistics.ts';
-import type { Couplet } from './couplet.ts';
+import type { Couplet, Vortex } from './couplet.ts';
 import { COUPLET_CRITERIA, MAX_SPAN_DEG, SHEAR_SIGN } from './criteria.ts';
 import type { WindowGate } from './gate-window.ts';
 import { sampleGatesAround } from './sample-gates.ts';
-import type { VortexFit } from './vortex-fit.ts';
 
 /** The vortex must account for most of the variation in its window. */
 const MIN_EXPLAINED_VARIANCE = 0.5;
@@ -40,21 +39,17 @@ const MAX_FLANK_SHEAR_FRACTION = 0.6;
 /** Keeps several gates in each flank of a very small core. */
 const MIN_STRIP_RADIUS_M = 500;
 
-export function isRotationFit(fit: VortexFit): boolean {
+export function isStormVortex(vortex: Vortex): boolean {
+  const { fit } = vortex;
   return (
     Math.abs(fit.rotationMps) > Math.abs(fit.divergenceMps) &&
     fit.explainedVariance >= MIN_EXPLAINED_VARIANCE &&
-    fit.radiusM <= MAX_CORE_RADIUS_M
-  );
-}
-
-export function isStormVortex(couplet: Couplet): boolean {
-  return (
-    getCoreSpanDeg(couplet) <= MAX_SPAN_DEG &&
-    !isShearLine(couplet) &&
-    !isLargeScaleShear(couplet) &&
-    getStormAreaM2(couplet) >= MIN_STORM_AREA_M2 &&
-    getRoughnessMps(couplet) <= MAX_ROUGHNESS_MPS
+    fit.radiusM <= MAX_CORE_RADIUS_M &&
+    getCoreSpanDeg(vortex) <= MAX_SPAN_DEG &&
+    !isShearLine(vortex) &&
+    !isLargeScaleShear(vortex) &&
+    getStormAreaM2(vortex) >= MIN_STORM_AREA_M2 &&
+    getRoughnessMps(vortex) <= MAX_ROUGHNESS_MPS
   );
 }
 
@@ -72,24 +67,24 @@ export function isClearVortex(couplet: Couplet): boolean {
   return weakerHalfMps >= MIN_WEAKER_HALF_FRACTION * deltaVMps;
 }
 
-function getCoreSpanDeg({ fit, slantRangeM }: Couplet): number {
+function getCoreSpanDeg({ fit, slantRangeM }: Vortex): number {
   return (2 * fit.radiusM) / slantRangeM / RADIANS_PER_DEGREE;
 }
 
-function getStormAreaM2(couplet: Couplet): number {
-  const { gates, areaPerGateM2 } = sampleGatesAround(couplet.cut, couplet, SURROUNDINGS_RADIUS_M);
+function getStormAreaM2(vortex: Vortex): number {
+  const { gates, areaPerGateM2 } = sampleGatesAround(vortex.cut, vortex, SURROUNDINGS_RADIUS_M);
   const stormGates = gates.filter(
     (gate) =>
-      couplet.cut.getReflectivityDbz(gate.radialIndex, gate.slantRangeM) >=
+      vortex.cut.getReflectivityDbz(gate.radialIndex, gate.slantRangeM) >=
       MIN_STORM_REFLECTIVITY_DBZ,
   );
   return stormGates.length * areaPerGateM2;
 }
 
 /** Each accepted gate is compared with the next gate as measured, so removed speckles count. */
-function getRoughnessMps(couplet: Couplet): number {
-  const { dealiased, sourceRadials } = couplet.cut;
-  const { gates } = sampleGatesAround(couplet.cut, couplet, SURROUNDINGS_RADIUS_M);
+function getRoughnessMps(vortex: Vortex): number {
+  const { dealiased, sourceRadials } = vortex.cut;
+  const { gates } = sampleGatesAround(vortex.cut, vortex, SURROUNDINGS_RADIUS_M);
   const changesMps = gates.map((gate) => {
     const nextIndex = sourceRadials[gate.radialIndex]! * dealiased.gateCount + gate.gateIndex + 1;
     return Math.abs(dealiased.values[nextIndex]! - gate.value);
@@ -98,16 +93,16 @@ function getRoughnessMps(couplet: Couplet): number {
 }
 
 /** Whether the shear continues along the line between the two halves, as it does on a gust front. */
-function isShearLine(couplet: Couplet): boolean {
-  const { rotationMps, divergenceMps } = couplet.fit;
-  const radiusM = Math.max(couplet.fit.radiusM, MIN_STRIP_RADIUS_M);
+function isShearLine(vortex: Vortex): boolean {
+  const { rotationMps, divergenceMps } = vortex.fit;
+  const radiusM = Math.max(vortex.fit.radiusM, MIN_STRIP_RADIUS_M);
   const reachM = radiusM * Math.hypot(FLANK_END_RADII, STRIP_HALF_WIDTH_RADII);
   const scale = radiusM * Math.hypot(rotationMps, divergenceMps);
   const getTowardOutboundRadii = (gate: WindowGate) =>
     (gate.acrossM * rotationMps + gate.alongM * divergenceMps) / scale;
   const getAlongLineRadii = (gate: WindowGate) =>
     (gate.alongM * rotationMps - gate.acrossM * divergenceMps) / scale;
-  const stripGates = sampleGatesAround(couplet.cut, couplet, reachM).gates.filter(
+  const stripGates = sampleGatesAround(vortex.cut, vortex, reachM).gates.filter(
     (gate) => Math.abs(getTowardOutboundRadii(gate)) <= STRIP_HALF_WIDTH_RADII,
   );
 
@@ -127,11 +122,11 @@ function isShearLine(couplet: Couplet): boolean {
 }
 
 /** Whether the wind keeps rising beyond a core over 5 km wide, as it does across a hurricane. */
-function isLargeScaleShear(couplet: Couplet): boolean {
-  const { radiusM } = couplet.fit;
+function isLargeScaleShear(vortex: Vortex): boolean {
+  const { radiusM } = vortex.fit;
   if (2 * radiusM <= COUPLET_CRITERIA.meso.maxWidthM) return false;
 
-  const { gates } = sampleGatesAround(couplet.cut, couplet, 2.5 * radiusM);
+  const { gates } = sampleGatesAround(vortex.cut, vortex, 2.5 * radiusM);
   const getDifferenceAtMps = (distanceRadii: number) =>
     getMeanDifferenceMps(
       gates.filter(
@@ -139,7 +134,7 @@ function isLargeScaleShear(couplet: Couplet): boolean {
           Math.abs(gate.alongM) <= radiusM &&
           Math.round(Math.abs(gate.acrossM) / radiusM) === distanceRadii,
       ),
-      (gate) => SHEAR_SIGN[couplet.sense] * gate.acrossM,
+      (gate) => SHEAR_SIGN[vortex.sense] * gate.acrossM,
     );
   return getDifferenceAtMps(2) > getDifferenceAtMps(1);
 }
