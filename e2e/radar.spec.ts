@@ -90,7 +90,7 @@ test.describe('with location allowed', () => {
     await expect.poll(() => countHeavyEchoPixels(radar.map)).toBe(0);
 
     await page.mouse.move(180, 270);
-    await page.mouse.wheel(0, -900);
+    for (let level = 0; level < 3; level++) await page.mouse.wheel(0, -240);
     await radar.selectProduct(/^Velocity/);
     await radar.selectTilt('1.3°');
     await expect(page.getByRole('button', { name: 'Tilt: 1.3°' })).toBeVisible();
