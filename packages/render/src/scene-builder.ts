@@ -40,6 +40,7 @@ export interface SceneUpdate {
 export class SceneBuilder {
   private readonly pictures = new PictureCache();
   private towns = { regionKey: '', markers: [] as MapMarker[] };
+  private layout: { key: string; markers: PlacedMarker[]; towns: PlacedMarker[] } | undefined;
 
   buildScene(
     context: RenderContext,
@@ -99,15 +100,22 @@ export class SceneBuilder {
 
   private placeMarkers(context: RenderContext, content: MapContent, region: LayoutRegion) {
     const { overlays = [], ownPosition } = content;
+    // Layout is most of the cost of a scene, and a frame step changes none of its inputs.
+    const objects = [context.typeface, ownPosition, ...overlays.map((overlay) => overlay.markers)];
+    const key = [region.key, ...objects.map(getObjectId)].join();
+    if (this.layout?.key === key) return this.layout;
+
     const markers = [...overlays].reverse().flatMap((overlay) => overlay.markers ?? []);
     if (ownPosition) markers.unshift({ position: ownPosition, symbol: OWN_POSITION_SYMBOL });
     // Waiting for the typeface also keeps parsing the town table out of the first frame.
     if (context.typeface && this.towns.regionKey !== region.key) {
       this.towns = { regionKey: region.key, markers: selectTownMarkers(region) };
     }
-    return layOutMarkers(markers, this.towns.markers, region, (label) =>
+    const placed = layOutMarkers(markers, this.towns.markers, region, (label) =>
       measureLabel(context, label),
     );
+    this.layout = { key, ...placed };
+    return this.layout;
   }
 
   /** Reverses the order, so that the marker of highest priority is on top. */

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { encodePatch } from '@tornado/model/patch';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
+import { Dimensions } from 'react-native';
 
 import { renderApp } from '../../../test/render-app';
 import { UNITS_PREFERENCE } from '../settings/preferences';
@@ -12,6 +13,10 @@ import {
 } from '../viewer/test/manual-frame-source';
 
 const MOORE = { lat: 35.34, lon: -97.49 };
+
+function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
+}
 
 function createRequestHandler(details, serverTimeMs: number) {
   return (path: string) => {
@@ -38,6 +43,8 @@ function renderRadar({
     ...options,
   });
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 test('opens on the nearest radar with the age of its newest sweep', async () => {
   await renderRadar();
@@ -84,6 +91,14 @@ test('the velocity legend is in the chosen units', async () => {
   await fireEvent.press(await screen.findByLabelText('Product: Reflectivity'));
   await fireEvent.press(await screen.findByText('Velocity'));
   expect(await screen.findByLabelText('Legend: −51 to 51 m/s')).toBeOnTheScreen();
+});
+
+test('rotating to landscape moves the pickers into a side panel', async () => {
+  await renderRadar();
+  await screen.findByText('2:01 PM');
+  await act(() => setWindowSize(844, 390));
+  expect(screen.queryByLabelText('Product: Reflectivity')).toBeNull();
+  expect(screen.getByRole('radio', { name: /^Reflectivity/ })).toBeChecked();
 });
 
 test('going offline names the time of the data still shown', async () => {

@@ -12,7 +12,9 @@ import {
 import { createViewerSession } from './viewer-session';
 
 const WIDE_CAMERA = { lat: 35.33, lon: -97.28, zoom: 6 };
+const REGIONAL_CAMERA = { ...WIDE_CAMERA, zoom: 7.4 };
 const MOORE_CAMERA = { lat: 35.33, lon: -97.55, zoom: 10 };
+const LONG_TIMELINE = createScanDetails(12, { tiltsDeg: [0.5, 1, 0.5, 2, 0.5, 3, 0.5] });
 
 function startSession(details = createScanDetails(3), camera = WIDE_CAMERA) {
   const source = createManualFrameSource(details);
@@ -68,8 +70,7 @@ describe('load order', () => {
   });
 
   it('finishes loading at every frame of a timeline larger than the cache', async () => {
-    const details = createScanDetails(12, { tiltsDeg: [0.5, 1, 0.5, 2, 0.5, 3, 0.5] });
-    const { session, source } = startSession(details, { ...WIDE_CAMERA, zoom: 7.4 });
+    const { session, source } = startSession(LONG_TIMELINE, REGIONAL_CAMERA);
     await source.settleAll();
     for (let frameIndex = 0; frameIndex < 48; frameIndex++) {
       selectFrame(session, frameIndex);
@@ -169,6 +170,18 @@ describe('loop', () => {
     source.failingPattern = /scan 1 cut/;
     await source.settleAll();
     expect(listVisitedIndexes(session, 5)).toEqual([0, 1, 4, 5, 0]);
+  });
+
+  it('makes no request after its first download when its windows would not fit in the cache', async () => {
+    const { session, source } = startSession(LONG_TIMELINE, REGIONAL_CAMERA);
+    session.viewerStore.setState({ isPlaying: true });
+    await source.settleAll();
+    const requestNames = [];
+    for (let stepIndex = 0; stepIndex < 48; stepIndex++) {
+      advanceLoop(session);
+      requestNames.push(...(await source.settleAll()));
+    }
+    expect(requestNames).toEqual([]);
   });
 
   it('waits for a frame that is still loading', () => {

@@ -47,10 +47,11 @@ export function* planLoading(input: LoadPlanInput): Generator<Resource[]> {
   const loopFrames = listLoopFrames(input);
   yield listResources(loopFrames, firstRegion);
   if (visibleWindow) {
-    const bytesPerProduct = LOOP_BUDGET_BYTES / input.productCount;
-    const windowBudgetBytes = bytesPerProduct - loopFrames.length * OVERVIEW_BYTES;
-    const windowCount = Math.floor(windowBudgetBytes / estimateWindowBytes(visibleWindow));
-    yield listResources(loopFrames.slice(0, windowCount), visibleWindow);
+    // A loop that overflowed the cache would download its windows again on every lap.
+    const frameBytes = (OVERVIEW_BYTES + estimateWindowBytes(visibleWindow)) * input.productCount;
+    if (loopFrames.length * frameBytes <= LOOP_BUDGET_BYTES) {
+      yield listResources(loopFrames, visibleWindow);
+    }
     yield listResources(loopFrames, 'overview');
   }
 }
