@@ -11,6 +11,9 @@ import { findShearSegments, selectPeakSegments } from './shear-segments.ts';
 /** About one mesocyclone radius. It widens to allow a 45° lean, or the storm's travel. */
 const MIN_SEARCH_RADIUS_M = 2200;
 
+/** Upper tilts can be 10 km apart in height, and rotation that far aside is another updraft's. */
+const MAX_LEAN_M = 4000;
+
 /** One tilt may lack a ring, in the weak-echo vault or under range folding. */
 const MAX_SKIPPED_TILT_COUNT = 1;
 
@@ -44,10 +47,8 @@ export function traceColumn(
 function findContinuation(previous: Couplet, cut: CleanCut): Couplet | null {
   const expected = projectOntoCut(previous, cut);
   const heightM = getBeamHeightM(expected.slantRangeM, cut.velocitySweep.elevationDeg);
-  const searchRadiusM = Math.max(
-    MIN_SEARCH_RADIUS_M,
-    Math.abs(heightM - getCoupletHeightM(previous)) + getMaxDriftM(previous.cut, cut),
-  );
+  const leanM = Math.min(MAX_LEAN_M, Math.abs(heightM - getCoupletHeightM(previous)));
+  const searchRadiusM = Math.max(MIN_SEARCH_RADIUS_M, leanM + getMaxDriftM(previous.cut, cut));
   const segments = findShearSegments(
     cut.velocity,
     Math.max(0, expected.slantRangeM - searchRadiusM),
