@@ -11,12 +11,16 @@ import type { VelocityCut } from './quality-control.ts';
 /** About 60 kt, the forward speed of very fast tornadoes. */
 const MAX_STORM_SPEED_MPS = 30;
 
+/** About a metre. Full precision would double the size of a debris outline on the wire. */
+const COORDINATE_DECIMALS = 5;
+
 export function getLatLon(antenna: LatLon, position: PolarPosition, elevationDeg: number): LatLon {
-  return getDestination(
-    antenna,
-    position.azimuthDeg,
-    getGroundRangeM(position.slantRangeM, elevationDeg),
-  );
+  const groundRangeM = getGroundRangeM(position.slantRangeM, elevationDeg);
+  const { lat, lon } = getDestination(antenna, position.azimuthDeg, groundRangeM);
+  return {
+    lat: Number(lat.toFixed(COORDINATE_DECIMALS)),
+    lon: Number(lon.toFixed(COORDINATE_DECIMALS)),
+  };
 }
 
 export function getCoupletHeightM({ slantRangeM, cut }: Couplet): number {
