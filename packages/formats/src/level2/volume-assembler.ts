@@ -1,4 +1,4 @@
-import { FormatError, type Problem } from '@tornado/model/problem';
+import type { Problem } from '@tornado/model/problem';
 import type { Moment, Sweep, Volume } from '@tornado/model/volume';
 
 import {
