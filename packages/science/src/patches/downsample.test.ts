@@ -36,13 +36,14 @@ test('keeps a core of a single gate', () => {
 });
 
 test('averages only the gates that hold a value', () => {
-  expect(downsampleRows([[110, 120, 0, 120, 1, 120, 255, 120]], 'mean').codes).toEqual([
-    115, 120, 120, 120,
-  ]);
+  const rows = [[110, 120, 0, 120, 1, 120], Array(6).fill(255)];
+  expect(downsampleRows(rows, 'mean').codes).toEqual([115, 120, 120]);
 });
 
 test('keeps below threshold, range folded and not scanned distinct', () => {
-  expect(downsampleRows([[0, 0, 1, 0, 255, 255]], 'maximum').codes).toEqual([0, 1, 255]);
+  const unscannedRow = Array(4).fill(255);
+  const rows = [[0, 0, 1, 0], unscannedRow, unscannedRow, unscannedRow];
+  expect(downsampleRows(rows, 'maximum').codes).toEqual([0, 1, 255, 255]);
 });
 
 test('keeps the fastest velocity of either sign', () => {
