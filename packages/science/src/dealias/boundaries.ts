@@ -8,6 +8,9 @@ const MAX_GAP_M = 5000;
 const MAX_GAP_DEG = 10;
 /** The separation at which a pair's weight halves: the size of a storm's larger eddies. */
 const CORRELATION_LENGTH_M = 1000;
+/** Ground clutter stands still whatever the wind, so it must not link two parts of a storm. */
+const MAX_CLUTTER_SPEED_MPS = 1;
+const CLUTTER_WEIGHT = 0.1;
 
 /** Compares each gate with the nearest one before it in range and in azimuth, across short gaps. */
 export function measureBoundaries(sweep: VelocitySweep, regions: Regions): BoundaryTable {
@@ -20,8 +23,14 @@ export function measureBoundaries(sweep: VelocitySweep, regions: Regions): Bound
 }
 
 /** `stepCount` is 1 for adjacent gates. Gates beside a gap have weak signal and count for less. */
-function getPairWeight(distanceM: number, stepCount: number): number {
+function getDistanceWeight(distanceM: number, stepCount: number): number {
   return CORRELATION_LENGTH_M / ((CORRELATION_LENGTH_M + distanceM) * Math.sqrt(stepCount));
+}
+
+function getClutterWeight(firstMps: number, secondMps: number): number {
+  const mayBeClutter =
+    Math.abs(firstMps) <= MAX_CLUTTER_SPEED_MPS || Math.abs(secondMps) <= MAX_CLUTTER_SPEED_MPS;
+  return mayBeClutter ? CLUTTER_WEIGHT : 1;
 }
 
 function addRangePairs(
@@ -42,8 +51,11 @@ function addRangePairs(
       const stepCount = index - neighborIndex;
       const distanceM = stepCount * gateSpacingM;
       if (distanceM <= MAX_GAP_M) {
-        const difference = (values[index]! - values[neighborIndex]!) / intervalMps;
-        boundaries.add(label, neighborLabel, getPairWeight(distanceM, stepCount), difference);
+        const velocityMps = values[index]!;
+        const neighborMps = values[neighborIndex]!;
+        const weight =
+          getDistanceWeight(distanceM, stepCount) * getClutterWeight(velocityMps, neighborMps);
+        boundaries.add(label, neighborLabel, weight, (velocityMps - neighborMps) / intervalMps);
       }
     }
     neighborIndex = index;
@@ -76,8 +88,11 @@ function addAzimuthPairs(
       const neighborLabel = labels[neighborIndex]!;
       if (neighborLabel === label) break;
       if (neighborLabel !== NO_LABEL) {
-        const difference = (values[start + gate]! - values[neighborIndex]!) / intervalMps;
-        boundaries.add(label, neighborLabel, getPairWeight(distanceM, stepCount), difference);
+        const velocityMps = values[start + gate]!;
+        const neighborMps = values[neighborIndex]!;
+        const weight =
+          getDistanceWeight(distanceM, stepCount) * getClutterWeight(velocityMps, neighborMps);
+        boundaries.add(label, neighborLabel, weight, (velocityMps - neighborMps) / intervalMps);
         break;
       }
       neighborRadial = previousRadials[neighborRadial]!;

@@ -10,9 +10,9 @@ import { getArcLengthM, NO_RADIAL, type VelocitySweep } from './velocity-sweep.t
 /** A jump of this fraction of the Nyquist velocity is nearly as likely in the other direction. */
 const AMBIGUOUS_JUMP_FRACTION = 0.8;
 /** Relative to a pair along the beam. Rotation puts its sharpest shear across the beam. */
-const AZIMUTH_WEIGHT = 0.5;
+const AZIMUTH_WEIGHT = 0.25;
 /** Half the weight of a gate's four neighbours together. */
-const BACKGROUND_WEIGHT = 1.5;
+const BACKGROUND_WEIGHT = 1.25;
 /** The local mean spans both sides of a tornado's couplet, which then cancel. */
 const BACKGROUND_HALF_WIDTH_M = 1000;
 const BACKGROUND_HALF_LENGTH_M = 1500;
