@@ -128,6 +128,12 @@ describe.skipIf(!hasRecordings)('recorded volumes', () => {
     },
   );
 
+  it('keep simulated volumes out of every day while one is replayed', async () => {
+    const bucket = await startBucket('1999-05-03T23:59Z');
+
+    expect(await bucket.listKeys('1999/04/25/KTLX/')).toEqual([]);
+  });
+
   it('include chunk sets, joined', async () => {
     const response = await (
       await startBucket()

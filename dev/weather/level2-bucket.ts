@@ -20,7 +20,7 @@ export function createLevel2Bucket(clock: Clock, simulator: Simulator): Bucket {
   return {
     name: 'unidata-nexrad-level2',
     listObjects: (prefix) =>
-      [...listRecordedVolumes(), ...listSimulatedVolumes(simulator, prefix)]
+      [...listRecordedVolumes(), ...listSimulatedVolumes(simulator, prefix, clock.getTimeMs())]
         .flatMap((volume) => [volume, createNonVolumeObject(volume)])
         .filter(({ lastModifiedMs }) => lastModifiedMs <= clock.getTimeMs()),
   };

@@ -1,5 +1,5 @@
 import { findSite } from '@tornado/model/sites';
-import { MS_PER_DAY } from '@tornado/model/units';
+import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
 
 import { VOLUME_INTERVAL_MS } from '../simulation/scan-plan.ts';
 import type { Simulator } from '../simulation/simulator.ts';
@@ -11,9 +11,18 @@ import type { BucketObject } from './s3-bucket.ts';
 const ESTIMATED_VOLUME_BYTES = 5_000_000;
 /** The real bucket holds nothing older. */
 const ARCHIVE_START_MS = Date.parse('1991-06-01T00:00Z');
+/** Twelve simulated volumes. */
+const LOOP_DURATION_MS = MS_PER_HOUR;
 
 /** The whole day of volumes that `prefix` names; none where they could pass for a recording's. */
-export function listSimulatedVolumes(simulator: Simulator, prefix: string): BucketObject[] {
+export function listSimulatedVolumes(
+  simulator: Simulator,
+  prefix: string,
+  nowMs: number,
+): BucketObject[] {
+  // The server fills a short loop from earlier days, so a replay must find nothing on any of them.
+  if (isNearRecordedDay(nowMs) || isNearRecordedDay(nowMs - LOOP_DURATION_MS)) return [];
+
   const siteDay = parseLevel2Prefix(prefix);
   const site = siteDay && findSite(siteDay.siteId);
   if (!site || siteDay.dayStartMs < ARCHIVE_START_MS) return [];
