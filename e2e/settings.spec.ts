@@ -1,16 +1,23 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './support/fixtures.ts';
 
-test.use({ position: { lat: 35.34, lon: -97.49 } });
+/** Picks no radar, so that the backend has no volumes to decode. */
+async function openSettings(page: Page) {
+  await page.goto('/');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+}
 
 test('preferences survive a reload', async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
   for (const name of ['Light', 'Metric', 'UTC']) await page.getByRole('radio', { name }).click();
   // The backend's clock starts at 22:00 UTC, whatever the browser's clock says.
   await expect(page.getByText(/^22:0\d UTC$/).last()).toBeVisible();
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 
-  await page.reload();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openSettings(page);
 
   for (const name of ['Light', 'Metric', 'UTC'])
     await expect(page.getByRole('radio', { name })).toBeChecked();
@@ -26,5 +33,30 @@ test('a second tab is refused until the first one closes', async ({ page, contex
 
   await page.close();
   await secondPage.getByRole('button', { name: 'Try again' }).click();
-  await expect(secondPage.getByRole('tab', { name: 'Settings' })).toBeVisible();
+  await expect(secondPage.getByText('Stand-in data')).toBeVisible();
+});
+
+test('Settings meets WCAG AA in both themes', async ({ page }) => {
+  await openSettings(page);
+
+  for (const name of ['Light', 'Dark']) {
+    await page.getByRole('radio', { name }).click();
+    await expect(page.getByRole('radio', { name, checked: true })).toHaveCSS('opacity', '1');
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    expect(violations).toEqual([]);
+  }
+});
+
+test.describe('when a download fails', () => {
+  test.use({ expectedProblems: /Failed to load resource.*settings-screen/ });
+
+  test('a lazy screen can be retried', async ({ page }) => {
+    await page.route('**/settings-screen-*.js', (route) => route.abort(), { times: 1 });
+    await openSettings(page);
+    await expect(page.getByText('This screen didn’t load')).toBeVisible();
+
+    await page.getByRole('button', { name: 'Try again' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
 });

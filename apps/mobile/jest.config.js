@@ -20,7 +20,11 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const preset = { ...require(`jest-expo/${platform}/jest-preset`) };
+  // These two options are valid only at the top level.
+  delete preset.watchPlugins;
+  delete preset.passWithNoTests;
+
   const [babelJestPath, babelOptions] = preset.transform[SCRIPT_PATTERN];
   const scriptTransform = ['<rootDir>/test/transformer.js', { babelJestPath, babelOptions }];
   return {

@@ -7,6 +7,7 @@ const recordedWorklets = new Set();
 
 /** Records each of our worklets as it is created, including gesture and animation callbacks. */
 export function startRecordingWorklets(): void {
+  // eslint-disable-next-line no-extend-native -- The plugin's assignment is the only creation hook.
   Object.defineProperty(Function.prototype, '__initData', {
     set(initData) {
       Object.defineProperty(this, '__initData', {
@@ -50,15 +51,16 @@ export function takeWorkletViolations(): string[] {
 
 /** Wraps the gesture hooks to skip callbacks with `runOnJS`, which never reach the UI thread. */
 export function exemptJavaScriptGestures(gestureHandler) {
-  const wrappedHooks = Object.keys(gestureHandler)
-    .filter((name) => /^use\w+Gesture$/.test(name))
-    .map((name) => [
-      name,
-      (config) => {
-        if (config?.runOnJS)
-          Object.values(config).forEach((value) => recordedWorklets.delete(value));
-        return gestureHandler[name](config);
-      },
-    ]);
-  return { __esModule: true, ...gestureHandler, ...Object.fromEntries(wrappedHooks) };
+  // A proxy, because copying the exports would trigger their deprecation warnings.
+  return new Proxy(gestureHandler, {
+    get(exports, name) {
+      if (!/^use\w+Gesture$/.test(String(name))) return exports[name];
+      return (config) => {
+        if (config?.runOnJS) {
+          for (const value of Object.values(config)) recordedWorklets.delete(value);
+        }
+        return exports[name](config);
+      };
+    },
+  });
 }

@@ -46,3 +46,17 @@ test('a rollback undoes its own statements but not a concurrent one', async () =
   await concurrentInsert;
   expect(await database.getRows(SELECT_NOTES)).toEqual([{ title: 'Joplin' }]);
 });
+
+test("an operation does not wait for another feature's backlog", async () => {
+  const storage = createStorage(openMemoryConnection);
+  const completedFeatures: string[] = [];
+
+  await Promise.all(
+    ['cache', 'cache', 'cache', 'notes'].map(async (feature) => {
+      await storage.getDatabase({ feature, migrations: [] }).getRows('SELECT 1');
+      completedFeatures.push(feature);
+    }),
+  );
+
+  expect(completedFeatures).toEqual(['cache', 'notes', 'cache', 'cache']);
+});

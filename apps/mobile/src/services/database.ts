@@ -68,27 +68,44 @@ async function applyMigrations(connection: SqlConnection, { feature, migrations 
   });
 }
 
-/** Shares one connection among all features, and runs their operations in call order. */
+/** Returns a function that runs the tasks given to it one at a time, in call order. */
+function createSerialQueue() {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const result = lastTask.then(task);
+    // The caller receives a failure through `result`; later tasks still run.
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
+
+/**
+ * Shares one connection among all features. A feature's operations run in call order, and features
+ * are served round-robin, so saving the user's data never waits for a backlog of cache writes.
+ */
 export function createStorage(openConnection: () => Promise<SqlConnection>): Storage {
   const migratedFeatures = new Set<string>();
+  const enqueueForConnection = createSerialQueue();
+  const queuesByFeature: Record<string, ReturnType<typeof createSerialQueue>> = {};
   let sharedConnection: SqlConnection | undefined;
-  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  async function prepareConnection(schema: FeatureSchema): Promise<SqlConnection> {
+    sharedConnection ??= await openConnection();
+    if (!migratedFeatures.has(schema.feature)) {
+      await applyMigrations(sharedConnection, schema);
+      migratedFeatures.add(schema.feature);
+    }
+    return sharedConnection;
+  }
 
   function enqueueOperation<Result>(
     schema: FeatureSchema,
     operation: (connection: SqlConnection) => Promise<Result>,
   ): Promise<Result> {
-    const result = lastOperation.then(async () => {
-      sharedConnection ??= await openConnection();
-      if (!migratedFeatures.has(schema.feature)) {
-        await applyMigrations(sharedConnection, schema);
-        migratedFeatures.add(schema.feature);
-      }
-      return operation(sharedConnection);
-    });
-    // The caller receives the failure through `result`; later operations still run.
-    lastOperation = result.catch(() => undefined);
-    return result;
+    const enqueueForFeature = (queuesByFeature[schema.feature] ??= createSerialQueue());
+    return enqueueForFeature(() =>
+      enqueueForConnection(async () => operation(await prepareConnection(schema))),
+    );
   }
 
   return {

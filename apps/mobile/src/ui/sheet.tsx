@@ -8,7 +8,7 @@ import BottomSheet, {
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -18,6 +18,7 @@ import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { MARGIN, RADIUS, SIZE, SPACING } from './tokens';
 import { useDismissKey } from './use-dismiss-key';
+import { useFocusRestoration } from './use-focus-restoration';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION = { duration: 220 };
@@ -50,9 +51,9 @@ export function Sheet(props: SheetProps) {
   if (isVisible && shownProps !== props) setShownProps(props);
 
   useDismissKey(isVisible, props.onClose);
+  useFocusRestoration(isVisible);
   useEffect(() => {
     if (isVisible || !shownProps) return;
-    Keyboard.dismiss();
     const timer = setTimeout(() => setShownProps(undefined), ANIMATION.duration);
     return () => clearTimeout(timer);
   }, [isVisible, shownProps]);

@@ -27,13 +27,17 @@ export function PreferenceControl<Value extends string>({
 }: PreferenceControlProps<Value>) {
   const { haptics } = useServices();
   const [value, setValue] = useStoredValue(preference);
-  const { mutate: saveValue, isError } = useMutation({
+  const {
+    mutate: saveValue,
+    isPending,
+    isError,
+  } = useMutation({
     mutationFn: setValue,
     onMutate: () => haptics?.playFeedback('selection'),
   });
 
   return (
-    <View style={styles.control}>
+    <View aria-busy={isPending} style={styles.control}>
       <View style={styles.labelLine}>
         <Text variant="bodyStrong">{label}</Text>
         {example ? (
