@@ -51,7 +51,7 @@ function getSinCos(angleDeg: number): number[] {
 function createPatchShader(context: RenderContext, layer: RadarLayer, zoom: number): SkShader {
   const { skia, resources } = context;
   const patch = layer.patches.at(-1);
-  if (!patch) return skia.Shader.MakeColor(skia.Color('transparent'));
+  if (!patch) return skia.Shader.MakeColor(skia.Color('#00000000'));
 
   const uniforms: Record<string, number | number[]> = {
     hasLowerPatch: Number(layer.patches.length > 1),

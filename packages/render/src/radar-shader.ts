@@ -188,7 +188,7 @@ half4 main(float2 offsetKm) {
   float radialAzimuthDeg = firstAzimuthDeg + (floor(position.y) + 0.5) * azimuthStepDeg;
   float stormCodes = stormSpeedCodes * cos(radians(radialAzimuthDeg - stormHeadingDeg));
   // The 0.01 keeps a rounding error from dropping a whole code into the texel below it.
-  float texel = floor(codeAndOpacity.x - stormCodes - PALETTE_FIRST_CODE + 0.01);
+  float texel = floor(codeAndOpacity.x + 0.01) - floor(stormCodes + 0.5) - PALETTE_FIRST_CODE;
   return palette.eval(float2(texel + 0.5, 0.5)) * half(codeAndOpacity.y);
 }
 `;

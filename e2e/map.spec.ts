@@ -1,0 +1,118 @@
+// Gestures are checked by where they move the own-position dot in a screenshot.
+import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { expect, test } from './support/fixtures.ts';
+import { getRadarPage } from './support/radar-page.ts';
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+const MOORE = { lat: 35.34, lon: -97.49 };
+const FRAME_SECONDS = 1 / 60;
+const MOVE_COUNT = 12;
+/** A gesture is recognised only after the fingers have moved a little. */
+const GESTURE_TOLERANCE = 14;
+
+test.use({ position: MOORE, colorScheme: 'dark', deviceScaleFactor: 1 });
+
+async function findPositionDot(page: Page): Promise<Point> {
+  const { data, width } = PNG.sync.read(await page.screenshot());
+  const sum = { x: 0, y: 0, count: 0 };
+  for (let index = 0; index < data.length / 4; index++) {
+    const [red, green, blue] = [data[4 * index], data[4 * index + 1], data[4 * index + 2]];
+    if (red > 80 || green < 120 || green > 160 || blue < 240) continue;
+    sum.x += (index % width) + 0.5;
+    sum.y += Math.floor(index / width) + 0.5;
+    sum.count++;
+  }
+  return { x: sum.x / sum.count, y: sum.y / sum.count };
+}
+
+async function expectDotNear(page: Page, expected: Point, tolerance: number) {
+  const measureDistance = async () => {
+    const dot = await findPositionDot(page);
+    return Math.hypot(dot.x - expected.x, dot.y - expected.y);
+  };
+  await expect.poll(measureDistance).toBeLessThan(tolerance);
+}
+
+/** Opens the map without radar data, which is slow in software rendering. Returns the dot. */
+async function openMap(page: Page): Promise<Point> {
+  await page.route(/\/scans$/, () => undefined);
+  await page.goto('/');
+  await expect(getRadarPage(page).sitePill).toContainText('KTLX');
+  await expect.poll(async () => (await findPositionDot(page)).x).not.toBeNaN();
+  return findPositionDot(page);
+}
+
+/** Events carry their own timestamps, so that gesture speeds do not depend on the machine's load. */
+async function createTouchScreen(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  let timestamp = Date.now() / 1000;
+  const sendTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) => {
+    timestamp += FRAME_SECONDS;
+    const touchPoints = points.map((point, id) => ({ ...point, id }));
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  };
+  return {
+    sendTouch,
+    /** Puts the fingers down and moves them, as `progress` goes from 0 to 1. */
+    async moveFingers(getPoints: (progress: number) => Point[]) {
+      await sendTouch('touchStart', getPoints(0));
+      for (let index = 1; index <= MOVE_COUNT; index++) {
+        await sendTouch('touchMove', getPoints(index / MOVE_COUNT));
+      }
+    },
+    liftFingers: () => sendTouch('touchEnd', []),
+  };
+}
+
+test('the map follows a finger and coasts on after it lifts', async ({ page }) => {
+  const dot = await openMap(page);
+  const touchScreen = await createTouchScreen(page);
+
+  await touchScreen.moveFingers((progress) => [{ x: 100, y: 500 - 96 * progress }]);
+  await expectDotNear(page, { x: dot.x, y: dot.y - 96 }, GESTURE_TOLERANCE);
+  await touchScreen.liftFingers();
+
+  await expect.poll(async () => (await findPositionDot(page)).y).toBeLessThan(dot.y - 96 - 40);
+});
+
+test('a pinch zooms about the point between the fingers', async ({ page }) => {
+  const dot = await openMap(page);
+  const touchScreen = await createTouchScreen(page);
+  const focus = { x: dot.x + 20, y: dot.y + 50 };
+  const getFingers = (radius: number) =>
+    [-radius, radius].map((dy) => ({ x: focus.x, y: focus.y + dy }));
+  await touchScreen.moveFingers((progress) => getFingers(40 + 36 * progress));
+  await expect.poll(async () => (await findPositionDot(page)).y).toBeLessThan(dot.y - 5);
+  const start = await findPositionDot(page);
+
+  await touchScreen.sendTouch('touchMove', getFingers(2 * 76));
+
+  await expectDotNear(
+    page,
+    { x: 2 * start.x - focus.x, y: 2 * start.y - focus.y },
+    GESTURE_TOLERANCE,
+  );
+});
+
+test('a double tap doubles the scale about the tapped point', async ({ page }) => {
+  const dot = await openMap(page);
+
+  await page.mouse.dblclick(dot.x + 40, dot.y + 90);
+
+  await expectDotNear(page, { x: dot.x - 40, y: dot.y - 90 }, 3);
+});
+
+test('the wheel zooms about the pointer', async ({ page }) => {
+  const dot = await openMap(page);
+
+  await page.mouse.move(dot.x + 80, dot.y + 120);
+  await page.mouse.wheel(0, 240);
+
+  await expectDotNear(page, { x: dot.x + 40, y: dot.y + 60 }, 3);
+});
