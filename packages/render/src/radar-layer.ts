@@ -8,7 +8,7 @@ import { EARTH_RADIUS_M, getWorldSize, projectToWorld, type Box } from './camera
 import { getObjectId } from './object-id.ts';
 import { convertBoxToRect, recordPicture, type RenderContext } from './painter.ts';
 import type { PictureCache } from './picture-cache.ts';
-import { RADAR_SHADER_SOURCE } from './radar-shader.ts';
+import { getRadarShaderSource } from './radar-shader.ts';
 import { createCodeShader, createPaletteShader } from './radar-textures.ts';
 import type { AnchoredPicture } from './scene.ts';
 import { BLEND_MODE_DST_IN, type SkShader } from './skia.ts';
@@ -55,7 +55,6 @@ function createPatchShader(context: RenderContext, layer: RadarLayer, zoom: numb
 
   const uniforms: Record<string, number | number[]> = {
     hasLowerPatch: Number(layer.patches.length > 1),
-    isSmoothed: Number(layer.isSmoothed),
     siteLatSinCos: getSinCos(layer.site.lat),
     elevationSinCos: getSinCos(patch.elevationDeg),
     firstAzimuthDeg: patch.firstAzimuthDeg,
@@ -74,8 +73,9 @@ function createPatchShader(context: RenderContext, layer: RadarLayer, zoom: numb
     createPaletteShader(context, layer.colorTable, patch),
     createPatchShader(context, { ...layer, patches: layer.patches.slice(0, -1) }, zoom),
   ];
-  const effect = resources.getOrCreate('radar-effect', RADAR_SHADER_SOURCE.length, () => {
-    const compiled = skia.RuntimeEffect.Make(RADAR_SHADER_SOURCE);
+  const source = getRadarShaderSource(layer.isSmoothed);
+  const effect = resources.getOrCreate(`radar-effect/${layer.isSmoothed}`, source.length, () => {
+    const compiled = skia.RuntimeEffect.Make(source);
     if (!compiled) throw new Error('The radar shader does not compile');
     return compiled;
   });

@@ -11,14 +11,12 @@ import { EARTH_RADIUS_M } from './camera.ts';
 export const PALETTE_FIRST_CODE = -256;
 export const PALETTE_CODE_COUNT = 768;
 
-/** SkSL that draws one patch. Its coordinates are Mercator kilometres from the radar, y down. */
-export const RADAR_SHADER_SOURCE = `
+const SHADER_BODY = `
 uniform shader codes;
 uniform shader palette;
 uniform shader lowerPatch;
 
 uniform float hasLowerPatch;
-uniform float isSmoothed;
 uniform float2 siteLatSinCos;
 uniform float2 elevationSinCos;
 uniform float firstAzimuthDeg;
@@ -184,7 +182,7 @@ half4 main(float2 offsetKm) {
   if (code == CODE_RANGE_FOLDED) return half4(rangeFoldedColor.rgb1 * rangeFoldedColor.a);
 
   float2 codeAndOpacity = float2(code, step(0.5, code));
-  if (isSmoothed > 0.5) codeAndOpacity = interpolateCode(position);
+  if (IS_SMOOTHED) codeAndOpacity = interpolateCode(position);
   float radialAzimuthDeg = firstAzimuthDeg + (floor(position.y) + 0.5) * azimuthStepDeg;
   float stormCodes = stormSpeedCodes * cos(radians(radialAzimuthDeg - stormHeadingDeg));
   // The 0.01 keeps a rounding error from dropping a whole code into the texel below it.
@@ -192,3 +190,11 @@ half4 main(float2 offsetKm) {
   return palette.eval(float2(texel + 0.5, 0.5)) * half(codeAndOpacity.y);
 }
 `;
+
+/**
+ * SkSL that draws one patch. Its coordinates are Mercator kilometres from the radar, y down.
+ * `isSmoothed` is a constant so that the compiler drops the interpolation from the raw variant.
+ */
+export function getRadarShaderSource(isSmoothed: boolean): string {
+  return `const bool IS_SMOOTHED = ${isSmoothed};${SHADER_BODY}`;
+}

@@ -29,6 +29,7 @@ import type { CameraController } from './camera-controller';
 import { MapCanvas } from './map-canvas';
 import { useMapGestures, type PressType } from './use-map-gestures';
 import { useMapScene } from './use-map-scene';
+import { useSrgbCanvas } from './use-srgb-canvas';
 import { useWheelZoom } from './use-wheel-zoom';
 
 const EMPTY_VIEWPORT: Size = { width: 0, height: 0 };
@@ -99,6 +100,7 @@ export function MapView(props: MapViewProps) {
   );
   const surfaceRef = useRef<ComponentRef<typeof View>>(null);
   useWheelZoom(surfaceRef, camera);
+  useSrgbCanvas(surfaceRef);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;

@@ -8,7 +8,7 @@ import { useTheme } from '../../ui/theme';
 
 const MIN_LABEL_ZOOM = 4.5;
 /** Airport radars crowd their NEXRAD neighbours in a regional view. */
-const MIN_TDWR_ZOOM = 6.5;
+const MIN_TDWR_ZOOM = 8;
 
 function createMarker(site: RadarSite, symbol: MarkerSymbol, color: string, minLabelZoom = 0) {
   return {
