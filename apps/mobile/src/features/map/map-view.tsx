@@ -30,7 +30,7 @@ import { MapCanvas } from './map-canvas';
 import { useMapGestures, type PressType } from './use-map-gestures';
 import { useMapScene } from './use-map-scene';
 import { useSrgbCanvas } from './use-srgb-canvas';
-import { useWheelZoom } from './use-wheel-zoom';
+import { useDesktopInput } from './use-desktop-input';
 
 const EMPTY_VIEWPORT: Size = { width: 0, height: 0 };
 const ACCESSIBILITY_ACTIONS = [
@@ -53,6 +53,8 @@ interface MapViewProps {
   ownPosition?: LatLon;
   /** The edges that controls cover. The scale bar and attribution stay inside them. */
   insets?: Insets;
+  /** Leaves the connection to something more urgent than roads, such as the first radar picture. */
+  isTileLoadingPaused?: boolean;
   onPress?: (press: MapPress) => void;
   onLongPress?: (press: MapPress) => void;
   style?: StyleProp<ViewStyle>;
@@ -79,7 +81,12 @@ export function MapView(props: MapViewProps) {
     }),
     [radar, overlays, ownPosition, symbol, lengthM, x, y],
   );
-  const { scene, publisher } = useMapScene(camera, viewport, content);
+  const { scene, publisher } = useMapScene(
+    camera,
+    viewport,
+    content,
+    props.isTileLoadingPaused ?? false,
+  );
 
   const pressListeners = useRef({ tap: onPress, longPress: onLongPress });
   useEffect(() => {
@@ -99,7 +106,7 @@ export function MapView(props: MapViewProps) {
     Boolean(onLongPress),
   );
   const surfaceRef = useRef<ComponentRef<typeof View>>(null);
-  useWheelZoom(surfaceRef, camera);
+  useDesktopInput(surfaceRef, camera);
   useSrgbCanvas(surfaceRef);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {

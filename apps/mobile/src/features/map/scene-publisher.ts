@@ -14,6 +14,7 @@ export interface SceneInputs {
   context: RenderContext;
   content: Omit<MapContent, 'tiles'>;
   viewport: Size;
+  isTileLoadingPaused: boolean;
 }
 
 /** Runs on the thread that draws, so no frame can fall between the swap and the disposal. */
@@ -82,6 +83,7 @@ export class ScenePublisher {
     const update = this.builder.buildScene(context, content, camera, viewport);
     this.markers = update.markers;
     scheduleOnUI(replaceScene, this.target, update.scene, update.unusedPictures);
-    tileStore.setView(this.requestScene, { camera, viewport });
+    if (inputs.isTileLoadingPaused) tileStore.removeView(this.requestScene);
+    else tileStore.setView(this.requestScene, { camera, viewport });
   }
 }

@@ -132,15 +132,18 @@ export function useMapGestures(
   onPress: PressListener,
   isLongPressEnabled: boolean,
 ) {
-  const configs = useMemo(() => {
-    const { longPress, ...others } = createGestureConfigs(state, viewport, onPress);
-    // An enabled long press would keep a finger that has rested from panning.
-    return { ...others, longPress: { ...longPress, enabled: isLongPressEnabled } };
-  }, [state, viewport, onPress, isLongPressEnabled]);
-
-  return useCompetingGestures(
-    useSimultaneousGestures(usePanGesture(configs.pan), usePinchGesture(configs.pinch)),
-    useExclusiveGestures(useTapGesture(configs.doubleTap), useTapGesture(configs.tap)),
-    useLongPressGesture(configs.longPress),
+  const configs = useMemo(
+    () => createGestureConfigs(state, viewport, onPress),
+    [state, viewport, onPress],
   );
+  const movement = useSimultaneousGestures(
+    usePanGesture(configs.pan),
+    usePinchGesture(configs.pinch),
+  );
+  const taps = useExclusiveGestures(useTapGesture(configs.doubleTap), useTapGesture(configs.tap));
+  const longPress = useLongPressGesture(configs.longPress);
+
+  // An unused long press would keep a resting finger from panning. It is left out, because on the
+  // web one disabled handler resets `touch-action`, and the browser then takes over every touch.
+  return useCompetingGestures(movement, taps, ...(isLongPressEnabled ? [longPress] : []));
 }

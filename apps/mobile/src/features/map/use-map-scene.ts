@@ -16,6 +16,7 @@ export function useMapScene(
   camera: CameraController,
   viewport: Size | undefined,
   content: SceneInputs['content'],
+  isTileLoadingPaused: boolean,
 ) {
   const context = useRenderContext();
   const tileStore = useTileStore();
@@ -41,8 +42,8 @@ export function useMapScene(
 
   useEffect(() => () => publisher.stopPublishing(), [publisher]);
   useEffect(() => {
-    if (viewport) publisher.setInputs({ context, content, viewport });
-  }, [publisher, context, content, viewport]);
+    if (viewport) publisher.setInputs({ context, content, viewport, isTileLoadingPaused });
+  }, [publisher, context, content, viewport, isTileLoadingPaused]);
 
   return { scene, publisher };
 }

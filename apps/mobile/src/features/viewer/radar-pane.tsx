@@ -7,6 +7,7 @@ import { useLocation } from '../../services/use-location';
 import { MapView, type MapPress } from '../map/map-view';
 import type { MapLayer } from './map-layer';
 import { PRODUCT_INFO } from './products';
+import { useIsLoading } from './status/use-is-loading';
 import { useColorTable } from './use-color-table';
 import { useFrameState, useViewerSession, useViewerState } from './viewer-context';
 
@@ -29,6 +30,7 @@ export function RadarPane({ paneIndex, product, layers, insets }: RadarPaneProps
   );
   const colorTable = useColorTable(product);
   const { position } = useLocation();
+  const isLoading = useIsLoading();
 
   const radar = useMemo(
     () => patches && { site, patches, colorTable, isSmoothed, reflectivityMask },
@@ -56,6 +58,7 @@ export function RadarPane({ paneIndex, product, layers, insets }: RadarPaneProps
         overlays={overlays}
         ownPosition={position}
         insets={insets}
+        isTileLoadingPaused={isLoading && !patches}
         style={styles.fill}
         onPress={handlePress}
       />
