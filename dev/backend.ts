@@ -1,10 +1,13 @@
+import type { Tier } from '@tornado/model/tiers';
 import { startServer, type ServerOptions } from '@tornado/server/server';
 import { systemClock } from '@tornado/server/system-clock';
 
+import { createSession } from './accounts/create-session.ts';
+import { startAccountStandIns, type AccountStandInOptions } from './accounts/stand-ins.ts';
 import { createTemporaryDatabase } from './database.ts';
 import { startWeatherServer } from './weather/server.ts';
 
-interface BackendOptions extends Partial<ServerOptions> {
+interface BackendOptions extends Partial<ServerOptions>, AccountStandInOptions {
   /** Leaves the weather feeds at their real addresses. Only `npm run dev:live` sets it. */
   hasLiveWeather?: boolean;
 }
@@ -27,11 +30,15 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
   const weather = await startWeatherServer({ clock });
   cleanup.defer(weather.stop);
 
+  const accounts = await startAccountStandIns(clock, databaseUrl, options);
+  cleanup.defer(accounts.stop);
+
   const environment = {
     PORT: '0',
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
     ...(hasLiveWeather ? {} : weather.environment),
+    ...accounts.environment,
     ...options.environment,
     DATABASE_URL: databaseUrl,
   };
@@ -39,5 +46,13 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
   cleanup.defer(server.stop);
 
   const resources = cleanup.move();
-  return { url: server.url, environment, weather, stop: () => resources.disposeAsync() };
+  return {
+    url: server.url,
+    environment,
+    weather,
+    accounts,
+    /** A real session of `tier`, with the `headers` that authorise a request. */
+    createSession: (tier: Tier) => createSession(server.url, accounts.appStore, tier),
+    stop: () => resources.disposeAsync(),
+  };
 }

@@ -3,11 +3,14 @@ import { BYTES_PER_MB } from '@tornado/model/units';
 import { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 
+import { AccessControl } from './accounts/access-control.ts';
 import { CacheTable } from './cache/cache-table.ts';
 import { ResponseCache } from './cache/response-cache.ts';
 import { AdvisoryLocks } from './database/advisory-locks.ts';
 import { connectDatabase, type Database } from './database/connection.ts';
 import { migrateDatabase } from './database/migrations.ts';
+import { createKeyedHasher, type ComputeKeyedHash } from './keyed-hash.ts';
+import { RateLimiter } from './rate-limit/rate-limiter.ts';
 import type { Settings } from './settings.ts';
 import { HttpClient } from './upstream/http-client.ts';
 import { WorkerPool } from './workers/worker-pool.ts';
@@ -31,10 +34,13 @@ export interface ServerContext extends ContextInputs {
   responseCache: ResponseCache;
   httpClient: HttpClient;
   workerPool: WorkerPool;
+  access: AccessControl;
+  rateLimiter: RateLimiter;
+  computeKeyedHash: ComputeKeyedHash;
 }
 
 export async function createServerContext(inputs: ContextInputs): Promise<ServerContext> {
-  const { settings, logger, cleanup } = inputs;
+  const { settings, clock, logger, cleanup } = inputs;
 
   // Created first, so that the threads load their modules while the database migrates.
   const workerPool = new WorkerPool(settings.WORKER_THREADS, logger);
@@ -65,6 +71,8 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
   cleanup.defer(() => cacheTable.close());
   const responseCache = new ResponseCache(cacheTable, settings.CACHE_MEMORY_MB * BYTES_PER_MB);
 
+  const computeKeyedHash = createKeyedHasher(settings.HASH_SECRET);
+
   return {
     ...inputs,
     database,
@@ -74,5 +82,8 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
     responseCache,
     httpClient,
     workerPool,
+    access: new AccessControl(settings.TOKEN_SECRET, clock),
+    rateLimiter: new RateLimiter(database, computeKeyedHash, clock),
+    computeKeyedHash,
   };
 }

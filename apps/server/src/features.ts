@@ -1,17 +1,26 @@
+import { scheduleRetentionJob } from './accounts/retention-job.ts';
+import { registerAccountRoutes } from './accounts/routes.ts';
 import type { ServerContext } from './context.ts';
+import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import type { App } from './http/app.ts';
 import { registerMapRoutes } from './map/routes.ts';
 import { OfficialMarkerStore } from './official-markers/official-marker-store.ts';
 import { registerOfficialMarkerRoutes } from './official-markers/routes.ts';
+import { registerPurchaseRoutes } from './purchases/routes.ts';
 import { registerPatchRoutes } from './radar/patch-routes.ts';
 import { createRadar } from './radar/radar.ts';
 import { registerScanRoutes } from './radar/scan-routes.ts';
 
 /** The composition root: creates each feature and passes it the features that it depends on. */
-export function registerFeatures(app: App, context: ServerContext): Promise<void> {
+export async function registerFeatures(app: App, context: ServerContext): Promise<void> {
   registerHealthRoutes(app, context);
   registerMapRoutes(app, context);
+
+  registerAccountRoutes(app, context);
+  registerPurchaseRoutes(app, context);
+  registerDiagnosticRoutes(app, context);
+  await scheduleRetentionJob(context);
 
   const radar = createRadar(context);
   registerScanRoutes(app, context, radar);
@@ -19,5 +28,4 @@ export function registerFeatures(app: App, context: ServerContext): Promise<void
 
   const officialMarkers = new OfficialMarkerStore(context);
   registerOfficialMarkerRoutes(app, radar, officialMarkers);
-  return Promise.resolve();
 }

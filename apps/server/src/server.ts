@@ -27,7 +27,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   try {
     const context = await createServerContext({ settings, clock, logger, cleanup });
-    const app = createApp(logger);
+    const app = createApp(logger, settings.TRUSTED_PROXIES);
     await registerPlugins(app);
     await registerFeatures(app, context);
     cleanup.defer(() => app.close());

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+import { accountSettings } from './accounts/settings.ts';
 import { cacheSettings } from './cache/settings.ts';
 import { mapSettings } from './map/settings.ts';
 import { officialMarkerSettings } from './official-markers/settings.ts';
+import { purchaseSettings } from './purchases/settings.ts';
 import { radarSettings } from './radar/settings.ts';
+import { rateLimitSettings } from './rate-limit/settings.ts';
 import { upstreamSettings } from './upstream/settings.ts';
 import { workerSettings } from './workers/settings.ts';
 
@@ -18,10 +21,13 @@ const coreSettings = {
 
 const settingsSchema = z.object({
   ...coreSettings,
+  ...accountSettings,
   ...cacheSettings,
   ...mapSettings,
   ...officialMarkerSettings,
+  ...purchaseSettings,
   ...radarSettings,
+  ...rateLimitSettings,
   ...upstreamSettings,
   ...workerSettings,
 });

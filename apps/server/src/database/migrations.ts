@@ -1,11 +1,19 @@
 import { Migrator, type Migration } from 'kysely/migration';
 
+import { accountMigrations } from '../accounts/migrations.ts';
 import { cacheMigrations } from '../cache/migrations.ts';
+import { diagnosticMigrations } from '../diagnostics/migrations.ts';
+import { purchaseMigrations } from '../purchases/migrations.ts';
+import { rateLimitMigrations } from '../rate-limit/migrations.ts';
 import type { Database } from './connection.ts';
 
 /** Each feature owns its migrations, named `<feature>-<NNN>-<change>`. */
 const migrations: Record<string, Migration> = {
+  ...accountMigrations,
   ...cacheMigrations,
+  ...diagnosticMigrations,
+  ...purchaseMigrations,
+  ...rateLimitMigrations,
 };
 
 /** Safe under concurrent start: Kysely holds an advisory lock while it migrates. */

@@ -22,6 +22,7 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   const isExpected = body.code === 'busy' || !request.server.server.listening;
   if (statusCode >= 500 && !isExpected) request.log.error({ err: error }, 'Request failed');
   if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  if (statusCode === 429) reply.header('retry-after', body.details?.retryAfterSeconds);
   return reply.code(statusCode).header('cache-control', 'no-store').send(body);
 }
 

@@ -15,10 +15,10 @@ const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 
 export type App = ReturnType<typeof createApp>;
 
-export function createApp(logger: FastifyBaseLogger) {
+export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]) {
   // Fastify's request log holds each URL and client address, which must not be recorded.
   const logController = new LogController({ disableRequestLogging: true });
-  const app = Fastify({ loggerInstance: logger, logController });
+  const app = Fastify({ loggerInstance: logger, logController, trustProxy: trustedProxies });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -1,0 +1,96 @@
+import {
+  codeRequestSchema,
+  codeVerificationSchema,
+  refreshRequestSchema,
+  sessionSchema,
+} from '@tornado/model/account-api';
+import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
+
+import type { ServerContext } from '../context.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { App } from '../http/app.ts';
+import { getClientNetwork } from '../rate-limit/client-network.ts';
+import type { RateLimit } from '../rate-limit/rate-limiter.ts';
+import { createCodeMailer } from './code-mailer.ts';
+import { SessionStore } from './session-store.ts';
+import { createSignInCode, redeemSignInCode } from './sign-in-codes.ts';
+
+/** The limits per network are high because a carrier puts many phones behind one address. */
+const LIMITS = {
+  sessionsPerNetwork: { name: 'sessions-per-network', maxCount: 1000, windowMs: MS_PER_HOUR },
+  codesPerNetwork: { name: 'codes-per-network', maxCount: 60, windowMs: MS_PER_HOUR },
+  attemptsPerNetwork: { name: 'attempts-per-network', maxCount: 200, windowMs: MS_PER_HOUR },
+  hourlyCodesPerEmail: { name: 'hourly-codes-per-email', maxCount: 5, windowMs: MS_PER_HOUR },
+  dailyCodesPerEmail: { name: 'daily-codes-per-email', maxCount: 10, windowMs: MS_PER_DAY },
+} satisfies Record<string, RateLimit>;
+
+export function registerAccountRoutes(app: App, context: ServerContext): void {
+  const { access, rateLimiter, settings } = context;
+  const sessions = new SessionStore(context);
+  const sendCode = createCodeMailer(settings);
+  const response = { 200: sessionSchema };
+
+  app.post(
+    '/auth/anonymous',
+    { schema: { summary: 'Start a session for a new user with no email address', response } },
+    async (request) => {
+      await rateLimiter.countRequest(LIMITS.sessionsPerNetwork, getClientNetwork(request));
+      return sessions.createAnonymousSession();
+    },
+  );
+
+  // This route never reads the users table, so its reply cannot reveal who has an account.
+  app.post(
+    '/auth/otp/request',
+    { schema: { summary: 'Email a sign-in code', body: codeRequestSchema } },
+    async (request, reply) => {
+      const { email } = request.body;
+      await rateLimiter.countRequest(LIMITS.codesPerNetwork, getClientNetwork(request));
+      await rateLimiter.countRequest(LIMITS.hourlyCodesPerEmail, email);
+      await rateLimiter.countRequest(LIMITS.dailyCodesPerEmail, email);
+      await sendCode(email, await createSignInCode(context, email));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/otp/verify',
+    { schema: { summary: 'Sign in with a code', body: codeVerificationSchema, response } },
+    async (request) => {
+      const { email, code, refreshToken } = request.body;
+      await rateLimiter.countRequest(LIMITS.attemptsPerNetwork, getClientNetwork(request));
+      if (!(await redeemSignInCode(context, email, code))) {
+        throw new ApiError(400, { code: 'invalid-code', message: 'The code is wrong or expired' });
+      }
+      return sessions.signIn(email, refreshToken);
+    },
+  );
+
+  app.post(
+    '/auth/token/refresh',
+    { schema: { summary: 'Rotate a refresh token', body: refreshRequestSchema, response } },
+    async (request) => {
+      const session = await sessions.refreshSession(request.body.refreshToken);
+      if (session) return session;
+      throw new ApiError(401, { code: 'invalid-refresh-token', message: 'The session has ended' });
+    },
+  );
+
+  app.post(
+    '/auth/sign-out',
+    { schema: { summary: 'End a session', body: refreshRequestSchema } },
+    async (request, reply) => {
+      await sessions.deleteSession(request.body.refreshToken);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/account',
+    { schema: { summary: 'Delete the user and end all of their sessions' } },
+    async (request, reply) => {
+      await sessions.deleteAccount(await access.requireSession(request));
+      return reply.code(204).send();
+    },
+  );
+}

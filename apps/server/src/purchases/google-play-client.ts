@@ -1,0 +1,136 @@
+import { hash } from 'node:crypto';
+
+import { androidpublisher, auth, type androidpublisher_v3 } from '@googleapis/androidpublisher';
+import type { Clock } from '@tornado/model/clock';
+import { findProductTier } from '@tornado/model/purchase-api';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context.ts';
+import { fetchAccessToken, GOOGLE_TIMEOUT_MS } from './google-auth.ts';
+import {
+  InvalidReceiptError,
+  StoreUnavailableError,
+  type StoreClient,
+  type VerifiedPurchase,
+} from './store-client.ts';
+
+/** A cancelled subscription stays paid until it expires. A grace period extends the expiry. */
+const STATES_WITH_ACCESS = [
+  'SUBSCRIPTION_STATE_ACTIVE',
+  'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
+  'SUBSCRIPTION_STATE_CANCELED',
+];
+/** A change of plan that was never paid for leaves the earlier subscription in force. */
+const UNPAID_STATES = [
+  'SUBSCRIPTION_STATE_PENDING',
+  'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
+];
+/** The token is malformed, belongs to another package, or expired long ago. */
+const INVALID_TOKEN_STATUSES = [400, 404, 410];
+
+const subscriptionSchema = z.object({
+  subscriptionState: z.string(),
+  acknowledgementState: z.string().optional(),
+  lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.coerce.date().prefault(0) })),
+  linkedPurchaseToken: z.string().optional(),
+  testPurchase: z.object({}).optional(),
+});
+
+/** Matches an error response from the publisher API, but not one from the token endpoint. */
+const publisherErrorSchema = z.object({ status: z.number(), config: z.object({}) });
+
+export class GooglePlayClient implements StoreClient {
+  readonly #purchases: androidpublisher_v3.Resource$Purchases;
+  readonly #packageName: string;
+  readonly #clock: Clock;
+
+  constructor({ settings, clock }: ServerContext) {
+    const authClient = new auth.OAuth2();
+    authClient.refreshHandler = () => fetchAccessToken(settings.GOOGLE_SERVICE_ACCOUNT);
+    this.#purchases = androidpublisher({
+      version: 'v3',
+      auth: authClient,
+      rootUrl: settings.GOOGLE_PLAY_API_URL,
+      timeout: GOOGLE_TIMEOUT_MS,
+      // The app and Pub/Sub both repeat a failed request.
+      retry: false,
+    }).purchases;
+    this.#packageName = settings.GOOGLE_PACKAGE_NAME;
+    this.#clock = clock;
+  }
+
+  async verifyReceipt(token: string): Promise<VerifiedPurchase | undefined> {
+    // Taken before the request, so that a slow response cannot overwrite a newer one.
+    const reportedAt = new Date(this.#clock.getTimeMs());
+    const subscription = await this.#fetchSubscription(token);
+    const { subscriptionState, linkedPurchaseToken } = subscription;
+
+    // A deferred change of plan lists both products; the one in force expires last.
+    const [lineItem] = subscription.lineItems.toSorted(
+      (first, second) => second.expiryTime.getTime() - first.expiryTime.getTime(),
+    );
+    const tier = findProductTier(lineItem?.productId);
+    if (!lineItem || !tier) return undefined;
+
+    const purchase: VerifiedPurchase = {
+      state: {
+        id: getSubscriptionId(token),
+        tier,
+        // Google always describes the current period, so `reportedAt` alone orders its reports.
+        periodStartedAt: new Date(0),
+        reportedAt,
+        expiresAt: lineItem.expiryTime,
+        graceExpiresAt: null,
+        isRevoked: !STATES_WITH_ACCESS.includes(subscriptionState),
+        isReplaced: false,
+        isSandbox: subscription.testPurchase !== undefined,
+      },
+    };
+    if (linkedPurchaseToken && !UNPAID_STATES.includes(subscriptionState)) {
+      purchase.replacedSubscriptionId = getSubscriptionId(linkedPurchaseToken);
+    }
+    if (subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
+      purchase.acknowledgePurchase = () => this.#acknowledgePurchase(lineItem.productId, token);
+    }
+    return purchase;
+  }
+
+  async #fetchSubscription(token: string) {
+    try {
+      const response = await this.#purchases.subscriptionsv2.get({
+        packageName: this.#packageName,
+        token,
+      });
+      return subscriptionSchema.parse(response.data);
+    } catch (error) {
+      const status = publisherErrorSchema.safeParse(error).data?.status;
+      if (status && INVALID_TOKEN_STATUSES.includes(status)) {
+        throw new InvalidReceiptError(`Google Play returned HTTP ${status}`);
+      }
+      throw toUnavailableError(error);
+    }
+  }
+
+  async #acknowledgePurchase(productId: string, token: string): Promise<void> {
+    try {
+      await this.#purchases.subscriptions.acknowledge({
+        packageName: this.#packageName,
+        subscriptionId: productId,
+        token,
+        requestBody: {},
+      });
+    } catch (error) {
+      throw toUnavailableError(error);
+    }
+  }
+}
+
+/** The purchase token is a credential, so only its hash is stored. */
+function getSubscriptionId(token: string): string {
+  return `google:${hash('sha256', token, 'base64url')}`;
+}
+
+function toUnavailableError(error: unknown): StoreUnavailableError {
+  const { name, status = 'none' } = error as Error & { status?: number };
+  return new StoreUnavailableError(`${name} from Google, HTTP status ${status}`);
+}
