@@ -1,15 +1,21 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startBackend } from '@tornado/dev/backend';
 import { createClockStartingAt, type AdjustableClock } from '@tornado/dev/clock';
+import type { Tier } from '@tornado/model/tiers';
 
 import { watchForProblems } from './page-problems.ts';
 import { startWebServer } from './web-server.ts';
+
+/** Where the dev entry's secure storage keeps the session in a browser. */
+const SESSION_STORAGE_KEY = 'dev-stand-in.session';
 
 interface Options {
   /** The ISO 8601 time at which the backend's clock starts. */
   clockStart: string;
   /** The device's position. Without one, location permission is denied. */
   position: { lat: number; lon: number } | undefined;
+  /** A paid tier starts the app with the stored session of a real purchase. */
+  tier: Tier;
   /** Extra server settings. */
   serverEnvironment: Record<string, string>;
   /** Matches the console errors and exceptions that the test provokes on purpose. */
@@ -26,6 +32,7 @@ export const test = baseTest.extend<Options & Fixtures>({
   // A fixed day without recordings, so the simulated storm is the same in every run.
   clockStart: ['2026-05-12T22:00:00Z', { option: true }],
   position: [undefined, { option: true }],
+  tier: ['free', { option: true }],
   serverEnvironment: [{}, { option: true }],
   expectedProblems: [undefined, { option: true }],
 
@@ -40,9 +47,15 @@ export const test = baseTest.extend<Options & Fixtures>({
     await backend.stop();
   },
   baseURL: async ({ backend }, use) => {
-    const webServer = await startWebServer(backend.url);
+    const webServer = await startWebServer(backend.url, backend.accounts.storeUrl);
     await use(webServer.url);
     await webServer.stop();
+  },
+  storageState: async ({ tier, backend, baseURL }, use) => {
+    if (tier === 'free') return use(undefined);
+    const session = { ...(await backend.createSession(tier)), ageMs: 0, deviceTimeMs: Date.now() };
+    const localStorage = [{ name: SESSION_STORAGE_KEY, value: JSON.stringify(session) }];
+    await use({ cookies: [], origins: [{ origin: baseURL, localStorage }] });
   },
   context: async ({ context, backend, expectedProblems }, use) => {
     const problems: string[] = [];

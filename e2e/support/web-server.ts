@@ -6,12 +6,12 @@ import Fastify from 'fastify';
 
 import { WEB_BUILD_DIRECTORY } from './web-build.ts';
 
-/** Serves the web build on a free port, with its page pointing at the backend at `serverUrl`. */
-export async function startWebServer(serverUrl: string) {
+/** Serves the web build on a free port, with its page pointing at a backend and its store. */
+export async function startWebServer(serverUrl: string, storeUrl = serverUrl) {
   const builtHtml = await readFile(path.join(WEB_BUILD_DIRECTORY, 'index.html'), 'utf8');
   const html = builtHtml.replace(
     '</head>',
-    `<meta name="server-url" content="${serverUrl}"></head>`,
+    `<meta name="server-url" content="${serverUrl}"><meta name="store-url" content="${storeUrl}"></head>`,
   );
 
   const app = Fastify({ forceCloseConnections: true });

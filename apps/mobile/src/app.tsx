@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { AppProviders } from './app-providers';
+import { useSessionRefresh } from './features/account/use-session-refresh';
+import { usePaywallOnRefusal } from './features/paywall/use-open-paywall';
 import { RootStack } from './navigation/root-stack';
 import { createQueryClient } from './services/query-client';
 import type { Services } from './services/services';
@@ -9,6 +11,8 @@ import { useClockSynchronization } from './services/use-clock-synchronization';
 /** Runs the hooks that stay active whichever screen is open. */
 function AppEffects() {
   useClockSynchronization();
+  useSessionRefresh();
+  usePaywallOnRefusal();
   return null;
 }
 

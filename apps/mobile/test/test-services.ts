@@ -1,11 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
 import type { LatLon } from '@tornado/model/geo';
+import type { Feature, Tier } from '@tornado/model/tiers';
 
 import { ApiError, NetworkError, type ApiClient } from '../src/services/api-client';
 import { createStorage } from '../src/services/database';
+import { createEmitter } from '../src/services/emitter';
+import { createInstallIdentity } from '../src/services/install';
 import { createKeyValueStore } from '../src/services/key-value-store';
 import type { LocationService } from '../src/services/location';
 import type { Services } from '../src/services/services';
+import { observeTierRefusals } from '../src/services/tier-refusal';
 import { openMemoryConnection } from './node-sqlite-connection';
+import { createStandInSession } from './stand-in-session';
 
 const TEST_TIME_MS = Date.parse('2026-05-12T22:00:00Z');
 
@@ -16,6 +23,8 @@ export interface TestServiceOptions extends Partial<Services> {
   position?: LatLon;
   timeMs?: number;
   isOnline?: boolean;
+  /** Change it later with `services.session.setTier`. */
+  tier?: Tier;
 }
 
 function createAdjustableStatus(initialStatus: boolean) {
@@ -51,10 +60,13 @@ export function createTestServices({
   position,
   timeMs = TEST_TIME_MS,
   isOnline = true,
+  tier = 'free',
   ...overrides
 }: TestServiceOptions = {}) {
   const network = createAdjustableStatus(isOnline);
   const storage = overrides.storage ?? createStorage(openMemoryConnection);
+  const keyValueStore = createKeyValueStore(storage);
+  const tierRefusals = createEmitter<Feature>();
 
   async function sendRequest(path: string, options) {
     if (!network.getStatus()) throw new NetworkError('The server is unreachable');
@@ -66,18 +78,25 @@ export function createTestServices({
   }
 
   return {
-    api: {
-      serverUrl: 'http://127.0.0.1',
-      requestJson: async (path, schema, options) => schema.parse(await sendRequest(path, options)),
-      requestBytes: sendRequest,
-      setTokenProvider: () => undefined,
-    },
+    api: observeTierRefusals(
+      {
+        serverUrl: 'http://127.0.0.1',
+        requestJson: async (path, schema, options) =>
+          schema.parse(await sendRequest(path, options)),
+        requestBytes: sendRequest,
+        setTokenProvider: () => undefined,
+      },
+      tierRefusals.emitEvent,
+    ),
     clock: { getTimeMs: () => timeMs, synchronizeTime: async () => 0 },
     location: createLocation(position),
     network,
     foreground: createAdjustableStatus(true),
     storage,
-    keyValueStore: createKeyValueStore(storage),
+    keyValueStore,
+    session: createStandInSession(tier),
+    install: createInstallIdentity(keyValueStore, randomUUID),
+    tierRefusals,
     ...overrides,
   } satisfies Services;
 }

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Tier } from '@tornado/model/tiers';
 
 export type TabParamList = {
   Radar: undefined;
@@ -8,6 +9,9 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Credits: undefined;
+  Paywall: { tier: Tier };
+  SignIn: undefined;
+  Legal: { document: 'terms' | 'privacy' };
 };
 
 declare global {

@@ -1,13 +1,21 @@
+import type { Feature } from '@tornado/model/tiers';
+import { randomUUID } from 'expo-crypto';
+
 import { createApiClient } from './api-client';
 import { createServerClock } from './clock';
 import { createStorage } from './database';
+import { createEmitter } from './emitter';
 import { foreground } from './foreground';
 import { haptics } from './haptics';
+import { createInstallIdentity } from './install';
 import { createKeyValueStore } from './key-value-store';
 import { location } from './location';
 import { network } from './network';
+import { createSecureStorage } from './secure-storage';
+import { createServerSession } from './server-session';
 import type { Services } from './services';
 import { openSqliteConnection } from './sqlite-connection';
+import { observeTierRefusals } from './tier-refusal';
 
 interface ServiceSettings {
   serverUrl: string;
@@ -19,7 +27,8 @@ interface ServiceSettings {
 export function createServices({ serverUrl, storageName }: ServiceSettings): Services {
   const storage = createStorage(() => openSqliteConnection(storageName));
   const keyValueStore = createKeyValueStore(storage);
-  const api = createApiClient(serverUrl);
+  const tierRefusals = createEmitter<Feature>();
+  const api = observeTierRefusals(createApiClient(serverUrl), tierRefusals.emitEvent);
   return {
     api,
     clock: createServerClock(api, keyValueStore),
@@ -28,6 +37,9 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
     foreground,
     storage,
     keyValueStore,
+    session: createServerSession(api, createSecureStorage(storageName), { getTimeMs: Date.now }),
+    install: createInstallIdentity(keyValueStore, randomUUID),
+    tierRefusals,
     haptics,
   };
 }

@@ -1,11 +1,15 @@
+import type { Feature } from '@tornado/model/tiers';
 import { createContext, use } from 'react';
 
 import type { ApiClient } from './api-client';
 import type { ServerClock } from './clock';
 import type { Storage } from './database';
+import type { Emitter } from './emitter';
 import type { Haptics } from './haptics';
+import type { InstallIdentity } from './install';
 import type { KeyValueStore } from './key-value-store';
 import type { LocationService } from './location';
+import type { SessionService } from './session';
 import type { StatusSource } from './status-source';
 
 /** Everything outside the app. An entry point builds it and passes it to the root component. */
@@ -19,6 +23,10 @@ export interface Services {
   foreground: StatusSource;
   storage: Storage;
   keyValueStore: KeyValueStore;
+  session: SessionService;
+  install: InstallIdentity;
+  /** Emits each feature that the server refuses to the user's tier. */
+  tierRefusals: Emitter<Feature>;
   /** Absent in browsers. */
   haptics?: Haptics;
   /** Present when the weather is not real. It is shown on every screen and belongs in exports. */

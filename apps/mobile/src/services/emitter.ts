@@ -1,0 +1,18 @@
+export interface Emitter<Event> {
+  emitEvent: (event: Event) => void;
+  /** Returns an unsubscribe function. */
+  subscribe: (listener: (event: Event) => void) => () => void;
+}
+
+export function createEmitter<Event>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    emitEvent(event) {
+      for (const listener of listeners) listener(event);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
