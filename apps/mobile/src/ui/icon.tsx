@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme';
@@ -12,11 +13,16 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that contains it carries the accessible label. */
-export function Icon({ icon: Glyph, color = 'text', size = SIZE.icon, isFilled }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = SIZE.icon,
+  isFilled,
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});

@@ -6,7 +6,7 @@ import { SitePicker } from '../sites/site-picker';
 import { getLastSweepTimeMs } from '../viewer/frames/timeline';
 import { getFreshness } from '../viewer/status/freshness';
 import { useIsLoading } from '../viewer/status/use-is-loading';
-import { useScanListStatus } from '../viewer/status/use-scan-list-status';
+import { useScanListStatus } from '../viewer/status/scan-list-status';
 import { useFrameState, useViewerFormat, useViewerState } from '../viewer/viewer-context';
 import { SitePill } from './site-pill';
 

@@ -1,31 +1,28 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { MS_PER_SECOND } from '@tornado/model/units';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { FrameSource } from './frames/frame-source';
+import { NetworkError } from '../../services/api-client';
+import { useIsOnline } from '../../services/use-device-status';
+import type { ScanListStatus } from './status/scan-list-status';
 import type { ViewerSession } from './viewer-session';
 
 const POLL_INTERVAL_MS = 20 * MS_PER_SECOND;
 const RETRY_INTERVAL_MS = 5 * MS_PER_SECOND;
 
-export function getScanListQuery(source: FrameSource, siteId: string) {
-  return queryOptions({
-    queryKey: ['scans', source.key, siteId],
-    queryFn: ({ signal }) => source.fetchScanList(siteId, signal),
-  });
-}
-
 /** Runs the session's loader and keeps its scan list current while `isEnabled`. */
-export function useFrameLoading(session: ViewerSession, isEnabled: boolean): void {
+export function useFrameLoading(session: ViewerSession, isEnabled: boolean): ScanListStatus {
   const { source, viewerStore, frameStore, loader } = session;
+  const isOnline = useIsOnline();
   const siteId = useStore(viewerStore, (state) => state.site.id);
   const hasFailed = useStore(
     frameStore,
     (state) => state.statuses[state.selectedIndex] === 'failed',
   );
-  const { data, dataUpdatedAt } = useQuery({
-    ...getScanListQuery(source, siteId),
+  const { data, dataUpdatedAt, error, refetch } = useQuery({
+    queryKey: ['scans', source.key, siteId],
+    queryFn: ({ signal }) => source.fetchScanList(siteId, signal),
     enabled: isEnabled,
     refetchInterval: ({ state }) =>
       hasFailed && !state.error ? RETRY_INTERVAL_MS : source.isLive && POLL_INTERVAL_MS,
@@ -42,4 +39,16 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): voi
     loader.startLoading();
     return () => loader.stopLoading();
   }, [loader, isEnabled]);
+
+  const getStatus = () => {
+    if ((source.isLive && !isOnline) || error instanceof NetworkError) return 'offline';
+    if (error) return 'failed';
+    if (!scans) return 'loading';
+    return scans.length === 0 ? 'empty' : 'loaded';
+  };
+  const retryLoading = () => {
+    loader.retryFailedDownloads();
+    void refetch();
+  };
+  return { status: getStatus(), fetchTimeMs: data?.serverTimeMs ?? 0, retryLoading };
 }

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { RadarView } from '@tornado/model/radar-view';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 
 import { useIsForeground } from '../../services/use-device-status';
 import type { FrameSource } from './frames/frame-source';
+import { ScanListStatusContext } from './status/scan-list-status';
 import { useFrameLoading } from './use-frame-loading';
 import { useLoopTimer } from './use-loop-timer';
 import { useViewerCamera } from './use-viewer-camera';
@@ -26,9 +27,13 @@ export function ViewerProvider({ source, initialView, children }: ViewerProvider
   const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
   const camera = useViewerCamera(session.viewerStore);
-  useFrameLoading(session, isVisible);
+  const scanListStatus = useFrameLoading(session, isVisible);
   useLoopTimer(session, isVisible);
 
   const value = useMemo(() => ({ ...session, camera }), [session, camera]);
-  return <ViewerContext value={value}>{children}</ViewerContext>;
+  return (
+    <ViewerContext value={value}>
+      <ScanListStatusContext value={scanListStatus}>{children}</ScanListStatusContext>
+    </ViewerContext>
+  );
 }

@@ -1,7 +1,5 @@
-import { getPaneProducts } from '@tornado/model/radar-view';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { createThemedStyles } from '../../ui/theme';
 import { DisplayOptions } from './controls/display-options';
@@ -13,10 +11,9 @@ import { MapControls } from './layout/map-controls';
 import { SidePanel } from './layout/side-panel';
 import { useViewerLayout } from './layout/use-viewer-layout';
 import type { MapLayer } from './map-layer';
-import { RadarPane } from './radar-pane';
+import { RadarPanes } from './radar-panes';
 import { LoadingIndicator } from './status/loading-indicator';
 import { ViewerNotice } from './status/viewer-notice';
-import { useViewerState } from './viewer-context';
 
 /** What one screen adds to the viewer. A feature that every screen gets is added in `Viewer`. */
 interface ViewerProps {
@@ -57,21 +54,12 @@ export function Viewer({
 }: ViewerProps) {
   const styles = useStyles();
   const { hasSidePanel, mapInsets } = useViewerLayout();
-  const paneProducts = useViewerState(useShallow((state) => getPaneProducts(state.view)));
   const Panel = hasSidePanel ? SidePanel : Dock;
 
   return (
     <View style={[styles.screen, hasSidePanel && styles.row]}>
       <View style={styles.panes}>
-        {paneProducts.map((product, paneIndex) => (
-          <RadarPane
-            key={paneIndex}
-            paneIndex={paneIndex}
-            product={product}
-            layers={layers}
-            insets={mapInsets}
-          />
-        ))}
+        <RadarPanes layers={layers} insets={mapInsets} />
         <LoadingIndicator />
         <MapControls
           title={title}

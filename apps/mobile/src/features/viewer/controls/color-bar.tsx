@@ -1,31 +1,22 @@
-import { getGradientStops, parseColor, type ColorTable } from '@tornado/model/color-table';
-import { memo, useId } from 'react';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { getGradientStops, type ColorTable } from '@tornado/model/color-table';
+import { View } from 'react-native';
 
-interface ColorBarProps {
-  colorTable: ColorTable;
-  height: number;
+const gradients = new WeakMap<ColorTable, string>();
+
+/** Cached, because sampling a banded table would take a large share of a product switch. */
+function getGradient(colorTable: ColorTable): string {
+  let gradient = gradients.get(colorTable);
+  if (!gradient) {
+    const stops = getGradientStops(colorTable).map(
+      ({ color, position }) => `${color} ${(position * 100).toFixed(2)}%`,
+    );
+    gradient = `linear-gradient(to right, ${stops.join(', ')})`;
+    gradients.set(colorTable, gradient);
+  }
+  return gradient;
 }
 
 /** A colour table from its lowest value to its highest, as wide as the parent. */
-export const ColorBar = memo(function ColorBar({ colorTable, height }: ColorBarProps) {
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height={height}>
-      <Defs>
-        <LinearGradient id={gradientId}>
-          {getGradientStops(colorTable).map(({ position, color }, index) => (
-            // On phones a stop ignores the alpha of its colour.
-            <Stop
-              key={index}
-              offset={position}
-              stopColor={color.slice(0, 7)}
-              stopOpacity={parseColor(color)[3] / 255}
-            />
-          ))}
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
-    </Svg>
-  );
-});
+export function ColorBar({ colorTable, height }: { colorTable: ColorTable; height: number }) {
+  return <View style={{ height, backgroundImage: getGradient(colorTable) }} />;
+}

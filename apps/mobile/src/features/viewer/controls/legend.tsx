@@ -1,13 +1,13 @@
 import { getColorTableRange } from '@tornado/model/color-table';
-import { getPatchProduct, type Product } from '@tornado/model/product';
-import { memo } from 'react';
+import { getPatchProduct } from '@tornado/model/product';
+import { getPaneProducts } from '@tornado/model/radar-view';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/text';
 import { MARGIN, SPACING } from '../../../ui/tokens';
 import { getDisplayUnit, PRODUCT_INFO } from '../products';
 import { useColorTable } from '../use-color-table';
-import { useViewerFormat } from '../viewer-context';
+import { useViewerFormat, useViewerState } from '../viewer-context';
 import { ColorBar } from './color-bar';
 import { getLegendTicks } from './legend-ticks';
 
@@ -16,7 +16,8 @@ const TICK_WIDTH = 80;
 /** Larger labels would overlap their neighbours. */
 const LABEL_PROPS = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
 
-export const Legend = memo(function Legend({ product }: { product: Product }) {
+export function Legend({ paneIndex }: { paneIndex: number }) {
+  const product = useViewerState(({ view }) => getPaneProducts(view)[paneIndex] ?? view.product);
   const format = useViewerFormat();
   const colorTable = useColorTable(product);
   const { symbol, factor } = getDisplayUnit(product, format);
@@ -54,7 +55,7 @@ export const Legend = memo(function Legend({ product }: { product: Product }) {
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   labels: { marginTop: 2, overflow: 'hidden' },

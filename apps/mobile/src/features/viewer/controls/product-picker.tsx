@@ -1,6 +1,6 @@
 import { productSchema, type Product } from '@tornado/model/product';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../ui/chip';
@@ -16,17 +16,10 @@ const SWATCH_SIZE = 28;
 
 export function ProductChip() {
   const [isOpen, setIsOpen] = useState(false);
-  const { name, shortName } = useViewerState((state) => PRODUCT_INFO[state.view.product]);
-  const closeSheet = () => setIsOpen(false);
+  const closeSheet = useCallback(() => setIsOpen(false), []);
   return (
     <>
-      <Chip
-        label={shortName}
-        aria-label={`Product: ${name}`}
-        trailingIcon={ChevronDown}
-        style={styles.chip}
-        onPress={() => setIsOpen(true)}
-      />
+      <SelectedProductChip onPress={() => setIsOpen(true)} />
       <ViewerSheet title="Product" isOpen={isOpen} onClose={closeSheet}>
         <ProductOptions onSelect={closeSheet} />
       </ViewerSheet>
@@ -34,41 +27,70 @@ export function ProductChip() {
   );
 }
 
+function SelectedProductChip({ onPress }: { onPress: () => void }) {
+  const { name, shortName } = useViewerState((state) => PRODUCT_INFO[state.view.product]);
+  return (
+    <Chip
+      label={shortName}
+      aria-label={`Product: ${name}`}
+      trailingIcon={ChevronDown}
+      style={styles.chip}
+      onPress={onPress}
+    />
+  );
+}
+
 export function ProductOptions({ onSelect }: { onSelect?: () => void }) {
-  const selectedProduct = useViewerState((state) => state.view.product);
-  const updateView = useViewerState((state) => state.updateView);
   const scan = useFrameState(getSelectedScan);
   return (
     <View role="radiogroup" aria-label="Product">
-      {productSchema.options.map((product, index) => {
-        const unavailableReason = getUnavailableReason(product, scan);
-        return (
-          <OptionRow
-            key={product}
-            title={PRODUCT_INFO[product].name}
-            subtitle={unavailableReason ?? PRODUCT_INFO[product].description}
-            leading={<ProductSwatch product={product} />}
-            isSelected={product === selectedProduct}
-            disabled={unavailableReason !== null}
-            hasDivider={index > 0}
-            onPress={() => {
-              updateView({ product });
-              onSelect?.();
-            }}
-          />
-        );
-      })}
+      {productSchema.options.map((product, index) => (
+        <ProductOption
+          key={product}
+          product={product}
+          unavailableReason={getUnavailableReason(product, scan)}
+          hasDivider={index > 0}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }
 
-function ProductSwatch({ product }: { product: Product }) {
+interface ProductOptionProps {
+  product: Product;
+  unavailableReason: string | null;
+  hasDivider: boolean;
+  onSelect?: () => void;
+}
+
+const ProductOption = memo(function ProductOption(props: ProductOptionProps) {
+  const { product, unavailableReason, hasDivider, onSelect } = props;
+  const isSelected = useViewerState((state) => state.view.product === product);
+  const updateView = useViewerState((state) => state.updateView);
+  return (
+    <OptionRow
+      title={PRODUCT_INFO[product].name}
+      subtitle={unavailableReason ?? PRODUCT_INFO[product].description}
+      leading={<ProductSwatch product={product} />}
+      isSelected={isSelected}
+      disabled={unavailableReason !== null}
+      hasDivider={hasDivider}
+      onPress={() => {
+        updateView({ product });
+        onSelect?.();
+      }}
+    />
+  );
+});
+
+const ProductSwatch = memo(function ProductSwatch({ product }: { product: Product }) {
   return (
     <View aria-hidden style={styles.swatch}>
       <ColorBar colorTable={useColorTable(product)} height={SWATCH_SIZE} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { flex: 1 },

@@ -1,5 +1,4 @@
 import { MAX_RADAR_RANGE_M } from '@tornado/model/patch-window';
-import { getPatchProduct } from '@tornado/model/product';
 import { getBeamHeightM, getSlantRangeM } from '@tornado/science/beam-geometry';
 import { getDistanceM } from '@tornado/science/geodesy';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
@@ -9,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../ui/chip';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
-import { getSelectedScan, type FrameState } from '../frames/frame-state';
-import { findCut, getTiltsDeg } from '../frames/timeline';
+import type { FrameState } from '../frames/frame-state';
+import { findCut } from '../frames/timeline';
 import { ViewerSheet } from '../layout/viewer-sheet';
 import { useFrameState, useViewerFormat, useViewerState } from '../viewer-context';
 
@@ -45,18 +44,17 @@ export function TiltChip() {
 }
 
 export function TiltOptions({ onSelect }: { onSelect?: () => void }) {
-  const product = useViewerState((state) => getPatchProduct(state.view.product));
   const updateView = useViewerState((state) => state.updateView);
-  const scan = useFrameState(getSelectedScan);
+  const tiltsDeg = useFrameState((state) => state.tiltsDeg);
   const selectedTiltDeg = useFrameState(getSelectedTiltDeg);
 
-  if (!scan || selectedTiltDeg === undefined) {
+  if (selectedTiltDeg === undefined) {
     return <Text color="muted">Tilts appear once a scan has loaded.</Text>;
   }
   return (
     <View style={styles.options}>
       <View style={styles.grid}>
-        {getTiltsDeg(scan, product).map((tiltDeg) => (
+        {tiltsDeg.map((tiltDeg) => (
           <Chip
             key={tiltDeg}
             label={formatTilt(tiltDeg)}

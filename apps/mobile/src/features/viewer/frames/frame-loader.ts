@@ -12,7 +12,7 @@ import { getFirstRegion, planLoading, type Resource } from './load-plan';
 import { buildPicture, getSweepAddress, reuseIfEqual } from './picture';
 import { ScanCatalog } from './scan-catalog';
 import { SweepCache } from './sweep-cache';
-import { buildFrames, findFrameIndex, type Frame } from './timeline';
+import { buildFrames, findFrameIndex, getTiltsDeg, type Frame } from './timeline';
 import { getVisibleWindow } from './visible-window';
 
 /** The products to download for `region` of each frame. */
@@ -88,12 +88,15 @@ export class FrameLoader {
     // A viewer that follows the newest sweep shows the newest one that has arrived.
     const drawnIndex = view.frameTimeMs === 'live' ? statuses.lastIndexOf('loaded') : selectedIndex;
     const frame = statuses[drawnIndex] === 'loaded' ? frames[drawnIndex] : previous.picture?.frame;
+    const scan = frames[selectedIndex]?.scan;
+    const tiltsDeg = scan ? getTiltsDeg(scan, getPatchProduct(view.product)) : [];
 
     this.frameStore.setState({
       scans: this.catalog.scans,
       frames,
       statuses: reuseIfEqual(statuses, previous.statuses),
       selectedIndex,
+      tiltsDeg: reuseIfEqual(tiltsDeg, previous.tiltsDeg),
       picture: frame ? buildPicture(this.cache, view, frame, previous.picture) : null,
     });
   }

@@ -25,6 +25,8 @@ export interface FrameState {
   statuses: FrameStatus[];
   /** The frame that the view asks for; -1 if there are none. */
   selectedIndex: number;
+  /** The tilts at which that frame's volume has the selected product, ascending. */
+  tiltsDeg: number[];
   /** Stays on the previous frame while the selected one loads. */
   picture: Picture | null;
 }
@@ -34,6 +36,7 @@ export const INITIAL_FRAME_STATE: FrameState = {
   frames: [],
   statuses: [],
   selectedIndex: -1,
+  tiltsDeg: [],
   picture: null,
 };
 

@@ -6,7 +6,6 @@ import { MARGIN, SPACING } from '../../../ui/tokens';
 import { Legend } from '../controls/legend';
 import { ProductChip } from '../controls/product-picker';
 import { TiltChip } from '../controls/tilt-picker';
-import { useViewerState } from '../viewer-context';
 import { useBottomInset } from './use-bottom-inset';
 
 export interface PanelProps {
@@ -18,10 +17,9 @@ export interface PanelProps {
 /** The controls under the map on a phone. */
 export function Dock({ readouts, chips, playback }: PanelProps) {
   const styles = useStyles();
-  const product = useViewerState((state) => state.view.product);
   return (
     <View style={[styles.dock, { paddingBottom: useBottomInset() }]}>
-      <Legend product={product} />
+      <Legend paneIndex={0} />
       {readouts}
       <View style={styles.chips}>
         <ProductChip />

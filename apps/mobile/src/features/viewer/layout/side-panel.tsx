@@ -7,7 +7,6 @@ import { MARGIN, SPACING } from '../../../ui/tokens';
 import { Legend } from '../controls/legend';
 import { ProductOptions } from '../controls/product-picker';
 import { TiltOptions } from '../controls/tilt-picker';
-import { useViewerState } from '../viewer-context';
 import type { PanelProps } from './dock';
 import { useBottomInset } from './use-bottom-inset';
 
@@ -17,7 +16,6 @@ const PANEL_WIDTH = 340;
 export function SidePanel({ readouts, chips, playback }: PanelProps) {
   const styles = useStyles();
   const { top, right } = useSafeAreaInsets();
-  const product = useViewerState((state) => state.view.product);
   const safeAreaStyle = {
     width: PANEL_WIDTH + right,
     paddingTop: top,
@@ -35,7 +33,7 @@ export function SidePanel({ readouts, chips, playback }: PanelProps) {
           <TiltOptions />
         </Section>
       </ScrollView>
-      <Legend product={product} />
+      <Legend paneIndex={0} />
       {readouts}
       <View style={styles.chips}>{chips}</View>
       {playback}

@@ -1,5 +1,5 @@
 import { useFrameState } from '../viewer-context';
-import { useScanListStatus } from './use-scan-list-status';
+import { useScanListStatus } from './scan-list-status';
 
 /** Whether the viewer is still waiting for the frame that its view asks for. */
 export function useIsLoading(): boolean {

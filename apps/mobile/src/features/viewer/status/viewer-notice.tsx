@@ -9,7 +9,7 @@ import {
   useViewerState,
 } from '../viewer-context';
 import { getFreshness, getNewestSweepTimeMs } from './freshness';
-import { useScanListStatus } from './use-scan-list-status';
+import { useScanListStatus } from './scan-list-status';
 
 function findFrameProblem({ scans, frames, statuses, selectedIndex, picture }: FrameState) {
   if (scans.length === 0) return 'unreadable';

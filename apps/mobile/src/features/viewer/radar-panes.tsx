@@ -1,7 +1,10 @@
+import type { LatLon } from '@tornado/model/geo';
 import { isDimmedInWeakEcho, type Product } from '@tornado/model/product';
+import { getPaneProducts } from '@tornado/model/radar-view';
 import type { Insets } from '@tornado/render/camera';
 import { useMemo } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useLocation } from '../../services/use-location';
 import { MapView, type MapPress } from '../map/map-view';
@@ -11,16 +14,28 @@ import { useIsLoading } from './status/use-is-loading';
 import { useColorTable } from './use-color-table';
 import { useFrameState, useViewerSession, useViewerState } from './viewer-context';
 
-interface RadarPaneProps {
-  paneIndex: number;
-  product: Product;
+interface RadarPanesProps {
   /** Bottom to top. */
   layers: MapLayer[];
   insets: Insets;
 }
 
-/** One map, showing one product of the viewer's picture. */
-export function RadarPane({ paneIndex, product, layers, insets }: RadarPaneProps) {
+interface RadarPaneProps extends RadarPanesProps {
+  paneIndex: number;
+  product: Product;
+  ownPosition: LatLon | undefined;
+}
+
+/** One map for each product of the view. */
+export function RadarPanes(props: RadarPanesProps) {
+  const products = useViewerState(useShallow((state) => getPaneProducts(state.view)));
+  const { position } = useLocation();
+  return products.map((product, index) => (
+    <RadarPane key={index} {...props} paneIndex={index} product={product} ownPosition={position} />
+  ));
+}
+
+function RadarPane({ paneIndex, product, ownPosition, layers, insets }: RadarPaneProps) {
   const { camera, viewerStore } = useViewerSession();
   const site = useViewerState((state) => state.site);
   const isSmoothed = useViewerState((state) => state.view.isSmoothed && product === 'REF');
@@ -29,7 +44,6 @@ export function RadarPane({ paneIndex, product, layers, insets }: RadarPaneProps
     isDimmedInWeakEcho(product) ? state.picture?.reflectivityMask : undefined,
   );
   const colorTable = useColorTable(product);
-  const { position } = useLocation();
   const isLoading = useIsLoading();
 
   const radar = useMemo(
@@ -56,7 +70,7 @@ export function RadarPane({ paneIndex, product, layers, insets }: RadarPaneProps
         camera={camera}
         radar={radar}
         overlays={overlays}
-        ownPosition={position}
+        ownPosition={ownPosition}
         insets={insets}
         isTileLoadingPaused={isLoading && !patches}
         style={styles.fill}
