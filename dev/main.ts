@@ -45,6 +45,8 @@ async function runUntilStopped(options: DevOptions): Promise<number> {
         ? createClockStartingAt(weatherSource.startTimeMs)
         : systemClock,
     hasLiveWeather: weatherSource.kind === 'live',
+    storeAddress: { host: ALL_INTERFACES, port: ports.store },
+    onMail: ({ recipient, text }) => console.log(`\nMail to ${recipient}:\n${text}`),
   });
   cleanup.defer(backend.stop);
 

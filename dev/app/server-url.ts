@@ -2,11 +2,12 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 const DEFAULT_SERVER_PORT = '8080';
+const DEFAULT_STORE_PORT = '8083';
 
 /** The test web server names its backend in the page, so one build serves backends on any port. */
-function getServerUrlFromPage(): string | undefined {
+function getUrlFromPage(name: string): string | undefined {
   if (Platform.OS !== 'web') return undefined;
-  return document.querySelector<HTMLMetaElement>('meta[name="server-url"]')?.content;
+  return document.querySelector<HTMLMetaElement>(`meta[name="${name}"]`)?.content;
 }
 
 function getBundlerHostname(): string {
@@ -17,8 +18,13 @@ function getBundlerHostname(): string {
 export function getServerUrl(): string {
   const port = String(process.env.EXPO_PUBLIC_SERVER_PORT ?? DEFAULT_SERVER_PORT);
   return (
-    getServerUrlFromPage() ??
+    getUrlFromPage('server-url') ??
     process.env.EXPO_PUBLIC_SERVER_URL ??
     `http://${getBundlerHostname()}:${port}`
   );
+}
+
+export function getStoreUrl(): string {
+  const port = String(process.env.EXPO_PUBLIC_STORE_PORT ?? DEFAULT_STORE_PORT);
+  return getUrlFromPage('store-url') ?? `http://${getBundlerHostname()}:${port}`;
 }

@@ -5,7 +5,7 @@ import { parseDevOptions } from './options.ts';
 it('defaults to stand-in weather on ports 8080 to 8082', () => {
   expect(parseDevOptions([], {})).toEqual({
     weatherSource: { kind: 'stand-in' },
-    ports: { api: 8080, app: 8081, tiles: 8082 },
+    ports: { api: 8080, app: 8081, tiles: 8082, store: 8083 },
   });
 });
 

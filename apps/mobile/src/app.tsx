@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { AppProviders } from './app-providers';
 import { useSessionRefresh } from './features/account/use-session-refresh';
+import { useDiagnostics } from './features/diagnostics/use-diagnostics';
 import { usePaywallOnRefusal } from './features/paywall/use-open-paywall';
+import { usePurchaseSynchronization } from './features/paywall/use-purchase-synchronization';
 import { RootStack } from './navigation/root-stack';
 import { createQueryClient } from './services/query-client';
 import type { Services } from './services/services';
@@ -13,6 +15,8 @@ function AppEffects() {
   useClockSynchronization();
   useSessionRefresh();
   usePaywallOnRefusal();
+  usePurchaseSynchronization();
+  useDiagnostics();
   return null;
 }
 

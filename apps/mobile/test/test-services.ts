@@ -5,6 +5,7 @@ import type { Feature, Tier } from '@tornado/model/tiers';
 
 import { ApiError, NetworkError, type ApiClient } from '../src/services/api-client';
 import { createStorage } from '../src/services/database';
+import { createDiagnostics } from '../src/services/diagnostics';
 import { createEmitter } from '../src/services/emitter';
 import { createInstallIdentity } from '../src/services/install';
 import { createKeyValueStore } from '../src/services/key-value-store';
@@ -77,17 +78,19 @@ export function createTestServices({
     return response ?? undefined;
   }
 
+  const api = observeTierRefusals(
+    {
+      serverUrl: 'http://127.0.0.1',
+      requestJson: async (path, schema, options) => schema.parse(await sendRequest(path, options)),
+      requestBytes: sendRequest,
+      setTokenProvider: () => undefined,
+    },
+    tierRefusals.emitEvent,
+  );
+  const install = createInstallIdentity(keyValueStore, randomUUID);
+
   return {
-    api: observeTierRefusals(
-      {
-        serverUrl: 'http://127.0.0.1',
-        requestJson: async (path, schema, options) =>
-          schema.parse(await sendRequest(path, options)),
-        requestBytes: sendRequest,
-        setTokenProvider: () => undefined,
-      },
-      tierRefusals.emitEvent,
-    ),
+    api,
     clock: { getTimeMs: () => timeMs, synchronizeTime: async () => 0 },
     location: createLocation(position),
     network,
@@ -95,7 +98,8 @@ export function createTestServices({
     storage,
     keyValueStore,
     session: createStandInSession(tier),
-    install: createInstallIdentity(keyValueStore, randomUUID),
+    install,
+    diagnostics: createDiagnostics(api, keyValueStore, install),
     tierRefusals,
     ...overrides,
   } satisfies Services;

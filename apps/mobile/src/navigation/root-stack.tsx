@@ -11,6 +11,18 @@ const CreditsScreen = createLazyScreen(
   'CreditsScreen',
   () => import('../features/settings/credits-screen'),
 );
+const PaywallScreen = createLazyScreen(
+  'PaywallScreen',
+  () => import('../features/paywall/paywall-screen'),
+);
+const SignInScreen = createLazyScreen(
+  'SignInScreen',
+  () => import('../features/account/sign-in-screen'),
+);
+const LegalScreen = createLazyScreen(
+  'LegalScreen',
+  () => import('../features/account/legal-screen'),
+);
 
 export function RootStack() {
   return (
@@ -20,6 +32,13 @@ export function RootStack() {
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { createApiClient } from './api-client';
 import { createServerClock } from './clock';
 import { createStorage } from './database';
+import { createDiagnostics } from './diagnostics';
 import { createEmitter } from './emitter';
 import { foreground } from './foreground';
 import { haptics } from './haptics';
@@ -11,6 +12,7 @@ import { createInstallIdentity } from './install';
 import { createKeyValueStore } from './key-value-store';
 import { location } from './location';
 import { network } from './network';
+import { createPlatformStore } from './platform-store';
 import { createSecureStorage } from './secure-storage';
 import { createServerSession } from './server-session';
 import type { Services } from './services';
@@ -29,6 +31,7 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
   const keyValueStore = createKeyValueStore(storage);
   const tierRefusals = createEmitter<Feature>();
   const api = observeTierRefusals(createApiClient(serverUrl), tierRefusals.emitEvent);
+  const install = createInstallIdentity(keyValueStore, randomUUID);
   return {
     api,
     clock: createServerClock(api, keyValueStore),
@@ -38,7 +41,9 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
     storage,
     keyValueStore,
     session: createServerSession(api, createSecureStorage(storageName), { getTimeMs: Date.now }),
-    install: createInstallIdentity(keyValueStore, randomUUID),
+    install,
+    diagnostics: createDiagnostics(api, keyValueStore, install),
+    store: createPlatformStore(),
     tierRefusals,
     haptics,
   };

@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import type { ApiClient } from './api-client';
 import type { ServerClock } from './clock';
 import type { Storage } from './database';
+import type { Diagnostics } from './diagnostics';
 import type { Emitter } from './emitter';
 import type { Haptics } from './haptics';
 import type { InstallIdentity } from './install';
@@ -11,6 +12,7 @@ import type { KeyValueStore } from './key-value-store';
 import type { LocationService } from './location';
 import type { SessionService } from './session';
 import type { StatusSource } from './status-source';
+import type { Store } from './store';
 
 /** Everything outside the app. An entry point builds it and passes it to the root component. */
 export interface Services {
@@ -25,6 +27,9 @@ export interface Services {
   keyValueStore: KeyValueStore;
   session: SessionService;
   install: InstallIdentity;
+  diagnostics: Diagnostics;
+  /** Absent in browsers. */
+  store?: Store;
   /** Emits each feature that the server refuses to the user's tier. */
   tierRefusals: Emitter<Feature>;
   /** Absent in browsers. */

@@ -1,7 +1,8 @@
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ErrorBoundary as ReactErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { ServicesContext } from '../services/services';
 import { StateView } from './state-view';
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
@@ -18,8 +19,13 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
 /** Replaces children that throw while rendering with a message and a retry button. */
 export function ErrorBoundary({ children }: { children: ReactNode }) {
   const { reset } = useQueryErrorResetBoundary();
+  const diagnostics = use(ServicesContext)?.diagnostics;
   return (
-    <ReactErrorBoundary onReset={reset} FallbackComponent={ErrorFallback}>
+    <ReactErrorBoundary
+      onReset={reset}
+      onError={(error) => void diagnostics?.recordError(error)}
+      FallbackComponent={ErrorFallback}
+    >
       {children}
     </ReactErrorBoundary>
   );

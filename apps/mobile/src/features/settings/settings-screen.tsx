@@ -1,11 +1,17 @@
 import { Page } from '../../ui/page';
+import { AccountSection } from '../account/account-section';
+import { PrivacySection } from '../diagnostics/privacy-section';
+import { PlanSection } from '../paywall/plan-section';
 import { AboutSection } from './about-section';
 import { DisplaySection } from './display-section';
 
 export function SettingsScreen() {
   return (
     <Page title="Settings">
+      <PlanSection />
       <DisplaySection />
+      <AccountSection />
+      <PrivacySection />
       <AboutSection />
     </Page>
   );
