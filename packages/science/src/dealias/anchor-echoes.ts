@@ -1,6 +1,6 @@
 import { addWindSample, fitWindProfile, type WindSums } from '../wind-profile.ts';
-import { getSectorAzimuthDeg, type BlockGrid } from './block-grid.ts';
-import { getMeanVelocityMps, type Echo } from './echoes.ts';
+import { BLOCK_COUNT, getSectorAzimuthDeg, type BlockGrid } from './block-grid.ts';
+import { getMeanVelocityMps, type Echo, type EchoBlock } from './echoes.ts';
 import {
   estimateOffsetFromNeighbors,
   estimateOffsetFromTilt,
@@ -25,6 +25,7 @@ export function anchorEchoes(
   earlierGrid: BlockGrid | undefined,
 ): Map<number, number> {
   const foldCounts = new Map<number, number>();
+  const blockGateCounts = countBlockGates(echoes);
   let ringWinds = getRingWinds(fitWindProfile(windSums), grid);
   for (const echo of echoes) {
     const estimates = [estimateOffsetFromWind(echo, grid, ringWinds)];
@@ -34,7 +35,17 @@ export function anchorEchoes(
     const intervalMps = 2 * echo.nyquistMps;
     const foldCount = Math.round(combineOffsetsMps(estimates) / intervalMps);
     foldCounts.set(echo.rootLabel, foldCount);
-    recordEcho(echo, foldCount * intervalMps, grid, windSums);
+    for (const [blockIndex, block] of echo.blocks) {
+      if (!isReference(block, blockGateCounts[blockIndex]!)) continue;
+      const velocityMps = getMeanVelocityMps(block) + foldCount * intervalMps;
+      grid.velocitiesMps[blockIndex] = velocityMps;
+      addWindSample(windSums, {
+        azimuthDeg: getSectorAzimuthDeg(block.sector),
+        elevationDeg: grid.elevationDeg,
+        heightAboveRadarM: grid.heightsM[block.ring]!,
+        velocityMps,
+      });
+    }
     if (echo.blocks.size >= MIN_REFIT_BLOCK_COUNT) {
       ringWinds = getRingWinds(fitWindProfile(windSums), grid);
     }
@@ -53,17 +64,15 @@ function combineOffsetsMps(estimates: OffsetEstimate[]): number {
   return offsetSum / weightSum;
 }
 
-function recordEcho(echo: Echo, offsetMps: number, grid: BlockGrid, windSums: WindSums): void {
-  for (const [blockIndex, block] of echo.blocks) {
-    const isFilled = !Number.isNaN(grid.velocitiesMps[blockIndex]);
-    if (isFilled || block.gateCount < MIN_REFERENCE_GATE_COUNT) continue;
-    const velocityMps = getMeanVelocityMps(block) + offsetMps;
-    grid.velocitiesMps[blockIndex] = velocityMps;
-    addWindSample(windSums, {
-      azimuthDeg: getSectorAzimuthDeg(block.sector),
-      elevationDeg: grid.elevationDeg,
-      heightAboveRadarM: grid.heightsM[block.ring]!,
-      velocityMps,
-    });
+function countBlockGates(echoes: Echo[]): Int32Array {
+  const gateCounts = new Int32Array(BLOCK_COUNT);
+  for (const echo of echoes) {
+    for (const [blockIndex, block] of echo.blocks) gateCounts[blockIndex]! += block.gateCount;
   }
+  return gateCounts;
+}
+
+/** In noise no echo holds most of a block, so errors cannot accumulate from block to block. */
+function isReference(block: EchoBlock, totalGateCount: number): boolean {
+  return block.gateCount >= MIN_REFERENCE_GATE_COUNT && block.gateCount > totalGateCount / 2;
 }

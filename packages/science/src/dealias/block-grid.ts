@@ -6,6 +6,7 @@ const SECTOR_COUNT = 360 / SECTOR_WIDTH_DEG;
 export const RING_WIDTH_M = 3000;
 /** Covers 480 km, more than the longest range of any moment. */
 export const RING_COUNT = 160;
+export const BLOCK_COUNT = SECTOR_COUNT * RING_COUNT;
 
 /** The mean dealiased velocities of one sweep. */
 export interface BlockGrid {
@@ -22,7 +23,7 @@ export function createBlockGrid(elevationDeg: number): BlockGrid {
     heightsM: Array.from({ length: RING_COUNT }, (_, ring) =>
       getBeamHeightM(getRingRangeM(ring), elevationDeg),
     ),
-    velocitiesMps: new Float32Array(SECTOR_COUNT * RING_COUNT).fill(NaN),
+    velocitiesMps: new Float32Array(BLOCK_COUNT).fill(NaN),
   };
 }
 

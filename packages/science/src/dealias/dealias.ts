@@ -8,6 +8,7 @@ import { createBlockGrid, type BlockGrid } from './block-grid.ts';
 import { measureBoundaries } from './boundaries.ts';
 import { listEchoes } from './echoes.ts';
 import { mergeRegions } from './merge-regions.ts';
+import { removeNoiseSegments } from './noise-segments.ts';
 import { labelRegions } from './regions.ts';
 import { resolveShearZones } from './shear-zones.ts';
 import { createVelocitySweep, type VelocitySweep } from './velocity-sweep.ts';
@@ -38,6 +39,7 @@ export function dealiasSweep(
   const velocity = createVelocitySweep(sweep);
   if (!velocity) return { field: null, state };
 
+  const noiseSegments = removeNoiseSegments(velocity);
   const regions = labelRegions(velocity);
   const merged = mergeRegions(measureBoundaries(velocity, regions), regions.gateCounts);
   const echoes = listEchoes(velocity, regions.labels, merged);
@@ -51,6 +53,7 @@ export function dealiasSweep(
   );
   unfoldRegions(velocity, regions.labels, regionFoldCounts);
   resolveShearZones(velocity, sweep.moments.SW);
+  for (const segment of noiseSegments) velocity.values.set(segment.values, segment.startIndex);
 
   const { azimuthsDeg, gateCount, firstGateM, gateSpacingM, values } = velocity;
   return {

@@ -19,7 +19,8 @@ interface FlowNode extends NodeCosts {
 /**
  * Returns the ids of the set of nodes with the lowest total cost, by maximum flow along shortest
  * augmenting paths: each gain flows through links to the nearest costs, and nodes whose gain cannot
- * be absorbed are selected. The graph is built on demand, outward from `seedIds`.
+ * be absorbed are selected. The graph is built on demand, outward from `seedIds`, and
+ * the links that `getCosts` returns are modified.
  */
 export function findMinimumCut(seedIds: number[], getCosts: (id: number) => NodeCosts): number[] {
   const nodes = new Map<number, FlowNode>();

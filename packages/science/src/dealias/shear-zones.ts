@@ -1,6 +1,6 @@
 // Where true gate-to-gate shear exceeds the Nyquist velocity, as in a tornado, every solution has a
 // jump, and region merging leaves it in an arbitrary place. This step moves it to where
-//   Σ weight x |v - neighbour| + BACKGROUND_WEIGHT x Σ |v - local mean|
+//   Σ weight x |v - neighbour| + Σ weight x |v - local mean|
 // is least. The second term stops one side of a couplet from growing into the other.
 import { MIN_VALUE_CODE, type Moment } from '@tornado/model/volume';
 
@@ -11,6 +11,9 @@ import { getArcLengthM, NO_RADIAL, type VelocitySweep } from './velocity-sweep.t
 const AMBIGUOUS_JUMP_FRACTION = 0.8;
 /** Relative to a pair along the beam. Rotation puts its sharpest shear across the beam. */
 const AZIMUTH_WEIGHT = 0.25;
+/** Along the beam even a tornado is sampled finely enough that a moderate step is real. */
+const SMOOTH_STEP_FRACTION = 0.6;
+const SMOOTH_STEP_WEIGHT = 2;
 /** Half the weight of a gate's four neighbours together. */
 const BACKGROUND_WEIGHT = 1.25;
 /** The local mean spans both sides of a tornado's couplet, which then cancel. */
@@ -19,6 +22,7 @@ const BACKGROUND_HALF_LENGTH_M = 1500;
 const MAX_BACKGROUND_RADIALS_PER_SIDE = 4;
 /** A wider spectrum means strong shear inside the gate, so a jump beside it is more likely. */
 const ORDINARY_SPECTRUM_WIDTH_MPS = 4;
+/** A round moves a gate by one fold at most. */
 const MAX_ROUND_COUNT = 3;
 
 /** Corrects `sweep.values` in place, around the large jumps that remain in it. */
@@ -80,7 +84,8 @@ function getShiftCosts(
   const velocityMps = sweep.values[index]!;
   const widthMps = getSpectrumWidthMps(widths, index);
   const anomalyMps = velocityMps - getBackgroundMps(sweep, index);
-  let selectionCost = (BACKGROUND_WEIGHT / widthMps) * getMagnitudeChange(anomalyMps, shiftMps);
+  const backgroundWeight = getBackgroundWeight(sweep, index % sweep.gateCount) / widthMps;
+  let selectionCost = backgroundWeight * getMagnitudeChange(anomalyMps, shiftMps);
 
   const links = [];
   for (const neighbor of listNeighbors(sweep, index)) {
@@ -119,13 +124,31 @@ function listNeighbors(sweep: VelocitySweep, index: number): { index: number; we
   const azimuthWeight = AZIMUTH_WEIGHT * Math.min(1, gateSpacingM / radialSpacingM);
 
   const neighbors = [];
-  if (gate > 0) neighbors.push({ index: index - 1, weight: 1 });
-  if (gate < gateCount - 1) neighbors.push({ index: index + 1, weight: 1 });
+  for (const neighborGate of [gate - 1, gate + 1]) {
+    if (neighborGate < 0 || neighborGate >= gateCount) continue;
+    const neighborIndex = radial * gateCount + neighborGate;
+    const weight = getRangeWeight(
+      sweep.values[index]! - sweep.values[neighborIndex]!,
+      sweep.nyquistMps[radial]!,
+    );
+    neighbors.push({ index: neighborIndex, weight });
+  }
   for (const neighborRadial of [sweep.previousRadials[radial]!, sweep.nextRadials[radial]!]) {
     if (neighborRadial === NO_RADIAL) continue;
     neighbors.push({ index: neighborRadial * gateCount + gate, weight: azimuthWeight });
   }
   return neighbors.filter((neighbor) => !Number.isNaN(sweep.values[neighbor.index]));
+}
+
+function getRangeWeight(differenceMps: number, nyquistMps: number): number {
+  const stepMps = differenceMps - 2 * nyquistMps * Math.round(differenceMps / (2 * nyquistMps));
+  return Math.abs(stepMps) < SMOOTH_STEP_FRACTION * nyquistMps ? SMOOTH_STEP_WEIGHT : 1;
+}
+
+/** Falls off at long range, where a whole side of a couplet lies on one radial and is no outlier. */
+function getBackgroundWeight(sweep: VelocitySweep, gate: number): number {
+  const radialSpacingM = getArcLengthM(sweep, gate, sweep.azimuthSpacingDeg);
+  return BACKGROUND_WEIGHT * Math.min(1, BACKGROUND_HALF_WIDTH_M / (2 * radialSpacingM));
 }
 
 /** The mean of the other gates around `index`; the gate's own velocity where there are none. */
