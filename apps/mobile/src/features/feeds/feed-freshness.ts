@@ -1,0 +1,27 @@
+import { isFeedStale, type FeedResponse } from '@tornado/model/feed';
+
+/**
+ * - `fresh`: the only state in which an empty value may be reported as "none".
+ * - `loading`: no response yet in this launch. A recent stored value may be present.
+ * - `stale`: there is a value, but a request failed or the value is over 10 minutes old.
+ * - `unavailable`: a request failed and there is no value.
+ */
+export type FeedFreshness = 'fresh' | 'loading' | 'stale' | 'unavailable';
+
+interface FreshnessInputs {
+  response: FeedResponse<unknown> | undefined;
+  /** False while `response` is the one stored by an earlier launch. */
+  isConfirmed: boolean;
+  /** True when the device is offline or its latest request failed. */
+  hasRequestFailed: boolean;
+  nowMs: number;
+}
+
+export function getFeedFreshness(inputs: FreshnessInputs): FeedFreshness {
+  const { response, isConfirmed, hasRequestFailed, nowMs } = inputs;
+  if (response?.value === undefined) {
+    return hasRequestFailed || response?.hasError ? 'unavailable' : 'loading';
+  }
+  if (hasRequestFailed || isFeedStale(response, nowMs)) return 'stale';
+  return isConfirmed ? 'fresh' : 'loading';
+}

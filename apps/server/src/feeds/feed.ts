@@ -1,0 +1,106 @@
+import { FEED_RETRY_INTERVAL_MS, type FeedStatus } from '@tornado/model/feed';
+import PQueue from 'p-queue';
+
+import type { ServerContext } from '../context.ts';
+import type { FeedTable } from './feed-table.ts';
+
+export interface FeedSnapshot<Value> extends FeedStatus {
+  /** The result of the last successful poll. It keeps its identity until the next one. */
+  value: Value | undefined;
+}
+
+export interface FeedDefinition<Value> {
+  name: string;
+  intervalMs: number;
+  /** Resolves to a JSON value. A rejection keeps the previous value and sets `hasError`. */
+  fetchValue: (previous: FeedSnapshot<Value>) => Promise<Value>;
+}
+
+export type FeedContext = Pick<ServerContext, 'clock' | 'locks' | 'logger'>;
+
+/** One polled source. Create it with `FeedScheduler.addFeed`. */
+export class Feed<Value> {
+  readonly #definition: FeedDefinition<Value>;
+  readonly #context: FeedContext;
+  readonly #table: FeedTable;
+  readonly #pollQueue = new PQueue({ concurrency: 1 });
+  readonly #successListeners: (() => void)[] = [];
+  #cachedSnapshot: FeedSnapshot<Value> | undefined;
+  #isStopped = false;
+
+  constructor(definition: FeedDefinition<Value>, context: FeedContext, table: FeedTable) {
+    this.#definition = definition;
+    this.#context = context;
+    this.#table = table;
+  }
+
+  get isPolling(): boolean {
+    return this.#pollQueue.pending > 0;
+  }
+
+  async getSnapshot(): Promise<FeedSnapshot<Value>> {
+    const { name } = this.#definition;
+    const status = await this.#table.getStatus(name);
+    const value =
+      this.#cachedSnapshot?.lastSuccessTimeMs === status.lastSuccessTimeMs
+        ? this.#cachedSnapshot.value
+        : ((await this.#table.getValue(name)) as Value | undefined);
+    this.#cachedSnapshot = { ...status, value };
+    return this.#cachedSnapshot;
+  }
+
+  /** Calls `listener` in the process that polled, once the new value is stored. */
+  addSuccessListener(listener: () => void): void {
+    this.#successListeners.push(listener);
+  }
+
+  /** Polls whatever the schedule says, unless another process is polling. Never rejects. */
+  pollNow(): Promise<void> {
+    return this.#runExclusively(() => this.#pollSource());
+  }
+
+  /** Never rejects. */
+  pollIfDue(): Promise<void> {
+    return this.#runExclusively(async () => {
+      const dueNames = await this.#table.listDueNames(this.#context.clock.getTimeMs());
+      if (dueNames.includes(this.#definition.name)) await this.#pollSource();
+    });
+  }
+
+  /** Refuses further polls, and resolves when the running one has ended. */
+  stopPolling(): Promise<void> {
+    this.#isStopped = true;
+    return this.#pollQueue.onIdle();
+  }
+
+  async #runExclusively(operation: () => Promise<void>): Promise<void> {
+    const { name } = this.#definition;
+    const { locks, logger } = this.#context;
+    try {
+      await this.#pollQueue.add(async () => {
+        const lock = this.#isStopped ? null : await locks.tryAcquire(`feed/${name}`);
+        if (lock) await operation().finally(lock.release);
+      });
+    } catch (error) {
+      logger.error({ err: error, feedName: name }, 'Feed state is unavailable');
+    }
+  }
+
+  async #pollSource(): Promise<void> {
+    const { name, intervalMs, fetchValue } = this.#definition;
+    const startTimeMs = this.#context.clock.getTimeMs();
+    // The retry is scheduled first, so that it also follows a crash during the poll.
+    await this.#table.schedulePoll(name, startTimeMs + Math.min(intervalMs, FEED_RETRY_INTERVAL_MS));
+    try {
+      await this.#table.recordSuccess(name, startTimeMs, await fetchValue(await this.getSnapshot()));
+    } catch (error) {
+      // A shutdown aborts the request, which says nothing about the provider.
+      if (this.#isStopped) return;
+      this.#context.logger.warn({ err: error, feedName: name }, 'Feed poll failed');
+      await this.#table.recordFailure(name);
+      return;
+    }
+    await this.#table.schedulePoll(name, startTimeMs + intervalMs);
+    for (const listener of this.#successListeners) listener();
+  }
+}
