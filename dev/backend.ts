@@ -48,6 +48,7 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
   const resources = cleanup.move();
   return {
     url: server.url,
+    feeds: server.feeds,
     environment,
     weather,
     accounts,

@@ -9,6 +9,7 @@ import { ResponseCache } from './cache/response-cache.ts';
 import { AdvisoryLocks } from './database/advisory-locks.ts';
 import { connectDatabase, type Database } from './database/connection.ts';
 import { migrateDatabase } from './database/migrations.ts';
+import { FeedScheduler } from './feeds/feed-scheduler.ts';
 import { createKeyedHasher, type ComputeKeyedHash } from './keyed-hash.ts';
 import { RateLimiter } from './rate-limit/rate-limiter.ts';
 import type { Settings } from './settings.ts';
@@ -34,6 +35,7 @@ export interface ServerContext extends ContextInputs {
   responseCache: ResponseCache;
   httpClient: HttpClient;
   workerPool: WorkerPool;
+  feeds: FeedScheduler;
   access: AccessControl;
   rateLimiter: RateLimiter;
   computeKeyedHash: ComputeKeyedHash;
@@ -82,6 +84,7 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
     responseCache,
     httpClient,
     workerPool,
+    feeds: new FeedScheduler({ clock, logger, database, locks, jobQueue, httpClient }),
     access: new AccessControl(settings.TOKEN_SECRET, clock),
     rateLimiter: new RateLimiter(database, computeKeyedHash, clock),
     computeKeyedHash,

@@ -3,6 +3,7 @@ import { pino, type DestinationStream } from 'pino';
 
 import { createServerContext } from './context.ts';
 import { registerFeatures } from './features.ts';
+import type { FeedScheduler } from './feeds/feed-scheduler.ts';
 import { createApp, registerPlugins } from './http/app.ts';
 import { parseSettings, type Environment } from './settings.ts';
 import { systemClock } from './system-clock.ts';
@@ -16,6 +17,7 @@ export interface ServerOptions {
 
 export interface RunningServer {
   url: string;
+  feeds: Pick<FeedScheduler, 'pollFeeds' | 'pollDueFeeds'>;
   stop: () => Promise<void>;
 }
 
@@ -30,10 +32,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const app = createApp(logger, settings.TRUSTED_PROXIES);
     await registerPlugins(app);
     await registerFeatures(app, context);
+    const { feeds } = context;
+    cleanup.defer(() => feeds.stopPolling());
+    if (settings.SERVER_ROLE === 'all') await feeds.startPolling();
     cleanup.defer(() => app.close());
 
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-    return { url, stop: () => cleanup.disposeAsync() };
+    return { url, feeds, stop: () => cleanup.disposeAsync() };
   } catch (error) {
     await cleanup.disposeAsync();
     throw error;

@@ -3,6 +3,7 @@ import { Migrator, type Migration } from 'kysely/migration';
 import { accountMigrations } from '../accounts/migrations.ts';
 import { cacheMigrations } from '../cache/migrations.ts';
 import { diagnosticMigrations } from '../diagnostics/migrations.ts';
+import { feedMigrations } from '../feeds/migrations.ts';
 import { purchaseMigrations } from '../purchases/migrations.ts';
 import { rateLimitMigrations } from '../rate-limit/migrations.ts';
 import type { Database } from './connection.ts';
@@ -12,6 +13,7 @@ const migrations: Record<string, Migration> = {
   ...accountMigrations,
   ...cacheMigrations,
   ...diagnosticMigrations,
+  ...feedMigrations,
   ...purchaseMigrations,
   ...rateLimitMigrations,
 };
