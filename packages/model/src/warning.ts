@@ -19,7 +19,14 @@ export type WarningEvent = z.infer<typeof warningEventSchema>;
  * - flash flood warning: base, considerable, emergency
  * - watch: base, pds
  */
-const WARNING_LEVELS = ['base', 'observed', 'considerable', 'destructive', 'pds', 'emergency'] as const;
+const WARNING_LEVELS = [
+  'base',
+  'observed',
+  'considerable',
+  'destructive',
+  'pds',
+  'emergency',
+] as const;
 export type WarningLevel = (typeof WARNING_LEVELS)[number];
 
 /** One version of a warning or watch. Each update by the issuing office starts a new version. */
@@ -106,5 +113,7 @@ export function selectActiveWarnings(versions: readonly Warning[], nowMs: number
     const newestStartTimeMs = newestById.get(version.id)?.startTimeMs ?? -Infinity;
     if (version.startTimeMs >= newestStartTimeMs) newestById.set(version.id, version);
   }
-  return [...newestById.values()].filter(({ endTimeMs }) => nowMs < endTimeMs).sort(compareSeverity);
+  return [...newestById.values()]
+    .filter(({ endTimeMs }) => nowMs < endTimeMs)
+    .sort(compareSeverity);
 }

@@ -36,7 +36,11 @@ export function registerFeedRoute<Value extends object>(app: App, route: FeedRou
       const etag = `W/"${revision}-${status.lastSuccessTimeMs}-${status.hasError}"`;
       reply.header('etag', etag).header('cache-control', 'private, no-cache');
       if (request.headers['if-none-match'] === etag) return reply.code(304).send(undefined);
-      return { ...status, revision, value: revision === request.query.revision ? undefined : value };
+      return {
+        ...status,
+        revision,
+        value: revision === request.query.revision ? undefined : value,
+      };
     },
   );
 }

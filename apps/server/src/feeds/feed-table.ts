@@ -42,7 +42,11 @@ export class FeedTable {
   async recordSuccess(name: string, timeMs: number, value: unknown): Promise<void> {
     await this.#database
       .updateTable('feedStates')
-      .set({ lastSuccessAt: new Date(timeMs), hasError: false, value: JSON.stringify(value ?? null) })
+      .set({
+        lastSuccessAt: new Date(timeMs),
+        hasError: false,
+        value: JSON.stringify(value ?? null),
+      })
       .where('name', '=', name)
       .execute();
   }
@@ -56,7 +60,9 @@ export class FeedTable {
   }
 
   async getStatus(name: string): Promise<FeedStatus> {
-    const row = await this.#selectRow(name).select(['lastSuccessAt', 'hasError']).executeTakeFirst();
+    const row = await this.#selectRow(name)
+      .select(['lastSuccessAt', 'hasError'])
+      .executeTakeFirst();
     return {
       lastSuccessTimeMs: row?.lastSuccessAt?.getTime() ?? null,
       hasError: row?.hasError ?? false,

@@ -90,9 +90,16 @@ export class Feed<Value> {
     const { name, intervalMs, fetchValue } = this.#definition;
     const startTimeMs = this.#context.clock.getTimeMs();
     // The retry is scheduled first, so that it also follows a crash during the poll.
-    await this.#table.schedulePoll(name, startTimeMs + Math.min(intervalMs, FEED_RETRY_INTERVAL_MS));
+    await this.#table.schedulePoll(
+      name,
+      startTimeMs + Math.min(intervalMs, FEED_RETRY_INTERVAL_MS),
+    );
     try {
-      await this.#table.recordSuccess(name, startTimeMs, await fetchValue(await this.getSnapshot()));
+      await this.#table.recordSuccess(
+        name,
+        startTimeMs,
+        await fetchValue(await this.getSnapshot()),
+      );
     } catch (error) {
       // A shutdown aborts the request, which says nothing about the provider.
       if (this.#isStopped) return;

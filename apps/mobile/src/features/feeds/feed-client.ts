@@ -1,4 +1,8 @@
-import { createFeedResponseSchema, type FeedEndpoint, type FeedResponse } from '@tornado/model/feed';
+import {
+  createFeedResponseSchema,
+  type FeedEndpoint,
+  type FeedResponse,
+} from '@tornado/model/feed';
 import { BYTES_PER_MB } from '@tornado/model/units';
 
 import { createBlobCache } from '../../services/blob-cache';
@@ -16,7 +20,9 @@ export function createFeedClient<Value>(services: Services, endpoint: FeedEndpoi
     readStoredResponse: async (): Promise<FeedResponse<Value> | null> => {
       const blob = await cache.getBlob(endpoint.path);
       if (!blob) return null;
-      return responseSchema.safeParse(JSON.parse(new TextDecoder().decode(blob.bytes))).data ?? null;
+      return (
+        responseSchema.safeParse(JSON.parse(new TextDecoder().decode(blob.bytes))).data ?? null
+      );
     },
 
     /** Downloads the value only if it differs from that of `previous`. */
