@@ -3,15 +3,19 @@ import { readFileSync } from 'node:fs';
 
 import { decodeLevel3Radial } from '@tornado/formats/level3/decode';
 import { MPS_PER_KNOT, RADIANS_PER_DEGREE } from '@tornado/model/units';
-import { CODE_BELOW_THRESHOLD, type PolarField, type Sweep } from '@tornado/model/volume';
+import {
+  CODE_BELOW_THRESHOLD,
+  type Moment,
+  type PolarField,
+  type Sweep,
+} from '@tornado/model/volume';
 import { dealiasSweep } from '@tornado/science/dealias/dealias';
 import { getMomentField } from '@tornado/science/polar-field';
 
 import { getRecordingPath } from './recordings.ts';
 
-const LEVEL3_ENCODING = { scale: 2, offset: 129 };
 /** Steps of 0.01 m/s, so that folding at any Nyquist velocity adds no rounding error. */
-const FOLDED_ENCODING = { scale: 100, offset: 20_000 };
+const ENCODING = { scale: 100, offset: 20_000 };
 const TOLERANCE_MPS = 1;
 
 interface Circle {
@@ -32,10 +36,19 @@ export function readRefoldCases(): RefoldCase[] {
   return (JSON.parse(text) as { cases: RefoldCase[] }).cases;
 }
 
+function encodeMoment({ gateCount, firstGateM, gateSpacingM, values }: PolarField): Moment {
+  const codes = values.map((value) =>
+    Number.isNaN(value)
+      ? CODE_BELOW_THRESHOLD
+      : Math.round(value * ENCODING.scale + ENCODING.offset),
+  );
+  return { gateCount, firstGateM, gateSpacingM, ...ENCODING, codes: new Uint16Array(codes) };
+}
+
 /** `file` is a Level III velocity product, relative to the radar recordings. */
 export function readOfficialSweep(file: string): Sweep {
   const product = decodeLevel3Radial(readFileSync(getRecordingPath('radar', file)));
-  const { azimuthsDeg, values, ...geometry } = product.field;
+  const { azimuthsDeg } = product.field;
   return {
     elevationNumber: 1,
     elevationDeg: product.elevationDeg,
@@ -45,25 +58,22 @@ export function readOfficialSweep(file: string): Sweep {
     azimuthSpacingDeg: 360 / azimuthsDeg.length,
     azimuthsDeg,
     nyquistMps: new Float32Array(azimuthsDeg.length),
-    moments: { VEL: { ...geometry, ...LEVEL3_ENCODING, codes: product.levels } },
+    moments: { VEL: encodeMoment(product.field) },
   };
 }
 
 /** Wraps velocity into [-N, N), where N is a constant or a function of the radial's azimuth. */
 export function foldSweep(sweep: Sweep, nyquist: number | ((azimuthDeg: number) => number)): Sweep {
-  const { azimuthsDeg, values, ...geometry } = getMomentField(sweep, 'VEL')!;
-  const nyquistMps = azimuthsDeg.map(typeof nyquist === 'number' ? () => nyquist : nyquist);
-  const codes = new Uint16Array(values.length).fill(CODE_BELOW_THRESHOLD);
-  values.forEach((trueMps, index) => {
-    if (Number.isNaN(trueMps)) return;
-    const intervalMps = 2 * nyquistMps[Math.floor(index / geometry.gateCount)]!;
-    const foldedMps = trueMps - intervalMps * Math.round(trueMps / intervalMps);
-    codes[index] = Math.round(foldedMps * FOLDED_ENCODING.scale + FOLDED_ENCODING.offset);
+  const field = getMomentField(sweep, 'VEL')!;
+  const nyquistMps = field.azimuthsDeg.map(typeof nyquist === 'number' ? () => nyquist : nyquist);
+  const values = field.values.map((trueMps, index) => {
+    const intervalMps = 2 * nyquistMps[Math.floor(index / field.gateCount)]!;
+    return trueMps - intervalMps * Math.round(trueMps / intervalMps);
   });
   return {
     ...sweep,
     nyquistMps,
-    moments: { ...sweep.moments, VEL: { ...geometry, ...FOLDED_ENCODING, codes } },
+    moments: { ...sweep.moments, VEL: encodeMoment({ ...field, values }) },
   };
 }
 
