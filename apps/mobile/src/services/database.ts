@@ -1,6 +1,6 @@
 type SqlValue = string | number | null | Uint8Array;
 
-export interface SqlExecutor {
+interface SqlExecutor {
   /** Runs one statement and returns the number of rows that it changed. */
   runStatement(sql: string, parameters?: SqlValue[]): Promise<number>;
   getRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
@@ -12,7 +12,7 @@ export interface SqlConnection extends SqlExecutor {
   runScript(sql: string): Promise<void>;
 }
 
-export interface Database extends SqlExecutor {
+interface Database extends SqlExecutor {
   /**
    * Commits if `operation` resolves and rolls back if it rejects. All other calls wait for it, so
    * `operation` must use its `transaction` argument: a call on a `Database` would deadlock.

@@ -4,9 +4,9 @@ import { renderApp, renderWithProviders } from '../../../test/render-app';
 import { COLORS } from '../../ui/tokens';
 import { SettingsScreen } from './settings-screen';
 
-const MOORE = { lat: 35.34, lon: -97.49 };
-
 async function openSettings() {
+  // Without a position, the app opens on the site picker.
+  await userEvent.press(await screen.findByRole('button', { name: 'Close' }));
   await userEvent.press(await screen.findByText('Settings'));
   await screen.findByText('Display');
 }
@@ -47,7 +47,7 @@ test('a preference survives a relaunch', async () => {
 });
 
 test('data credits open from the Settings tab', async () => {
-  await renderApp({ position: MOORE });
+  await renderApp();
   await openSettings();
   await userEvent.press(screen.getByRole('button', { name: 'Data credits' }));
   expect(await screen.findByText(/NEXRAD and TDWR data/)).toBeOnTheScreen();
