@@ -1,9 +1,10 @@
 // Follows a detected circulation through the other tilts. Its existence is settled, so a ring needs
-// only a fitted couplet at meso level: aloft, divergence often outweighs the rotation.
+// only meso-level rotation, both fitted and measured, however strong the divergence around it.
 import { getBeamHeightM } from '../beam-geometry.ts';
 import { getCoupletHeightM, getMaxDriftM, projectOntoCut } from './couplet-geometry.ts';
 import type { CoupletStack } from './couplet-stacks.ts';
 import { findVortexAt, measureCouplet, type Couplet } from './couplet.ts';
+import { COUPLET_CRITERIA } from './criteria.ts';
 import { getPolarDistanceM } from './gate-window.ts';
 import type { CleanCut, VelocityCut } from './quality-control.ts';
 import { findShearSegments, selectPeakSegments } from './shear-segments.ts';
@@ -60,7 +61,9 @@ function findContinuation(previous: Couplet, cut: CleanCut): Couplet | null {
 
   for (const segment of selectPeakSegments(segments)) {
     const vortex = findVortexAt(cut, segment);
-    const couplet = vortex && measureCouplet(vortex);
+    if (!vortex || 2 * Math.abs(vortex.fit.rotationMps) < COUPLET_CRITERIA.meso.minDeltaVMps)
+      continue;
+    const couplet = measureCouplet(vortex);
     if (couplet) return couplet;
   }
   return null;

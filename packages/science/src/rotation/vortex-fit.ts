@@ -22,8 +22,6 @@ export interface VortexFit extends VortexShape {
 
 /** A quarter of a gate: the data cannot locate the centre more finely. */
 const MIN_STEP_M = 60;
-/** A wide core's fit barely changes over a smaller step. */
-const MIN_STEP_RADII = 0.06;
 
 /** Refines the centre and radius of `guess` by compass search, among the shapes that `isAllowed`. */
 export function fitVortex(
@@ -33,7 +31,7 @@ export function fitVortex(
 ): VortexFit {
   let best = fitSpeeds(gates, guess);
   let stepM = guess.radiusM / 2;
-  while (stepM >= Math.max(MIN_STEP_M, MIN_STEP_RADII * best.radiusM)) {
+  while (stepM >= MIN_STEP_M) {
     const previous = best;
     for (const shape of getAdjacentShapes(previous, stepM).filter(isAllowed)) {
       const fit = fitSpeeds(gates, shape);
