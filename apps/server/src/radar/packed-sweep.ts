@@ -7,6 +7,7 @@ import {
   type DecodedRecord,
   type Level2Record,
 } from '@tornado/formats/level2/record';
+import { releaseBuffer } from '@tornado/formats/level2/release-buffer';
 import { joinSweep, type SegmentedMoment } from '@tornado/formats/level2/segmented-sweep';
 import { mapMoments, type Sweep } from '@tornado/model/volume';
 import type { Cut } from '@tornado/science/cuts';
@@ -32,8 +33,10 @@ export async function decodeAndPackRecord(record: Level2Record): Promise<Decoded
     // No product uses the clutter filter power.
     delete moments.CFP;
     for (const moment of Object.values(moments)) {
+      const { gateBytes } = moment;
       // Copied, because the result is a view and cloning it would clone its whole backing buffer.
-      moment.gateBytes = new Uint8Array(zstdCompressSync(moment.gateBytes, ZSTD_OPTIONS));
+      moment.gateBytes = new Uint8Array(zstdCompressSync(gateBytes, ZSTD_OPTIONS));
+      releaseBuffer(gateBytes);
     }
   }
   return decodedRecord;

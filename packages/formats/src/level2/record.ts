@@ -7,6 +7,7 @@ import { readLegacyRadialMessage } from './message-1.ts';
 import { readRadialMessage } from './message-31.ts';
 import { readScanPlanMessage } from './message-5.ts';
 import type { MessageContent, VolumeMetadata } from './message.ts';
+import { releaseBuffer } from './release-buffer.ts';
 import { haveSameLayout, validateSegment, type SweepSegment } from './segment.ts';
 import { joinSegments } from './segmented-sweep.ts';
 
@@ -37,7 +38,11 @@ export async function decodeRecord({ compression, bytes }: Level2Record): Promis
   if (compression === 'none') return readMessages(bytes);
 
   const messageBytes = await decompressRecord(bytes);
-  if (messageBytes) return readMessages(messageBytes);
+  if (messageBytes) {
+    const decodedRecord = readMessages(messageBytes);
+    releaseBuffer(messageBytes);
+    return decodedRecord;
+  }
   const message = `Skipped a record of ${bytes.length} bytes that is not valid bzip2 data`;
   const problems = [{ code: 'damaged-record', message }];
   return { metadata: {}, segments: [], expandedBytes: 0, problems };
