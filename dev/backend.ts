@@ -5,9 +5,10 @@ import { systemClock } from '@tornado/server/system-clock';
 import { createSession } from './accounts/create-session.ts';
 import { startAccountStandIns, type AccountStandInOptions } from './accounts/stand-ins.ts';
 import { createTemporaryDatabase } from './database.ts';
+import { startPushService, type PushServiceOptions } from './push/push-service.ts';
 import { startWeatherServer } from './weather/server.ts';
 
-interface BackendOptions extends Partial<ServerOptions>, AccountStandInOptions {
+interface BackendOptions extends Partial<ServerOptions>, AccountStandInOptions, PushServiceOptions {
   /** Leaves the weather feeds at their real addresses. Only `npm run dev:live` sets it. */
   hasLiveWeather?: boolean;
 }
@@ -33,17 +34,23 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
   const accounts = await startAccountStandIns(clock, databaseUrl, options);
   cleanup.defer(accounts.stop);
 
+  const push = await startPushService(clock, options);
+  cleanup.defer(push.stop);
+
   const environment = {
     PORT: '0',
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
     ...(hasLiveWeather ? {} : weather.environment),
     ...accounts.environment,
+    ...push.environment,
     ...options.environment,
     DATABASE_URL: databaseUrl,
   };
   const server = await startServer({ ...options, environment, clock });
   cleanup.defer(server.stop);
+  // A site's simulated storms enter the national feeds only once it is watched.
+  weather.watchedSites.addChangeListener(() => void server.feeds.pollFeeds());
 
   const resources = cleanup.move();
   return {
@@ -52,6 +59,7 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
     environment,
     weather,
     accounts,
+    push,
     /** A real session of `tier`, with the `headers` that authorise a request. */
     createSession: (tier: Tier) => createSession(server.url, accounts.appStore, tier),
     stop: () => resources.disposeAsync(),

@@ -2,6 +2,8 @@ import type { Clock } from '@tornado/model/clock';
 import Fastify from 'fastify';
 
 import { createSimulator } from '../simulation/simulator.ts';
+import { IEM_PATH, registerIemApi } from './alerts/iem-api.ts';
+import { NWS_API_PATH, registerNwsApi } from './alerts/nws-api.ts';
 import { registerFaults } from './faults.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
 import { createLevel3Bucket } from './level3-bucket.ts';
@@ -9,6 +11,7 @@ import { createLevel3FileLister } from './level3-files.ts';
 import { NWS_FILE_SERVER_PATH, registerNwsFileServer } from './nws-file-server.ts';
 import { registerBucket } from './s3-bucket.ts';
 import { registerTiles, TILE_JSON_PATH } from './tiles.ts';
+import { trackWatchedSites } from './watched-sites.ts';
 
 export interface WeatherServerOptions {
   clock: Clock;
@@ -27,11 +30,14 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
 
   const simulator = createSimulator();
   app.addHook('onClose', () => simulator.stop());
+  const watchedSites = trackWatchedSites(app, clock);
 
   registerBucket(app, '/level2', createLevel2Bucket(clock, simulator));
   const listLevel3Files = createLevel3FileLister(clock, simulator);
   registerBucket(app, '/level3', createLevel3Bucket(listLevel3Files));
   registerNwsFileServer(app, clock, listLevel3Files);
+  const { addAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
+  registerIemApi(app, { clock, simulator, watchedSites });
   await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -42,11 +48,15 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
       LEVEL2_BUCKET_URL: `${url}/level2`,
       LEVEL3_BUCKET_URL: `${url}/level3`,
       NWS_FILE_SERVER_URL: `${url}${NWS_FILE_SERVER_PATH}`,
+      NWS_API_URL: `${url}${NWS_API_PATH}`,
+      IEM_URL: `${url}${IEM_PATH}`,
       MAP_TILEJSON_URL: `${url}${TILE_JSON_PATH}`,
     },
     /** The path and query of every request received, in order. */
     requestUrls,
     simulator,
+    watchedSites,
+    addAlerts,
     ...faultControl,
     stop: () => app.close(),
   };

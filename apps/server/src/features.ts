@@ -8,9 +8,14 @@ import { registerMapRoutes } from './map/routes.ts';
 import { OfficialMarkerStore } from './official-markers/official-marker-store.ts';
 import { registerOfficialMarkerRoutes } from './official-markers/routes.ts';
 import { registerPurchaseRoutes } from './purchases/routes.ts';
+import { addPushJobs } from './push/push-jobs.ts';
+import { registerPushRoutes } from './push/routes.ts';
 import { registerPatchRoutes } from './radar/patch-routes.ts';
 import { createRadar } from './radar/radar.ts';
 import { registerScanRoutes } from './radar/scan-routes.ts';
+import { registerReportFeed } from './reports/report-feed.ts';
+import { registerWarningRoutes } from './warnings/routes.ts';
+import { addWarningFeeds } from './warnings/warning-feeds.ts';
 
 /** The composition root: creates each feature and passes it the features that it depends on. */
 export async function registerFeatures(app: App, context: ServerContext): Promise<void> {
@@ -21,6 +26,12 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   registerPurchaseRoutes(app, context);
   registerDiagnosticRoutes(app, context);
   await scheduleRetentionJob(context);
+
+  const warningFeed = addWarningFeeds(context);
+  registerWarningRoutes(app, context, warningFeed);
+  addPushJobs(context, warningFeed);
+  registerPushRoutes(app, context);
+  registerReportFeed(app, context);
 
   const radar = createRadar(context);
   registerScanRoutes(app, context, radar);

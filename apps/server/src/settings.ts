@@ -5,9 +5,11 @@ import { cacheSettings } from './cache/settings.ts';
 import { mapSettings } from './map/settings.ts';
 import { officialMarkerSettings } from './official-markers/settings.ts';
 import { purchaseSettings } from './purchases/settings.ts';
+import { pushSettings } from './push/settings.ts';
 import { radarSettings } from './radar/settings.ts';
 import { rateLimitSettings } from './rate-limit/settings.ts';
 import { upstreamSettings } from './upstream/settings.ts';
+import { warningSettings } from './warnings/settings.ts';
 import { workerSettings } from './workers/settings.ts';
 
 const coreSettings = {
@@ -26,9 +28,11 @@ const settingsSchema = z.object({
   ...mapSettings,
   ...officialMarkerSettings,
   ...purchaseSettings,
+  ...pushSettings,
   ...radarSettings,
   ...rateLimitSettings,
   ...upstreamSettings,
+  ...warningSettings,
   ...workerSettings,
 });
 

@@ -55,7 +55,7 @@ const warningSchema = z.object({
 });
 export type Warning = z.infer<typeof warningSchema>;
 
-/** The newest version of each warning in force. */
+/** The versions that have not ended. A watch whose counties expire at different times has several. */
 export const ACTIVE_WARNINGS_ENDPOINT: FeedEndpoint<Warning[]> = {
   path: '/warnings',
   valueSchema: z.array(warningSchema),
@@ -91,29 +91,35 @@ function compareSeverity(first: Warning, second: Warning): number {
   return (
     getPriority(second) - getPriority(first) ||
     getLevelRank(second) - getLevelRank(first) ||
-    second.issueTimeMs - first.issueTimeMs
-  );
-}
-
-/** The version of each warning that was in force at the past time `timeMs`, worst first. */
-export function selectWarningsAt(versions: readonly Warning[], timeMs: number): Warning[] {
-  return selectActiveWarnings(
-    versions.filter(({ startTimeMs }) => startTimeMs <= timeMs),
-    timeMs,
+    second.issueTimeMs - first.issueTimeMs ||
+    (first.id < second.id ? -1 : 1)
   );
 }
 
 /**
- * The newest version of each warning that has not ended, worst first. Start times are not compared
+ * The version of each warning that was in force at the past time `timeMs`, worst first. `versions`
+ * may join several responses: of two copies of one version, the later in the list counts.
+ */
+export function selectWarningsAt(versions: readonly Warning[], timeMs: number): Warning[] {
+  const startedVersions = versions
+    .filter(({ startTimeMs }) => startTimeMs <= timeMs)
+    .sort((first, second) => first.startTimeMs - second.startTimeMs);
+  return keepLastOfEachWarning(startedVersions).filter(({ endTimeMs }) => timeMs < endTimeMs);
+}
+
+/**
+ * The first version of each warning that has not ended, worst first. Start times are not compared
  * with `nowMs`, so a clock that runs behind the issuer's cannot hide a new warning.
  */
 export function selectActiveWarnings(versions: readonly Warning[], nowMs: number): Warning[] {
-  const newestById = new Map<string, Warning>();
-  for (const version of versions) {
-    const newestStartTimeMs = newestById.get(version.id)?.startTimeMs ?? -Infinity;
-    if (version.startTimeMs >= newestStartTimeMs) newestById.set(version.id, version);
-  }
-  return [...newestById.values()]
+  const unendedVersions = versions
     .filter(({ endTimeMs }) => nowMs < endTimeMs)
-    .sort(compareSeverity);
+    .sort((first, second) => second.startTimeMs - first.startTimeMs);
+  return keepLastOfEachWarning(unendedVersions);
+}
+
+function keepLastOfEachWarning(versions: Warning[]): Warning[] {
+  return [...new Map(versions.map((version) => [version.id, version])).values()].sort(
+    compareSeverity,
+  );
 }

@@ -5,7 +5,9 @@ import { cacheMigrations } from '../cache/migrations.ts';
 import { diagnosticMigrations } from '../diagnostics/migrations.ts';
 import { feedMigrations } from '../feeds/migrations.ts';
 import { purchaseMigrations } from '../purchases/migrations.ts';
+import { pushMigrations } from '../push/migrations.ts';
 import { rateLimitMigrations } from '../rate-limit/migrations.ts';
+import { warningMigrations } from '../warnings/migrations.ts';
 import type { Database } from './connection.ts';
 
 /** Each feature owns its migrations, named `<feature>-<NNN>-<change>`. */
@@ -15,7 +17,9 @@ const migrations: Record<string, Migration> = {
   ...diagnosticMigrations,
   ...feedMigrations,
   ...purchaseMigrations,
+  ...pushMigrations,
   ...rateLimitMigrations,
+  ...warningMigrations,
 };
 
 /** Safe under concurrent start: Kysely holds an advisory lock while it migrates. */

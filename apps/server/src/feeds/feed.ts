@@ -12,8 +12,11 @@ export interface FeedSnapshot<Value> extends FeedStatus {
 export interface FeedDefinition<Value> {
   name: string;
   intervalMs: number;
-  /** Resolves to a JSON value. A rejection keeps the previous value and sets `hasError`. */
-  fetchValue: (previous: FeedSnapshot<Value>) => Promise<Value>;
+  /**
+   * Resolves to a JSON value. A rejection keeps the previous value and sets `hasError`. `signal`
+   * aborts at shutdown.
+   */
+  fetchValue: (previous: FeedSnapshot<Value>, signal: AbortSignal) => Promise<Value>;
 }
 
 export type FeedContext = Pick<ServerContext, 'clock' | 'locks' | 'logger'>;
@@ -25,8 +28,8 @@ export class Feed<Value> {
   readonly #table: FeedTable;
   readonly #pollQueue = new PQueue({ concurrency: 1 });
   readonly #successListeners: (() => void)[] = [];
+  readonly #stopController = new AbortController();
   #cachedSnapshot: FeedSnapshot<Value> | undefined;
-  #isStopped = false;
 
   constructor(definition: FeedDefinition<Value>, context: FeedContext, table: FeedTable) {
     this.#definition = definition;
@@ -69,7 +72,7 @@ export class Feed<Value> {
 
   /** Refuses further polls, and resolves when the running one has ended. */
   stopPolling(): Promise<void> {
-    this.#isStopped = true;
+    this.#stopController.abort();
     return this.#pollQueue.onIdle();
   }
 
@@ -78,7 +81,8 @@ export class Feed<Value> {
     const { locks, logger } = this.#context;
     try {
       await this.#pollQueue.add(async () => {
-        const lock = this.#isStopped ? null : await locks.tryAcquire(`feed/${name}`);
+        if (this.#stopController.signal.aborted) return;
+        const lock = await locks.tryAcquire(`feed/${name}`);
         if (lock) await operation().finally(lock.release);
       });
     } catch (error) {
@@ -88,6 +92,7 @@ export class Feed<Value> {
 
   async #pollSource(): Promise<void> {
     const { name, intervalMs, fetchValue } = this.#definition;
+    const { signal } = this.#stopController;
     const startTimeMs = this.#context.clock.getTimeMs();
     // The retry is scheduled first, so that it also follows a crash during the poll.
     await this.#table.schedulePoll(
@@ -95,14 +100,11 @@ export class Feed<Value> {
       startTimeMs + Math.min(intervalMs, FEED_RETRY_INTERVAL_MS),
     );
     try {
-      await this.#table.recordSuccess(
-        name,
-        startTimeMs,
-        await fetchValue(await this.getSnapshot()),
-      );
+      const value = await fetchValue(await this.getSnapshot(), signal);
+      await this.#table.recordSuccess(name, startTimeMs, value);
     } catch (error) {
       // A shutdown aborts the request, which says nothing about the provider.
-      if (this.#isStopped) return;
+      if (signal.aborted) return;
       this.#context.logger.warn({ err: error, feedName: name }, 'Feed poll failed');
       await this.#table.recordFailure(name);
       return;

@@ -5,4 +5,6 @@ export const upstreamSettings = {
   UPSTREAM_USER_AGENT: z.string().min(1).default('tornado-radar-weather'),
   /** A request fails when the provider sends nothing for this long. */
   UPSTREAM_IDLE_TIMEOUT_MS: z.coerce.number().int().positive().default(15_000),
+  /** The Iowa Environmental Mesonet, which several features read. */
+  IEM_URL: z.url({ protocol: /^https?$/ }).default('https://mesonet.agron.iastate.edu'),
 };

@@ -1,0 +1,169 @@
+import { createTemporaryDatabase } from '@tornado/dev/database';
+import { createAlertFeatures } from '@tornado/dev/weather/alerts/alert-feature';
+import {
+  MINDEN_ALERTS,
+  MINDEN_FIRST_ISSUE,
+  MINDEN_TIMES_MS as TIMES_MS,
+  MINDEN_WARNING_ID,
+} from '@tornado/dev/weather/alerts/minden-warning';
+import { MS_PER_MINUTE } from '@tornado/model/units';
+import { expect, it, onTestFinished } from 'vitest';
+
+import { startWarningBackend } from '../../test/warning-backend.ts';
+
+/** Inside all three polygons, inside only the first, and inside none. */
+const MINDEN = { name: 'Minden, IA', lat: 41.467, lon: -95.543 };
+const GLENWOOD = { name: 'Glenwood, IA', lat: 41.07, lon: -95.78 };
+const OMAHA = { name: 'Omaha, NE', lat: 41.26, lon: -96.04 };
+
+const FIRST_TITLE = 'Observed Tornado Warning';
+
+async function startBeforeWarning({ alerts = MINDEN_ALERTS, environment = {} } = {}) {
+  const backend = await startWarningBackend(TIMES_MS.issue - MS_PER_MINUTE, environment);
+  backend.weather.addAlerts(alerts);
+  const install = backend.createInstall();
+  await install.subscribe([MINDEN]);
+  return { backend, install };
+}
+
+it('pushes at the issue and the upgrade, to the places inside at the time', async () => {
+  const { backend, install } = await startBeforeWarning();
+  const [trimmedInstall, outsideInstall] = [backend.createInstall(), backend.createInstall()];
+  await trimmedInstall.subscribe([GLENWOOD]);
+  await outsideInstall.subscribe([OMAHA]);
+
+  for (const timeMs of Object.values(TIMES_MS)) await backend.pollAt(timeMs);
+
+  expect(install.listTitles()).toEqual([FIRST_TITLE, 'Tornado Emergency']);
+  expect(trimmedInstall.listTitles()).toEqual([FIRST_TITLE]);
+  expect(outsideInstall.listTitles()).toEqual([]);
+});
+
+it('sends one urgent message that names the places and expires with the warning', async () => {
+  const { backend, install } = await startBeforeWarning();
+  await install.subscribe([MINDEN, GLENWOOD, OMAHA], { timeZone: 'America/Denver' });
+  await backend.pollAt(TIMES_MS.issue);
+
+  expect(backend.push.messages).toMatchObject([
+    {
+      body: expect.stringMatching(
+        /^Glenwood, IA and Minden, IA until 5:00\sPM MDT\. Take cover now/,
+      ),
+      data: { warningId: MINDEN_WARNING_ID },
+      ttl: 61 * 60,
+      priority: 'high',
+      interruptionLevel: 'time-sensitive',
+      channelId: 'tornadoWarning',
+    },
+  ]);
+});
+
+it('does not repeat a push after a restart', async () => {
+  const database = await createTemporaryDatabase();
+  onTestFinished(database.drop);
+  const environment = { DATABASE_URL: database.url };
+  const { backend } = await startBeforeWarning({ environment });
+  await backend.pollAt(TIMES_MS.issue);
+  await backend.stop();
+
+  const restartedBackend = await startWarningBackend(TIMES_MS.issue, environment);
+  restartedBackend.weather.addAlerts(MINDEN_ALERTS);
+  await restartedBackend.pollAt(TIMES_MS.trim);
+  await restartedBackend.pollAt(TIMES_MS.emergency);
+  expect(restartedBackend.push.messages).toMatchObject([{ title: 'Tornado Emergency' }]);
+});
+
+it('does not push a downgrade, or a return to a level already pushed', async () => {
+  const alerts = createAlertFeatures([
+    MINDEN_FIRST_ISSUE,
+    { ...MINDEN_FIRST_ISSUE, action: 'CON', sentTimeMs: TIMES_MS.trim, level: 'base' },
+    { ...MINDEN_FIRST_ISSUE, action: 'CON', sentTimeMs: TIMES_MS.emergency },
+  ]);
+  const { backend, install } = await startBeforeWarning({ alerts });
+  for (const timeMs of Object.values(TIMES_MS)) await backend.pollAt(timeMs);
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
+});
+
+it('does not push a warning first seen in its notice of expiry', async () => {
+  const { backend, install } = await startBeforeWarning();
+  await backend.pollAt(TIMES_MS.expiryNotice);
+  expect(await backend.getActiveWarnings()).toHaveLength(1);
+  expect(install.listTitles()).toEqual([]);
+});
+
+it('pushes after an outage of the push service, once', async () => {
+  const { backend, install } = await startBeforeWarning();
+  backend.push.addFault(/send/, 'fail');
+  await backend.pollAt(TIMES_MS.issue);
+  expect(install.listTitles()).toEqual([]);
+
+  backend.push.clearFaults();
+  await backend.pollAt(TIMES_MS.issue + MS_PER_MINUTE);
+  await backend.pollAt(TIMES_MS.trim);
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
+});
+
+it('drops a delayed push whose warning was cancelled, even if the history is down', async () => {
+  const cancellation = { ...MINDEN_FIRST_ISSUE, action: 'CAN', sentTimeMs: TIMES_MS.trim };
+  const { backend, install } = await startBeforeWarning({
+    alerts: createAlertFeatures([MINDEN_FIRST_ISSUE, cancellation]),
+  });
+  backend.push.addFault(/send/, 'fail');
+  backend.weather.addFault(/alerts\?/, 'fail');
+  await backend.pollAt(TIMES_MS.issue);
+  await backend.pollAt(TIMES_MS.trim);
+
+  backend.push.clearFaults();
+  await backend.pollAt(TIMES_MS.trim + MS_PER_MINUTE);
+  expect(install.listTitles()).toEqual([]);
+});
+
+it.each(['dead-in-ticket', 'dead-in-receipt'])('deletes a token that is %s', async (fault) => {
+  const { backend, install } = await startBeforeWarning();
+  backend.push.setTokenFault(install.pushToken, fault);
+  await backend.pollAt(TIMES_MS.issue);
+  await backend.pollAt(TIMES_MS.trim);
+
+  backend.push.setTokenFault(install.pushToken, null);
+  await backend.pollAt(TIMES_MS.emergency);
+  expect(install.listTitles()).not.toContain('Tornado Emergency');
+});
+
+it('delivers a request that another project’s token made fail', async () => {
+  const { backend, install } = await startBeforeWarning();
+  const otherInstall = backend.createInstall();
+  await otherInstall.subscribe([MINDEN]);
+  backend.push.setTokenFault(otherInstall.pushToken, 'other-project');
+  await backend.pollAt(TIMES_MS.issue);
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
+});
+
+it('pushes nothing to an install that unsubscribed or turned the event off', async () => {
+  const { backend, install } = await startBeforeWarning();
+  await install.unsubscribe();
+  await backend.createInstall().subscribe([MINDEN], { events: ['flashFloodWarning'] });
+  await backend.pollAt(TIMES_MS.issue);
+  expect(backend.push.messages).toEqual([]);
+});
+
+it('pushes once to a token that a reinstall registered again', async () => {
+  const { backend, install } = await startBeforeWarning();
+  await backend.createInstall().subscribe([MINDEN], { pushToken: install.pushToken });
+  await backend.pollAt(TIMES_MS.issue);
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
+});
+
+it('rejects an invalid subscription and keeps the stored one', async () => {
+  const { backend, install } = await startBeforeWarning();
+  const responses = await Promise.all([
+    install.subscribe([{ ...OMAHA, lat: 91 }]),
+    install.subscribe([{ ...OMAHA, name: 'Omaha\0' }]),
+    install.subscribe(Array(21).fill(OMAHA)),
+    install.subscribe([OMAHA], { timeZone: 'Central' }),
+    install.subscribe([OMAHA], { pushToken: 'token' }),
+  ]);
+  expect(responses.map(({ status }) => status)).toEqual([400, 400, 400, 400, 400]);
+
+  await backend.pollAt(TIMES_MS.issue);
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
+});

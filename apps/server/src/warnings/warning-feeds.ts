@@ -1,0 +1,81 @@
+import { parseIemWatches } from '@tornado/formats/alerts/iem-watches';
+import { buildWarningVersions } from '@tornado/formats/alerts/lifecycle';
+import { isInForce } from '@tornado/formats/alerts/zone-periods';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
+import type { Warning } from '@tornado/model/warning';
+
+import type { ServerContext } from '../context.ts';
+import type { Feed } from '../feeds/feed.ts';
+import { fetchFeatures } from '../upstream/fetch-features.ts';
+import { AlertStore } from './alert-store.ts';
+import { getCountyArea } from './county-areas.ts';
+import { fetchActiveAlerts, fetchAlertsSince } from './nws-client.ts';
+
+const NWS_POLL_INTERVAL_MS = 30 * MS_PER_SECOND;
+/** Longer than the live loop of a radar in clear-air mode. */
+const HISTORY_DURATION_MS = 3 * MS_PER_HOUR;
+/** A message can be listed some minutes after the time that it states. */
+const HISTORY_OVERLAP_MS = 5 * MS_PER_MINUTE;
+
+export interface WarningState {
+  versions: Warning[];
+  unendedVersions: Warning[];
+  /** The warnings that the NWS listed as in force. Others are held until a message ends them. */
+  confirmedIds: string[];
+}
+
+/** The three sources are separate feeds, so that a slow or failed one never delays a new warning. */
+export function addWarningFeeds(context: ServerContext): Feed<WarningState> {
+  const { clock, feeds, settings } = context;
+  const store = new AlertStore(context.database);
+
+  const watchFlagFeed = feeds.addFeed<Record<string, boolean>>({
+    name: 'watch-flags',
+    intervalMs: MS_PER_MINUTE,
+    fetchValue: async (previous) => {
+      const url = `${settings.IEM_URL}/json/spcwatch.py`;
+      const { items } = await fetchFeatures(context, url, {}, parseIemWatches);
+      // Flags are kept while their watch is in the history, which outlasts IEM's listing.
+      const knownIds = new Set((await store.listMessages()).map(({ warningId }) => warningId));
+      const keptFlags = Object.entries(previous.value ?? {}).filter(([id]) => knownIds.has(id));
+      return Object.fromEntries([
+        ...keptFlags,
+        ...items.map(({ id, isPds }) => [id, isPds] as const),
+      ]);
+    },
+  });
+
+  feeds.addFeed<void>({
+    name: 'alert-history',
+    intervalMs: NWS_POLL_INTERVAL_MS,
+    fetchValue: async ({ lastSuccessTimeMs }) => {
+      const startTimeMs = Math.max(
+        clock.getTimeMs() - HISTORY_DURATION_MS,
+        (lastSuccessTimeMs ?? -Infinity) - HISTORY_OVERLAP_MS,
+      );
+      await store.saveAlerts(await fetchAlertsSince(context, startTimeMs));
+    },
+  });
+
+  return feeds.addFeed<WarningState>({
+    name: 'warnings',
+    intervalMs: NWS_POLL_INTERVAL_MS,
+    fetchValue: async () => {
+      const activeAlerts = await fetchActiveAlerts(context);
+      const nowMs = clock.getTimeMs();
+      const historyStartMs = nowMs - HISTORY_DURATION_MS;
+      await store.saveAlerts(activeAlerts);
+      await store.deleteWarningsExpiredBefore(historyStartMs);
+
+      const versions = buildWarningVersions(await store.listMessages(), {
+        getZoneArea: getCountyArea,
+        isPdsByWatchId: (await watchFlagFeed.getSnapshot()).value ?? {},
+      }).filter(({ endTimeMs, polygons }) => endTimeMs > historyStartMs && polygons.length > 0);
+      return {
+        versions,
+        unendedVersions: versions.filter(({ endTimeMs }) => endTimeMs > nowMs),
+        confirmedIds: activeAlerts.filter(isInForce).map(({ warningId }) => warningId),
+      };
+    },
+  });
+}

@@ -1,0 +1,110 @@
+import { hasRecordings } from '@tornado/dev/recordings';
+import { getLiveSupercell } from '@tornado/dev/simulation/scene';
+import { getVortex } from '@tornado/dev/simulation/storm';
+import { createAlertFeatures } from '@tornado/dev/weather/alerts/alert-feature';
+import {
+  MINDEN_ALERTS,
+  MINDEN_FIRST_ISSUE,
+  MINDEN_TIMES_MS,
+} from '@tornado/dev/weather/alerts/minden-warning';
+import { findSite } from '@tornado/model/sites';
+import { selectWarningsAt } from '@tornado/model/warning';
+import { isInsidePolygons } from '@tornado/science/polygons';
+import { describe, expect, it } from 'vitest';
+
+import { startWarningBackend } from '../../test/warning-backend.ts';
+
+const SIMULATED_TIME_MS = Date.parse('2026-05-12T22:06Z');
+
+it('loads the earlier versions of a warning that began before the server', async () => {
+  const backend = await startWarningBackend(MINDEN_TIMES_MS.emergency, { SERVER_ROLE: 'api' });
+  backend.weather.addAlerts(MINDEN_ALERTS);
+  await backend.feeds.pollFeeds();
+
+  const history = (await backend.getJson('/warnings/history')).value;
+  const [firstVersion] = selectWarningsAt(history, MINDEN_TIMES_MS.issue);
+  expect(await backend.getActiveWarnings()).toMatchObject([{ level: 'emergency' }]);
+  expect(firstVersion.level).toBe('observed');
+  expect(await backend.getJson(`/warnings/text?ids=${firstVersion.textIds.join()}`)).toEqual({
+    text: 'Text of the first issue.',
+  });
+});
+
+it('reads cancellations from every page of the history', async () => {
+  const backend = await startWarningBackend(MINDEN_TIMES_MS.issue);
+  for (let eventNumber = 1; eventNumber <= 300; eventNumber++) {
+    const firstIssue = { ...MINDEN_FIRST_ISSUE, eventNumber };
+    const cancellation = { ...firstIssue, action: 'CAN', sentTimeMs: MINDEN_TIMES_MS.trim };
+    backend.weather.addAlerts(createAlertFeatures([firstIssue, cancellation]));
+  }
+  await backend.pollAt(MINDEN_TIMES_MS.issue + 1000);
+  expect(await backend.getActiveWarnings()).toHaveLength(300);
+
+  await backend.pollAt(MINDEN_TIMES_MS.trim);
+  expect(await backend.getActiveWarnings()).toEqual([]);
+});
+
+it('warns for the simulated tornado once its radar is watched', async () => {
+  const backend = await startWarningBackend(SIMULATED_TIME_MS);
+  backend.weather.watchedSites.addSite('KTLX');
+  await backend.pollAt(SIMULATED_TIME_MS + 1000);
+
+  const tornado = getVortex(
+    getLiveSupercell(findSite('KTLX'), SIMULATED_TIME_MS),
+    SIMULATED_TIME_MS,
+  );
+  const warnings = await backend.getActiveWarnings();
+  expect(warnings.filter(({ polygons }) => isInsidePolygons(tornado, polygons))).toMatchObject([
+    { event: 'tornadoWarning', level: 'emergency' },
+    { event: 'tornadoWatch', level: 'pds', isPds: true },
+  ]);
+});
+
+it('reports the PDS status of a watch as unknown while IEM is down', async () => {
+  const backend = await startWarningBackend(SIMULATED_TIME_MS);
+  backend.weather.addFault(/^\/iem/, 'fail');
+  backend.weather.watchedSites.addSite('KTLX');
+  await backend.pollAt(SIMULATED_TIME_MS + 1000);
+
+  expect((await backend.getActiveWarnings()).at(-1)).toMatchObject({
+    event: 'tornadoWatch',
+    isPds: null,
+  });
+});
+
+it('rejects text ids that are malformed or unknown', async () => {
+  const backend = await startWarningBackend(SIMULATED_TIME_MS);
+  expect(await backend.getJson('/warnings/text?ids=%00')).toMatchObject({
+    code: 'invalid-request',
+  });
+  expect(await backend.getJson('/warnings/text?ids=abc')).toMatchObject({ code: 'not-found' });
+});
+
+describe.skipIf(!hasRecordings)('recordings', () => {
+  it('draws each watch of 12 January 2023 from the counties of all its offices', async () => {
+    const backend = await startWarningBackend(Date.parse('2023-01-12T19:05:27Z'));
+    const watch = (await backend.getActiveWarnings()).find(({ id }) => id === '2023-SPC-TO-A-0021');
+
+    expect(watch.areaName).toBe('57 counties in Alabama, Georgia');
+    const atlanta = { lat: 33.75, lon: -84.39 };
+    const savannah = { lat: 32.08, lon: -81.09 };
+    expect(isInsidePolygons(atlanta, watch.polygons)).toBe(true);
+    expect(isInsidePolygons(savannah, watch.polygons)).toBe(false);
+  });
+
+  it('replays the Moore emergency and its tornado report', async () => {
+    const backend = await startWarningBackend(Date.parse('2013-05-20T20:17Z'));
+    expect((await backend.getActiveWarnings())[0]).toMatchObject({
+      id: '2013-OUN-TO-W-0026',
+      level: 'emergency',
+      issueTimeMs: Date.parse('2013-05-20T20:01Z'),
+    });
+    expect((await backend.getJson('/storm-reports')).value).toContainEqual(
+      expect.objectContaining({
+        type: 'tornado',
+        locationName: 'Newcastle',
+        timeMs: Date.parse('2013-05-20T19:56Z'),
+      }),
+    );
+  });
+});

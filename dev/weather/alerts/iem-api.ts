@@ -1,0 +1,67 @@
+import type { RadarSite } from '@tornado/model/site';
+import { MS_PER_HOUR } from '@tornado/model/units';
+import type { FastifyInstance } from 'fastify';
+
+import type { AlertSources } from './nws-api.ts';
+import { listRecordedReports, listRecordedWatches } from './recorded-alerts.ts';
+import { simulateWatch } from './simulated-alerts.ts';
+import { simulateReports } from './simulated-reports.ts';
+
+export const IEM_PATH = '/iem';
+
+/** A scene holds only living storms, so reports are also taken from the scene of this long ago. */
+const EARLIER_SCENE_AGE_MS = 2 * MS_PER_HOUR;
+
+/** The Iowa Environmental Mesonet's storm reports and current watches. */
+export function registerIemApi(
+  app: FastifyInstance,
+  { clock, simulator, watchedSites }: AlertSources,
+): void {
+  app.get<{ Querystring: { sts: string; ets: string } }>(
+    `${IEM_PATH}/geojson/lsr.geojson`,
+    ({ query }) => {
+      const endTimeMs = Math.min(Date.parse(query.ets), clock.getTimeMs());
+      const simulatedReports = watchedSites
+        .listSites()
+        .flatMap((site) => [
+          ...simulator.getScene(site, endTimeMs).supercells,
+          ...simulator.getScene(site, endTimeMs - EARLIER_SCENE_AGE_MS).supercells,
+        ])
+        .flatMap(simulateReports);
+      const features = [...new Set(simulatedReports), ...listRecordedReports(endTimeMs)].filter(
+        ({ properties }) => {
+          const timeMs = Date.parse(properties.valid);
+          return timeMs >= Date.parse(query.sts) && timeMs <= endTimeMs;
+        },
+      );
+      return { type: 'FeatureCollection', features };
+    },
+  );
+
+  app.get(`${IEM_PATH}/json/spcwatch.py`, () => {
+    const nowMs = clock.getTimeMs();
+    const simulatedWatches = watchedSites
+      .listSites()
+      .map((site) => createWatchFeature(site, nowMs));
+    const features = [...simulatedWatches, ...listRecordedWatches(nowMs)].filter(
+      ({ properties }) =>
+        Date.parse(properties.issue) <= nowMs && nowMs < Date.parse(properties.expire),
+    );
+    return { type: 'FeatureCollection', features };
+  });
+}
+
+function createWatchFeature(site: RadarSite, timeMs: number) {
+  const { eventNumber, issueTimeMs, expiryTimeMs } = simulateWatch(site, timeMs);
+  return {
+    type: 'Feature',
+    geometry: null,
+    properties: {
+      type: 'TOR',
+      number: eventNumber,
+      is_pds: true,
+      issue: new Date(issueTimeMs).toISOString(),
+      expire: new Date(expiryTimeMs).toISOString(),
+    },
+  };
+}
