@@ -1,5 +1,5 @@
-import { DIAGNOSTIC_RETENTION_DAYS } from '@tornado/model/diagnostics';
-import { MAX_DEVICES_PER_SUBSCRIPTION } from '@tornado/model/purchase-api';
+import { DIAGNOSTIC_RETENTION_DAYS } from './diagnostics.ts';
+import { MAX_DEVICES_PER_SUBSCRIPTION } from './purchase-api.ts';
 
 interface LegalDocument {
   title: string;

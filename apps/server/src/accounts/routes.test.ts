@@ -246,6 +246,13 @@ describe('ending sessions', () => {
   });
 });
 
+test.each([
+  ['/terms', 'Terms of use'],
+  ['/privacy', 'Privacy policy'],
+])('%s is a public page', async (path, title) => {
+  expect(await (await fetch(backend.url + path)).text()).toContain(`<title>${title}`);
+});
+
 describe('the server refuses to start', () => {
   const startWith = (changes: object) =>
     startServer({ environment: { ...backend.environment, ...changes } });

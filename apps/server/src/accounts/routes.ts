@@ -12,6 +12,7 @@ import type { App } from '../http/app.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
 import type { RateLimit } from '../rate-limit/rate-limiter.ts';
 import { createCodeMailer } from './code-mailer.ts';
+import { registerLegalRoutes } from './legal-routes.ts';
 import { SessionStore } from './session-store.ts';
 import { createSignInCode, redeemSignInCode } from './sign-in-codes.ts';
 
@@ -29,6 +30,8 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
   const sessions = new SessionStore(context);
   const sendCode = createCodeMailer(settings);
   const response = { 200: sessionSchema };
+
+  registerLegalRoutes(app);
 
   app.post(
     '/auth/anonymous',

@@ -1,11 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { LEGAL_DOCUMENTS } from '@tornado/model/legal-documents';
 import { View } from 'react-native';
 
 import type { RootStackParamList } from '../../navigation/routes';
 import { Page } from '../../ui/page';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { LEGAL_DOCUMENTS } from './legal-documents';
 
 export function LegalScreen({
   navigation,
