@@ -1,14 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures.ts';
-
-/** Picks no radar, so that the backend has no volumes to decode. */
-async function openSettings(page: Page) {
-  await page.goto('/');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
-}
+import { openSettings } from './support/settings-page.ts';
 
 test('preferences survive a reload', async ({ page }) => {
   await openSettings(page);

@@ -19,6 +19,8 @@ function toStorePurchase(purchase: Iap.Purchase): StorePurchase | undefined {
     tier,
     store: Platform.OS === 'ios' ? 'apple' : 'google',
     receipt: purchase.purchaseToken,
+    needsAcknowledgement:
+      'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === false,
     finishTransaction: () => Iap.finishTransaction({ purchase, isConsumable: false }),
   };
 }

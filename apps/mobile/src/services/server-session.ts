@@ -39,7 +39,7 @@ export function createServerSession(
     const session = await cache.getSession();
     if (session) {
       // Stores the age first, so that it keeps growing while the server is unreachable.
-      await cache.persistSession();
+      await cache.persistSession().catch(() => undefined);
       try {
         return await requestSession('/auth/token/refresh', { refreshToken: session.refreshToken });
       } catch (error) {

@@ -11,6 +11,8 @@ export interface StoreOffer {
 
 export interface StorePurchase extends Pick<PurchaseRequest, 'store' | 'receipt'> {
   tier: PaidTier;
+  /** Google Play refunds a purchase that stays unacknowledged for three days. */
+  needsAcknowledgement?: boolean;
   /** The store keeps redelivering a transaction until it is finished. */
   finishTransaction: () => Promise<void>;
 }

@@ -7,20 +7,29 @@ export function getRefusedFeature(error: unknown): Feature | undefined {
   return tierRefusalSchema.safeParse(error).data?.details.feature;
 }
 
-/** Returns a client that also reports each tier refusal to `onRefusal`. */
+/**
+ * Returns a client that also reports each tier refusal to `onRefusal`. Anonymous requests are
+ * exempt: no tier would help them, and a scan that has just left the live loop must not put the
+ * Paywall over live radar.
+ */
 export function observeTierRefusals(
   api: ApiClient,
   onRefusal: (feature: Feature) => void,
 ): ApiClient {
-  function reportRefusal(error: unknown): never {
-    const feature = getRefusedFeature(error);
-    if (feature) onRefusal(feature);
-    throw error;
+  async function observeResponse<Value>(response: Promise<Value>, isAnonymous = false) {
+    try {
+      return await response;
+    } catch (error) {
+      const feature = getRefusedFeature(error);
+      if (feature && !isAnonymous) onRefusal(feature);
+      throw error;
+    }
   }
   return {
     ...api,
     requestJson: (path, schema, options) =>
-      api.requestJson(path, schema, options).catch(reportRefusal),
-    requestBytes: (path, options) => api.requestBytes(path, options).catch(reportRefusal),
+      observeResponse(api.requestJson(path, schema, options), options?.isAnonymous),
+    requestBytes: (path, options) =>
+      observeResponse(api.requestBytes(path, options), options?.isAnonymous),
   };
 }

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { TIERS, type Tier } from '@tornado/model/tiers';
 import X from 'lucide-react-native/icons/x';
+import { useRef, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +17,7 @@ import { TierCard } from './tier-card';
 import { TIER_DESCRIPTIONS } from './tier-descriptions';
 import { usePurchaseMutation, useStoreOffers } from './use-store';
 
-/** The hero takes the height that the plans leave, so that all four fit on a small phone. */
+/** The hero takes the height that the plans leave, within these limits. */
 const HERO_HEIGHT = { min: 72, max: 420 };
 
 export function PaywallScreen({
@@ -29,6 +30,12 @@ export function PaywallScreen({
   const offers = useStoreOffers();
   const purchase = usePurchaseMutation();
   const selectedTier = route.params.tier;
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  /** On a small phone the last card lies below the fold. */
+  function revealSelectedTier() {
+    if (selectedTier === TIERS.at(-1)) scrollViewRef.current?.scrollToEnd();
+  }
 
   function selectTier(tier: Tier) {
     if (purchase.isPending) return;
@@ -38,7 +45,11 @@ export function PaywallScreen({
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <ScrollView contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={revealSelectedTier}
+        contentContainerStyle={styles.scrollContent}
+      >
         <View style={[styles.hero, { minHeight: insets.top + HERO_HEIGHT.min }]}>
           <PaywallHero />
         </View>

@@ -73,7 +73,8 @@ export async function restorePurchases(backend: Backend, store: Store): Promise<
 /** Reports what the server may have missed: an interrupted purchase or a lost renewal notice. */
 export async function synchronizePurchases(backend: Backend, store: Store): Promise<void> {
   for (const purchase of await store.listPurchases()) {
-    if (compareTiers(purchase.tier, backend.session.getState().tier) > 0) {
+    const isTierMissing = compareTiers(purchase.tier, backend.session.getState().tier) > 0;
+    if (isTierMissing || purchase.needsAcknowledgement) {
       await submitPurchase(backend, purchase, 'sync');
     }
   }

@@ -1,0 +1,23 @@
+import { expect, test, vi } from 'vitest';
+
+import { createTestServices } from '../../test/test-services';
+import { ApiError } from './api-client';
+
+const details = { feature: 'archivedRadar', requiredTier: 'pro' };
+const refusal = new ApiError(403, { code: 'tier-required', message: 'Refused', details });
+
+test.each([
+  { isAnonymous: false, expectedCalls: [['archivedRadar']] },
+  { isAnonymous: true, expectedCalls: [] },
+])(
+  'a refusal with isAnonymous $isAnonymous emits $expectedCalls',
+  async ({ isAnonymous, expectedCalls }) => {
+    const { api, tierRefusals } = createTestServices({
+      handleRequest: () => Promise.reject(refusal),
+    });
+    const listener = vi.fn();
+    tierRefusals.subscribe(listener);
+    await expect(api.requestBytes('/scan', { isAnonymous })).rejects.toBe(refusal);
+    expect(listener.mock.calls).toEqual(expectedCalls);
+  },
+);
