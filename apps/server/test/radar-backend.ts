@@ -46,6 +46,7 @@ export async function startRadarBackend(environment = {}) {
     clock,
     bucket,
     environment: backend.environment,
+    createSession: backend.createSession,
     request,
     addSite,
     listScans,

@@ -26,8 +26,10 @@ beforeEach(() => {
   backend.weather.simulator.setSceneSource(getLiveScene);
 });
 
-const requestMarkers = (siteId, scanId = NEWEST_SCAN_ID, { url } = backend) =>
-  fetch(url + getOfficialMarkersPath(siteId, scanId));
+async function requestMarkers(siteId, scanId = NEWEST_SCAN_ID, { url, createSession } = backend) {
+  const { headers } = await createSession('pro');
+  return fetch(url + getOfficialMarkersPath(siteId, scanId), { headers });
+}
 const fetchMarkers = async (...request) => (await requestMarkers(...request)).json();
 const getStatuses = ({ mesocyclones, tvs, stormTracks }) => [
   mesocyclones.status,

@@ -19,6 +19,6 @@ export function createRadar(context: ServerContext): Radar {
   return {
     catalog,
     volumes: new VolumeStore(context, createVolumeDecoder(catalog, bucket, workerPool)),
-    authorizeScan: createScanAuthorizer(catalog),
+    authorizeScan: createScanAuthorizer(catalog, context.access),
   };
 }

@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
+import type { AccessControl } from '../accounts/access-control.ts';
 import type { ScanCatalog } from './scan-catalog.ts';
 import type { ScanAddress } from './scan.ts';
 
@@ -14,9 +15,10 @@ export type AuthorizeScan = (
 ) => Promise<ScanAccess>;
 
 /** Every route that returns data from a scan calls this first, before it reads any cache. */
-export function createScanAuthorizer(catalog: ScanCatalog): AuthorizeScan {
+export function createScanAuthorizer(catalog: ScanCatalog, access: AccessControl): AuthorizeScan {
   return async (request) => {
     const isLive = await catalog.isLiveScan(request.params);
+    if (!isLive) await access.requireFeature(request, 'archivedRadar');
     return { isLive, cacheScope: isLive ? 'public' : 'private' };
   };
 }

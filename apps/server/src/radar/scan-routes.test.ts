@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
+import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { readError, smallVolume, startRadarBackend } from '../../test/radar-backend.ts';
@@ -160,8 +160,23 @@ describe('a scan detail', () => {
     async ({ ageMinutes, newerScanCount, expectedScope }) => {
       const site = radar.addSite([ageMinutes, ...listAges(newerScanCount, 5)]);
       const [scanId] = /\d{8}_\d{6}/.exec(site.keys[0]);
-      const response = await radar.request(`${site.listPath}/${scanId}`);
+      const { headers } = await radar.createSession('pro');
+      const response = await radar.request(`${site.listPath}/${scanId}`, headers);
       expect(response.headers.get('cache-control')).toContain(expectedScope);
     },
   );
+
+  test('an archived scan is refused below Pro, even when it is cached', async () => {
+    const scan = await radar.addScan();
+    const paths = [scan.detailPath, scan.getPatchPath(), `${scan.detailPath}/official-markers`];
+    for (const path of paths) await radar.request(path);
+    radar.clock.advanceTime(20 * MS_PER_DAY);
+
+    const { headers } = await radar.createSession('plus');
+    for (const path of paths) {
+      const expectedError = { status: 403, code: 'tier-required' };
+      expect(await readError(await radar.request(path))).toEqual(expectedError);
+      expect(await readError(await radar.request(path, headers))).toEqual(expectedError);
+    }
+  });
 });
