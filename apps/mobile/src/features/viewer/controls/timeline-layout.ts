@@ -3,7 +3,7 @@ import type { Frame } from '../frames/timeline';
 export interface TimelineStop {
   /** Fractions of the track's width. */
   start: number;
-  width: number;
+  end: number;
   isFirstInVolume: boolean;
   isLastInVolume: boolean;
 }
@@ -18,7 +18,7 @@ export function layOutTimeline(frames: Frame[]): TimelineStop[] {
     const frameCount = frames.filter((frame) => frame.scan === scan).length;
     return Array.from({ length: frameCount }, (_, index) => ({
       start: (scanIndex + index / frameCount) / scans.length,
-      width: 1 / frameCount / scans.length,
+      end: (scanIndex + (index + 1) / frameCount) / scans.length,
       isFirstInVolume: index === 0,
       isLastInVolume: index === frameCount - 1,
     }));

@@ -89,7 +89,7 @@ function TrackWithThumb() {
       onKeyDown={(event) => handleInput(event.nativeEvent.key)}
     >
       <TimelineTrack stops={stops} />
-      <View style={[styles.thumb, { left: `${(stop.start + stop.width / 2) * 100}%` }]} />
+      <View style={[styles.thumb, { left: `${((stop.start + stop.end) / 2) * 100}%` }]} />
     </View>
   );
 }

@@ -25,22 +25,21 @@ export const TimelineTrack = memo(function TimelineTrack({ stops }: { stops: Tim
 const Segment = memo(function Segment(props: TimelineStop & { status: FrameStatus }) {
   const styles = useStyles();
   return (
-    <View style={{ flex: props.width * 100 }}>
-      <View
-        style={[
-          styles.segment,
-          styles[props.status],
-          props.isFirstInVolume && styles.first,
-          props.isLastInVolume && styles.last,
-        ]}
-      />
-    </View>
+    <View
+      style={[
+        styles.segment,
+        styles[props.status],
+        props.isFirstInVolume && styles.first,
+        props.isLastInVolume && styles.last,
+        { left: `${props.start * 100}%`, right: `${(1 - props.end) * 100}%` },
+      ]}
+    />
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row' },
-  segment: { height: TRACK_HEIGHT, marginRight: 1 },
+  track: { height: TRACK_HEIGHT },
+  segment: { position: 'absolute', height: TRACK_HEIGHT, marginRight: 1 },
   first: { marginLeft: 2, borderTopLeftRadius: END_RADIUS, borderBottomLeftRadius: END_RADIUS },
   last: { marginRight: 2, borderTopRightRadius: END_RADIUS, borderBottomRightRadius: END_RADIUS },
   loading: { backgroundColor: colors.line },
