@@ -19,7 +19,9 @@ function setWindowSize(width: number, height: number) {
 }
 
 function createRequestHandler(details, serverTimeMs: number) {
-  return (path: string) => {
+  return async (path: string) => {
+    // Like a real response, this one arrives in a later task than the press that caused it.
+    await new Promise((resolve) => setImmediate(resolve));
     const [, root, , , scanId, , , cutIndex, product, region] = path.split('/');
     if (root !== 'sites') return undefined;
     if (region)
@@ -87,10 +89,12 @@ test('a product that the volume lacks is disabled with the reason', async () => 
 
 test('the velocity legend is in the chosen units', async () => {
   const { keyValueStore } = await renderRadar();
+  await screen.findByText('2:01 PM');
   await act(() => keyValueStore.setValue(UNITS_PREFERENCE, 'metric'));
   await fireEvent.press(await screen.findByLabelText('Product: Reflectivity'));
   await fireEvent.press(await screen.findByText('Velocity'));
   expect(await screen.findByLabelText('Legend: −51 to 51 m/s')).toBeOnTheScreen();
+  await screen.findByText('2:01 PM');
 });
 
 test('rotating to landscape moves the pickers into a side panel', async () => {

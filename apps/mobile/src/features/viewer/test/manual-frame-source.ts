@@ -3,9 +3,9 @@ import { parsePatchRegion } from '@tornado/model/patch-window';
 import { estimateWindowBytes } from '../frames/visible-window';
 
 export const FIRST_SCAN_TIME_MS = Date.UTC(2013, 4, 20, 19, 0);
-export const SCAN_INTERVAL_MS = 300_000;
-export const CUT_INTERVAL_MS = 40_000;
-export const DOPPLER_DELAY_MS = 17_000;
+const SCAN_INTERVAL_MS = 300_000;
+const CUT_INTERVAL_MS = 40_000;
+const DOPPLER_DELAY_MS = 17_000;
 
 /** The default plan repeats the lowest tilt once, as SAILS does. */
 export function createScanDetail(scanIndex, options = {}) {
