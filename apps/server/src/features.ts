@@ -1,5 +1,8 @@
 import { scheduleRetentionJob } from './accounts/retention-job.ts';
 import { registerAccountRoutes } from './accounts/routes.ts';
+import { createStormMotionReader } from './analysis/default-storm-motion.ts';
+import { registerAnalysisRoutes } from './analysis/routes.ts';
+import { VolumeAnalysis } from './analysis/volume-analysis.ts';
 import type { ServerContext } from './context.ts';
 import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
@@ -34,9 +37,13 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   registerReportFeed(app, context);
 
   const radar = createRadar(context);
+  const analysis = new VolumeAnalysis(context, radar.volumes);
   registerScanRoutes(app, context, radar);
-  registerPatchRoutes(app, context, radar);
+  registerPatchRoutes(app, context, radar, analysis);
 
   const officialMarkers = new OfficialMarkerStore(context);
   registerOfficialMarkerRoutes(app, radar, officialMarkers);
+  const { logger } = context;
+  const getStormMotion = createStormMotionReader({ radar, analysis, officialMarkers, logger });
+  registerAnalysisRoutes(app, radar, analysis, getStormMotion);
 }

@@ -58,17 +58,30 @@ export const scanListSchema = z.object({
 });
 export type ScanList = z.infer<typeof scanListSchema>;
 
-export interface PatchAddress {
+export interface RevisionAddress {
   siteId: string;
   scanId: string;
   revision: string;
+}
+
+export interface CutAddress extends RevisionAddress {
   cutIndex: number;
+}
+
+export interface PatchAddress extends CutAddress {
   product: PatchProduct;
   /** `overview`, `full`, or a window name. */
   region: string;
 }
 
+export function getRevisionPath({ siteId, scanId, revision }: RevisionAddress): string {
+  return `/sites/${siteId}/scans/${scanId}/${revision}`;
+}
+
+export function getCutPath(address: CutAddress): string {
+  return `${getRevisionPath(address)}/cuts/${address.cutIndex}`;
+}
+
 export function getPatchPath(address: PatchAddress): string {
-  const { siteId, scanId, revision, cutIndex, product, region } = address;
-  return `/sites/${siteId}/scans/${scanId}/${revision}/cuts/${cutIndex}/${product}/${region}`;
+  return `${getCutPath(address)}/${address.product}/${address.region}`;
 }

@@ -1,7 +1,9 @@
 import type { LatLon } from './geo.ts';
 
+/** The moments that a Level II file can hold. */
 export const MOMENT_NAMES = ['REF', 'VEL', 'SW', 'ZDR', 'PHI', 'RHO', 'CFP'] as const;
-export type MomentName = (typeof MOMENT_NAMES)[number];
+/** KDP and HCA, the hydrometeor classes, are computed from those. */
+export type MomentName = (typeof MOMENT_NAMES)[number] | 'KDP' | 'HCA';
 
 /** Gate codes shared by Level II moments and patches. */
 export const CODE_BELOW_THRESHOLD = 0;
@@ -79,4 +81,16 @@ export function mapMoments<Source, Target>(
   return Object.fromEntries(
     Object.entries(moments).map(([momentName, moment]) => [momentName, convertMoment(moment)]),
   );
+}
+
+/** A copy of `sweep` that has no moments besides `momentNames`. */
+export function pickMoments<MomentData>(
+  sweep: Sweep<MomentData>,
+  momentNames: readonly MomentName[],
+): Sweep<MomentData> {
+  const moments: Sweep<MomentData>['moments'] = {};
+  for (const momentName of momentNames) {
+    if (sweep.moments[momentName]) moments[momentName] = sweep.moments[momentName];
+  }
+  return { ...sweep, moments };
 }

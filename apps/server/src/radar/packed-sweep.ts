@@ -34,12 +34,16 @@ export async function decodeAndPackRecord(record: Level2Record): Promise<Decoded
     delete moments.CFP;
     for (const moment of Object.values(moments)) {
       const { gateBytes } = moment;
-      // Copied, because the result is a view and cloning it would clone its whole backing buffer.
-      moment.gateBytes = new Uint8Array(zstdCompressSync(gateBytes, ZSTD_OPTIONS));
+      moment.gateBytes = packGates(gateBytes);
       releaseBuffer(gateBytes);
     }
   }
   return decodedRecord;
+}
+
+export function packGates(gateBytes: Uint8Array): Uint8Array {
+  // Copied, because the result is a view and cloning it would clone its whole backing buffer.
+  return new Uint8Array(zstdCompressSync(gateBytes, ZSTD_OPTIONS));
 }
 
 /** Takes a few milliseconds for each moment, so call it on a worker thread. */

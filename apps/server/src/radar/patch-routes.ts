@@ -2,14 +2,13 @@ import { apiErrorSchema } from '@tornado/model/api-error';
 import { parsePatchRegion, patchRegionNameSchema } from '@tornado/model/patch-window';
 import { patchProductSchema } from '@tornado/model/product';
 import { getPatchPath, type PatchAddress } from '@tornado/model/radar-api';
-import { findProductSweep } from '@tornado/science/patches/products';
 import { z } from 'zod';
 
+import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
-import type { PackedCut } from './packed-sweep.ts';
 import type { Radar } from './radar.ts';
 import { cutParamsSchema } from './route-params.ts';
 import { getScanPriority, type Scan } from './scan.ts';
@@ -30,14 +29,17 @@ const schema = {
   },
 };
 
-export function registerPatchRoutes(app: App, context: ServerContext, radar: Radar): void {
+export function registerPatchRoutes(
+  app: App,
+  context: ServerContext,
+  radar: Radar,
+  analysis: VolumeAnalysis,
+): void {
   const { responseCache, workerPool } = context;
 
   async function createPatchBody(address: PatchAddress & Scan, encoding: ContentEncoding) {
     const { cutIndex, product, region, ...scan } = address;
-    const hasProduct = (cut: PackedCut) => findProductSweep(cut, product) !== undefined;
-    const cut = await radar.volumes.getCut(scan, cutIndex, hasProduct);
-    const sweep = cut && findProductSweep(cut, product);
+    const sweep = await analysis.getProductSweep(scan, cutIndex, product);
     if (!sweep) {
       const message = `Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`;
       throw new ApiError(404, { code: 'not-found', message });

@@ -12,7 +12,7 @@ import type { S3Bucket } from '../upstream/s3-bucket.ts';
 import type { ScanAddress } from './scan.ts';
 
 /** Increment when the same file would give different cuts or patches: it changes every revision. */
-const PROCESSING_VERSION = 1;
+const PROCESSING_VERSION = 2;
 const REVISION_LENGTH = 10;
 
 const LIVE_SCAN_COUNT = 12;

@@ -1,6 +1,13 @@
 // The entry point of every worker thread.
 import { FormatError } from '@tornado/model/problem';
 
+import {
+  computeClassSweep,
+  computeKdpSweep,
+  findMeltingLayer,
+} from '../analysis/dual-pol-tasks.ts';
+import { trackCells } from '../analysis/tracking-task.ts';
+import { findRotation, runDealiasStep } from '../analysis/velocity-tasks.ts';
 import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
 import { renderPatch } from '../radar/render-patch.ts';
 
@@ -8,6 +15,12 @@ import { renderPatch } from '../radar/render-patch.ts';
 const tasks = {
   decodeAndPackRecord,
   renderPatch,
+  runDealiasStep,
+  findRotation,
+  findMeltingLayer,
+  computeKdpSweep,
+  computeClassSweep,
+  trackCells,
 };
 
 export type TaskName = keyof typeof tasks;

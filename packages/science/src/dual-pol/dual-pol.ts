@@ -63,6 +63,17 @@ export function computeDualPolProducts(
   return { kdp, classes };
 }
 
+/** The `kdp` of computeDualPolProducts, which needs neither a melting layer nor a Doppler sweep. */
+export function computeKdpField(sweep: DualPolSweep): PolarField {
+  const systemPhaseDeg = estimateSystemPhaseDeg(sweep);
+  const kdp = createEmptyField(sweep);
+  for (let radialIndex = 0; radialIndex < sweep.azimuthsDeg.length; radialIndex++) {
+    const inputs = preprocessRadial(readDualPolRadial(sweep, radialIndex), systemPhaseDeg);
+    kdp.values.set(inputs.kdpDegPerKm, radialIndex * kdp.gateCount);
+  }
+  return kdp;
+}
+
 /** A copy of `classes` with possible debris at `gateIndexes`, as findDebrisGateIndexes gives them. */
 export function markPossibleDebris(classes: PolarField, gateIndexes: Iterable<number>): PolarField {
   const values = classes.values.slice();

@@ -9,6 +9,8 @@ const MAX_RADIAL_DISTANCE_SPACINGS = 0.85;
 /** Indexed radials are centred in their bin to within about 0.1°. */
 const INDEXED_AZIMUTH_TOLERANCE_DEG = 0.2;
 const FINE_AZIMUTH_STEP_DEG = 0.5;
+/** Steps of 0.5 m/s, the radar's own resolution. */
+const MAX_FITTED_SCALE = 2;
 
 /** Every gate of one product, on azimuth bins that start at north. `sweep` must have the product. */
 export function createFullPatch(sweep: Sweep, product: PatchProduct): Patch {
@@ -17,7 +19,7 @@ export function createFullPatch(sweep: Sweep, product: PatchProduct): Patch {
   if (!moment) throw new Error(`Sweep ${sweep.elevationNumber} has no ${momentName} moment`);
 
   const { gateCount, firstGateM, gateSpacingM, codes: momentCodes } = moment;
-  const { scale, offset } = encoding ?? moment;
+  const { scale, offset } = encoding === 'fitted' ? fitEncoding(moment) : (encoding ?? moment);
   const codeTable = createCodeTable(moment, { scale, offset });
   const azimuthStepDeg = chooseAzimuthStepDeg(sweep);
   const radialIndexByRow = findNearestRadials(sweep, azimuthStepDeg);
@@ -43,6 +45,23 @@ export function createFullPatch(sweep: Sweep, product: PatchProduct): Patch {
     offset,
     codes,
   };
+}
+
+/** The finest encoding that clips no value of `moment` and has a code for exactly zero. */
+function fitEncoding({ codes, scale, offset }: Moment): GateEncoding {
+  let minCode = offset;
+  let maxCode = offset;
+  for (let index = 0; index < codes.length; index++) {
+    const code = codes[index]!;
+    if (code < MIN_VALUE_CODE) continue;
+    if (code < minCode) minCode = code;
+    if (code > maxCode) maxCode = code;
+  }
+  // One code is reserved for rounding the offset up.
+  const codeSpan = MAX_VALUE_CODE - MIN_VALUE_CODE - 1;
+  const fittedScale = Math.min(MAX_FITTED_SCALE, codeSpan / ((maxCode - minCode) / scale));
+  const minValue = (minCode - offset) / scale;
+  return { scale: fittedScale, offset: MIN_VALUE_CODE + Math.ceil(-minValue * fittedScale) };
 }
 
 /** Maps every moment code to a patch code: flags are kept, and values are clamped. */

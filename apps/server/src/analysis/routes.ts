@@ -1,0 +1,76 @@
+import { scanRotationSchema, scanStormMotionSchema } from '@tornado/model/analysis-api';
+import { apiErrorSchema } from '@tornado/model/api-error';
+import { meltingLayerSchema } from '@tornado/model/hydrometeor';
+
+import { ApiError } from '../http/api-error.ts';
+import type { App } from '../http/app.ts';
+import type { Radar } from '../radar/radar.ts';
+import { cutParamsSchema } from '../radar/route-params.ts';
+import type { GetStormMotion } from './default-storm-motion.ts';
+import type { VolumeAnalysis } from './volume-analysis.ts';
+
+const revisionParamsSchema = cutParamsSchema.omit({ cutIndex: true });
+
+export function registerAnalysisRoutes(
+  app: App,
+  radar: Radar,
+  analysis: VolumeAnalysis,
+  getStormMotion: GetStormMotion,
+): void {
+  app.get(
+    '/sites/:siteId/scans/:scanId/:revision/cuts/:cutIndex/rotation',
+    {
+      schema: {
+        summary: 'The circulations found in one cut and all earlier cuts',
+        params: cutParamsSchema,
+        response: { 200: scanRotationSchema, default: apiErrorSchema },
+      },
+    },
+    async (request, reply) => {
+      const { isLive, cacheScope } = await radar.authorizeScan(request);
+      const { cutIndex, ...address } = request.params;
+      const scan = { ...address, isLive };
+      if (!(await analysis.getProductSweep(scan, cutIndex, 'RAW_VEL'))) {
+        const message = `Scan ${scan.scanId} has no velocity in cut ${cutIndex}`;
+        throw new ApiError(404, { code: 'not-found', message });
+      }
+      const frames = await analysis.getRotation(scan, cutIndex);
+      reply.header('cache-control', `${cacheScope}, max-age=31536000, immutable`);
+      return { frames };
+    },
+  );
+
+  app.get(
+    '/sites/:siteId/scans/:scanId/:revision/storm-motion',
+    {
+      schema: {
+        summary: 'The default storm motion of one volume, and its source',
+        params: revisionParamsSchema,
+        response: { 200: scanStormMotionSchema, default: apiErrorSchema },
+      },
+    },
+    async (request, reply) => {
+      const { isLive, cacheScope } = await radar.authorizeScan(request);
+      const motion = await getStormMotion({ ...request.params, isLive });
+      reply.header('cache-control', `${cacheScope}, max-age=60`);
+      return { motion };
+    },
+  );
+
+  app.get(
+    '/sites/:siteId/scans/:scanId/:revision/melting-layer',
+    {
+      schema: {
+        summary: 'The melting layer that the classes of one volume assume',
+        params: revisionParamsSchema,
+        response: { 200: meltingLayerSchema, default: apiErrorSchema },
+      },
+    },
+    async (request, reply) => {
+      const { isLive, cacheScope } = await radar.authorizeScan(request);
+      const meltingLayer = await analysis.getMeltingLayer({ ...request.params, isLive });
+      reply.header('cache-control', `${cacheScope}, max-age=60`);
+      return meltingLayer;
+    },
+  );
+}
