@@ -33,10 +33,17 @@ export const scanDetailSchema = z.object({
   revision: z.string(),
   vcp: z.number().nullable(),
   cuts: z.array(cutSummarySchema),
+  /** Present only while the volume is being scanned. A later cut may still gain products. */
+  completeCutCount: z.int().nonnegative().optional(),
   /** Parts of the source file that could not be read. */
   problems: z.array(z.object({ code: z.string(), message: z.string() })),
 });
 export type ScanDetail = z.infer<typeof scanDetailSchema>;
+
+/** How many cuts, counted from the first, will never change. */
+export function getCompleteCutCount(detail: ScanDetail): number {
+  return detail.completeCutCount ?? detail.cuts.length;
+}
 
 export const scanSummarySchema = scanDetailSchema
   .pick({
