@@ -61,10 +61,9 @@ async function createTouchScreen(page: Page) {
     return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   };
   return {
-    sendTouch,
-    /** Puts the fingers down and moves them, as `progress` goes from 0 to 1. */
+    pressFingers: (points: Point[]) => sendTouch('touchStart', points),
+    /** Moves the fingers in steps, as `progress` goes from 0 to 1. */
     async moveFingers(getPoints: (progress: number) => Point[]) {
-      await sendTouch('touchStart', getPoints(0));
       for (let index = 1; index <= MOVE_COUNT; index++) {
         await sendTouch('touchMove', getPoints(index / MOVE_COUNT));
       }
@@ -77,6 +76,7 @@ test('the map follows a finger and coasts on after it lifts', async ({ page }) =
   const dot = await openMap(page);
   const touchScreen = await createTouchScreen(page);
 
+  await touchScreen.pressFingers([{ x: 100, y: 500 }]);
   await touchScreen.moveFingers((progress) => [{ x: 100, y: 500 - 96 * progress }]);
   await expectDotNear(page, { x: dot.x, y: dot.y - 96 }, GESTURE_TOLERANCE);
   await touchScreen.liftFingers();
@@ -90,11 +90,12 @@ test('a pinch zooms about the point between the fingers', async ({ page }) => {
   const focus = { x: dot.x + 20, y: dot.y + 50 };
   const getFingers = (radius: number) =>
     [-radius, radius].map((dy) => ({ x: focus.x, y: focus.y + dy }));
+  await touchScreen.pressFingers(getFingers(40));
   await touchScreen.moveFingers((progress) => getFingers(40 + 36 * progress));
   await expect.poll(async () => (await findPositionDot(page)).y).toBeLessThan(dot.y - 5);
   const start = await findPositionDot(page);
 
-  await touchScreen.sendTouch('touchMove', getFingers(2 * 76));
+  await touchScreen.moveFingers((progress) => getFingers(76 * (1 + progress)));
 
   await expectDotNear(
     page,

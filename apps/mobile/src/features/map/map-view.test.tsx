@@ -1,6 +1,7 @@
 // The Jest set-up also fails these tests if a worklet of the map calls a plain function.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderWithProviders } from '../../../test/render-app';
 import type { CameraController } from './camera-controller';
@@ -10,16 +11,20 @@ import { useMapCamera } from './use-map-camera';
 const CAMERA = { lat: 35.3, lon: -97.5, zoom: 8 };
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 400, height: 600 } } };
 
-function TestMap({ onMount, onSettled }) {
+function TestMap({ onMount, onSettled, onLongPress }) {
   const camera = useMapCamera(CAMERA, onSettled);
   useEffect(() => void onMount(camera), [camera, onMount]);
-  return <MapView camera={camera} accessibilityLabel="Map" testID="map" />;
+  return (
+    <MapView camera={camera} accessibilityLabel="Map" testID="map" onLongPress={onLongPress} />
+  );
 }
 
-async function renderMap() {
+async function renderMap(onLongPress?: () => void) {
   const onMount = jest.fn();
   const onSettled = jest.fn();
-  await renderWithProviders(<TestMap onMount={onMount} onSettled={onSettled} />);
+  await renderWithProviders(
+    <TestMap onMount={onMount} onSettled={onSettled} onLongPress={onLongPress} />,
+  );
   const camera: CameraController = onMount.mock.calls[0][0];
   return {
     camera,
@@ -59,4 +64,16 @@ test('jumpTo interrupts an animation', async () => {
 
   await waitForCamera({ ...CAMERA, zoom: 6 });
   expect(camera.state.transition.get()).toBeNull();
+});
+
+test('a long press reports the position under the finger', async () => {
+  const onLongPress = jest.fn();
+  const { layOutMap } = await renderMap(onLongPress);
+  await layOutMap();
+
+  fireGestureHandler(getByGestureTestId('map-long-press'), [{ x: 300, y: 300 }]);
+
+  // At zoom 8 the world is 131,072 points wide, so 100 points span 0.2747°.
+  const position = { lat: expect.closeTo(35.3, 3), lon: expect.closeTo(-97.2253, 3) };
+  await waitFor(() => expect(onLongPress).toHaveBeenCalledWith({ position }));
 });

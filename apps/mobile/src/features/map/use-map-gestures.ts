@@ -116,6 +116,7 @@ function createGestureConfigs(state: CameraState, viewport: Size, onPress: Press
     },
   };
   const longPress: LongPressGestureConfig = {
+    testID: 'map-long-press',
     maxDistance: TOUCH_SLOP,
     onActivate: (event) => {
       'worklet';
