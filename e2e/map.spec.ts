@@ -1,16 +1,14 @@
 // Gestures are checked by where they move the own-position dot in a screenshot.
 import type { Page } from '@playwright/test';
+import { getDefaultCamera } from '@tornado/model/radar-view';
+import { projectToScreen, type Point } from '@tornado/render/camera';
 import { PNG } from 'pngjs';
 
 import { expect, test } from './support/fixtures.ts';
 import { getRadarPage } from './support/radar-page.ts';
 
-interface Point {
-  x: number;
-  y: number;
-}
-
 const MOORE = { lat: 35.34, lon: -97.49 };
+const KVNX = { lat: 36.741, lon: -98.128 };
 /** Matching it exactly also shows that the canvas is in sRGB, like the legend. */
 const DOT_COLOR = 0x3d8bff;
 const FRAME_SECONDS = 1 / 60;
@@ -37,7 +35,7 @@ async function expectDotNear(page: Page, expected: Point, tolerance: number) {
     const dot = await findPositionDot(page);
     return Math.hypot(dot.x - expected.x, dot.y - expected.y);
   };
-  await expect.poll(measureDistance, { timeout: 10_000 }).toBeLessThan(tolerance);
+  await expect.poll(measureDistance).toBeLessThan(tolerance);
 }
 
 /** Opens the map without radar data, which is slow in software rendering. Returns the dot. */
@@ -127,4 +125,17 @@ test('an arrow key pans the focused map', async ({ page }) => {
   await getRadarPage(page).map.getByRole('img').press('ArrowLeft');
 
   await expectDotNear(page, { x: dot.x + 64, y: dot.y }, 3);
+});
+
+test('a tap on a site marker selects that radar', async ({ page }) => {
+  const dot = await openMap(page);
+  await page.mouse.move(dot.x + 40, dot.y);
+  await page.mouse.wheel(0, 240);
+  await expectDotNear(page, { x: dot.x + 20, y: dot.y }, 3);
+  const camera = { ...MOORE, zoom: getDefaultCamera(MOORE).zoom - 1 };
+  const offset = projectToScreen(KVNX, camera, { width: 0, height: 0 });
+
+  await page.touchscreen.tap(dot.x + 20 + offset.x, dot.y + offset.y);
+
+  await expect(getRadarPage(page).sitePill).toContainText('KVNX');
 });

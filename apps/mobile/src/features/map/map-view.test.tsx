@@ -1,6 +1,7 @@
 // The Jest set-up also fails these tests if a worklet of the map calls a plain function.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderWithProviders } from '../../../test/render-app';
@@ -71,7 +72,9 @@ test('a long press reports the position under the finger', async () => {
   const { layOutMap } = await renderMap(onLongPress);
   await layOutMap();
 
-  fireGestureHandler(getByGestureTestId('map-long-press'), [{ x: 300, y: 300 }]);
+  fireGestureHandler(getByGestureTestId('map-long-press'), [
+    { state: State.ACTIVE, x: 300, y: 300 },
+  ]);
 
   // At zoom 8 the world is 131,072 points wide, so 100 points span 0.2747°.
   const position = { lat: expect.closeTo(35.3, 3), lon: expect.closeTo(-97.2253, 3) };
