@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { ColorTable } from './color-table.ts';
+import { HYDROMETEOR_CLASSES, type HydrometeorClass } from './hydrometeor.ts';
 import type { Product } from './product.ts';
 import { MPS_PER_KNOT } from './units.ts';
 
@@ -9,7 +10,8 @@ export const colorSetSchema = z.enum(['default', 'classic']);
 export type ColorSet = z.infer<typeof colorSetSchema>;
 
 type ColorScheme = 'dark' | 'light';
-type ProductTables = Record<Product, ColorTable>;
+/** Storm-relative velocity uses the table of velocity. */
+type ProductTables = Record<Exclude<Product, 'SRV'>, ColorTable>;
 
 const RANGE_FOLDED_COLOR = '#7A5C99B3';
 
@@ -24,6 +26,18 @@ function createTable(stopList: string, unitScale = 1): ColorTable {
 
 function createReflectivityTable(stopList: string, bandStepDbz: number): ColorTable {
   return { ...createTable(stopList), bandStep: bandStepDbz, extendsBelow: false };
+}
+
+/** One flat band around the value of each class. Colours are RRGGBB. */
+function createClassTable(colors: Record<HydrometeorClass, string>): ColorTable {
+  const stops = Object.entries(HYDROMETEOR_CLASSES).flatMap(([name, { value }]) => {
+    const color = `#${colors[name as HydrometeorClass]}FF`;
+    return [
+      { value: value - 0.5, color },
+      { value: value + 0.5, color },
+    ];
+  });
+  return { stops, extendsBelow: false, rangeFoldedColor: RANGE_FOLDED_COLOR };
 }
 
 const DEFAULT_DARK: ProductTables = {
@@ -48,6 +62,23 @@ const DEFAULT_DARK: ProductTables = {
   CC: createTable(
     '0.2 F1EDFF, 0.5 A99BFF, 0.7 5B78F0, 0.8 2FA3C4, 0.9 5E9A78, 0.95 77734A, 0.98 544238, 1 3A2F33',
   ),
+  KDP: createTable(
+    '-1 1B1F2B, 0 2C3949, 0.5 2B6CA3, 1 2FA3A8, 2 7CC467, 3 F2DC55, 4 F59B3C, 5 DE4436, 7 FBD9FA',
+  ),
+  HCA: createClassTable({
+    unknown: '7A8494',
+    clutter: '5C5044',
+    biological: '364152',
+    iceCrystals: '7FB5BD',
+    drySnow: '4596D6',
+    wetSnow: '2F52C4',
+    rain: '1F8560',
+    bigDrops: 'E3D95A',
+    graupel: 'B98A6A',
+    heavyRain: '6BD66B',
+    hail: 'EA4B30',
+    possibleDebris: 'C4BAFF',
+  }),
 };
 
 /** The same hues, with unremarkable values fading toward the light page instead of the dark one. */
@@ -73,6 +104,23 @@ const DEFAULT_LIGHT: ProductTables = {
   CC: createTable(
     '0.2 2A1470, 0.5 5A3FD6, 0.7 4A74F0, 0.8 35ACCB, 0.9 86C29C, 0.95 CFCB94, 0.98 DCC7AE, 1 D3C2BC',
   ),
+  KDP: createTable(
+    '-1 B9BFCA, 0 DDE2E6, 0.5 8FB8E0, 1 45B0B5, 2 7CC467, 3 F2DC55, 4 F59B3C, 5 DE4436, 7 64155E',
+  ),
+  HCA: createClassTable({
+    unknown: '8B93A0',
+    clutter: '7A6C5D',
+    biological: 'D0D4DA',
+    iceCrystals: 'A5D6DE',
+    drySnow: '66AEE6',
+    wetSnow: '1F66B0',
+    rain: '7CC79A',
+    bigDrops: 'E8D23F',
+    graupel: 'C4936B',
+    heavyRain: '1A8547',
+    hail: 'E0402A',
+    possibleDebris: '5A2FD6',
+  }),
 };
 
 /** The conventional colours: green toward the radar and red away. The same in both themes. */
@@ -100,6 +148,23 @@ const CLASSIC: ProductTables = {
     `0.2 9A9AA6, 0.45 1A1A96, 0.65 1414E6, 0.75 8282DC, 0.8 55F055, 0.85 87CD0A, 0.9 FFE600,
      0.95 FF8200, 0.97 E60A00, 0.99 A00028, 1 96196E, 1.05 FFB4D7`,
   ),
+  KDP: createTable(
+    '-1 4B4B4B, 0 767676, 0.5 7A1428, 1 C8506E, 1.5 A07AC8, 2 64F0F0, 3 14C814, 4 FFF000, 5 FF8214, 7 FFD2A0',
+  ),
+  HCA: createClassTable({
+    unknown: '8C1EB4',
+    clutter: '6E6E6E',
+    biological: 'A0A0A0',
+    iceCrystals: 'FFB0B0',
+    drySnow: '00E6E6',
+    wetSnow: '0090FF',
+    rain: '00E68C',
+    bigDrops: 'D0D060',
+    graupel: 'D28484',
+    heavyRain: '00A000',
+    hail: 'FF0000',
+    possibleDebris: 'FF3CFF',
+  }),
 };
 
 const COLOR_SETS: Record<ColorSet, Record<ColorScheme, ProductTables>> = {
@@ -113,5 +178,5 @@ export function getColorTable(
   colorSet: ColorSet,
   scheme: ColorScheme,
 ): ColorTable {
-  return COLOR_SETS[colorSet][scheme][product];
+  return COLOR_SETS[colorSet][scheme][product === 'SRV' ? 'VEL' : product];
 }

@@ -17,13 +17,14 @@ export const patchProductSchema = z.enum([
 ]);
 export type PatchProduct = z.infer<typeof patchProductSchema>;
 
-/** Products that a user can select. */
-export const productSchema = z.enum(['REF', 'VEL', 'SW', 'ZDR', 'CC']);
+/** Products that a user can select. SRV is storm-relative velocity, in m/s. */
+export const productSchema = z.enum(['REF', 'VEL', 'SRV', 'SW', 'ZDR', 'CC', 'KDP', 'HCA']);
 export type Product = z.infer<typeof productSchema>;
 
-/** The patch from which the shader draws `product`. */
-export function getPatchProduct(product: Product): PatchProduct {
-  return product;
+/** The patch from which the shader draws `product`. SRV is always dealiased. */
+export function getPatchProduct(product: Product, isDealiased = true): PatchProduct {
+  if (product === 'SRV') return 'VEL';
+  return product === 'VEL' && !isDealiased ? 'RAW_VEL' : product;
 }
 
 /** Whether `product` is mostly noise where reflectivity is low, and so is drawn dimmed there. */

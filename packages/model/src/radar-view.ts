@@ -4,6 +4,7 @@ import { colorSetSchema } from './color-tables.ts';
 import { latLonSchema, type LatLon } from './geo.ts';
 import { productSchema, type Product } from './product.ts';
 import { siteIdSchema, type RadarSite } from './site.ts';
+import { stormMotionSchema } from './storm-motion.ts';
 
 /** Below every scan plan, so that the nearest tilt is always a volume's lowest. */
 export const LOWEST_TILT_DEG = -1;
@@ -21,12 +22,21 @@ export const radarViewSchema = z.object({
   /** The selected sweep's time, or `live` to follow the newest sweep. */
   frameTimeMs: z.union([z.number(), z.literal('live')]),
   product: productSchema,
+  /** The product of the lower pane; null with one pane. */
+  secondProduct: productSchema.nullable(),
   /** The nearest tilt that the volume has is shown. */
   tiltDeg: z.number().min(LOWEST_TILT_DEG).max(90),
   camera: mapCameraSchema,
   /** Applies to reflectivity; other products always show raw gates. */
   isSmoothed: z.boolean(),
   colorSet: colorSetSchema,
+  /** False shows the velocity product as measured, with its folds. */
+  isDealiased: z.boolean(),
+  /** Set by the user. Null uses each scan's default motion. */
+  stormMotion: stormMotionSchema.nullable(),
+  showsCouplets: z.boolean(),
+  showsOfficialMarkers: z.boolean(),
+  showsStormTracks: z.boolean(),
 });
 export type RadarView = z.infer<typeof radarViewSchema>;
 
@@ -41,14 +51,20 @@ export function createRadarView(site: RadarSite, center: LatLon = site): RadarVi
     siteId: site.id,
     frameTimeMs: 'live',
     product: 'REF',
+    secondProduct: null,
     tiltDeg: LOWEST_TILT_DEG,
     camera: getDefaultCamera(center),
     isSmoothed: true,
     colorSet: 'default',
+    isDealiased: true,
+    stormMotion: null,
+    showsCouplets: false,
+    showsOfficialMarkers: true,
+    showsStormTracks: true,
   };
 }
 
 /** The product of each pane. All panes share the view's camera, frame and tilt. */
 export function getPaneProducts(view: RadarView): Product[] {
-  return [view.product];
+  return view.secondProduct ? [view.product, view.secondProduct] : [view.product];
 }

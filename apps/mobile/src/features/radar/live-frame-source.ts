@@ -21,5 +21,8 @@ export function createLiveFrameSource(api: ApiClient): FrameSource {
       const options = { signal, isAnonymous: true };
       return decodePatch(await api.requestBytes(getPatchPath(address), options));
     },
+    fetchAnalysis(path, schema, signal) {
+      return api.requestJson(path, schema, { signal, isAnonymous: true });
+    },
   };
 }

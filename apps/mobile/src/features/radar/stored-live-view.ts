@@ -14,14 +14,18 @@ export const STORED_LIVE_VIEW: StoredValue<RadarView | null> = {
   defaultValue: null,
 };
 
-/** Stores the viewer's view as it changes, except for its time: a launch always starts live. */
+/** Stores the viewer's view as it changes, except for its time and storm motion, which expire. */
 export function useLiveViewPersistence(): void {
   const { keyValueStore } = useServices();
   const { viewerStore } = useViewerSession();
 
   useEffect(() => {
     const storeView = () => {
-      const view: RadarView = { ...viewerStore.getState().view, frameTimeMs: 'live' };
+      const view: RadarView = {
+        ...viewerStore.getState().view,
+        frameTimeMs: 'live',
+        stormMotion: null,
+      };
       if (shallow(view, keyValueStore.getValue(STORED_LIVE_VIEW))) return;
       // A failed write costs only the restored view, which is no reason to interrupt the radar.
       keyValueStore.setValue(STORED_LIVE_VIEW, view).catch(() => undefined);

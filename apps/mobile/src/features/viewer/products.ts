@@ -32,6 +32,14 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
     fractionDigits: 0,
     isDualPol: false,
   },
+  SRV: {
+    name: 'Storm-relative velocity',
+    shortName: 'Storm-relative',
+    description: 'Wind minus storm motion, to show rotation',
+    unit: 'velocity',
+    fractionDigits: 0,
+    isDualPol: false,
+  },
   SW: {
     name: 'Spectrum width',
     shortName: 'Spectrum width',
@@ -54,6 +62,22 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
     description: 'High in rain, low in possible debris',
     unit: '',
     fractionDigits: 2,
+    isDualPol: true,
+  },
+  KDP: {
+    name: 'Specific differential phase (KDP)',
+    shortName: 'KDP',
+    description: 'How much liquid rain, even among hail',
+    unit: '°/km',
+    fractionDigits: 1,
+    isDualPol: true,
+  },
+  HCA: {
+    name: 'Hydrometeor classification',
+    shortName: 'Classification',
+    description: 'Rain, hail, snow or possible debris',
+    unit: '',
+    fractionDigits: 0,
     isDualPol: true,
   },
 };

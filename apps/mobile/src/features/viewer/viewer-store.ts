@@ -44,7 +44,11 @@ export function createViewerStore(initialView: RadarView, viewport: Size): Viewe
     },
     selectSite: (site, camera = getDefaultCamera(site)) => {
       const changes = { siteId: site.id, frameTimeMs: 'live', tiltDeg: LOWEST_TILT_DEG } as const;
-      set({ view: { ...get().view, ...changes, camera }, site, isPlaying: false });
+      set({
+        view: { ...get().view, ...changes, camera, stormMotion: null },
+        site,
+        isPlaying: false,
+      });
     },
   }));
 }

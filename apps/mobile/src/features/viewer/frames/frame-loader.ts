@@ -113,7 +113,7 @@ export class FrameLoader {
 
   private getStatus(view: RadarView, frame: Frame, firstRegion: PatchRegion): FrameStatus {
     const { cache, catalog, queue } = this;
-    const sweep = getSweepAddress(view.siteId, frame, view.product);
+    const sweep = getSweepAddress(view, frame, view.product);
     if (sweep && (cache.hasRegion(sweep, 'overview') || cache.hasRegion(sweep, firstRegion))) {
       return 'loaded';
     }
@@ -145,7 +145,7 @@ export class FrameLoader {
 
   private listPatchDownloads(view: RadarView, frame: Frame, region: PatchRegion): Download[] {
     return listRequiredProducts(view, region).flatMap((product) => {
-      const sweep = getSweepAddress(view.siteId, frame, product);
+      const sweep = getSweepAddress(view, frame, product);
       if (!sweep || this.cache.hasRegion(sweep, region)) return [];
       const address = { ...sweep, region: formatPatchRegion(region) };
       const run = async (signal: AbortSignal) => {

@@ -1,5 +1,6 @@
 import type { Patch } from '@tornado/model/patch';
 import type { PatchAddress, ScanDetail, ScanList, ScanSummary } from '@tornado/model/radar-api';
+import type { z } from 'zod';
 
 /** A volume scan. Its cuts are unknown until `detail` has loaded. */
 export type Scan = ScanSummary;
@@ -14,4 +15,6 @@ export interface FrameSource {
   /** An unreadable scan has no cuts. */
   fetchScanDetail(siteId: string, scan: Scan, signal: AbortSignal): Promise<ScanDetail>;
   fetchPatch(address: PatchAddress, signal: AbortSignal): Promise<Patch>;
+  /** Fetches JSON about one scan, such as its rotation. `path` is under `/sites/:siteId/scans/:scanId`. */
+  fetchAnalysis<Value>(path: string, schema: z.ZodType<Value>, signal: AbortSignal): Promise<Value>;
 }

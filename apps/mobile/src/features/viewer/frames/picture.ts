@@ -8,12 +8,12 @@ import { findCut, type Frame } from './timeline';
 
 /** Null if the frame's cut is not known yet, or is known to lack `product`. */
 export function getSweepAddress(
-  siteId: string,
+  { siteId, isDealiased }: Pick<RadarView, 'siteId' | 'isDealiased'>,
   frame: Frame,
   product: Product,
 ): SweepAddress | null {
   const { scan, cutIndex } = frame;
-  const patchProduct = getPatchProduct(product);
+  const patchProduct = getPatchProduct(product, isDealiased);
   const cut = findCut(frame);
   if (cutIndex === null || (cut && !(patchProduct in cut.sweepTimesMs))) return null;
   return { siteId, scanId: scan.scanId, revision: scan.revision, cutIndex, product: patchProduct };
@@ -30,7 +30,7 @@ export function buildPicture(
   previous: Picture | null,
 ): Picture | null {
   const getPatches = (product: Product) => {
-    const sweep = getSweepAddress(view.siteId, frame, product);
+    const sweep = getSweepAddress(view, frame, product);
     return sweep ? cache.getPatches(sweep) : [];
   };
   const products = getPaneProducts(view);
@@ -41,7 +41,7 @@ export function buildPicture(
   if (!patch) return null;
 
   // A mask hides whatever it does not cover, so a window cannot serve as one.
-  const maskSweep = products.some(isDimmedInWeakEcho) && getSweepAddress(view.siteId, frame, 'REF');
+  const maskSweep = products.some(isDimmedInWeakEcho) && getSweepAddress(view, frame, 'REF');
   const hasMask = maskSweep && cache.hasRegion(maskSweep, 'overview');
   const picture = {
     frame,
