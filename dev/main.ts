@@ -46,6 +46,8 @@ async function runUntilStopped(options: DevOptions): Promise<number> {
         : systemClock,
     hasLiveWeather: weatherSource.kind === 'live',
     storeAddress: { host: ALL_INTERFACES, port: ports.store },
+    pushAddress: { host: ALL_INTERFACES, port: ports.push },
+    onPush: ({ title, body }) => console.log(`\nPush: ${title}\n${body}`),
     onMail: ({ recipient, text }) => console.log(`\nMail to ${recipient}:\n${text}`),
   });
   cleanup.defer(backend.stop);

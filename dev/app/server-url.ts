@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 const DEFAULT_SERVER_PORT = '8080';
 const DEFAULT_STORE_PORT = '8083';
+const DEFAULT_PUSH_PORT = '8084';
 
 /** The test web server names its backend in the page, so one build serves backends on any port. */
 function getUrlFromPage(name: string): string | undefined {
@@ -27,4 +28,9 @@ export function getServerUrl(): string {
 export function getStoreUrl(): string {
   const port = String(process.env.EXPO_PUBLIC_STORE_PORT ?? DEFAULT_STORE_PORT);
   return getUrlFromPage('store-url') ?? `http://${getBundlerHostname()}:${port}`;
+}
+
+export function getPushUrl(): string {
+  const port = String(process.env.EXPO_PUBLIC_PUSH_PORT ?? DEFAULT_PUSH_PORT);
+  return getUrlFromPage('push-url') ?? `http://${getBundlerHostname()}:${port}`;
 }

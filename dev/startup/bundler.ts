@@ -26,6 +26,7 @@ export function startBundler({ weatherSource, ports }: DevOptions, lanHostname: 
         REACT_NATIVE_PACKAGER_HOSTNAME: lanHostname,
         EXPO_PUBLIC_SERVER_PORT: String(ports.api),
         EXPO_PUBLIC_STORE_PORT: String(ports.store),
+        EXPO_PUBLIC_PUSH_PORT: String(ports.push),
         EXPO_PUBLIC_WEATHER_SOURCE: weatherSource.kind,
       },
     },

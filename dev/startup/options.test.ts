@@ -2,10 +2,10 @@ import { expect, it } from 'vitest';
 
 import { parseDevOptions } from './options.ts';
 
-it('defaults to stand-in weather on ports 8080 to 8082', () => {
+it('defaults to stand-in weather on ports 8080 to 8084', () => {
   expect(parseDevOptions([], {})).toEqual({
     weatherSource: { kind: 'stand-in' },
-    ports: { api: 8080, app: 8081, tiles: 8082, store: 8083 },
+    ports: { api: 8080, app: 8081, tiles: 8082, store: 8083, push: 8084 },
   });
 });
 

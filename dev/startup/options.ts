@@ -6,7 +6,7 @@ import { StartupError } from './startup-error.ts';
 
 const DEFAULT_API_PORT = 8080;
 
-const portSchema = z.coerce.number().int().min(1).max(65_532).default(DEFAULT_API_PORT);
+const portSchema = z.coerce.number().int().min(1).max(65_531).default(DEFAULT_API_PORT);
 /** The zone is required: without one, the time would be read in the machine's zone. */
 const timeSchema = z.iso
   .datetime({ offset: true })
@@ -17,7 +17,7 @@ export type WeatherSource =
 
 export interface DevOptions {
   weatherSource: WeatherSource;
-  ports: { api: number; app: number; tiles: number; store: number };
+  ports: { api: number; app: number; tiles: number; store: number; push: number };
 }
 
 export function parseDevOptions(args: string[], environment: { PORT?: string }): DevOptions {
@@ -27,7 +27,13 @@ export function parseDevOptions(args: string[], environment: { PORT?: string }):
   }
   return {
     weatherSource: parseWeatherSource(args),
-    ports: { api: port.data, app: port.data + 1, tiles: port.data + 2, store: port.data + 3 },
+    ports: {
+      api: port.data,
+      app: port.data + 1,
+      tiles: port.data + 2,
+      store: port.data + 3,
+      push: port.data + 4,
+    },
   };
 }
 

@@ -47,7 +47,11 @@ export const test = baseTest.extend<Options & Fixtures>({
     await backend.stop();
   },
   baseURL: async ({ backend }, use) => {
-    const webServer = await startWebServer(backend.url, backend.accounts.storeUrl);
+    const webServer = await startWebServer(
+      backend.url,
+      backend.accounts.storeUrl,
+      backend.push.url,
+    );
     await use(webServer.url);
     await webServer.stop();
   },

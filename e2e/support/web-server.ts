@@ -6,13 +6,14 @@ import Fastify from 'fastify';
 
 import { WEB_BUILD_DIRECTORY } from './web-build.ts';
 
-/** Serves the web build on a free port, with its page pointing at a backend and its store. */
-export async function startWebServer(serverUrl: string, storeUrl = serverUrl) {
+/** Serves the web build on a free port, with its page pointing at a backend and its stand-ins. */
+export async function startWebServer(serverUrl: string, storeUrl = serverUrl, pushUrl = serverUrl) {
   const builtHtml = await readFile(path.join(WEB_BUILD_DIRECTORY, 'index.html'), 'utf8');
-  const html = builtHtml.replace(
-    '</head>',
-    `<meta name="server-url" content="${serverUrl}"><meta name="store-url" content="${storeUrl}"></head>`,
+  const urlsByName = { 'server-url': serverUrl, 'store-url': storeUrl, 'push-url': pushUrl };
+  const metaTags = Object.entries(urlsByName).map(
+    ([name, url]) => `<meta name="${name}" content="${url}">`,
   );
+  const html = builtHtml.replace('</head>', `${metaTags.join('')}</head>`);
 
   const app = Fastify({ forceCloseConnections: true });
   await app.register(fastifyStatic, { root: WEB_BUILD_DIRECTORY, index: false });

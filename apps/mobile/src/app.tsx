@@ -5,6 +5,7 @@ import { useSessionRefresh } from './features/account/use-session-refresh';
 import { useDiagnostics } from './features/diagnostics/use-diagnostics';
 import { usePaywallOnRefusal } from './features/paywall/use-open-paywall';
 import { usePurchaseSynchronization } from './features/paywall/use-purchase-synchronization';
+import { usePushSubscription } from './features/places/use-push-subscription';
 import { RootStack } from './navigation/root-stack';
 import { createQueryClient } from './services/query-client';
 import type { Services } from './services/services';
@@ -17,6 +18,7 @@ function AppEffects() {
   usePaywallOnRefusal();
   usePurchaseSynchronization();
   useDiagnostics();
+  usePushSubscription();
   return null;
 }
 

@@ -1,8 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { WarningLink } from '@tornado/model/places';
 import type { Tier } from '@tornado/model/tiers';
 
 export type TabParamList = {
-  Radar: undefined;
+  Radar: { warningLink?: WarningLink } | undefined;
   Settings: undefined;
 };
 

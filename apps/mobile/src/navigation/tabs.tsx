@@ -7,6 +7,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useNotificationTaps } from '../features/places/use-notification-taps';
 import { RadarScreen } from '../features/radar/radar-screen';
 import { ErrorBoundary } from '../ui/error-boundary';
 import { Icon } from '../ui/icon';
@@ -45,6 +46,7 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
 }
 
 export function Tabs() {
+  useNotificationTaps();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator

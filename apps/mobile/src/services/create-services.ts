@@ -12,6 +12,7 @@ import { createInstallIdentity } from './install';
 import { createKeyValueStore } from './key-value-store';
 import { location } from './location';
 import { network } from './network';
+import { createNotificationService } from './notifications';
 import { createPlatformStore } from './platform-store';
 import { createSecureStorage } from './secure-storage';
 import { createServerSession } from './server-session';
@@ -46,5 +47,6 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
     store: createPlatformStore(),
     tierRefusals,
     haptics,
+    notifications: createNotificationService(),
   };
 }

@@ -10,6 +10,7 @@ import type { Haptics } from './haptics';
 import type { InstallIdentity } from './install';
 import type { KeyValueStore } from './key-value-store';
 import type { LocationService } from './location';
+import type { NotificationService } from './notification-service';
 import type { SessionService } from './session';
 import type { StatusSource } from './status-source';
 import type { Store } from './store';
@@ -34,6 +35,8 @@ export interface Services {
   tierRefusals: Emitter<Feature>;
   /** Absent in browsers. */
   haptics?: Haptics;
+  /** Absent in browsers. */
+  notifications?: NotificationService;
   /** Present when the weather is not real. It is shown on every screen and belongs in exports. */
   dataLabel?: string;
 }

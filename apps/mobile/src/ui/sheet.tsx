@@ -36,6 +36,8 @@ interface SheetProps {
    * and leaves scrolling to a `SheetList` child.
    */
   layout?: 'content' | 'list';
+  /** Leaves the screen behind undimmed, for a sheet that describes what is shown there. */
+  isBackdropClear?: boolean;
   children: ReactNode;
 }
 
@@ -73,6 +75,7 @@ function SheetSurface({
   subtitle,
   header,
   layout = 'content',
+  isBackdropClear,
   children,
 }: SheetProps) {
   const styles = useStyles();
@@ -125,7 +128,7 @@ function SheetSurface({
       accessibilityRole={null}
       accessibilityLabel={null}
       animationConfigs={ANIMATION}
-      backdropComponent={Backdrop}
+      backdropComponent={isBackdropClear ? ClearBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={null}
       enableDynamicSizing={layout === 'content'}
@@ -175,6 +178,11 @@ export function SheetList<Item>(props: FlatListProps<Item>) {
   );
 }
 
+function ClearBackdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return <Backdrop {...props} style={[props.style, styles.clearBackdrop]} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps) {
   const styles = useStyles();
   return (
@@ -183,7 +191,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      style={[props.style, styles.backdrop]}
+      style={[styles.backdrop, props.style]}
     />
   );
 }
@@ -199,6 +207,7 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
+  clearBackdrop: { backgroundColor: 'transparent' },
   background: { ...TOP_CORNERS, backgroundColor: colors.surface, pointerEvents: 'none' },
   dialog: { ...TOP_CORNERS, flex: 1, overflow: 'hidden' },
   top: { backgroundColor: colors.surface },

@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 
 import { Viewer } from '../viewer/viewer';
+import { useLiveWarningSource } from '../warnings/use-live-warning-source';
+import { useWarningFeatures } from '../warnings/use-warning-features';
+import { WarningLinkHandler } from '../warnings/warning-link-handler';
 import { LiveSitePill } from './live-site-pill';
 import { LocateButton } from './locate-button';
 import { useLiveViewPersistence } from './stored-live-view';
@@ -10,6 +13,19 @@ import { useSiteLayer } from './use-site-layer';
 export function LiveViewer() {
   useLiveViewPersistence();
   const siteLayer = useSiteLayer();
-  const layers = useMemo(() => [siteLayer], [siteLayer]);
-  return <Viewer title={<LiveSitePill />} layers={layers} mapButtons={<LocateButton />} />;
+  const warningSource = useLiveWarningSource();
+  const warnings = useWarningFeatures(warningSource);
+  const layers = useMemo(() => [...warnings.layers, siteLayer], [warnings.layers, siteLayer]);
+  return (
+    <>
+      <Viewer
+        title={<LiveSitePill />}
+        banner={warnings.banner}
+        layers={layers}
+        layerOptions={warnings.layerOptions}
+        mapButtons={<LocateButton />}
+      />
+      <WarningLinkHandler feed={warningSource.warnings} selection={warnings.selection} />
+    </>
+  );
 }

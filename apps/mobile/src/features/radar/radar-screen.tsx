@@ -1,6 +1,10 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { createRadarView } from '@tornado/model/radar-view';
 import { useMemo, useState } from 'react';
 
+import type { TabParamList } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { findNearestSite } from '../sites/nearest-site';
 import { ViewerProvider } from '../viewer/viewer-provider';
 import { FirstSiteChooser } from './first-site-chooser';
 import { createLiveFrameSource } from './live-frame-source';
@@ -11,6 +15,11 @@ export function RadarScreen() {
   const { api, keyValueStore } = useServices();
   const source = useMemo(() => createLiveFrameSource(api), [api]);
   const [initialView, setInitialView] = useState(() => keyValueStore.getValue(STORED_LIVE_VIEW));
+
+  // A notification can be tapped before any radar has been chosen.
+  const warningLink = useRoute<RouteProp<TabParamList, 'Radar'>>().params?.warningLink;
+  const linkedSite = !initialView && warningLink && findNearestSite(warningLink);
+  if (linkedSite) setInitialView(createRadarView(linkedSite, warningLink));
 
   if (!initialView) return <FirstSiteChooser onChoose={setInitialView} />;
   return (

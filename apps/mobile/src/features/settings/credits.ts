@@ -5,6 +5,10 @@ export const CREDITS = [
     source:
       'NEXRAD and TDWR data from NOAA’s National Weather Service and the FAA, distributed by NSF Unidata.',
   },
+  {
+    subject: 'Warnings and storm reports',
+    source: 'NOAA’s National Weather Service, directly and through the Iowa Environmental Mesonet.',
+  },
   { subject: 'Roads and water', source: '© OpenStreetMap contributors, © OpenMapTiles.' },
   { subject: 'States and counties', source: 'US Census Bureau, through us-atlas.' },
   { subject: 'Towns', source: 'US Census Bureau gazetteer.' },

@@ -1,0 +1,50 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { Linking } from 'react-native';
+
+import { useStoredValue } from '../../services/use-stored-value';
+import { Banner } from '../../ui/banner';
+import { NOTIFIED_EVENTS } from './place-preferences';
+import { usePushSubscription } from './use-push-subscription';
+
+interface NotificationStatusProps {
+  /** Absent once the prompt has been tried. */
+  onRequestPermission: (() => void) | undefined;
+}
+
+/** Says that notifications are on only once the server has the current places. */
+export function NotificationStatus({ onRequestPermission }: NotificationStatusProps) {
+  const [events] = useStoredValue(NOTIFIED_EVENTS);
+  const { data: permission, isError, refetch } = usePushSubscription();
+
+  if (isError) {
+    return (
+      <Banner
+        tone="error"
+        message="Can’t confirm these places with the server, so you may not be notified."
+        action={{ label: 'Retry', onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (!permission) return <Banner message="Setting up notifications…" />;
+  if (permission !== 'granted') {
+    const action =
+      permission === 'undetermined' && onRequestPermission
+        ? { label: 'Turn on', onPress: onRequestPermission }
+        : { label: 'Open Settings', onPress: () => void Linking.openSettings() };
+    return (
+      <Banner
+        tone="caution"
+        icon={BellOff}
+        message="Notifications are off for this app."
+        action={action}
+      />
+    );
+  }
+  if (events.length === 0) {
+    return (
+      <Banner tone="caution" icon={BellOff} message="Every kind of notification is turned off." />
+    );
+  }
+  return <Banner icon={BellRing} message="Notifications are on for these places." />;
+}

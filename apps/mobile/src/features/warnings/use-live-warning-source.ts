@@ -1,0 +1,51 @@
+import { STORM_REPORTS_ENDPOINT } from '@tornado/model/storm-report';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
+import {
+  ACTIVE_WARNINGS_ENDPOINT,
+  WARNING_HISTORY_ENDPOINT,
+  WARNING_TEXT_PATH,
+  type Warning,
+} from '@tornado/model/warning';
+import { useEffect, useMemo } from 'react';
+
+import { useFeed } from '../feeds/use-feed';
+import { useFrameState, useViewerState } from '../viewer/viewer-context';
+import { useIsShowingNow } from './use-map-time';
+import type { WarningSource } from './warning-source';
+
+/** An unchanged response is about 80 bytes. */
+const WARNING_POLL_INTERVAL_MS = 10 * MS_PER_SECOND;
+
+function getTextPath({ textIds }: Warning): string {
+  return `${WARNING_TEXT_PATH}?ids=${textIds.join()}`;
+}
+
+/** Warnings in force load at once. The history and reports wait for the first radar picture. */
+export function useLiveWarningSource(): WarningSource {
+  const hasPicture = useFrameState((state) => state.picture !== null);
+  const isAwaitingPicture = useFrameState((state) => state.frames.length > 0) && !hasPicture;
+  const isPlaying = useViewerState((state) => state.isPlaying);
+  const needsHistory = !useIsShowingNow() || isPlaying;
+
+  const warnings = useFeed(ACTIVE_WARNINGS_ENDPOINT, { intervalMs: WARNING_POLL_INTERVAL_MS });
+  const reports = useFeed(STORM_REPORTS_ENDPOINT, {
+    intervalMs: MS_PER_MINUTE,
+    isEnabled: !isAwaitingPicture,
+  });
+  const { value: history, refetchValue: refetchHistory } = useFeed(WARNING_HISTORY_ENDPOINT, {
+    intervalMs: needsHistory && MS_PER_MINUTE,
+    isEnabled: hasPicture,
+  });
+
+  useEffect(() => {
+    if (needsHistory) void refetchHistory();
+  }, [needsHistory, refetchHistory]);
+
+  // A newly loaded radar is shown with warnings that are at least as new.
+  const { refetchValue: refetchWarnings } = warnings;
+  useEffect(() => {
+    if (hasPicture) void refetchWarnings();
+  }, [hasPicture, refetchWarnings]);
+
+  return useMemo(() => ({ warnings, history, reports, getTextPath }), [warnings, history, reports]);
+}

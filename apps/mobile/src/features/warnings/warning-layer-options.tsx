@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { useStoredValue } from '../../services/use-stored-value';
+import { ToggleRow } from '../../ui/toggle-row';
+import type { FeedFreshness } from '../feeds/feed-freshness';
+import { WARNING_LAYERS_PREFERENCE } from './layer-preferences';
+import type { WarningSource } from './warning-source';
+
+const LAYERS = [
+  {
+    key: 'warnings',
+    feed: 'warnings',
+    title: 'Warnings',
+    subtitle: 'Tornado, severe thunderstorm and flash flood',
+  },
+  {
+    key: 'watches',
+    feed: 'warnings',
+    title: 'Watches',
+    subtitle: 'Dashed outlines of the counties in each watch',
+  },
+  {
+    key: 'reports',
+    feed: 'reports',
+    title: 'Storm reports',
+    subtitle: 'Tornadoes, hail and wind in the last 3 hours',
+  },
+] as const;
+
+const PROBLEM_SUBTITLES: Partial<Record<FeedFreshness, string>> = {
+  stale: 'Stale: newer ones may be missing',
+  unavailable: 'Can’t be loaded right now',
+};
+
+export function WarningLayerOptions({ source }: { source: WarningSource }) {
+  const [layers, setLayers] = useStoredValue(WARNING_LAYERS_PREFERENCE);
+  return (
+    <View>
+      {LAYERS.map(({ key, feed, title, subtitle }) => (
+        <ToggleRow
+          key={key}
+          title={title}
+          subtitle={PROBLEM_SUBTITLES[source[feed].freshness] ?? subtitle}
+          isOn={layers[key]}
+          // After a failed write the choice still lasts until the app exits.
+          onChange={(isOn) => void setLayers({ ...layers, [key]: isOn }).catch(() => undefined)}
+        />
+      ))}
+    </View>
+  );
+}
