@@ -5,17 +5,18 @@ import { Linking } from 'react-native';
 import { useStoredValue } from '../../services/use-stored-value';
 import { Banner } from '../../ui/banner';
 import { NOTIFIED_EVENTS } from './place-preferences';
-import { usePushSubscription } from './use-push-subscription';
+import type { usePushSubscription } from './use-push-subscription';
 
 interface NotificationStatusProps {
+  subscription: ReturnType<typeof usePushSubscription>;
   /** Absent once the prompt has been tried. */
   onRequestPermission: (() => void) | undefined;
 }
 
 /** Says that notifications are on only once the server has the current places. */
-export function NotificationStatus({ onRequestPermission }: NotificationStatusProps) {
+export function NotificationStatus({ subscription, onRequestPermission }: NotificationStatusProps) {
   const [events] = useStoredValue(NOTIFIED_EVENTS);
-  const { data: permission, isError, refetch } = usePushSubscription();
+  const { data: permission, isError, refetch } = subscription;
 
   if (isError) {
     return (

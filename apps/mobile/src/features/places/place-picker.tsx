@@ -75,7 +75,7 @@ export function PlacePicker({ onSelect }: { onSelect: (place: SavedPlace) => voi
               title="No town found"
               message="Check the spelling, or try a town nearby."
             />
-          ) : null
+          ) : undefined
         }
         renderItem={({ item: place }) => (
           <ListRow icon={MapPin} title={place.name} hasDivider onPress={() => onSelect(place)} />

@@ -18,7 +18,7 @@ import { EventOptions } from './event-options';
 import { NotificationStatus } from './notification-status';
 import { PlacePicker } from './place-picker';
 import { NOTIFIED_EVENTS, SAVED_PLACES } from './place-preferences';
-import { usePermissionRequest } from './use-push-subscription';
+import { usePermissionRequest, usePushSubscription } from './use-push-subscription';
 
 const getPlaceKey = ({ lat, lon }: SavedPlace) => `${lat},${lon}`;
 
@@ -29,6 +29,7 @@ export function PlacesSection() {
   const [events, setEvents] = useStoredValue(NOTIFIED_EVENTS);
   const placeUpdate = useMutation({ mutationFn: setPlaces });
   const eventUpdate = useMutation({ mutationFn: setEvents });
+  const subscription = usePushSubscription();
   const permissionRequest = usePermissionRequest();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   if (!notifications) return null;
@@ -86,6 +87,7 @@ export function PlacesSection() {
       {places.length > 0 && (
         <>
           <NotificationStatus
+            subscription={subscription}
             onRequestPermission={
               permissionRequest.isIdle ? () => permissionRequest.mutate() : undefined
             }

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createRadarView } from '@tornado/model/radar-view';
+import { findSite } from '@tornado/model/sites';
+import { act } from 'react';
+
+import { renderApp } from '../../../test/render-app';
+import { createTestServices } from '../../../test/test-services';
+import { STORED_LIVE_VIEW } from '../radar/stored-live-view';
+
+const NOW_MS = Date.parse('2013-05-20T20:17Z');
+const MOORE_EMERGENCY = {
+  id: '2013-OUN-TO-W-0026',
+  event: 'tornadoWarning',
+  level: 'emergency',
+  isPds: false,
+  issueTimeMs: Date.parse('2013-05-20T20:01Z'),
+  startTimeMs: Date.parse('2013-05-20T20:09Z'),
+  endTimeMs: Date.parse('2013-05-20T20:45Z'),
+  expiryTimeMs: Date.parse('2013-05-20T20:45Z'),
+  polygons: [
+    [
+      [
+        [-97.63, 35.24],
+        [-97.66, 35.32],
+        [-97.38, 35.47],
+        [-97.28, 35.27],
+        [-97.63, 35.24],
+      ],
+    ],
+  ],
+  areaName: 'Cleveland, OK',
+  issuerName: 'NWS Norman OK',
+  hailDiameterM: null,
+  windGustMps: null,
+  textIds: ['a'],
+};
+const MOORE_LINK = { warningId: MOORE_EMERGENCY.id, lat: 35.35, lon: -97.47 };
+
+function createHandler(response) {
+  return (path) =>
+    ({
+      '/warnings': { lastSuccessTimeMs: NOW_MS, hasError: false, revision: '1', ...response },
+      '/warnings/text?ids=a': { text: 'The issued\ntext.' },
+    })[path];
+}
+
+async function renderRadar(response) {
+  const { storage, keyValueStore } = createTestServices();
+  await keyValueStore.setValue(STORED_LIVE_VIEW, createRadarView(findSite('KTLX')));
+  return renderApp({ storage, timeMs: NOW_MS, handleRequest: createHandler(response) });
+}
+
+/** Launches with no radar chosen yet, as a tap on a notification would. */
+function launchFromNotification(response) {
+  const subscribeToTaps = (listener) => {
+    listener(MOORE_LINK);
+    return () => undefined;
+  };
+  return renderApp({
+    timeMs: NOW_MS,
+    handleRequest: createHandler(response),
+    notifications: { subscribeToTaps },
+  });
+}
+
+it('says that there are no warnings only while the feed is fresh', async () => {
+  const { network } = await renderRadar({ value: [] });
+  await screen.findByText('No warnings in view');
+
+  await act(async () => network.setStatus(false));
+  expect(await screen.findByText('Warnings are stale')).toBeOnTheScreen();
+});
+
+it('shows a warning and its text, marked stale, after a relaunch without a connection', async () => {
+  const { storage } = await renderRadar({ value: [MOORE_EMERGENCY] });
+  await screen.findByText('Tornado Emergency');
+  await screen.unmount();
+
+  await renderApp({ storage, timeMs: NOW_MS, isOnline: false });
+  await fireEvent.press(await screen.findByText(/^Stale · until/));
+  await fireEvent.press(await screen.findByText('Full warning text'));
+  expect(await screen.findByText('The issued text.')).toBeOnTheScreen();
+});
+
+it('opens the warning of the notification that launched the app, on the nearest radar', async () => {
+  const { keyValueStore } = await launchFromNotification({ value: [MOORE_EMERGENCY] });
+  expect(await screen.findByText('28 min left')).toBeOnTheScreen();
+  expect(keyValueStore.getValue(STORED_LIVE_VIEW).siteId).toBe('KTLX');
+});
+
+it('says so when the warning of a notification has ended', async () => {
+  await launchFromNotification({ value: [] });
+  expect(await screen.findByText('That warning has ended')).toBeOnTheScreen();
+});
