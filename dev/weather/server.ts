@@ -3,6 +3,7 @@ import Fastify from 'fastify';
 
 import { createSimulator } from '../simulation/simulator.ts';
 import { IEM_PATH, registerIemApi } from './alerts/iem-api.ts';
+import { registerIemWarningArchive } from './alerts/iem-warning-archive.ts';
 import { NWS_API_PATH, registerNwsApi } from './alerts/nws-api.ts';
 import { registerFaults } from './faults.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
@@ -38,6 +39,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   registerNwsFileServer(app, clock, listLevel3Files);
   const { addAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
   registerIemApi(app, { clock, simulator, watchedSites });
+  registerIemWarningArchive(app);
   await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

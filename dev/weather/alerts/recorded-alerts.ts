@@ -19,6 +19,10 @@ const REPORT_FILES = [
 ];
 const WATCH_FILES = ['iem/spcwatch_20240426.geojson'];
 
+export interface PolygonFeature {
+  properties: { status: string; polygon_begin: string; polygon_end: string };
+}
+
 export interface WatchFeature {
   properties: { issue: string; expire: string };
 }
@@ -28,8 +32,12 @@ export function readFeedRecording(fileName: string): unknown {
 }
 
 export function listRecordedAlerts(timeMs: number): AlertFeature[] {
-  const polygons = parseIemWarnings({ features: readFeaturesNear(POLYGON_FILES, timeMs) }).items;
+  const polygons = parseIemWarnings({ features: listRecordedPolygons(timeMs) }).items;
   return [...readFeaturesNear<AlertFeature>(ALERT_FILES, timeMs), ...polygons.map(convertToAlert)];
+}
+
+export function listRecordedPolygons(timeMs: number): PolygonFeature[] {
+  return readFeaturesNear(POLYGON_FILES, timeMs);
 }
 
 export function listRecordedReports(timeMs: number): ReportFeature[] {

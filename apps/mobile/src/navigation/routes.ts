@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { WarningLink } from '@tornado/model/places';
+import type { RadarView } from '@tornado/model/radar-view';
 import type { Tier } from '@tornado/model/tiers';
 
 export type TabParamList = {
@@ -9,6 +10,9 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** An event opens at its worst moment, and a view at its own site and time. */
+  Player: { eventId: string } | { view: RadarView };
+  DateAndSite: undefined;
   Credits: undefined;
   Paywall: { tier: Tier };
   SignIn: undefined;

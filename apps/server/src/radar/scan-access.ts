@@ -12,13 +12,16 @@ export interface ScanAccess {
 
 export type AuthorizeScan = (
   request: FastifyRequest<{ Params: ScanAddress }>,
+  /** `3d` for grids and cross-sections. */
+  mode?: '2d' | '3d',
 ) => Promise<ScanAccess>;
 
 /** Every route that returns data from a scan calls this first, before it reads any cache. */
 export function createScanAuthorizer(catalog: ScanCatalog, access: AccessControl): AuthorizeScan {
-  return async (request) => {
+  return async (request, mode = '2d') => {
     const isLive = await catalog.isLiveScan(request.params);
-    if (!isLive) await access.requireFeature(request, 'archivedRadar');
-    return { isLive, cacheScope: isLive ? 'public' : 'private' };
+    if (isLive && mode === '2d') return { isLive, cacheScope: 'public' };
+    await access.requireFeature(request, isLive ? 'radar3d' : 'archivedRadar');
+    return { isLive, cacheScope: 'private' };
   };
 }

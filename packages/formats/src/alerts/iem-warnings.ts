@@ -1,4 +1,4 @@
-// The Iowa Environmental Mesonet's archive of warning polygons, /geojson/sbw.geojson.
+// The Iowa Environmental Mesonet's archive of warning polygons: sbw.geojson and sbw_by_line.geojson.
 import { METERS_PER_INCH, MPS_PER_MPH } from '@tornado/model/units';
 import type { Warning } from '@tornado/model/warning';
 import { z } from 'zod';
@@ -20,7 +20,7 @@ const envelopeSchema = z.object({
 const polygonSchema = z.object({
   geometry: polygonGeometrySchema,
   properties: z.object({
-    status: z.string(),
+    status: z.string().nullish(),
     wfo: z.string(),
     eventid: z.number(),
     product_id: z.string().nullish(),
