@@ -17,11 +17,17 @@ export const diagnosticBatchSchema = z.object({
 });
 export type DiagnosticBatch = z.infer<typeof diagnosticBatchSchema>;
 
+const URL_PATTERN = /\b[a-z]+:\/\/[^\s)"']+/gi;
+
+/** A stack frame keeps its script name and position. Any other URL can name a place or a share. */
+function redactUrl(url: string): string {
+  const lastSegment = url.slice(url.lastIndexOf('/') + 1);
+  return /^[\w.-]+\.js:\d+:\d+$/.test(lastSegment) ? lastSegment : '[url]';
+}
+
+// The server runs these on untrusted text, so each must match in linear time.
 const REDACTIONS: [pattern: RegExp, replacement: string][] = [
-  // A stack frame keeps its script name and position. Any other URL can name a place or a share.
-  [/\b[a-z]+:\/\/[^\s)]*\/([\w.-]+\.js:\d+:\d+)/gi, '$1'],
-  [/\b[a-z]+:\/\/[^\s)"']+/gi, '[url]'],
-  [/[\w.+'-]{1,64}@[\w-]+(\.[\w-]+)+/g, '[email]'],
+  [/(?<![\w.+'-])[\w.+'-]+@[\w-]+\.[\w.-]+/g, '[email]'],
   [/\beyJ[\w.-]+/g, '[token]'],
   [/\b[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}[\w.-]*/gi, '[id]'],
   // Coordinates.
@@ -32,7 +38,7 @@ const REDACTIONS: [pattern: RegExp, replacement: string][] = [
 
 /** Removes from an error's text whatever could identify a person or a place, and truncates it. */
 export function redactErrorDetail(detail: string): string {
-  let redacted = detail.slice(0, MAX_DETAIL_LENGTH);
+  let redacted = detail.slice(0, MAX_DETAIL_LENGTH).replace(URL_PATTERN, redactUrl);
   for (const [pattern, replacement] of REDACTIONS)
     redacted = redacted.replace(pattern, replacement);
   return redacted.slice(0, MAX_DETAIL_LENGTH);
