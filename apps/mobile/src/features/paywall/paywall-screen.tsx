@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { TIERS, type Tier } from '@tornado/model/tiers';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ComponentRef } from 'react';
+import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,10 +32,11 @@ export function PaywallScreen({
   const selectedTier = route.params.tier;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  /** On a small phone the last card lies below the fold. */
-  function revealSelectedTier() {
+  /** On a small phone the last card starts outside the viewport. */
+  const revealSelectedTier = useCallback(() => {
     if (selectedTier === TIERS.at(-1)) scrollViewRef.current?.scrollToEnd();
-  }
+  }, [selectedTier]);
+  useEffect(revealSelectedTier, [revealSelectedTier]);
 
   function selectTier(tier: Tier) {
     if (purchase.isPending) return;

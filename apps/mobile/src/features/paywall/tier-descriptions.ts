@@ -24,7 +24,7 @@ export const TIER_DESCRIPTIONS: Record<Tier, { headline: string; summary: string
     summary: 'Adds 3D everywhere, any date and site, live AR and soundings',
   },
   ultra: {
-    headline: 'Make radar your own',
+    headline: 'Make radar yours',
     summary: 'Adds your own radar products, AR for archived storms and road flood risk',
   },
 };
@@ -41,6 +41,6 @@ export const FEATURE_DESCRIPTIONS: Record<Feature, { label: string; icon: Lucide
   liveAr: { label: 'Live AR', icon: Scan },
   soundings: { label: 'Soundings', icon: Wind },
   customProducts: { label: 'Custom products', icon: FlaskConical },
-  archivedAr: { label: 'AR for past storms', icon: Scan },
+  archivedAr: { label: 'Archived AR', icon: Scan },
   roadFlood: { label: 'Road flood risk', icon: Droplets },
 };
