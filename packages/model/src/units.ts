@@ -1,6 +1,7 @@
 export const MPS_PER_KNOT = 1852 / 3600;
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_NAUTICAL_MILE = 1852;
+export const METERS_PER_YARD = 0.9144;
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_INCH = 0.0254;
 export const MPS_PER_MPH = METERS_PER_MILE / 3600;

@@ -1,0 +1,144 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { gunzipSync } from 'node:zlib';
+
+import { parseDamageLines } from '@tornado/formats/history/damage-lines';
+import { parseHurdat, parseHurdatListing } from '@tornado/formats/history/hurdat';
+import { parseSpcTornadoes } from '@tornado/formats/history/spc-tornadoes';
+import { parseStormEvents, parseStormEventsListing } from '@tornado/formats/history/storm-events';
+import type { Clock } from '@tornado/model/clock';
+import type { CountySegment, Cyclone, HistorySources, SurveyLine, TornadoRecord } from '@tornado/model/historic-records';
+import type { Problem } from '@tornado/model/problem';
+import type { Logger } from 'pino';
+import { z } from 'zod';
+
+import type { HttpClient, RequestOptions } from '../upstream/http-client.ts';
+import { UpstreamError } from '../upstream/upstream-error.ts';
+import type { HistorySettings } from './settings.ts';
+
+const OLDEST_SPC_EDITION_YEAR = 2023;
+/** Routine use of the Damage Assessment Toolkit starts a little later than this. */
+const FIRST_SURVEY_YEAR = 2010;
+const SURVEY_PAGE_SIZE = 1000;
+const MAX_SURVEY_PAGES = 20;
+
+const featurePageSchema = z.object({ features: z.array(z.unknown()) });
+
+/** Keeps each parsed file under its name until its version changes. This makes imports resumable. */
+export interface SourceCache {
+  getOrLoad<Item>(name: string, version: string, loadItems: () => Promise<Item[]>): Promise<Item[]>;
+}
+
+export interface DownloadContext {
+  settings: HistorySettings;
+  clock: Clock;
+  httpClient: HttpClient;
+  logger: Pick<Logger, 'warn'>;
+  sourceCache: SourceCache;
+}
+
+/** Makes one request at a time. Rejects if any source is unavailable or unreadable. */
+export async function downloadSources(context: DownloadContext): Promise<HistorySources> {
+  return {
+    spcTornadoes: await downloadSpcTornadoes(context),
+    cyclones: await downloadCyclones(context),
+    countySegments: await downloadCountySegments(context),
+    surveyLines: await downloadSurveyLines(context),
+  };
+}
+
+/** SPC has no listing, so the newest yearly edition is found by trying each in turn. */
+async function downloadSpcTornadoes(context: DownloadContext): Promise<TornadoRecord[]> {
+  const { year: currentYear, month } = getToday(context.clock);
+  for (let year = Math.max(currentYear - 1, OLDEST_SPC_EDITION_YEAR); ; year--) {
+    const fileName = `1950-${year}_torn.csv.zip`;
+    try {
+      return await context.sourceCache.getOrLoad('spc', `${fileName} ${month}`, async () => {
+        const bytes = await fetchBytes(context, `${context.settings.SPC_DATABASE_URL}/${fileName}`);
+        return logProblems(context, fileName, parseSpcTornadoes(bytes));
+      });
+    } catch (error) {
+      const isUnpublished = error instanceof UpstreamError && error.upstreamStatus === 404;
+      if (!isUnpublished || year === OLDEST_SPC_EDITION_YEAR) throw error;
+    }
+  }
+}
+
+async function downloadCyclones(context: DownloadContext): Promise<Cyclone[]> {
+  const baseUrl = context.settings.HURDAT_URL;
+  const cyclones: Cyclone[][] = [];
+  for (const { basin, fileName } of await fetchListing(context, baseUrl, parseHurdatListing)) {
+    cyclones.push(
+      await context.sourceCache.getOrLoad(`hurdat-${basin}`, fileName, async () => {
+        const bytes = await fetchBytes(context, `${baseUrl}/${fileName}`);
+        return logProblems(context, fileName, parseHurdat(bytes.toString()));
+      }),
+    );
+  }
+  return cyclones.flat();
+}
+
+async function downloadCountySegments(context: DownloadContext): Promise<CountySegment[]> {
+  const baseUrl = context.settings.STORM_EVENTS_URL;
+  const segments: CountySegment[][] = [];
+  for (const { year, fileName } of await fetchListing(context, baseUrl, parseStormEventsListing)) {
+    segments.push(
+      await context.sourceCache.getOrLoad(`storm-events-${year}`, fileName, async () => {
+        const bytes = await fetchBytes(context, `${baseUrl}/${fileName}`);
+        return logProblems(context, fileName, parseStormEvents(gunzipSync(bytes)));
+      }),
+    );
+  }
+  return segments.flat();
+}
+
+/** Surveys of the last two years are still being edited. Older ones are fetched once a year. */
+async function downloadSurveyLines(context: DownloadContext): Promise<SurveyLine[]> {
+  const today = getToday(context.clock);
+  const lines: SurveyLine[][] = [];
+  for (let year = FIRST_SURVEY_YEAR; year <= today.year; year++) {
+    const version = year >= today.year - 1 ? today.date : String(today.year);
+    lines.push(await context.sourceCache.getOrLoad(`damage-lines-${year}`, version, () => fetchSurveyYear(context, year)));
+  }
+  return lines.flat();
+}
+
+async function fetchSurveyYear(context: DownloadContext, year: number): Promise<SurveyLine[]> {
+  const lines: SurveyLine[] = [];
+  for (let pageIndex = 0; pageIndex < MAX_SURVEY_PAGES; pageIndex++) {
+    const bytes = await fetchBytes(context, `${context.settings.DAMAGE_LINES_URL}/query`, {
+      query: {
+        where: `starttime >= DATE '${year}-01-01' AND starttime < DATE '${year + 1}-01-01'`,
+        outFields: '*',
+        orderByFields: 'objectid',
+        resultOffset: pageIndex * SURVEY_PAGE_SIZE,
+        resultRecordCount: SURVEY_PAGE_SIZE,
+        f: 'geojson',
+      },
+    });
+    const json: unknown = JSON.parse(bytes.toString());
+    lines.push(...logProblems(context, `Damage lines of ${year}`, parseDamageLines(json)));
+    if (featurePageSchema.parse(json).features.length < SURVEY_PAGE_SIZE) return lines;
+  }
+  throw new Error(`Damage lines of ${year} exceed ${MAX_SURVEY_PAGES} pages`);
+}
+
+async function fetchListing<File>(context: DownloadContext, baseUrl: string, parseListing: (html: string) => File[]): Promise<File[]> {
+  const files = parseListing((await fetchBytes(context, `${baseUrl}/`)).toString());
+  if (files.length === 0) throw new Error(`The listing at ${baseUrl} names no data file`);
+  return files;
+}
+
+async function fetchBytes({ settings, httpClient }: DownloadContext, url: string, options?: RequestOptions): Promise<Buffer> {
+  await sleep(settings.HISTORY_REQUEST_INTERVAL_MS);
+  return httpClient.getBytes(url, options);
+}
+
+function logProblems<Item>({ logger }: DownloadContext, sourceName: string, { items, problems }: { items: Item[]; problems: Problem[] }): Item[] {
+  if (problems[0]) logger.warn(`${sourceName}: skipped ${problems.length} rows. ${problems[0].message}`);
+  return items;
+}
+
+function getToday(clock: Clock) {
+  const date = new Date(clock.getTimeMs()).toISOString().slice(0, 10);
+  return { date, month: date.slice(0, 7), year: Number(date.slice(0, 4)) };
+}

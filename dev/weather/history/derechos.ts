@@ -1,0 +1,35 @@
+import type { DerechoRecord } from '@tornado/model/historic-records';
+
+import { readHistoryCsv, type CsvRow } from './recorded-files.ts';
+
+const CONFIDENCES = ['Definitive', 'Likely', 'Possible', 'Hybrid'] as const;
+
+/** The 126 of 2020-08-10 is known as miles per hour, but is filed here as knots. */
+function hasSuspectUnit({ id, kt }: CsvRow): boolean {
+  return id === 'definitive-069' && kt === '126';
+}
+
+/** The catalogue of Squitieri, Wade and Jirak, with the strongest NCEI gust in each swath. */
+export function readDerechos(): DerechoRecord[] {
+  const swathReports = readHistoryCsv('derechos/derecho_wind_reports.csv.gz').filter(
+    (report) => report.in_swath === '1' && !hasSuspectUnit(report),
+  );
+  const reportsById = Map.groupBy(swathReports, ({ id }) => id);
+
+  return readHistoryCsv('derechos/spc_derecho_catalogue_1956-2025.csv').map((row) => {
+    const confidence = CONFIDENCES.find((name) => row.tier?.startsWith(name.toLowerCase()));
+    if (!confidence) throw new Error(`Unknown tier "${row.tier}"`);
+    const gustsKt = reportsById.get(row.id)?.map(({ kt }) => Number(kt));
+    return {
+      confidence,
+      startTimeMs: Date.parse(`${row.start_utc}Z`),
+      endTimeMs: Date.parse(`${row.end_utc}Z`),
+      path: [
+        { lat: Number(row.start_lat), lon: Number(row.start_lon) },
+        { lat: Number(row.end_lat), lon: Number(row.end_lon) },
+      ],
+      lengthM: Number(row.track_km) * 1000,
+      peakGustKt: gustsKt ? Math.max(...gustsKt) : null,
+    };
+  });
+}

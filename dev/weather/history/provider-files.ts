@@ -1,0 +1,32 @@
+import { zipSync } from 'fflate';
+
+import { readHistoryFile } from './recorded-files.ts';
+import { createStormEventFiles } from './storm-event-files.ts';
+import { readDamageLines, type DamageLine } from './surveyed-tracks.ts';
+
+const HURDAT_FILE_NAMES = ['hurdat2-1851-2024-040425.txt', 'hurdat2-nepac-1949-2024-031725.txt'];
+
+export interface ProviderFiles {
+  /** File contents by name, in each provider's directory. */
+  directories: Partial<Record<string, Map<string, Uint8Array>>>;
+  damageLines: DamageLine[];
+}
+
+export function createSpcArchive(): Uint8Array {
+  const lastYear = readHistoryFile('spc/2023_torn.csv');
+  const rows = [readHistoryFile('spc/1950-2022_torn.csv.gz'), lastYear.subarray(lastYear.indexOf('\n'))];
+  const csv = Buffer.from(rows.join('').replaceAll('\r', ''));
+  return zipSync({ '1950-2023_torn.csv': csv }, { level: 0 });
+}
+
+/** The recordings in their providers' formats. It takes seconds, so it runs on a worker thread. */
+export default function createProviderFiles(): ProviderFiles {
+  return {
+    directories: {
+      spc: new Map([['1950-2023_torn.csv.zip', createSpcArchive()]]),
+      'storm-events': createStormEventFiles(),
+      hurdat: new Map(HURDAT_FILE_NAMES.map((name) => [name, readHistoryFile(`hurricanes/${name}.gz`)])),
+    },
+    damageLines: readDamageLines(),
+  };
+}

@@ -1,0 +1,54 @@
+import type { Survey } from '@tornado/model/dossier';
+import type { LatLon } from '@tornado/model/geo';
+import type { TrackPoint } from '@tornado/model/historic-event';
+import type { CountySegment, SurveyLine, TornadoRecord } from '@tornado/model/historic-records';
+import { simplify } from '@turf/simplify';
+
+import { createTimedTrack, roundPosition } from './path-geometry.ts';
+import { matchSegments } from './segments.ts';
+
+/** About 50 m. */
+const TRACK_TOLERANCE_DEG = 0.0005;
+
+/** Null when neither NCEI nor the damage surveys add anything to `tornado`. */
+export function createSurvey(tornado: TornadoRecord, countySegments: CountySegment[], surveyLines: SurveyLine[]): Survey | null {
+  const counties = matchSegments(tornado, countySegments);
+  const lines = matchSegments(tornado, surveyLines);
+
+  const surveyedTrack = lines.isComplete ? createTrack(lines.chain) : [];
+  // Only a line with the tornado's own rating can hold its peak wind.
+  const peakWindsMps = lines.chain.flatMap(({ magnitude, peakWindMps }) =>
+    magnitude === tornado.magnitude ? (peakWindMps ?? []) : [],
+  );
+  const narrated = counties.chain.filter(({ eventNarrative }) => eventNarrative !== '');
+  const survey: Survey = {
+    track: surveyedTrack.length > 0 || !counties.isComplete ? surveyedTrack : createTrack(counties.chain),
+    isTrackSurveyed: surveyedTrack.length > 0,
+    peakWindMps: lines.isComplete && peakWindsMps.length > 0 ? Math.max(...peakWindsMps) : null,
+    episodeNarrative: counties.chain.find(({ episodeNarrative }) => episodeNarrative)?.episodeNarrative ?? null,
+    countyNarratives: narrated
+      .filter(({ eventNarrative }, index) => eventNarrative !== narrated[index - 1]?.eventNarrative)
+      .map(({ countyName, eventNarrative }) => ({ countyName, text: eventNarrative })),
+  };
+  const hasContent = survey.track.length > 0 || survey.peakWindMps !== null || survey.episodeNarrative !== null || narrated.length > 0;
+  return hasContent ? survey : null;
+}
+
+/** Empty unless every segment has an end time and the chain spans some time. */
+function createTrack(chain: TornadoRecord[]): TrackPoint[] {
+  const track: TrackPoint[] = [];
+  for (const { path, startTimeMs, endTimeMs } of chain) {
+    if (endTimeMs === null) return [];
+    const points = createTimedTrack(simplifyPath(path), startTimeMs, endTimeMs);
+    const lastTimeMs = track.at(-1)?.timeMs ?? -Infinity;
+    track.push(...points.slice(track.length > 0 ? 1 : 0).filter(({ timeMs }) => timeMs >= lastTimeMs));
+  }
+  return track.some(({ timeMs }) => timeMs !== track[0]?.timeMs) ? track : [];
+}
+
+function simplifyPath(path: LatLon[]): LatLon[] {
+  if (path.length <= 2) return path;
+  const line = { type: 'LineString' as const, coordinates: path.map(({ lat, lon }): [number, number] => [lon, lat]) };
+  return simplify(line, { tolerance: TRACK_TOLERANCE_DEG }).coordinates.map(([lon, lat]) => roundPosition({ lat, lon }));
+}
+
