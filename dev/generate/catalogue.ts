@@ -27,7 +27,10 @@ const sources = await downloadSources({
   sourceCache: { getOrLoad: (_name, _version, loadItems) => loadItems() },
 }).finally(() => app.close());
 
-const { events } = buildCatalogue({ ...sources, derechos: readDerechos() }, decodeEvents(BUNDLED_CATALOGUE.tables));
+const { events } = buildCatalogue(
+  { ...sources, derechos: readDerechos() },
+  decodeEvents(BUNDLED_CATALOGUE.tables),
+);
 writeFileSync(
   new URL('../../packages/model/src/catalogue.generated.json', import.meta.url),
   JSON.stringify(encodeCatalogue(events)),

@@ -6,6 +6,7 @@ import { IEM_PATH, registerIemApi } from './alerts/iem-api.ts';
 import { registerIemWarningArchive } from './alerts/iem-warning-archive.ts';
 import { NWS_API_PATH, registerNwsApi } from './alerts/nws-api.ts';
 import { registerFaults } from './faults.ts';
+import { getHistoryEnvironment, registerHistoryProviders } from './history/providers.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
 import { createLevel3Bucket } from './level3-bucket.ts';
 import { createLevel3FileLister } from './level3-files.ts';
@@ -40,6 +41,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   const { addAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
   registerIemApi(app, { clock, simulator, watchedSites });
   registerIemWarningArchive(app);
+  const { setHistoryFiles } = registerHistoryProviders(app);
   await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -52,6 +54,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
       NWS_FILE_SERVER_URL: `${url}${NWS_FILE_SERVER_PATH}`,
       NWS_API_URL: `${url}${NWS_API_PATH}`,
       IEM_URL: `${url}${IEM_PATH}`,
+      ...getHistoryEnvironment(url),
       MAP_TILEJSON_URL: `${url}${TILE_JSON_PATH}`,
     },
     /** The path and query of every request received, in order. */
@@ -59,6 +62,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     simulator,
     watchedSites,
     addAlerts,
+    setHistoryFiles,
     ...faultControl,
     stop: () => app.close(),
   };

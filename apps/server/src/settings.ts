@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { accountSettings } from './accounts/settings.ts';
 import { cacheSettings } from './cache/settings.ts';
+import { historySettings } from './history/settings.ts';
 import { mapSettings } from './map/settings.ts';
 import { officialMarkerSettings } from './official-markers/settings.ts';
 import { purchaseSettings } from './purchases/settings.ts';
@@ -25,6 +26,7 @@ const settingsSchema = z.object({
   ...coreSettings,
   ...accountSettings,
   ...cacheSettings,
+  ...historySettings,
   ...mapSettings,
   ...officialMarkerSettings,
   ...purchaseSettings,

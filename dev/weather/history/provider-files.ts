@@ -14,7 +14,10 @@ export interface ProviderFiles {
 
 export function createSpcArchive(): Uint8Array {
   const lastYear = readHistoryFile('spc/2023_torn.csv');
-  const rows = [readHistoryFile('spc/1950-2022_torn.csv.gz'), lastYear.subarray(lastYear.indexOf('\n'))];
+  const rows = [
+    readHistoryFile('spc/1950-2022_torn.csv.gz'),
+    lastYear.subarray(lastYear.indexOf('\n')),
+  ];
   const csv = Buffer.from(rows.join('').replaceAll('\r', ''));
   return zipSync({ '1950-2023_torn.csv': csv }, { level: 0 });
 }
@@ -25,7 +28,9 @@ export default function createProviderFiles(): ProviderFiles {
     directories: {
       spc: new Map([['1950-2023_torn.csv.zip', createSpcArchive()]]),
       'storm-events': createStormEventFiles(),
-      hurdat: new Map(HURDAT_FILE_NAMES.map((name) => [name, readHistoryFile(`hurricanes/${name}.gz`)])),
+      hurdat: new Map(
+        HURDAT_FILE_NAMES.map((name) => [name, readHistoryFile(`hurricanes/${name}.gz`)]),
+      ),
     },
     damageLines: readDamageLines(),
   };

@@ -23,16 +23,25 @@ export type DamageLine = Feature<LineString, { starttime: number }>;
 const MISDATED_START_TIME = '2019-05-29T23:05:00';
 
 function readFeatures<Properties>(relativePath: string) {
-  return (JSON.parse(readHistoryFile(relativePath).toString()) as FeatureCollection<LineString, Properties>).features;
+  return (
+    JSON.parse(readHistoryFile(relativePath).toString()) as FeatureCollection<
+      LineString,
+      Properties
+    >
+  ).features;
 }
 
 export function readSurveyedTracks() {
-  return readFeatures<TrackProperties>('paths/surveyed_tracks_EF2plus_2018-2024.geojson.gz').map(({ geometry, properties }) => ({
-    ...properties,
-    geometry,
-    startTimeMs: Date.parse(`${properties.start_time}Z`) - (properties.start_time === MISDATED_START_TIME ? MS_PER_DAY : 0),
-    endTimeMs: Date.parse(`${properties.end_time}Z`),
-  }));
+  return readFeatures<TrackProperties>('paths/surveyed_tracks_EF2plus_2018-2024.geojson.gz').map(
+    ({ geometry, properties }) => ({
+      ...properties,
+      geometry,
+      startTimeMs:
+        Date.parse(`${properties.start_time}Z`) -
+        (properties.start_time === MISDATED_START_TIME ? MS_PER_DAY : 0),
+      endTimeMs: Date.parse(`${properties.end_time}Z`),
+    }),
+  );
 }
 
 export function readDamageLines(): DamageLine[] {
@@ -50,5 +59,8 @@ export function readDamageLines(): DamageLine[] {
       fatalities: track.fatalities,
     },
   }));
-  return [...compiledLines, ...readFeatures<{ starttime: number }>('paths/dat_layer1_sample_LA_MS.geojson.gz')];
+  return [
+    ...compiledLines,
+    ...readFeatures<{ starttime: number }>('paths/dat_layer1_sample_LA_MS.geojson.gz'),
+  ];
 }

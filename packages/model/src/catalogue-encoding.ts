@@ -29,7 +29,12 @@ export function encodeEvents(events: readonly HistoricEvent[]): string {
       .sort() as (keyof HistoricEvent)[];
     return {
       paths: typeEvents.map(({ path }) => path.flatMap(({ lat, lon }) => [lat, lon])),
-      columns: fieldNames.map((name) => encodeColumn(name, typeEvents.map((event) => event[name]))),
+      columns: fieldNames.map((name) =>
+        encodeColumn(
+          name,
+          typeEvents.map((event) => event[name]),
+        ),
+      ),
     };
   });
   // Hermes stores a string at one byte per character only if all of it is ASCII.
@@ -52,7 +57,11 @@ export function decodeEvents(tables: string): HistoricEvent[] {
 function encodeColumn(name: string, values: unknown[]): Column {
   const distinctValues = [...new Set(values)];
   if (distinctValues.length > values.length / 2) return { name, values };
-  return { name, values: distinctValues, indexes: values.map((value) => distinctValues.indexOf(value)) };
+  return {
+    name,
+    values: distinctValues,
+    indexes: values.map((value) => distinctValues.indexOf(value)),
+  };
 }
 
 function decodePath(coordinates: number[]): LatLon[] {

@@ -4,6 +4,7 @@ import { accountMigrations } from '../accounts/migrations.ts';
 import { cacheMigrations } from '../cache/migrations.ts';
 import { diagnosticMigrations } from '../diagnostics/migrations.ts';
 import { feedMigrations } from '../feeds/migrations.ts';
+import { historyMigrations } from '../history/migrations.ts';
 import { purchaseMigrations } from '../purchases/migrations.ts';
 import { pushMigrations } from '../push/migrations.ts';
 import { rateLimitMigrations } from '../rate-limit/migrations.ts';
@@ -16,6 +17,7 @@ const migrations: Record<string, Migration> = {
   ...cacheMigrations,
   ...diagnosticMigrations,
   ...feedMigrations,
+  ...historyMigrations,
   ...purchaseMigrations,
   ...pushMigrations,
   ...rateLimitMigrations,

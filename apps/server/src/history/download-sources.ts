@@ -6,7 +6,13 @@ import { parseHurdat, parseHurdatListing } from '@tornado/formats/history/hurdat
 import { parseSpcTornadoes } from '@tornado/formats/history/spc-tornadoes';
 import { parseStormEvents, parseStormEventsListing } from '@tornado/formats/history/storm-events';
 import type { Clock } from '@tornado/model/clock';
-import type { CountySegment, Cyclone, HistorySources, SurveyLine, TornadoRecord } from '@tornado/model/historic-records';
+import type {
+  CountySegment,
+  Cyclone,
+  HistorySources,
+  SurveyLine,
+  TornadoRecord,
+} from '@tornado/model/historic-records';
 import type { Problem } from '@tornado/model/problem';
 import type { Logger } from 'pino';
 import { z } from 'zod';
@@ -97,7 +103,11 @@ async function downloadSurveyLines(context: DownloadContext): Promise<SurveyLine
   const lines: SurveyLine[][] = [];
   for (let year = FIRST_SURVEY_YEAR; year <= today.year; year++) {
     const version = year >= today.year - 1 ? today.date : String(today.year);
-    lines.push(await context.sourceCache.getOrLoad(`damage-lines-${year}`, version, () => fetchSurveyYear(context, year)));
+    lines.push(
+      await context.sourceCache.getOrLoad(`damage-lines-${year}`, version, () =>
+        fetchSurveyYear(context, year),
+      ),
+    );
   }
   return lines.flat();
 }
@@ -122,19 +132,32 @@ async function fetchSurveyYear(context: DownloadContext, year: number): Promise<
   throw new Error(`Damage lines of ${year} exceed ${MAX_SURVEY_PAGES} pages`);
 }
 
-async function fetchListing<File>(context: DownloadContext, baseUrl: string, parseListing: (html: string) => File[]): Promise<File[]> {
+async function fetchListing<File>(
+  context: DownloadContext,
+  baseUrl: string,
+  parseListing: (html: string) => File[],
+): Promise<File[]> {
   const files = parseListing((await fetchBytes(context, `${baseUrl}/`)).toString());
   if (files.length === 0) throw new Error(`The listing at ${baseUrl} names no data file`);
   return files;
 }
 
-async function fetchBytes({ settings, httpClient }: DownloadContext, url: string, options?: RequestOptions): Promise<Buffer> {
+async function fetchBytes(
+  { settings, httpClient }: DownloadContext,
+  url: string,
+  options?: RequestOptions,
+): Promise<Buffer> {
   await sleep(settings.HISTORY_REQUEST_INTERVAL_MS);
   return httpClient.getBytes(url, options);
 }
 
-function logProblems<Item>({ logger }: DownloadContext, sourceName: string, { items, problems }: { items: Item[]; problems: Problem[] }): Item[] {
-  if (problems[0]) logger.warn(`${sourceName}: skipped ${problems.length} rows. ${problems[0].message}`);
+function logProblems<Item>(
+  { logger }: DownloadContext,
+  sourceName: string,
+  { items, problems }: { items: Item[]; problems: Problem[] },
+): Item[] {
+  if (problems[0])
+    logger.warn(`${sourceName}: skipped ${problems.length} rows. ${problems[0].message}`);
   return items;
 }
 

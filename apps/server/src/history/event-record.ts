@@ -17,7 +17,9 @@ let bundledEvents: Promise<HistoricEvent[]> | undefined;
 
 /** Loaded on first use, so that an idle server does not hold the catalogue. */
 export function loadBundledEvents(): Promise<HistoricEvent[]> {
-  bundledEvents ??= import('@tornado/model/catalogue-bundle').then(({ BUNDLED_CATALOGUE }) => decodeEvents(BUNDLED_CATALOGUE.tables));
+  bundledEvents ??= import('@tornado/model/catalogue-bundle').then(({ BUNDLED_CATALOGUE }) =>
+    decodeEvents(BUNDLED_CATALOGUE.tables),
+  );
   return bundledEvents;
 }
 

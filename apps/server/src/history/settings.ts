@@ -4,8 +4,12 @@ const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 export const historySettings = {
   SPC_DATABASE_URL: httpUrlSchema.default('https://www.spc.noaa.gov/wcm/data'),
-  STORM_EVENTS_URL: httpUrlSchema.default('https://www.ncei.noaa.gov/pub/data/swdi/stormevents/csvfiles'),
-  DAMAGE_LINES_URL: httpUrlSchema.default('https://services.dat.noaa.gov/arcgis/rest/services/nws_damageassessmenttoolkit/DamageViewer/FeatureServer/1'),
+  STORM_EVENTS_URL: httpUrlSchema.default(
+    'https://www.ncei.noaa.gov/pub/data/swdi/stormevents/csvfiles',
+  ),
+  DAMAGE_LINES_URL: httpUrlSchema.default(
+    'https://services.dat.noaa.gov/arcgis/rest/services/nws_damageassessmenttoolkit/DamageViewer/FeatureServer/1',
+  ),
   HURDAT_URL: httpUrlSchema.default('https://www.nhc.noaa.gov/data/hurdat'),
   HISTORY_IMPORT_ENABLED: z.stringbool().default(true),
   /** How long after start-up a database that has never been imported into gets its first import. */

@@ -10,7 +10,11 @@ type HistoryTables = {
   historyCatalogue: EncodedCatalogue;
   historyEvents: { id: string; event: HistoricEvent; survey: Survey | null };
   /** What takes a request per event. A column is null until its request has succeeded. */
-  historyEventChecks: { eventId: string; hasScans: boolean | null; warningTimeline: WarningTimeline | null };
+  historyEventChecks: {
+    eventId: string;
+    hasScans: boolean | null;
+    warningTimeline: WarningTimeline | null;
+  };
 };
 
 export function getHistoryDatabase(database: Database) {

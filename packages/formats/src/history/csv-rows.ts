@@ -75,6 +75,7 @@ export function parseEndPoints(start: [string, string], end: [string, string]): 
     return lat && lon && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
   });
   if (!startPoint) return [];
-  const isDistinct = endPoint && (endPoint.lat !== startPoint.lat || endPoint.lon !== startPoint.lon);
+  const isDistinct =
+    endPoint && (endPoint.lat !== startPoint.lat || endPoint.lon !== startPoint.lon);
   return isDistinct ? [startPoint, endPoint] : [startPoint];
 }

@@ -6,12 +6,18 @@ import { z } from 'zod';
 import { parseFeatures, type ParsedFeatures } from '../feature-collection.ts';
 import { parseCount, parseLengthM, parseMagnitude } from './csv-rows.ts';
 
-const positionSchema = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)], z.number());
+const positionSchema = z.tuple(
+  [z.number().min(-180).max(180), z.number().min(-90).max(90)],
+  z.number(),
+);
 /** The service writes a missing value as -99 or null. */
 const measurementSchema = z.number().nullish();
 
 const lineSchema = z.object({
-  geometry: z.object({ type: z.literal('LineString'), coordinates: z.array(positionSchema).min(2) }),
+  geometry: z.object({
+    type: z.literal('LineString'),
+    coordinates: z.array(positionSchema).min(2),
+  }),
   properties: z.object({
     starttime: z.number(),
     endtime: measurementSchema,

@@ -4,9 +4,33 @@ import { FormatError } from '@tornado/model/problem';
 import { METERS_PER_MILE, METERS_PER_YARD } from '@tornado/model/units';
 import { unzipSync } from 'fflate';
 
-import { parseCount, parseCsvRows, parseEndPoints, parseLengthM, type ParsedRows } from './csv-rows.ts';
+import {
+  parseCount,
+  parseCsvRows,
+  parseEndPoints,
+  parseLengthM,
+  type ParsedRows,
+} from './csv-rows.ts';
 
-const COLUMNS = ['om', 'yr', 'date', 'time', 'tz', 'st', 'mag', 'inj', 'fat', 'slat', 'slon', 'elat', 'elon', 'len', 'wid', 'ns', 'sg'] as const;
+const COLUMNS = [
+  'om',
+  'yr',
+  'date',
+  'time',
+  'tz',
+  'st',
+  'mag',
+  'inj',
+  'fat',
+  'slat',
+  'slon',
+  'elat',
+  'elon',
+  'len',
+  'wid',
+  'ns',
+  'sg',
+] as const;
 type SpcRow = Record<(typeof COLUMNS)[number], string>;
 
 /** Values of `sg`. Rows with -9 only list more counties. */
@@ -18,7 +42,12 @@ const GMT_ZONE_CODE = '9';
 export function parseSpcTornadoes(zipBytes: Uint8Array): ParsedRows<TornadoRecord> {
   const { items, problems } = parseCsvRows(extractCsv(zipBytes), COLUMNS, (row) =>
     row.sg === WHOLE_TRACK || row.sg === STATE_SEGMENT
-      ? { key: `${row.yr}-${row.om}`, kind: row.sg, isMultiState: row.ns !== '1', record: parseRow(row) }
+      ? {
+          key: `${row.yr}-${row.om}`,
+          kind: row.sg,
+          isMultiState: row.ns !== '1',
+          record: parseRow(row),
+        }
       : null,
   );
   const stateSegments = Map.groupBy(

@@ -3,21 +3,59 @@ import type { CountySegment } from '@tornado/model/historic-records';
 import { STATE_NAMES } from '@tornado/model/states';
 import { METERS_PER_MILE, METERS_PER_YARD, MS_PER_HOUR } from '@tornado/model/units';
 
-import { parseCount, parseCsvRows, parseEndPoints, parseLengthM, parseMagnitude, type ParsedRows } from './csv-rows.ts';
+import {
+  parseCount,
+  parseCsvRows,
+  parseEndPoints,
+  parseLengthM,
+  parseMagnitude,
+  type ParsedRows,
+} from './csv-rows.ts';
 
 export const STORM_EVENT_COLUMNS = [
-  'BEGIN_YEARMONTH', 'BEGIN_DAY', 'BEGIN_TIME', 'END_YEARMONTH', 'END_DAY', 'END_TIME', 'STATE', 'EVENT_TYPE', 'CZ_NAME', 'CZ_TIMEZONE',
-  'INJURIES_DIRECT', 'DEATHS_DIRECT', 'TOR_F_SCALE', 'TOR_LENGTH', 'TOR_WIDTH', 'TOR_OTHER_CZ_FIPS',
-  'BEGIN_LAT', 'BEGIN_LON', 'END_LAT', 'END_LON', 'EPISODE_NARRATIVE', 'EVENT_NARRATIVE',
+  'BEGIN_YEARMONTH',
+  'BEGIN_DAY',
+  'BEGIN_TIME',
+  'END_YEARMONTH',
+  'END_DAY',
+  'END_TIME',
+  'STATE',
+  'EVENT_TYPE',
+  'CZ_NAME',
+  'CZ_TIMEZONE',
+  'INJURIES_DIRECT',
+  'DEATHS_DIRECT',
+  'TOR_F_SCALE',
+  'TOR_LENGTH',
+  'TOR_WIDTH',
+  'TOR_OTHER_CZ_FIPS',
+  'BEGIN_LAT',
+  'BEGIN_LON',
+  'END_LAT',
+  'END_LON',
+  'EPISODE_NARRATIVE',
+  'EVENT_NARRATIVE',
 ] as const;
 export type StormEventRow = Record<(typeof STORM_EVENT_COLUMNS)[number], string>;
 
 /** Rows before late 2006 name a zone without its offset. */
 const UTC_OFFSETS_HOURS: Readonly<Record<string, number>> = {
-  GMT: 0, AST: -4, EDT: -4, EST: -5, CDT: -5, CST: -6, MDT: -6, MST: -7, PDT: -7, PST: -8, HST: -10,
+  GMT: 0,
+  AST: -4,
+  EDT: -4,
+  EST: -5,
+  CDT: -5,
+  CST: -6,
+  MDT: -6,
+  MST: -7,
+  PDT: -7,
+  PST: -8,
+  HST: -10,
 };
 
-const STATE_CODES = new Map(Object.entries(STATE_NAMES).map(([code, name]) => [name.toUpperCase(), code]));
+const STATE_CODES = new Map(
+  Object.entries(STATE_NAMES).map(([code, name]) => [name.toUpperCase(), code]),
+);
 
 /** The newest details file of each year. Its `c` stamp changes whenever NCEI revises the year. */
 export function parseStormEventsListing(html: string): { year: number; fileName: string }[] {
@@ -36,7 +74,8 @@ export function parseStormEvents(csvBytes: Uint8Array): ParsedRows<CountySegment
     if (path.length === 0) return null;
 
     const offsetMs = parseUtcOffsetHours(row.CZ_TIMEZONE) * MS_PER_HOUR;
-    const startTimeMs = parseLocalTimeMs(row.BEGIN_YEARMONTH, row.BEGIN_DAY, row.BEGIN_TIME) - offsetMs;
+    const startTimeMs =
+      parseLocalTimeMs(row.BEGIN_YEARMONTH, row.BEGIN_DAY, row.BEGIN_TIME) - offsetMs;
     const endTimeMs = parseLocalTimeMs(row.END_YEARMONTH, row.END_DAY, row.END_TIME) - offsetMs;
     if (Number.isNaN(startTimeMs)) throw new Error('Invalid begin time');
     const state = STATE_CODES.get(row.STATE.toUpperCase());

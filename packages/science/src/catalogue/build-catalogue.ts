@@ -21,21 +21,29 @@ export interface BuiltCatalogue {
 }
 
 /** `previousEvents` supplies the ids to keep and, when `sources` has none, the derechos. */
-export function buildCatalogue(sources: HistorySources, previousEvents: readonly HistoricEvent[]): BuiltCatalogue {
+export function buildCatalogue(
+  sources: HistorySources,
+  previousEvents: readonly HistoricEvent[],
+): BuiltCatalogue {
   const records = listTornadoes(sources);
   const getCountySegments = indexByDay(sources.countySegments);
   const getSurveyLines = indexByDay(sources.surveyLines);
   const tornadoes = records
     .filter(({ magnitude }) => magnitude !== null && magnitude >= MIN_CATALOGUED_MAGNITUDE)
     .map((record) => {
-      const survey = createSurvey(record, getCountySegments(record.startTimeMs), getSurveyLines(record.startTimeMs));
+      const survey = createSurvey(
+        record,
+        getCountySegments(record.startTimeMs),
+        getSurveyLines(record.startTimeMs),
+      );
       return { survey, event: createTornadoEvent(record, survey) };
     });
   const outbreaks = findOutbreaks(records);
   const events: HistoricEvent[] = [
     ...tornadoes.map(({ event }) => event),
     ...outbreaks,
-    ...(sources.derechos?.map(createDerechoEvent) ?? structuredClone(previousEvents.filter(({ type }) => type === 'derecho'))),
+    ...(sources.derechos?.map(createDerechoEvent) ??
+      structuredClone(previousEvents.filter(({ type }) => type === 'derecho'))),
     ...sources.cyclones.flatMap((cyclone) => createHurricaneEvent(cyclone) ?? []),
   ];
 
@@ -45,10 +53,15 @@ export function buildCatalogue(sources: HistorySources, previousEvents: readonly
     event.isRadarEra = isInRadarEra(event);
   }
   for (const { event } of tornadoes) {
-    event.outbreakId = outbreaks.find(({ timeMs, endTimeMs }) => timeMs <= event.timeMs && event.timeMs <= (endTimeMs ?? timeMs))?.id ?? null;
+    event.outbreakId =
+      outbreaks.find(
+        ({ timeMs, endTimeMs }) => timeMs <= event.timeMs && event.timeMs <= (endTimeMs ?? timeMs),
+      )?.id ?? null;
   }
   return {
     events,
-    surveysByEventId: new Map(tornadoes.flatMap(({ event, survey }) => (survey ? [[event.id, survey]] : []))),
+    surveysByEventId: new Map(
+      tornadoes.flatMap(({ event, survey }) => (survey ? [[event.id, survey]] : [])),
+    ),
   };
 }

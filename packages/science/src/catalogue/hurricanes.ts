@@ -1,4 +1,8 @@
-import { getHurricaneCategory, type HurricaneEvent, type Landfall } from '@tornado/model/historic-event';
+import {
+  getHurricaneCategory,
+  type HurricaneEvent,
+  type Landfall,
+} from '@tornado/model/historic-event';
 import type { Cyclone } from '@tornado/model/historic-records';
 import { MS_PER_DAY } from '@tornado/model/units';
 
@@ -26,13 +30,20 @@ export function createHurricaneEvent({ id, name, fixes }: Cyclone): HurricaneEve
   );
   const pressuresHpa = fixes.flatMap(({ pressureHpa }) => pressureHpa ?? []);
   const townNames = landfalls.flatMap((landfall) =>
-    landfall.nearestTown ? [...listTownNames(findNearbyTowns([landfall], TOWN_CORRIDOR_M), MAX_TOWNS_PER_LANDFALL), landfall.nearestTown] : [],
+    landfall.nearestTown
+      ? [
+          ...listTownNames(findNearbyTowns([landfall], TOWN_CORRIDOR_M), MAX_TOWNS_PER_LANDFALL),
+          landfall.nearestTown,
+        ]
+      : [],
   );
   const title = strongest.lon > 0 ? 'Typhoon' : 'Hurricane';
   return {
     type: 'hurricane',
     id: `hurricane-${id.toLowerCase()}`,
-    name: name ? `${title} ${name.charAt(0)}${name.slice(1).toLowerCase()}` : `${joinStateNames([strongest.state])} hurricane`,
+    name: name
+      ? `${title} ${name.charAt(0)}${name.slice(1).toLowerCase()}`
+      : `${joinStateNames([strongest.state])} hurricane`,
     rating: `Cat ${getHurricaneCategory(strongest.windKt)}`,
     timeMs: strongest.timeMs,
     timeZone: strongest.timeZone,

@@ -39,7 +39,8 @@ export function findLandfalls(fixes: readonly CycloneFix[]): Landfall[] {
   samples.forEach((sample, index) => {
     if (!isCoastal(sample)) return;
     const { fix, land, timeMs } = sample;
-    const isRecorded = fix.isLandfall && timeMs === fix.timeMs && land.distanceM <= MAX_RECORDED_OFFSET_M;
+    const isRecorded =
+      fix.isLandfall && timeMs === fix.timeMs && land.distanceM <= MAX_RECORDED_OFFSET_M;
     const isCrossing =
       fix.status === 'HU' &&
       land.distanceM === 0 &&
@@ -51,14 +52,19 @@ export function findLandfalls(fixes: readonly CycloneFix[]): Landfall[] {
   });
   // Where a landfall is recorded, further crossings in that state are of its bays and sounds.
   const recordedStates = landfalls.flatMap(({ kind, state }) => (kind === 'recorded' ? state : []));
-  if (landfalls.length > 0) return landfalls.filter(({ kind, state }) => kind === 'recorded' || !recordedStates.includes(state));
+  if (landfalls.length > 0)
+    return landfalls.filter(
+      ({ kind, state }) => kind === 'recorded' || !recordedStates.includes(state),
+    );
 
   // Skips the samples that lead up to a weaker fix, since the storm may have weakened by then.
   const hurricaneSamples = samples.filter(isCoastal).filter(({ fix, timeMs }) => {
     const nextFix = timeMs === fix.timeMs ? fix : fixes[fixes.indexOf(fix) + 1];
     return fix.status === 'HU' && nextFix?.status === 'HU';
   });
-  const [closest] = hurricaneSamples.sort((first, second) => first.land.distanceM - second.land.distanceM);
+  const [closest] = hurricaneSamples.sort(
+    (first, second) => first.land.distanceM - second.land.distanceM,
+  );
   return closest ? [createLandfall(closest, 'closePass')] : [];
 }
 
@@ -77,7 +83,12 @@ function sampleTrack(fixes: readonly CycloneFix[]): TrackSample[] {
     return Array.from({ length: sampleCount }, (_, sampleIndex) => {
       const fraction = sampleIndex / sampleCount;
       const point = interpolateTrackPoint(fix, nextFix, fraction);
-      return { ...point, fix, windKt: interpolateWindKt(fix, nextFix, fraction), land: findNearestLand(point) };
+      return {
+        ...point,
+        fix,
+        windKt: interpolateWindKt(fix, nextFix, fraction),
+        land: findNearestLand(point),
+      };
     });
   });
 }
@@ -91,7 +102,9 @@ function interpolateWindKt(fix: CycloneFix, nextFix: CycloneFix, fraction: numbe
 
 function createLandfall(sample: CoastalSample, kind: Landfall['kind']): Landfall {
   const { fix, land, timeMs } = sample;
-  const town = findNearbyTowns([sample], TOWN_CORRIDOR_M).find(({ distanceM }) => distanceM <= land.distanceM + MAX_TOWN_OFFSET_M)?.town;
+  const town = findNearbyTowns([sample], TOWN_CORRIDOR_M).find(
+    ({ distanceM }) => distanceM <= land.distanceM + MAX_TOWN_OFFSET_M,
+  )?.town;
   return {
     kind,
     ...roundPosition(sample),

@@ -9,7 +9,13 @@ const formatsByZone = new Map<string, Intl.DateTimeFormat>();
 function getLocalParts(timeMs: number, timeZone: string): Record<string, string> {
   const format =
     formatsByZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit', timeZoneName: 'shortOffset' });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      timeZoneName: 'shortOffset',
+    });
   formatsByZone.set(timeZone, format);
   return Object.fromEntries(format.formatToParts(timeMs).map(({ type, value }) => [type, value]));
 }

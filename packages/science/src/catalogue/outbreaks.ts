@@ -33,12 +33,24 @@ export function findOutbreaks(tornadoes: readonly TornadoRecord[]): OutbreakEven
   return sequences
     .filter(({ significantCount }) => significantCount >= MIN_SIGNIFICANT_COUNT)
     .map(({ startTimeMs, endTimeMs }) =>
-      createOutbreakEvent(tornadoes.filter((tornado) => tornado.startTimeMs >= startTimeMs && tornado.startTimeMs <= endTimeMs), startTimeMs, endTimeMs),
+      createOutbreakEvent(
+        tornadoes.filter(
+          (tornado) => tornado.startTimeMs >= startTimeMs && tornado.startTimeMs <= endTimeMs,
+        ),
+        startTimeMs,
+        endTimeMs,
+      ),
     );
 }
 
-function createOutbreakEvent(members: TornadoRecord[], startTimeMs: number, endTimeMs: number): OutbreakEvent {
-  const worst = members.reduce((first, second) => (getImpact(second) > getImpact(first) ? second : first));
+function createOutbreakEvent(
+  members: TornadoRecord[],
+  startTimeMs: number,
+  endTimeMs: number,
+): OutbreakEvent {
+  const worst = members.reduce((first, second) =>
+    getImpact(second) > getImpact(first) ? second : first,
+  );
   const maxMagnitude = Math.max(...members.map(({ magnitude }) => magnitude ?? 0));
   const states = rankStates(members);
   return {
@@ -54,7 +66,9 @@ function createOutbreakEvent(members: TornadoRecord[], startTimeMs: number, endT
     nearbyTowns: [],
     isRadarEra: false,
     tornadoCount: members.length,
-    countsByMagnitude: [0, 1, 2, 3, 4, 5].map((magnitude) => members.filter((member) => member.magnitude === magnitude).length),
+    countsByMagnitude: [0, 1, 2, 3, 4, 5].map(
+      (magnitude) => members.filter((member) => member.magnitude === magnitude).length,
+    ),
     deathCount: members.reduce((total, { deathCount }) => total + (deathCount ?? 0), 0),
     injuryCount: members.reduce((total, { injuryCount }) => total + (injuryCount ?? 0), 0),
   };
@@ -68,7 +82,8 @@ function getImpact({ magnitude, deathCount }: TornadoRecord): number {
 function rankStates(members: TornadoRecord[]): string[] {
   const impacts = new Map<string, number>();
   for (const member of members) {
-    for (const state of member.states) impacts.set(state, (impacts.get(state) ?? 0) + getImpact(member));
+    for (const state of member.states)
+      impacts.set(state, (impacts.get(state) ?? 0) + getImpact(member));
   }
   return [...impacts].sort((first, second) => second[1] - first[1]).map(([state]) => state);
 }

@@ -11,7 +11,10 @@ const METERS_PER_DEGREE = 111_195;
  * a plane tangent at `point`: within 1% up to a few hundred kilometres, and many times faster than
  * on the sphere.
  */
-export function projectOntoPath(point: LatLon, path: readonly LatLon[]): { distanceM: number; alongM: number } {
+export function projectOntoPath(
+  point: LatLon,
+  path: readonly LatLon[],
+): { distanceM: number; alongM: number } {
   const lonScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
   let distanceDeg = Infinity;
   let alongDeg = 0;
@@ -25,7 +28,9 @@ export function projectOntoPath(point: LatLon, path: readonly LatLon[]): { dista
     const stepDeg = Math.sqrt(stepEast ** 2 + stepNorth ** 2);
     const projection = stepDeg === 0 ? 0 : (east * stepEast + north * stepNorth) / stepDeg ** 2;
     const fraction = Math.min(1, Math.max(0, projection));
-    const offsetDeg = Math.sqrt((east - fraction * stepEast) ** 2 + (north - fraction * stepNorth) ** 2);
+    const offsetDeg = Math.sqrt(
+      (east - fraction * stepEast) ** 2 + (north - fraction * stepNorth) ** 2,
+    );
     if (offsetDeg < distanceDeg) {
       distanceDeg = offsetDeg;
       alongDeg = travelledDeg + fraction * stepDeg;
@@ -60,7 +65,11 @@ export function isInsideBounds({ lat, lon }: LatLon, bounds: PathBounds): boolea
   return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
 }
 
-export function interpolateTrackPoint(start: TrackPoint, end: TrackPoint, fraction: number): TrackPoint {
+export function interpolateTrackPoint(
+  start: TrackPoint,
+  end: TrackPoint,
+  fraction: number,
+): TrackPoint {
   return {
     lat: start.lat + (end.lat - start.lat) * fraction,
     lon: start.lon + (end.lon - start.lon) * fraction,
@@ -69,7 +78,11 @@ export function interpolateTrackPoint(start: TrackPoint, end: TrackPoint, fracti
 }
 
 /** Gives each point the time at which a constant speed reaches it. */
-export function createTimedTrack(path: readonly LatLon[], startTimeMs: number, endTimeMs: number): TrackPoint[] {
+export function createTimedTrack(
+  path: readonly LatLon[],
+  startTimeMs: number,
+  endTimeMs: number,
+): TrackPoint[] {
   let lengthM = 0;
   const points = path.map((point, index) => {
     lengthM += getDistanceM(path[index - 1] ?? point, point);
@@ -87,7 +100,9 @@ export function roundPosition({ lat, lon }: LatLon): LatLon {
 }
 
 /** Throws on an empty path. Both ends are the same point when there is only one. */
-export function getPathEnds<Point extends LatLon>(path: readonly Point[]): { start: Point; end: Point } {
+export function getPathEnds<Point extends LatLon>(
+  path: readonly Point[],
+): { start: Point; end: Point } {
   const [start] = path;
   if (!start) throw new Error('path is empty');
   return { start, end: path.at(-1) ?? start };

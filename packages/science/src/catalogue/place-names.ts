@@ -49,7 +49,10 @@ export function joinStateNames(states: readonly string[]): string {
 function listTownsAround(path: readonly LatLon[], marginM: number): NearbyTown[] {
   const bounds = getPathBounds(path, marginM);
   const firstBand = Math.floor(bounds.south);
-  const bands = Array.from({ length: Math.floor(bounds.north) - firstBand + 1 }, (_, index) => townsByLatitudeBand.get(firstBand + index) ?? []);
+  const bands = Array.from(
+    { length: Math.floor(bounds.north) - firstBand + 1 },
+    (_, index) => townsByLatitudeBand.get(firstBand + index) ?? [],
+  );
   return bands
     .flatMap((towns) => towns.filter((town) => isInsideBounds(town, bounds)))
     .map((town) => ({ town, ...projectOntoPath(town, path) }));

@@ -33,7 +33,10 @@ export interface RadarTarget {
 }
 
 /** `importedTrack` is the track of the event's survey, if it has one. */
-export function getRadarTarget(event: HistoricEvent, importedTrack: TrackPoint[] = []): RadarTarget {
+export function getRadarTarget(
+  event: HistoricEvent,
+  importedTrack: TrackPoint[] = [],
+): RadarTarget {
   const track = importedTrack.length > 0 ? importedTrack : getRecordedTrack(event);
   const { start, end } = getPathEnds(track);
   const focus = interpolateTrackPoint(start, end, 0.5);
@@ -58,14 +61,19 @@ export function isInRadarEra(event: HistoricEvent): boolean {
 }
 
 function getRecordedTrack(event: HistoricEvent): TrackPoint[] {
-  if (event.type === 'outbreak') return [{ ...getPathEnds(event.path).start, timeMs: event.peakTimeMs }];
+  if (event.type === 'outbreak')
+    return [{ ...getPathEnds(event.path).start, timeMs: event.peakTimeMs }];
   if (event.type === 'hurricane') {
     return event.landfalls
       .filter(({ timeMs }) => timeMs === event.timeMs)
       .map(({ lat, lon, timeMs }) => ({ lat, lon, timeMs }));
   }
   const assumedDurationMs = ((event.lengthM ?? 0) / ASSUMED_TORNADO_SPEED_MPS) * MS_PER_SECOND;
-  return createTimedTrack(event.path, event.timeMs, event.endTimeMs ?? event.timeMs + assumedDurationMs);
+  return createTimedTrack(
+    event.path,
+    event.timeMs,
+    event.endTimeMs ?? event.timeMs + assumedDurationMs,
+  );
 }
 
 function listSiteIdsInRange(position: LatLon): string[] {

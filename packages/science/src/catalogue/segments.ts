@@ -20,10 +20,13 @@ const JOINT_TOLERANCE: Tolerance = { distanceM: 3000, timeMs: 6 * MS_PER_MINUTE 
 const END_TOLERANCE_M = 1500;
 
 /** Returns a look-up of the records that start within a UTC day of a given time. */
-export function indexByDay<Item extends TornadoRecord>(records: readonly Item[]): (timeMs: number) => Item[] {
+export function indexByDay<Item extends TornadoRecord>(
+  records: readonly Item[],
+): (timeMs: number) => Item[] {
   const getDay = (timeMs: number) => Math.floor(timeMs / MS_PER_DAY);
   const recordsByDay = Map.groupBy(records, ({ startTimeMs }) => getDay(startTimeMs));
-  return (timeMs) => [-1, 0, 1].flatMap((offset) => recordsByDay.get(getDay(timeMs) + offset) ?? []);
+  return (timeMs) =>
+    [-1, 0, 1].flatMap((offset) => recordsByDay.get(getDay(timeMs) + offset) ?? []);
 }
 
 /** The record that starts nearest to a position and time, within `tolerance` of both. */
@@ -41,7 +44,10 @@ function findRecordStartingAt<Item extends Pick<TornadoRecord, 'startTimeMs' | '
       distanceError: getDistanceM(getPathEnds(record.path).start, position) / tolerance.distanceM,
     }))
     .filter(({ distanceError }) => distanceError <= 1)
-    .sort((first, second) => first.timeError + first.distanceError - second.timeError - second.distanceError)[0]?.record;
+    .sort(
+      (first, second) =>
+        first.timeError + first.distanceError - second.timeError - second.distanceError,
+    )[0]?.record;
 }
 
 /** `first` and the segments that join on to it, for as long as `hasNext` holds for the last one. */
@@ -56,7 +62,12 @@ export function followSegments<Segment extends TornadoRecord>(
     chain.push(segment);
     if (!hasNext(segment) || segment.endTimeMs === null) break;
     const unused = segments.filter((candidate) => !chain.includes(candidate));
-    segment = findRecordStartingAt(unused, getPathEnds(segment.path).end, segment.endTimeMs, JOINT_TOLERANCE);
+    segment = findRecordStartingAt(
+      unused,
+      getPathEnds(segment.path).end,
+      segment.endTimeMs,
+      JOINT_TOLERANCE,
+    );
   }
   return chain;
 }
@@ -74,14 +85,20 @@ export function matchSegments<Segment extends TornadoRecord>(
 ): SegmentMatch<Segment> {
   const { start, end } = getPathEnds(tornado.path);
   const first = findRecordStartingAt(segments, start, tornado.startTimeMs, START_TOLERANCE);
-  const reachesEnd = (segment: Segment) => getDistanceM(getPathEnds(segment.path).end, end) <= END_TOLERANCE_M;
-  const chain = first ? followSegments(first, segments, (segment) => tornado.path.length > 1 && !reachesEnd(segment)) : [];
+  const reachesEnd = (segment: Segment) =>
+    getDistanceM(getPathEnds(segment.path).end, end) <= END_TOLERANCE_M;
+  const chain = first
+    ? followSegments(first, segments, (segment) => tornado.path.length > 1 && !reachesEnd(segment))
+    : [];
   return { chain, isComplete: tornado.path.length > 1 && chain.some(reachesEnd) };
 }
 
 /** Combines the consecutive segments of one tornado. `chain` must not be empty. */
 export function joinSegments(chain: TornadoRecord[]): TornadoRecord {
-  const combine = (getValue: (segment: TornadoRecord) => number | null, reduce: (first: number, second: number) => number) => {
+  const combine = (
+    getValue: (segment: TornadoRecord) => number | null,
+    reduce: (first: number, second: number) => number,
+  ) => {
     const values = chain.flatMap((segment) => getValue(segment) ?? []);
     return values.length > 0 ? values.reduce((total, value) => reduce(total, value)) : null;
   };

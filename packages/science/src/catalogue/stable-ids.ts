@@ -12,7 +12,10 @@ const MAX_POSITION_CHANGE_M = 20_000;
  * Gives each event the id that it had in `previousEvents`, best matches first, and makes the ids of
  * new events unique. Mutates `events`.
  */
-export function assignStableIds(events: HistoricEvent[], previousEvents: readonly HistoricEvent[]): void {
+export function assignStableIds(
+  events: HistoricEvent[],
+  previousEvents: readonly HistoricEvent[],
+): void {
   const matches = events
     .flatMap((event) =>
       previousEvents
@@ -45,10 +48,13 @@ function getChange(previous: HistoricEvent, event: HistoricEvent): number | null
 
   const timeChange = Math.abs(previous.timeMs - event.timeMs) / MAX_TIME_CHANGE_MS;
   if (event.type === 'outbreak') {
-    const overlaps = previous.timeMs <= (event.endTimeMs ?? 0) && event.timeMs <= (previous.endTimeMs ?? 0);
+    const overlaps =
+      previous.timeMs <= (event.endTimeMs ?? 0) && event.timeMs <= (previous.endTimeMs ?? 0);
     return overlaps ? timeChange : null;
   }
   if (timeChange > 1) return null;
-  const positionChange = getDistanceM(getPathEnds(previous.path).start, getPathEnds(event.path).start) / MAX_POSITION_CHANGE_M;
+  const positionChange =
+    getDistanceM(getPathEnds(previous.path).start, getPathEnds(event.path).start) /
+    MAX_POSITION_CHANGE_M;
   return positionChange <= 1 ? timeChange + positionChange : null;
 }

@@ -20,15 +20,17 @@ const STATE_CODES = new Map([
 const topology = atlas as unknown as Topology<{ states: GeometryCollection<{ name: string }> }>;
 
 /** The mainland part and each island of every state and territory. */
-const landAreas = feature(topology, topology.objects.states).features.flatMap(({ geometry, properties }) => {
-  const state = STATE_CODES.get(properties.name);
-  if (!state || (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon')) return [];
-  const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  return polygons.map(([ring = []]) => {
-    const outline = (ring as [number, number][]).map(([lon, lat]) => ({ lat, lon }));
-    return { state, ring, outline, bounds: getPathBounds(outline, MAX_LAND_DISTANCE_M) };
-  });
-});
+const landAreas = feature(topology, topology.objects.states).features.flatMap(
+  ({ geometry, properties }) => {
+    const state = STATE_CODES.get(properties.name);
+    if (!state || (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon')) return [];
+    const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+    return polygons.map(([ring = []]) => {
+      const outline = (ring as [number, number][]).map(([lon, lat]) => ({ lat, lon }));
+      return { state, ring, outline, bounds: getPathBounds(outline, MAX_LAND_DISTANCE_M) };
+    });
+  },
+);
 
 export interface NearestLand {
   state: string;
@@ -41,7 +43,9 @@ export function findNearestLand(position: LatLon): NearestLand | undefined {
     .filter(({ bounds }) => isInsideBounds(position, bounds))
     .map(({ state, ring, outline }) => ({
       state,
-      distanceM: isInsidePolygons(position, [[ring]]) ? 0 : projectOntoPath(position, outline).distanceM,
+      distanceM: isInsidePolygons(position, [[ring]])
+        ? 0
+        : projectOntoPath(position, outline).distanceM,
     }))
     .filter(({ distanceM }) => distanceM <= MAX_LAND_DISTANCE_M)
     .sort((first, second) => first.distanceM - second.distanceM)[0];
@@ -52,7 +56,10 @@ export function listStatesAlong(path: readonly LatLon[]): string[] {
   const { start, end } = getPathEnds(path);
   const states = Array.from({ length: PATH_SAMPLE_COUNT + 1 }, (_, index) => {
     const fraction = index / PATH_SAMPLE_COUNT;
-    const position = { lat: start.lat + (end.lat - start.lat) * fraction, lon: start.lon + (end.lon - start.lon) * fraction };
+    const position = {
+      lat: start.lat + (end.lat - start.lat) * fraction,
+      lon: start.lon + (end.lon - start.lon) * fraction,
+    };
     return findNearestLand(position)?.state ?? [];
   });
   return [...new Set(states.flat())];

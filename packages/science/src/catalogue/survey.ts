@@ -11,7 +11,11 @@ import { matchSegments } from './segments.ts';
 const TRACK_TOLERANCE_DEG = 0.0005;
 
 /** Null when neither NCEI nor the damage surveys add anything to `tornado`. */
-export function createSurvey(tornado: TornadoRecord, countySegments: CountySegment[], surveyLines: SurveyLine[]): Survey | null {
+export function createSurvey(
+  tornado: TornadoRecord,
+  countySegments: CountySegment[],
+  surveyLines: SurveyLine[],
+): Survey | null {
   const counties = matchSegments(tornado, countySegments);
   const lines = matchSegments(tornado, surveyLines);
 
@@ -22,15 +26,23 @@ export function createSurvey(tornado: TornadoRecord, countySegments: CountySegme
   );
   const narrated = counties.chain.filter(({ eventNarrative }) => eventNarrative !== '');
   const survey: Survey = {
-    track: surveyedTrack.length > 0 || !counties.isComplete ? surveyedTrack : createTrack(counties.chain),
+    track:
+      surveyedTrack.length > 0 || !counties.isComplete
+        ? surveyedTrack
+        : createTrack(counties.chain),
     isTrackSurveyed: surveyedTrack.length > 0,
     peakWindMps: lines.isComplete && peakWindsMps.length > 0 ? Math.max(...peakWindsMps) : null,
-    episodeNarrative: counties.chain.find(({ episodeNarrative }) => episodeNarrative)?.episodeNarrative ?? null,
+    episodeNarrative:
+      counties.chain.find(({ episodeNarrative }) => episodeNarrative)?.episodeNarrative ?? null,
     countyNarratives: narrated
       .filter(({ eventNarrative }, index) => eventNarrative !== narrated[index - 1]?.eventNarrative)
       .map(({ countyName, eventNarrative }) => ({ countyName, text: eventNarrative })),
   };
-  const hasContent = survey.track.length > 0 || survey.peakWindMps !== null || survey.episodeNarrative !== null || narrated.length > 0;
+  const hasContent =
+    survey.track.length > 0 ||
+    survey.peakWindMps !== null ||
+    survey.episodeNarrative !== null ||
+    narrated.length > 0;
   return hasContent ? survey : null;
 }
 
@@ -41,14 +53,20 @@ function createTrack(chain: TornadoRecord[]): TrackPoint[] {
     if (endTimeMs === null) return [];
     const points = createTimedTrack(simplifyPath(path), startTimeMs, endTimeMs);
     const lastTimeMs = track.at(-1)?.timeMs ?? -Infinity;
-    track.push(...points.slice(track.length > 0 ? 1 : 0).filter(({ timeMs }) => timeMs >= lastTimeMs));
+    track.push(
+      ...points.slice(track.length > 0 ? 1 : 0).filter(({ timeMs }) => timeMs >= lastTimeMs),
+    );
   }
   return track.some(({ timeMs }) => timeMs !== track[0]?.timeMs) ? track : [];
 }
 
 function simplifyPath(path: LatLon[]): LatLon[] {
   if (path.length <= 2) return path;
-  const line = { type: 'LineString' as const, coordinates: path.map(({ lat, lon }): [number, number] => [lon, lat]) };
-  return simplify(line, { tolerance: TRACK_TOLERANCE_DEG }).coordinates.map(([lon, lat]) => roundPosition({ lat, lon }));
+  const line = {
+    type: 'LineString' as const,
+    coordinates: path.map(({ lat, lon }): [number, number] => [lon, lat]),
+  };
+  return simplify(line, { tolerance: TRACK_TOLERANCE_DEG }).coordinates.map(([lon, lat]) =>
+    roundPosition({ lat, lon }),
+  );
 }
-

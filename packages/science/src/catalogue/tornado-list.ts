@@ -17,18 +17,27 @@ export interface SourcedTornado extends TornadoRecord {
  * Every tornado of any rating: SPC's database, then NCEI's rows for the years that SPC has not
  * published, then the survey lines that NCEI does not list yet.
  */
-export function listTornadoes({ spcTornadoes, countySegments, surveyLines }: HistorySources): SourcedTornado[] {
-  const getSpcYear = ({ startTimeMs }: TornadoRecord) => new Date(startTimeMs + SPC_UTC_OFFSET_MS).getUTCFullYear();
+export function listTornadoes({
+  spcTornadoes,
+  countySegments,
+  surveyLines,
+}: HistorySources): SourcedTornado[] {
+  const getSpcYear = ({ startTimeMs }: TornadoRecord) =>
+    new Date(startTimeMs + SPC_UTC_OFFSET_MS).getUTCFullYear();
   const lastSpcYear = spcTornadoes.reduce((year, record) => Math.max(year, getSpcYear(record)), 0);
   const isAfterSpc = (record: TornadoRecord) => getSpcYear(record) > lastSpcYear;
 
-  const nceiTornadoes = assembleTornadoes(countySegments.filter(isAfterSpc), ({ hasOtherSegment }) => hasOtherSegment);
+  const nceiTornadoes = assembleTornadoes(
+    countySegments.filter(isAfterSpc),
+    ({ hasOtherSegment }) => hasOtherSegment,
+  );
   const unlistedLines = surveyLines.filter(
     (line) => isAfterSpc(line) && !nceiTornadoes.some((tornado) => isPartOf(line, tornado)),
   );
   const surveyedTornadoes: TornadoRecord[] = [];
   for (const tornado of assembleTornadoes(unlistedLines, () => true)) {
-    if (!surveyedTornadoes.some((earlier) => isPartOf(tornado, earlier))) surveyedTornadoes.push(tornado);
+    if (!surveyedTornadoes.some((earlier) => isPartOf(tornado, earlier)))
+      surveyedTornadoes.push(tornado);
   }
 
   return [
@@ -38,7 +47,10 @@ export function listTornadoes({ spcTornadoes, countySegments, surveyLines }: His
   ].sort(compareStartTimes);
 }
 
-function assembleTornadoes<Segment extends TornadoRecord>(segments: Segment[], hasNext: (segment: Segment) => boolean): TornadoRecord[] {
+function assembleTornadoes<Segment extends TornadoRecord>(
+  segments: Segment[],
+  hasNext: (segment: Segment) => boolean,
+): TornadoRecord[] {
   const tornadoes: TornadoRecord[] = [];
   let unused = [...segments].sort(compareStartTimes);
   while (unused[0]) {

@@ -27,12 +27,15 @@ export function createTornadoEvent(tornado: SourcedTornado, survey: Survey | nul
   const endTimeMs = tornado.endTimeMs ?? track.at(-1)?.timeMs ?? null;
   return {
     type: 'tornado',
-    id: ['tornado', formatIdTime(tornado.startTimeMs), ...states.slice(0, 1)].join('-').toLowerCase(),
+    id: ['tornado', formatIdTime(tornado.startTimeMs), ...states.slice(0, 1)]
+      .join('-')
+      .toLowerCase(),
     name: createName(nearbyTowns, tornado.lengthM) ?? joinStateNames(states),
     rating: formatTornadoRating(tornado.magnitude ?? 0, tornado.startTimeMs),
     ...getEventTime(start, tornado.startTimeMs),
     // Older rows repeat the start time in place of an end time.
-    endTimeMs: endTimeMs !== null && endTimeMs - tornado.startTimeMs >= MS_PER_MINUTE ? endTimeMs : null,
+    endTimeMs:
+      endTimeMs !== null && endTimeMs - tornado.startTimeMs >= MS_PER_MINUTE ? endTimeMs : null,
     states,
     path: tornado.path.map(roundPosition),
     nearbyTowns: listTownNames(nearbyTowns, MAX_NEARBY_TOWNS),
@@ -51,7 +54,7 @@ function createName(nearbyTowns: NearbyTown[], lengthM: number | null): string |
   if (!nearbyTowns[0]) return null;
   const firstTwo = nearbyTowns.slice(0, 2).sort((first, second) => first.alongM - second.alongM);
   const pairName = listTownNames(firstTwo, 2).join('–');
-  const usesPair = (lengthM ?? 0) >= TWO_TOWN_LENGTH_M && pairName.length <= MAX_TWO_TOWN_NAME_LENGTH;
+  const usesPair =
+    (lengthM ?? 0) >= TWO_TOWN_LENGTH_M && pairName.length <= MAX_TWO_TOWN_NAME_LENGTH;
   return `Near ${usesPair ? pairName : nearbyTowns[0].town.name}`;
 }
-
