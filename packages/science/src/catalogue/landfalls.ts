@@ -17,6 +17,8 @@ const WIND_STEP_KT = 5;
 const MIN_HURRICANE_WIND_KT = 65;
 const TOWN_CORRIDOR_M = 15_000;
 const MAX_TOWN_OFFSET_M = 30_000;
+/** A landfall on a border, such as Katrina's last, takes the state of a town this close. */
+const MAX_BORDER_TOWN_DISTANCE_M = 10_000;
 
 interface TrackSample extends TrackPoint {
   /** The fix at or before this point. */
@@ -97,13 +99,17 @@ function sampleTrack(fixes: readonly CycloneFix[]): TrackSample[] {
 function interpolateWindKt(fix: CycloneFix, nextFix: CycloneFix, fraction: number): number {
   const startKt = fix.windKt ?? 0;
   const windKt = startKt + ((nextFix.windKt ?? startKt) - startKt) * fraction;
-  return Math.max(MIN_HURRICANE_WIND_KT, Math.ceil(windKt / WIND_STEP_KT) * WIND_STEP_KT);
+  return Math.max(MIN_HURRICANE_WIND_KT, Math.round(windKt / WIND_STEP_KT) * WIND_STEP_KT);
 }
 
 function createLandfall(sample: CoastalSample, kind: Landfall['kind']): Landfall {
   const { fix, land, timeMs } = sample;
   const town = findNearbyTowns([sample], TOWN_CORRIDOR_M).find(
-    ({ distanceM }) => distanceM <= land.distanceM + MAX_TOWN_OFFSET_M,
+    (nearby) =>
+      nearby.distanceM <=
+      (nearby.town.state === land.state
+        ? land.distanceM + MAX_TOWN_OFFSET_M
+        : MAX_BORDER_TOWN_DISTANCE_M),
   )?.town;
   return {
     kind,
