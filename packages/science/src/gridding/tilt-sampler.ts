@@ -1,0 +1,149 @@
+import type { PlanePoint } from '@tornado/model/grid';
+import type { SectionProduct } from '@tornado/model/grid-api';
+import { CODE_NOT_SCANNED, MAX_VALUE_CODE, type Patch } from '@tornado/model/patch';
+import type { PatchProduct } from '@tornado/model/product';
+import type { StormMotion } from '@tornado/model/storm-motion';
+import { RADIANS_PER_DEGREE } from '@tornado/model/units';
+import { MIN_VALUE_CODE, type Sweep } from '@tornado/model/volume';
+
+import { getBeamHeightM, getSlantRangeM } from '../beam-geometry.ts';
+import { normalizeAzimuthDeg } from '../geodesy.ts';
+import { createFullPatch } from '../patches/full-patch.ts';
+import { getStormRelativeVelocityMps } from '../storm-motion/storm-relative.ts';
+import { advectPoint, getPlaneBearingDeg, RADAR_ORIGIN } from './radar-plane.ts';
+
+/** The sweeps of one product, to be shown as they were at one instant. */
+export interface TiltStack {
+  product: SectionProduct;
+  /** One for each tilt, lowest first. Velocity must be dealiased. */
+  sweeps: Sweep[];
+  timeMs: number;
+  motion: StormMotion;
+}
+
+export function getSourceProduct(product: SectionProduct): PatchProduct {
+  return product === 'SRV' ? 'VEL' : product;
+}
+
+/**
+ * A cursor over one sweep. Call `moveTo`, then read the height and value there. Positions are at
+ * the stack's time: the cursor looks where that part of the storm was when the beam crossed it.
+ */
+export class TiltSampler {
+  readonly patch: Patch;
+  /** The height of the beam centre above the antenna, at the cursor. */
+  heightM = 0;
+
+  private readonly shift: PlanePoint;
+  /** Maps each row to itself, or to a scanned neighbour that closes a gap of one radial. */
+  private readonly sourceRows: Int32Array;
+  /** NaN for the flag codes. */
+  private readonly valuesByCode: Float32Array;
+  /** Added to each value of a row: minus the storm's radial motion for SRV, otherwise zero. */
+  private readonly offsetsByRow: Float32Array;
+  /** Fractional indexes, whole at the centre of a row or gate. */
+  private row = 0;
+  private gate = 0;
+
+  /** The sweep's time is taken at the azimuth of `center`, as one turn lasts up to 30 s. */
+  constructor(sweep: Sweep, { product, timeMs, motion }: TiltStack, center: PlanePoint) {
+    const patch = createFullPatch(sweep, getSourceProduct(product));
+    this.patch = patch;
+    this.shift = advectPoint(RADAR_ORIGIN, motion, getBeamTimeMs(sweep, center) - timeMs);
+    this.sourceRows = findSourceRows(patch);
+    this.valuesByCode = new Float32Array(256).map((_, code) =>
+      code < MIN_VALUE_CODE || code > MAX_VALUE_CODE ? NaN : (code - patch.offset) / patch.scale,
+    );
+    this.offsetsByRow = new Float32Array(patch.azimuthCount).map((_, row) =>
+      product === 'SRV'
+        ? getStormRelativeVelocityMps(0, (row + 0.5) * patch.azimuthStepDeg, motion)
+        : 0,
+    );
+  }
+
+  moveTo(eastM: number, northM: number): void {
+    const { elevationDeg, azimuthStepDeg, firstGateM, gateSpacingM } = this.patch;
+    const beamEastM = eastM + this.shift.eastM;
+    const beamNorthM = northM + this.shift.northM;
+    const slantRangeM = getSlantRangeM(Math.sqrt(beamEastM ** 2 + beamNorthM ** 2), elevationDeg);
+    // The extra turn keeps row indexes positive for the remainder operator.
+    const azimuthDeg = Math.atan2(beamEastM, beamNorthM) / RADIANS_PER_DEGREE + 360;
+    this.heightM = getBeamHeightM(slantRangeM, elevationDeg);
+    this.row = azimuthDeg / azimuthStepDeg - 0.5;
+    this.gate = (slantRangeM - firstGateM) / gateSpacingM;
+  }
+
+  /** The code of the nearest gate; CODE_NOT_SCANNED outside the sweep. */
+  readCode(): number {
+    const { codes, gateCount } = this.patch;
+    const gate = Math.round(this.gate);
+    if (gate < 0 || gate >= gateCount) return CODE_NOT_SCANNED;
+    return codes[this.getSourceRow(Math.round(this.row)) * gateCount + gate]!;
+  }
+
+  /** The value of the nearest gate; NaN if it has none. */
+  readNearest(): number {
+    const row = this.getSourceRow(Math.round(this.row));
+    return this.valuesByCode[this.readCode()]! + this.offsetsByRow[row]!;
+  }
+
+  /** Catmull-Rom interpolation of 4 by 4 gates. A gate without a value counts as `missingValue`. */
+  readBicubic(missingValue: number): number {
+    const row = Math.floor(this.row);
+    return interpolateCubic(
+      this.readAlongRow(row - 1, missingValue),
+      this.readAlongRow(row, missingValue),
+      this.readAlongRow(row + 1, missingValue),
+      this.readAlongRow(row + 2, missingValue),
+      this.row - row,
+    );
+  }
+
+  private readAlongRow(unwrappedRow: number, missingValue: number): number {
+    const row = this.getSourceRow(unwrappedRow);
+    const gate = Math.floor(this.gate);
+    return interpolateCubic(
+      this.readGate(row, gate - 1, missingValue),
+      this.readGate(row, gate, missingValue),
+      this.readGate(row, gate + 1, missingValue),
+      this.readGate(row, gate + 2, missingValue),
+      this.gate - gate,
+    );
+  }
+
+  private readGate(row: number, gate: number, missingValue: number): number {
+    const { codes, gateCount } = this.patch;
+    if (gate < 0 || gate >= gateCount) return missingValue;
+    const value = this.valuesByCode[codes[row * gateCount + gate]!]!;
+    return Number.isNaN(value) ? missingValue : value + this.offsetsByRow[row]!;
+  }
+
+  private getSourceRow(unwrappedRow: number): number {
+    return this.sourceRows[unwrappedRow % this.sourceRows.length]!;
+  }
+}
+
+function getBeamTimeMs({ startTimeMs, endTimeMs, azimuthsDeg }: Sweep, point: PlanePoint): number {
+  const turnedDeg = normalizeAzimuthDeg(getPlaneBearingDeg(RADAR_ORIGIN, point) - azimuthsDeg[0]!);
+  return startTimeMs + (turnedDeg / 360) * (endTimeMs - startTimeMs);
+}
+
+function findSourceRows({ codes, azimuthCount, gateCount }: Patch): Int32Array {
+  return new Int32Array(azimuthCount).map((_, row) => {
+    const candidates = [row, (row + 1) % azimuthCount, (row + azimuthCount - 1) % azimuthCount];
+    return candidates.find((candidate) => codes[candidate * gateCount] !== CODE_NOT_SCANNED) ?? row;
+  });
+}
+
+/** The Catmull-Rom spline between `from` and `to`. */
+function interpolateCubic(
+  before: number,
+  from: number,
+  to: number,
+  after: number,
+  fraction: number,
+): number {
+  const quadratic = 2 * before - 5 * from + 4 * to - after;
+  const cubic = 3 * (from - to) + after - before;
+  return from + 0.5 * fraction * (to - before + fraction * (quadratic + fraction * cubic));
+}
