@@ -113,7 +113,7 @@ function planSevereWarning(storm: Storm): WarningPlan {
   };
 }
 
-/** Covers the track of the hour before the storm's peak, and is issued at the end of that hour. */
+/** Issued at the storm's peak, for ground that it has already crossed. */
 function createFloodMessage(site: RadarSite, storm: Supercell): AlertOptions {
   const { peakTimeMs } = storm;
   const plan: WarningPlan = {
@@ -150,6 +150,8 @@ function createMessage(site: RadarSite, plan: WarningPlan, delayMs: number): Ale
   const middle = getStormPosition(storm, (sentTimeMs + expiryTimeMs) / 2);
   const counties = findCountiesNear(middle, WARNED_COUNTY_RADIUS_M);
   const areaName = counties.map(({ name }) => `${name} County`).join('; ') || `Near ${site.name}`;
+  const isPds = level === 'pds' || level === 'emergency';
+  const pdsSentence = isPds ? ' This is a PARTICULARLY DANGEROUS SITUATION.' : '';
   const stormNumber = Math.round(storm.peakTimeMs / MS_PER_MINUTE);
   return {
     event,
@@ -162,7 +164,7 @@ function createMessage(site: RadarSite, plan: WarningPlan, delayMs: number): Ale
     sameCodes: counties.map(({ sameCode }) => sameCode),
     areaName,
     senderName: SENDER_NAME,
-    description: `${getWarningTitle({ event, level })} for ${areaName}.\n\n${DISCLAIMER}`,
+    description: `${getWarningTitle({ event, level })} for ${areaName}.${pdsSentence}\n\n${DISCLAIMER}`,
     corners: corners.map(({ lat, lon }) => [lon, lat]),
     level,
     parameters,

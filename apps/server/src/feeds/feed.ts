@@ -1,8 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { FEED_RETRY_INTERVAL_MS, type FeedStatus } from '@tornado/model/feed';
 import PQueue from 'p-queue';
 
 import type { ServerContext } from '../context.ts';
+import type { AdvisoryLock } from '../database/advisory-locks.ts';
 import type { FeedTable } from './feed-table.ts';
+
+const LOCK_RETRY_DELAY_MS = 200;
 
 export interface FeedSnapshot<Value> extends FeedStatus {
   /** The result of the last successful poll. It keeps its identity until the next one. */
@@ -57,7 +62,7 @@ export class Feed<Value> {
     this.#successListeners.push(listener);
   }
 
-  /** Polls whatever the schedule says, unless another process is polling. Never rejects. */
+  /** Polls whatever the schedule says, after any poll that is running. Never rejects. */
   pollNow(): Promise<void> {
     return this.#runExclusively(() => this.#pollSource());
   }
@@ -78,16 +83,25 @@ export class Feed<Value> {
 
   async #runExclusively(operation: () => Promise<void>): Promise<void> {
     const { name } = this.#definition;
-    const { locks, logger } = this.#context;
+    const { logger } = this.#context;
     try {
       await this.#pollQueue.add(async () => {
-        if (this.#stopController.signal.aborted) return;
-        const lock = await locks.tryAcquire(`feed/${name}`);
+        const lock = await this.#waitForLock();
         if (lock) await operation().finally(lock.release);
       });
     } catch (error) {
       logger.error({ err: error, feedName: name }, 'Feed state is unavailable');
     }
+  }
+
+  /** Resolves to null at shutdown. */
+  async #waitForLock(): Promise<AdvisoryLock | null> {
+    while (!this.#stopController.signal.aborted) {
+      const lock = await this.#context.locks.tryAcquire(`feed/${this.#definition.name}`);
+      if (lock) return lock;
+      await setTimeout(LOCK_RETRY_DELAY_MS);
+    }
+    return null;
   }
 
   async #pollSource(): Promise<void> {

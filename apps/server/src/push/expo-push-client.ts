@@ -53,7 +53,10 @@ export class ExpoPushClient {
       baseURL: `${EXPO_PUSH_URL}/--/api/v2/push`,
       method: 'POST',
       headers: EXPO_ACCESS_TOKEN ? { authorization: `Bearer ${EXPO_ACCESS_TOKEN}` } : {},
-      timeout: UPSTREAM_IDLE_TIMEOUT_MS,
+      // ofetch's own timeout does not cover the response body.
+      onRequest: ({ options }) => {
+        options.signal = AbortSignal.timeout(UPSTREAM_IDLE_TIMEOUT_MS);
+      },
     });
   }
 

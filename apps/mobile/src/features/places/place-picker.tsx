@@ -5,11 +5,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ListRow } from '../../ui/list-row';
 import { SearchField } from '../../ui/search-field';
 import { SheetList } from '../../ui/sheet';
 import { StateView } from '../../ui/state-view';
+import { SPACING } from '../../ui/tokens';
 import { LocationErrorBanner } from '../sites/location-error-banner';
 import { searchTowns } from '../sites/town-search';
 import { usePositionRequest } from '../sites/use-position-request';
@@ -55,11 +57,10 @@ export function PlacePicker({ onSelect }: { onSelect: (place: SavedPlace) => voi
           <>
             <ListRow
               icon={LocateFixed}
+              style={styles.firstRow}
               title="Where I am now"
               subtitle={
-                positionRequest.isPending
-                  ? 'Finding you…'
-                  : 'More exact than a town’s center. It won’t follow you.'
+                positionRequest.isPending ? 'Finding you…' : 'A fixed spot. It won’t follow you.'
               }
               disabled={positionRequest.isPending}
               onPress={() => positionRequest.mutate()}
@@ -84,3 +85,5 @@ export function PlacePicker({ onSelect }: { onSelect: (place: SavedPlace) => voi
     </>
   );
 }
+
+const styles = StyleSheet.create({ firstRow: { marginTop: SPACING.sm } });

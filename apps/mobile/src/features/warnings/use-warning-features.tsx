@@ -1,4 +1,4 @@
-import { selectReportsAt, type StormReport } from '@tornado/model/storm-report';
+import type { StormReport } from '@tornado/model/storm-report';
 import {
   isWatch,
   selectActiveWarnings,
@@ -42,9 +42,7 @@ export function useWarningFeatures(source: WarningSource) {
       (warning) => visibleLayers[isWatch(warning) ? 'watches' : 'warnings'],
     );
   });
-  const reports = useItemsAtMapTime((timeMs) =>
-    visibleLayers.reports ? selectReportsAt(source.reports.value ?? [], timeMs) : [],
-  );
+  const reports = (visibleLayers.reports && source.reports.value) || [];
   const warningLayer = useWarningLayer(warnings, selection.openWarning);
   const reportLayer = useReportLayer(reports, setSelectedReport);
 

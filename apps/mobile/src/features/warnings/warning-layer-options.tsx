@@ -23,7 +23,7 @@ const LAYERS = [
     key: 'reports',
     feed: 'reports',
     title: 'Storm reports',
-    subtitle: 'Tornadoes, hail and wind in the last 3 hours',
+    subtitle: 'The last 3 hours, gray after the first',
   },
 ] as const;
 

@@ -1,4 +1,4 @@
-import type { Warning, WarningEvent } from '@tornado/model/warning';
+import { isWatch, type Warning, type WarningEvent } from '@tornado/model/warning';
 
 import type { ThemeName } from '../../ui/tokens';
 
@@ -66,5 +66,7 @@ const EXTRA_LINE_WIDTHS = {
 export function getWarningStyle({ event, level }: Pick<Warning, 'event' | 'level'>): WarningStyle {
   if (event === 'tornadoWarning' && level === 'emergency') return EMERGENCY_STYLE;
   const style = EVENT_STYLES[event];
-  return { ...style, lineWidth: style.lineWidth + EXTRA_LINE_WIDTHS[level] };
+  // A watch's long outline must not outweigh the warnings inside it.
+  const extraWidth = EXTRA_LINE_WIDTHS[level] / (isWatch({ event }) ? 3 : 1);
+  return { ...style, lineWidth: style.lineWidth + extraWidth };
 }
