@@ -51,6 +51,7 @@ async function runUntilStopped(options: DevOptions): Promise<number> {
     onMail: ({ recipient, text }) => console.log(`\nMail to ${recipient}:\n${text}`),
   });
   cleanup.defer(backend.stop);
+  backend.weather.chunks.startPublishing();
 
   console.log(`
   App      http://localhost:${ports.app} (the first load takes about a minute to bundle)

@@ -5,6 +5,7 @@ import { createSimulator } from '../simulation/simulator.ts';
 import { IEM_PATH, registerIemApi } from './alerts/iem-api.ts';
 import { registerIemWarningArchive } from './alerts/iem-warning-archive.ts';
 import { NWS_API_PATH, registerNwsApi } from './alerts/nws-api.ts';
+import { createChunkBucket } from './chunk-bucket.ts';
 import { registerFaults } from './faults.ts';
 import { getHistoryEnvironment, registerHistoryProviders } from './history/providers.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
@@ -35,6 +36,8 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   const watchedSites = trackWatchedSites(app, clock);
 
   registerBucket(app, '/level2', createLevel2Bucket(clock, simulator));
+  const { bucket: chunkBucket, ...chunks } = createChunkBucket(clock, simulator);
+  registerBucket(app, '/chunks', chunkBucket);
   const listLevel3Files = createLevel3FileLister(clock, simulator);
   registerBucket(app, '/level3', createLevel3Bucket(listLevel3Files));
   registerNwsFileServer(app, clock, listLevel3Files);
@@ -50,6 +53,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     /** The server settings that point each upstream client here. */
     environment: {
       LEVEL2_BUCKET_URL: `${url}/level2`,
+      LEVEL2_CHUNK_BUCKET_URL: `${url}/chunks`,
       LEVEL3_BUCKET_URL: `${url}/level3`,
       NWS_FILE_SERVER_URL: `${url}${NWS_FILE_SERVER_PATH}`,
       NWS_API_URL: `${url}${NWS_API_PATH}`,
@@ -60,6 +64,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     /** The path and query of every request received, in order. */
     requestUrls,
     simulator,
+    chunks,
     watchedSites,
     addAlerts,
     setHistoryFiles,

@@ -9,6 +9,7 @@ import { ResponseCache } from './cache/response-cache.ts';
 import { AdvisoryLocks } from './database/advisory-locks.ts';
 import { connectDatabase, type Database } from './database/connection.ts';
 import { migrateDatabase } from './database/migrations.ts';
+import { Notifications } from './database/notifications.ts';
 import { FeedScheduler } from './feeds/feed-scheduler.ts';
 import { createKeyedHasher, type ComputeKeyedHash } from './keyed-hash.ts';
 import { RateLimiter } from './rate-limit/rate-limiter.ts';
@@ -30,6 +31,7 @@ interface ContextInputs {
 export interface ServerContext extends ContextInputs {
   database: Database;
   locks: AdvisoryLocks;
+  notifications: Notifications;
   jobQueue: PgBoss;
   cacheTable: CacheTable;
   responseCache: ResponseCache;
@@ -55,6 +57,10 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
   const locks = new AdvisoryLocks(settings.DATABASE_URL, logger);
   cleanup.defer(() => locks.close());
 
+  const notifications = new Notifications(settings.DATABASE_URL, database, logger);
+  cleanup.defer(() => notifications.close());
+  await notifications.startListening();
+
   const jobQueue = new PgBoss({
     connectionString: settings.DATABASE_URL,
     max: JOB_QUEUE_MAX_CONNECTIONS,
@@ -79,6 +85,7 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
     ...inputs,
     database,
     locks,
+    notifications,
     jobQueue,
     cacheTable,
     responseCache,

@@ -7,6 +7,8 @@ import type { ServerContext } from './context.ts';
 import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import type { App } from './http/app.ts';
+import { startLiveRadar } from './live/live-radar.ts';
+import { broadcastWarningChanges } from './live/warning-changes.ts';
 import { registerMapRoutes } from './map/routes.ts';
 import { OfficialMarkerStore } from './official-markers/official-marker-store.ts';
 import { registerOfficialMarkerRoutes } from './official-markers/routes.ts';
@@ -40,6 +42,8 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   const analysis = new VolumeAnalysis(context, radar.volumes);
   registerScanRoutes(app, context, radar);
   registerPatchRoutes(app, context, radar, analysis);
+  const socketHub = await startLiveRadar(app, context, radar.liveVolumes, analysis);
+  broadcastWarningChanges(context, warningFeed, socketHub);
 
   const officialMarkers = new OfficialMarkerStore(context);
   registerOfficialMarkerRoutes(app, radar, officialMarkers);

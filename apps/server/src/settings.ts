@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { accountSettings } from './accounts/settings.ts';
 import { cacheSettings } from './cache/settings.ts';
 import { historySettings } from './history/settings.ts';
+import { liveSettings } from './live/settings.ts';
 import { mapSettings } from './map/settings.ts';
 import { officialMarkerSettings } from './official-markers/settings.ts';
 import { purchaseSettings } from './purchases/settings.ts';
@@ -27,6 +28,7 @@ const settingsSchema = z.object({
   ...accountSettings,
   ...cacheSettings,
   ...historySettings,
+  ...liveSettings,
   ...mapSettings,
   ...officialMarkerSettings,
   ...purchaseSettings,

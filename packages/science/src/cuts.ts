@@ -12,14 +12,16 @@ export interface Cut<MomentData = Moment> {
   sweeps: Sweep<MomentData>[];
 }
 
+export function isSameTilt(firstDeg: number, secondDeg: number): boolean {
+  return Math.abs(firstDeg - secondDeg) < SAME_TILT_TOLERANCE_DEG;
+}
+
 /** A Doppler sweep joins the cut before it when both are at the same angle. */
 export function groupSweepsIntoCuts<MomentData>(sweeps: Sweep<MomentData>[]): Cut<MomentData>[] {
   const cuts: Cut<MomentData>[] = [];
   for (const sweep of sweeps) {
     const elevationDeg = sweep.targetElevationDeg ?? sweep.elevationDeg;
-    const sameTiltCut = cuts.find(
-      (cut) => Math.abs(cut.tiltDeg - elevationDeg) < SAME_TILT_TOLERANCE_DEG,
-    );
+    const sameTiltCut = cuts.find((cut) => isSameTilt(cut.tiltDeg, elevationDeg));
     const tiltDeg = sameTiltCut?.tiltDeg ?? Math.round(elevationDeg * 10) / 10;
     const previousCut = cuts.at(-1);
     if (previousCut?.tiltDeg === tiltDeg && sweep.moments.VEL) {

@@ -12,6 +12,7 @@ import { findSweepWithMoment } from '@tornado/science/cuts';
 import { findProductSweep } from '@tornado/science/patches/products';
 
 import type { ServerContext } from '../context.ts';
+import { ApiError } from '../http/api-error.ts';
 import type { PackedCut, PackedSweep } from '../radar/packed-sweep.ts';
 import type { Radar } from '../radar/radar.ts';
 import { getScanKey, getScanPriority, type Scan } from '../radar/scan.ts';
@@ -131,6 +132,10 @@ export class VolumeAnalysis {
 
   #getClasses(scan: Scan, cutIndex: number): Promise<PackedSweep | null> {
     return this.#getOrCompute(scan, `cuts/${cutIndex}/classes`, async () => {
+      if ((await this.#volumes.getDetail(scan)).completeCutCount !== undefined) {
+        const message = `Scan ${scan.scanId} has no HCA until its volume ends`;
+        throw new ApiError(404, { code: 'not-found', message });
+      }
       const [cut, meltingLayer, frames] = await Promise.all([
         this.#getCutWithVelocity(scan, cutIndex),
         this.getMeltingLayer(scan),

@@ -2,6 +2,9 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** PostgreSQL then frees the locks of a machine that has lost power after 8 seconds, not 2 hours. */
+const KEEPALIVE_OPTIONS =
+  '-c tcp_keepalives_idle=4 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=2';
 
 export interface AdvisoryLock {
   /** Never rejects. */
@@ -24,6 +27,7 @@ export class AdvisoryLocks {
     this.#pool = new pg.Pool({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      options: KEEPALIVE_OPTIONS,
       max: 1,
       idleTimeoutMillis: 0,
     });

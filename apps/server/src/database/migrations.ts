@@ -5,6 +5,7 @@ import { cacheMigrations } from '../cache/migrations.ts';
 import { diagnosticMigrations } from '../diagnostics/migrations.ts';
 import { feedMigrations } from '../feeds/migrations.ts';
 import { historyMigrations } from '../history/migrations.ts';
+import { liveMigrations } from '../live/migrations.ts';
 import { purchaseMigrations } from '../purchases/migrations.ts';
 import { pushMigrations } from '../push/migrations.ts';
 import { rateLimitMigrations } from '../rate-limit/migrations.ts';
@@ -18,6 +19,7 @@ const migrations: Record<string, Migration> = {
   ...diagnosticMigrations,
   ...feedMigrations,
   ...historyMigrations,
+  ...liveMigrations,
   ...purchaseMigrations,
   ...pushMigrations,
   ...rateLimitMigrations,

@@ -31,7 +31,7 @@ const MAX_CACHED_SCANS = 100_000;
 /** Excludes model data (`_MDM`), `.tar` bundles and `.Z` files. */
 const VOLUME_KEY_PATTERN = /\/[A-Z0-9]{4}(\d{8}_\d{6})(_V\d\d)?(\.gz)?$/;
 
-export interface ListedScan extends ScanSummary {
+interface ListedScan extends ScanSummary {
   object: S3Object;
 }
 
@@ -56,9 +56,9 @@ export class ScanCatalog {
   }
 
   /** The last 12 volumes, however old they are within the lookback period. */
-  async listRecentScans(siteId: string): Promise<ListedScan[]> {
+  async listRecentScans(siteId: string): Promise<ScanSummary[]> {
     const nowMs = this.#clock.getTimeMs();
-    let scans: ListedScan[] = [];
+    let scans: ScanSummary[] = [];
     for (const lookbackDays of [0, 1, MAX_LOOKBACK_DAYS]) {
       const startTimeMs = getDayStartMs(nowMs) - lookbackDays * MS_PER_DAY;
       scans = await this.listScansBetween(siteId, startTimeMs, nowMs);
@@ -72,7 +72,7 @@ export class ScanCatalog {
     siteId: string,
     startTimeMs: number,
     endTimeMs: number,
-  ): Promise<ListedScan[]> {
+  ): Promise<ScanSummary[]> {
     const pendingDays: Promise<ListedScan[]>[] = [];
     for (let dayMs = getDayStartMs(startTimeMs); dayMs <= endTimeMs; dayMs += MS_PER_DAY) {
       pendingDays.push(this.#listDay(siteId, dayMs, OPEN_DAY_MAX_AGE_MS));
@@ -81,8 +81,13 @@ export class ScanCatalog {
     return scans.filter((scan) => scan.startTimeMs >= startTimeMs && scan.startTimeMs <= endTimeMs);
   }
 
-  /** Throws a 404 ApiError when the bucket has no such volume. */
-  async getScan({ siteId, scanId }: ScanAddress): Promise<ListedScan> {
+  /** Throws a 404 ApiError when there is no such volume. */
+  getScan(address: ScanAddress): Promise<ScanSummary> {
+    return this.getArchivedScan(address);
+  }
+
+  /** Throws a 404 ApiError when the bucket has no such file. */
+  async getArchivedScan({ siteId, scanId }: ScanAddress): Promise<ListedScan> {
     const dayStartMs = getDayStartMs(getScanStartTimeMs(scanId));
     // A scan that is already known needs no fresh listing.
     for (const maxAgeMs of [CLOSED_DAY_MAX_AGE_MS, UNKNOWN_SCAN_MAX_AGE_MS]) {
@@ -128,14 +133,16 @@ export class ScanCatalog {
     for (const object of objects) {
       const scanId = VOLUME_KEY_PATTERN.exec(object.key)?.[1];
       if (!scanId) continue;
-      const revision = hash('sha256', `${PROCESSING_VERSION}:${object.etag}`).slice(
-        0,
-        REVISION_LENGTH,
-      );
+      const revision = computeRevision(object.etag);
       scansById.set(scanId, { scanId, startTimeMs: getScanStartTimeMs(scanId), revision, object });
     }
     return { listedAtMs: this.#clock.getTimeMs(), scans: [...scansById.values()] };
   }
+}
+
+/** `sourceId` identifies the bytes from which a scan is decoded. */
+export function computeRevision(sourceId: string): string {
+  return hash('sha256', `${PROCESSING_VERSION}:${sourceId}`).slice(0, REVISION_LENGTH);
 }
 
 function getDayStartMs(timeMs: number): number {

@@ -37,9 +37,9 @@ export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Ra
     },
     async (request, reply) => {
       const { siteId } = request.params;
-      const scans = (await catalog.listRecentScans(siteId)).map(({ object, ...summary }) => ({
+      const scans = (await catalog.listRecentScans(siteId)).map((summary) => ({
         ...summary,
-        detail: volumes.getDetailFromMemory({ siteId, ...summary }),
+        detail: summary.detail ?? volumes.getDetailFromMemory({ siteId, ...summary }),
       }));
       // A cached serverTimeMs would make old sweeps look newer than they are.
       reply.header('cache-control', 'no-store');
@@ -60,7 +60,8 @@ export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Ra
       const { isLive, cacheScope } = await authorizeScan(request);
       const { revision } = await catalog.getScan(request.params);
       const detail = await volumes.getDetail({ ...request.params, revision, isLive });
-      reply.header('cache-control', `${cacheScope}, max-age=60`);
+      const isGrowing = detail.completeCutCount !== undefined;
+      reply.header('cache-control', isGrowing ? 'no-store' : `${cacheScope}, max-age=60`);
       return detail;
     },
   );

@@ -27,7 +27,7 @@ export function createVolumeDecoder(
   workerPool: WorkerPool,
 ): VolumeDecoder {
   return async (scan, onSweep) => {
-    const { object, ...summary } = await catalog.getScan(scan);
+    const { object, ...summary } = await catalog.getArchivedScan(scan);
     if (summary.revision !== scan.revision) {
       const message = `Scan ${scan.scanId} is at revision ${summary.revision}, not ${scan.revision}`;
       throw new ApiError(404, { code: 'stale-revision', message });

@@ -8,6 +8,7 @@ import {
 } from '../analysis/dual-pol-tasks.ts';
 import { trackCells } from '../analysis/tracking-task.ts';
 import { findRotation, runDealiasStep } from '../analysis/velocity-tasks.ts';
+import { createWedgePatch, renderWedge } from '../live/wedge-tasks.ts';
 import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
 import { renderPatch } from '../radar/render-patch.ts';
 
@@ -15,6 +16,8 @@ import { renderPatch } from '../radar/render-patch.ts';
 const tasks = {
   decodeAndPackRecord,
   renderPatch,
+  createWedgePatch,
+  renderWedge,
   runDealiasStep,
   findRotation,
   findMeltingLayer,

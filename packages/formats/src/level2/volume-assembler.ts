@@ -63,8 +63,22 @@ export class VolumeAssembler {
       const message = `The data ends in sweep ${this.#sweeps.length}, before the end-of-volume radial`;
       this.addProblem({ code: 'incomplete-volume', message });
     }
+    return this.getVolume();
+  }
+
+  /** The sweeps that have ended so far, and the problems found so far. */
+  getVolume(): DecodedVolume<SegmentedMoment> {
     const { siteId = null, antenna = null, vcp = null } = this.#metadata;
     return { volume: { siteId, antenna, vcp, sweeps: this.#sweeps }, problems: this.#problems };
+  }
+
+  /** The radials so far of the sweep that has not ended. */
+  getOpenSweep(): Sweep<SegmentedMoment> | undefined {
+    const [firstSegment] = this.#openSegments;
+    if (!firstSegment) return undefined;
+    const targetElevationDeg =
+      this.#metadata.plannedElevationsDeg?.[firstSegment.elevationNumber - 1];
+    return createSegmentedSweep(this.#openSegments, targetElevationDeg ?? null);
   }
 
   #addSegment(segment: SweepSegment): void {
@@ -85,12 +99,9 @@ export class VolumeAssembler {
   }
 
   #closeSweep(): void {
-    const [firstSegment] = this.#openSegments;
-    if (!firstSegment) return;
+    const sweep = this.getOpenSweep();
+    if (!sweep) return;
 
-    const targetElevationDeg =
-      this.#metadata.plannedElevationsDeg?.[firstSegment.elevationNumber - 1];
-    const sweep = createSegmentedSweep(this.#openSegments, targetElevationDeg ?? null);
     this.#reportMissingRadials(sweep);
     this.#openSegments = [];
     this.#sweeps.push(sweep);

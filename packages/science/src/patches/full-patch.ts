@@ -13,8 +13,12 @@ const FINE_AZIMUTH_STEP_DEG = 0.5;
 const MAX_FITTED_SCALE = 2;
 
 /** Every gate of one product, on azimuth bins that start at north. `sweep` must have the product. */
-export function createFullPatch(sweep: Sweep, product: PatchProduct): Patch {
-  const { momentName, encoding } = PRODUCT_DEFINITIONS[product];
+export function createFullPatch(
+  sweep: Sweep,
+  product: PatchProduct,
+  encoding = PRODUCT_DEFINITIONS[product].encoding,
+): Patch {
+  const { momentName } = PRODUCT_DEFINITIONS[product];
   const moment = sweep.moments[momentName];
   if (!moment) throw new Error(`Sweep ${sweep.elevationNumber} has no ${momentName} moment`);
 

@@ -1,0 +1,49 @@
+import websocket from '@fastify/websocket';
+import { LIVE_SOCKET_PATH } from '@tornado/model/live-api';
+import type { FastifyRequest } from 'fastify';
+
+import type { App } from '../http/app.ts';
+import { BusyError } from '../http/busy-error.ts';
+import { getClientNetwork } from '../rate-limit/client-network.ts';
+import type { Settings } from '../settings.ts';
+import type { SocketHub } from './socket-hub.ts';
+
+/** A subscription takes under 200 bytes. */
+const MAX_MESSAGE_BYTES = 1024;
+/** How long a client that does not answer a close frame can delay a shutdown. */
+const CLOSE_TIMEOUT_MS = 2000;
+
+export async function registerSocketRoute(app: App, settings: Settings, hub: SocketHub) {
+  const options = { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
+  await app.register(websocket, { options });
+  const socketCountsByNetwork = new Map<string, number>();
+
+  function changeSocketCount(network: string, change: number): void {
+    const count = (socketCountsByNetwork.get(network) ?? 0) + change;
+    if (count > 0) socketCountsByNetwork.set(network, count);
+    else socketCountsByNetwork.delete(network);
+  }
+
+  function hasCapacity(request: FastifyRequest): boolean {
+    const networkCount = socketCountsByNetwork.get(getClientNetwork(request)) ?? 0;
+    return (
+      app.websocketServer.clients.size < settings.LIVE_MAX_SOCKETS &&
+      networkCount < settings.LIVE_MAX_SOCKETS_PER_NETWORK
+    );
+  }
+
+  app.get(
+    LIVE_SOCKET_PATH,
+    {
+      websocket: true,
+      preHandler: (request, _reply, done) =>
+        done(hasCapacity(request) ? undefined : new BusyError()),
+    },
+    (socket, request) => {
+      const network = getClientNetwork(request);
+      changeSocketCount(network, 1);
+      socket.on('close', () => changeSocketCount(network, -1));
+      hub.addSocket(socket);
+    },
+  );
+}
