@@ -7,6 +7,7 @@ import {
   MINDEN_WARNING_ID,
 } from '@tornado/dev/weather/alerts/minden-warning';
 import { MS_PER_MINUTE } from '@tornado/model/units';
+import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { startWarningBackend } from '../../test/warning-backend.ts';
@@ -56,6 +57,36 @@ it('sends one urgent message that names the places and expires with the warning'
       channelId: 'tornadoWarning',
     },
   ]);
+});
+
+it('pushes once to each install of an audience larger than one batch', async () => {
+  const { backend } = await startBeforeWarning();
+  const pool = new pg.Pool({ connectionString: backend.environment.DATABASE_URL });
+  await pool.query(`
+    insert into push_subscriptions
+    select index, index, 'UTC', '{tornadoWarning}' from generate_series(1, 700) as index;
+    insert into push_places
+    select index, 'Minden', point(${MINDEN.lon}, ${MINDEN.lat}) from generate_series(1, 700) as index;
+  `);
+  await pool.end();
+  await backend.pollAt(TIMES_MS.issue);
+
+  const tokens = backend.push.messages.map(({ to }) => to);
+  expect([tokens.length, new Set(tokens).size]).toEqual([701, 701]);
+});
+
+it('does not push a watch to a county that it only surrounds', async () => {
+  // Boone, Dallas, Jasper, Madison, Marion, Story and Warren counties surround Des Moines's.
+  const sameCodes = ['019015', '019049', '019099', '019121', '019125', '019169', '019181'];
+  const watch = { ...MINDEN_FIRST_ISSUE, event: 'tornadoWatch', corners: undefined, sameCodes };
+  const { backend, install } = await startBeforeWarning({ alerts: createAlertFeatures([watch]) });
+  const places = [
+    { name: 'Ames', lat: 42.03, lon: -93.62 },
+    { name: 'Des Moines', lat: 41.59, lon: -93.62 },
+  ];
+  await install.subscribe(places, { events: ['tornadoWatch'] });
+  await backend.pollAt(TIMES_MS.issue);
+  expect(backend.push.messages).toMatchObject([{ body: expect.stringMatching(/^Ames until/) }]);
 });
 
 it('does not repeat a push after a restart', async () => {
