@@ -4,6 +4,7 @@ import { findSite } from '@tornado/model/sites';
 import { MS_PER_DAY } from '@tornado/model/units';
 import type { FastifyInstance } from 'fastify';
 
+import { isNearRecordedAlerts } from './alerts/recorded-alerts.ts';
 import { parseLevel2Prefix } from './level2-key.ts';
 import { isNearRecordedDay } from './recorded-volumes.ts';
 
@@ -32,8 +33,11 @@ export function trackWatchedSites(app: FastifyInstance, clock: Clock) {
 
   return {
     addSite,
-    /** Empty while a recorded day is replayed, because nothing is simulated then. */
-    listSites: () => (isNearRecordedDay(clock.getTimeMs()) ? [] : [...sites]),
+    /** Empty while a recorded day is replayed, so that real and simulated alerts never mix. */
+    listSites: () => {
+      const nowMs = clock.getTimeMs();
+      return isNearRecordedDay(nowMs) || isNearRecordedAlerts(nowMs) ? [] : [...sites];
+    },
     addChangeListener: (listener: () => void) => void listeners.push(listener),
   };
 }

@@ -48,14 +48,22 @@ export function listRecordedWatches(timeMs: number): WatchFeature[] {
   return readFeaturesNear(WATCH_FILES, timeMs);
 }
 
-/** Reads the files whose names hold a date within two days of `timeMs`. */
+export function isNearRecordedAlerts(timeMs: number): boolean {
+  return selectFilesNear([...ALERT_FILES, ...REPORT_FILES], timeMs).length > 0;
+}
+
 function readFeaturesNear<Feature>(fileNames: string[], timeMs: number): Feature[] {
-  if (!hasRecordings) return [];
-  const getDateMs = (fileName: string) =>
-    Date.parse(fileName.replace(/^.*?_(\d{4})(\d\d)(\d\d).*$/, '$1-$2-$3'));
-  return fileNames
-    .filter((fileName) => Math.abs(getDateMs(fileName) - timeMs) < 2 * MS_PER_DAY)
-    .flatMap((fileName) => (readFeedRecording(fileName) as { features: Feature[] }).features);
+  return selectFilesNear(fileNames, timeMs).flatMap(
+    (fileName) => (readFeedRecording(fileName) as { features: Feature[] }).features,
+  );
+}
+
+/** The files whose names hold a date within two days of `timeMs`. */
+function selectFilesNear(fileNames: string[], timeMs: number): string[] {
+  return fileNames.filter((fileName) => {
+    const dateMs = Date.parse(fileName.replace(/^.*?_(\d{4})(\d\d)(\d\d).*$/, '$1-$2-$3'));
+    return hasRecordings && Math.abs(dateMs - timeMs) < 2 * MS_PER_DAY;
+  });
 }
 
 /** IEM recorded one version of each warning, and no text. Its first issue is only referred to. */

@@ -87,5 +87,7 @@ function formatLocationName(city: string): string {
 /** Older reports are all upper case. Mixed-case text is left as it is. */
 function convertToTitleCase(text: string): string {
   if (text !== text.toUpperCase()) return text;
-  return text.replace(/\B[A-Z]+/g, (letters) => letters.toLowerCase());
+  return text
+    .replace(/\B[A-Z]+/g, (letters) => letters.toLowerCase())
+    .replace(/(?<=\bMc)[a-z]/g, (letter) => letter.toUpperCase());
 }
