@@ -15,8 +15,9 @@ export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
-      // Software WebGL draws the same pixels on every machine.
-      '--use-angle=swiftshader',
+      // Software WebGL draws the same pixels on every machine. The `-webgl` variant leaves the rest
+      // of the page to the software compositor, which is far cheaper than an emulated GPU.
+      '--use-angle=swiftshader-webgl',
       '--enable-unsafe-swiftshader',
       // Only loopback resolves, so a stray request cannot leave the machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
