@@ -163,6 +163,17 @@ describe('smoothing', () => {
     expect(Math.abs(colors[SIZE / 2][0] - 150)).toBeLessThan(8);
   });
 
+  test.each([1, 0.5])(
+    'draws no radial streaks from 1° by 1 km gates on %f° rows',
+    (azimuthStepDeg) => {
+      const getCode = (row: number) => (Math.floor(row * azimuthStepDeg) % 2 ? 120 : 100);
+      const layout = { gateSpacingM: 1000, azimuthStepDeg, azimuthCount: 360 / azimuthStepDeg };
+      const layer = { patches: [createPatch(getCode, layout)], isSmoothed: true };
+      const codes = renderRadar(layer, createCamera(90, 27)).colors.map(([code]) => code);
+      expect(Math.max(...codes) - Math.min(...codes)).toBeLessThanOrEqual(2);
+    },
+  );
+
   test('does not overshoot the measured values of coarse gates', () => {
     const patch = createPatch((_, column) => (column < 25 ? 100 : 200), { gateSpacingM: 1000 });
     const { colors } = renderRadar({ patches: [patch], isSmoothed: true }, createCamera(90, 27, 9));

@@ -35,7 +35,7 @@ const float EFFECTIVE_EARTH_RADIUS_M = ${EFFECTIVE_EARTH_RADIUS_M.toFixed(1)};
 const float CODE_RANGE_FOLDED = ${CODE_RANGE_FOLDED.toFixed(1)};
 const float CODE_NOT_SCANNED = ${CODE_NOT_SCANNED.toFixed(1)};
 const float PALETTE_FIRST_CODE = ${PALETTE_FIRST_CODE.toFixed(1)};
-const half4 TRANSPARENT = half4(0.0);
+const int MAX_KERNEL_ROWS = 16;
 
 // The projection uses series in small offsets from the radar. The built-in atan, exp and sin are
 // too coarse on some backends, and put pixels in the wrong gate.
@@ -106,59 +106,76 @@ float4 getValueMask(float4 gateCodes) {
   return step(CODE_RANGE_FOLDED + 0.5, gateCodes) - step(CODE_NOT_SCANNED - 0.5, gateCodes);
 }
 
-float4 getCatmullRomWeights(float t) {
-  return 0.5 * float4(
-    t * (t * (2.0 - t) - 1.0),
-    t * t * (3.0 * t - 5.0) + 2.0,
-    t * (t * (4.0 - 3.0 * t) + 1.0),
-    t * t * (t - 1.0));
+// The Mitchell-Netravali cubic at four distances. A softness of 0 is Catmull-Rom, which keeps peaks;
+// 1 is the B-spline, which averages noise.
+float4 getCubicWeights(float4 offsets, float softness) {
+  float4 outer = max(2.0 - abs(offsets), 0.0);
+  float4 inner = max(1.0 - abs(offsets), 0.0);
+  float4 bSpline = (outer * outer * outer - 4.0 * inner * inner * inner) / 6.0;
+  float4 catmullRom = 0.5 * outer * outer * (outer - 1.0) + inner * inner * (1.0 - 2.0 * inner);
+  return mix(catmullRom, bSpline, softness);
 }
 
-float4 getBSplineWeights(float t) {
-  float s = 1.0 - t;
-  return float4(s * s * s, 4.0 - t * t * (6.0 - 3.0 * t), 4.0 - s * s * (6.0 - 3.0 * s), t * t * t) / 6.0;
+// Near the radar a gate is much longer than it is wide, and a kernel of one row would draw radial
+// streaks. The kernel is stretched over more rows to stay round on the ground.
+float getKernelWidthRows(float column, bool hasFineGates) {
+  float rowWidthM = max(firstGateM + column * gateSpacingM, 1.0) * radians(azimuthStepDeg);
+  // Coarse gates come from 1-degree radials, even where each radial fills two rows.
+  float minWidthRows = hasFineGates ? 1.0 : max(1.0, 1.0 / azimuthStepDeg);
+  float widthM = gateSpacingM * (hasFineGates ? 0.5 : 0.85);
+  return clamp(widthM / rowWidthM, minWidthRows, float(MAX_KERNEL_ROWS) / 4.0);
 }
 
-// Super-resolution cells are finer than the beam and noisy, so a B-spline averages them. Coarser
-// cells get Catmull-Rom, which passes through every value and so keeps the peaks.
-float4 getCubicWeights(float t, bool isSuperResolution) {
-  return isSuperResolution ? getBSplineWeights(t) : getCatmullRomWeights(t);
+bool isClearAir(float2 position, float widthRows) {
+  float2 first = floor(position - 0.5 * float2(1.0, widthRows));
+  float2 last = floor(position + 0.5 * float2(1.0, widthRows));
+  float cornerCodeSum = readCode(first) + readCode(last)
+    + readCode(float2(first.x, last.y)) + readCode(float2(last.x, first.y));
+  return cornerCodeSum + readCode(floor(position)) == 0.0;
 }
 
-// Returns (code, opacity). A flag never enters the sum: it is replaced by the mean of the nearest
+// Returns (code, opacity). A flag never enters the sum: it is replaced by the mean of the nearby
 // values, and a below-threshold one only rounds off the echo's outline. The result is clamped to
 // the gates that were read, so smoothing cannot show a peak that the radar did not measure.
 float2 interpolateCode(float2 position) {
-  float2 cell = floor(position - 0.5);
-  float2 t = position - 0.5 - cell;
-  float4x4 rows;
-  rows[1] = readFourGates(cell);
-  rows[2] = readFourGates(cell + float2(0.0, 1.0));
-  float4 nearest = float4(rows[1].yz, rows[2].yz);
-  float4 bilinear = float2(1.0 - t.x, t.x).xyxy * float2(1.0 - t.y, t.y).xxyy;
-  bilinear *= getValueMask(nearest);
-  float bilinearSum = dot(bilinear, float4(1.0));
-  if (bilinearSum < 0.01) return float2(0.0);
+  bool hasFineGates = gateSpacingM < 400.0;
+  float softness = hasFineGates ? 1.0 : 0.2;
+  float2 center = position - 0.5;
+  float widthRows = getKernelWidthRows(center.x, hasFineGates);
+  if (isClearAir(position, widthRows)) return float2(0.0);
 
-  rows[0] = readFourGates(cell + float2(0.0, -1.0));
-  rows[3] = readFourGates(cell + float2(0.0, 2.0));
-  float4 mean = float4(dot(bilinear, nearest) / bilinearSum);
-  float4 gateWeights = getCubicWeights(t.x, gateSpacingM < 400.0);
-  float4 rowWeights = getCubicWeights(t.y, azimuthStepDeg < 0.75);
-  float4 lowest = mean;
-  float4 highest = mean;
-  float code = 0.0;
-  float coverage = 0.0;
-  for (int row = 0; row < 4; row++) {
-    float4 values = mix(mean, rows[row], getValueMask(rows[row]));
-    code += rowWeights[row] * dot(gateWeights, values);
-    coverage += rowWeights[row] * dot(gateWeights, step(0.5, rows[row]));
-    lowest = min(lowest, values);
+  float2 firstCell = floor(center - float2(0.0, 2.0 * widthRows - 1.0));
+  float4 gateOffsets = float4(-1.0, 0.0, 1.0, 2.0) + firstCell.x - center.x;
+  float4 gateWeights = getCubicWeights(gateOffsets, softness);
+  // The mean needs weights that are never negative.
+  float4 gateMeanWeights = getCubicWeights(gateOffsets, 1.0);
+
+  // Weighted sums of the values, of the gates that hold one, of those with echo, and of all gates.
+  float4 sums = float4(0.0);
+  float2 meanSums = float2(0.0);
+  float4 lowest = float4(CODE_NOT_SCANNED);
+  float4 highest = float4(0.0);
+  for (int index = 0; index < MAX_KERNEL_ROWS; index++) {
+    float2 cell = firstCell + float2(0.0, float(index));
+    float4 rowOffset = float4((cell.y - center.y) / widthRows);
+    if (rowOffset.x >= 2.0) break;
+    float4 gateCodes = readFourGates(cell);
+    float4 mask = getValueMask(gateCodes);
+    float4 values = gateCodes * mask;
+    sums += getCubicWeights(rowOffset, softness).x
+      * (gateWeights * float4x4(values, mask, step(0.5, gateCodes), float4(1.0)));
+    meanSums += getCubicWeights(rowOffset, 1.0).x
+      * float2(dot(gateMeanWeights, values), dot(gateMeanWeights, mask));
+    lowest = min(lowest, mix(lowest, values, mask));
     highest = max(highest, values);
   }
+  if (meanSums.y < 0.01) return float2(0.0);
+
+  sums /= sums.w;
+  float code = sums.x + (1.0 - sums.y) * meanSums.x / meanSums.y;
   float minCode = min(min(lowest.x, lowest.y), min(lowest.z, lowest.w));
   float maxCode = max(max(highest.x, highest.y), max(highest.z, highest.w));
-  return float2(clamp(code, minCode, maxCode), smoothstep(0.3, 0.7, coverage));
+  return float2(clamp(code, minCode, maxCode), smoothstep(0.3, 0.7, sums.z));
 }
 
 half4 getHatchColor(float2 offsetKm) {
