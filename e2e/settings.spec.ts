@@ -16,6 +16,17 @@ test('preferences survive a reload', async ({ page }) => {
     await expect(page.getByRole('radio', { name })).toBeChecked();
 });
 
+test('the browser’s back button returns to the previous screen', async ({ page }) => {
+  await openSettings(page);
+  await page.getByRole('button', { name: 'Data credits' }).click();
+  await expect(page.getByRole('heading', { name: 'Data credits' })).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Radar', selected: true })).toBeVisible();
+});
+
 test('a second tab is refused until the first one closes', async ({ page, context }) => {
   await page.goto('/');
   await expect(page.getByText('Stand-in data')).toBeVisible();
