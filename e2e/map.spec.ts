@@ -110,6 +110,21 @@ test('a double tap doubles the scale about the tapped point', async ({ page }) =
   await expectDotNear(page, { x: dot.x - 40, y: dot.y - 90 }, 3);
 });
 
+test('a two-finger tap halves the scale about the centre', async ({ page }) => {
+  const dot = await openMap(page);
+  await getRadarPage(page).map.getByRole('img').press('ArrowLeft');
+  await expectDotNear(page, { x: dot.x + 64, y: dot.y }, 3);
+  const touchScreen = await createTouchScreen(page);
+
+  // Sent together, so that a busy machine cannot stretch the tap into a hold.
+  await Promise.all([
+    touchScreen.pressFingers([100, 200].map((x) => ({ x, y: 500 }))),
+    touchScreen.liftFingers(),
+  ]);
+
+  await expectDotNear(page, { x: dot.x + 32, y: dot.y }, 3);
+});
+
 test('the wheel zooms about the pointer', async ({ page }) => {
   const dot = await openMap(page);
 

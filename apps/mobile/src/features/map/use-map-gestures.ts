@@ -61,6 +61,11 @@ function createGestureConfigs(state: CameraState, viewport: Size, onPress: Press
     const { width, height } = viewport;
     return zoomCamera(state.current.get(), zoomDelta, { x: x - width / 2, y: y - height / 2 });
   };
+  const animateZoom = (zoomDelta: number, point: Point) => {
+    'worklet';
+    const timing = { duration: ZOOM_STEP_DURATION_MS, easing: Easing.out(Easing.quad) };
+    animateCamera(state, getZoomedCamera(zoomDelta, point), timing);
+  };
   const reportPress = (type: PressType, point: Point) => {
     'worklet';
     scheduleOnRN(onPress, type, unprojectFromScreen(point, state.current.get(), viewport));
@@ -104,8 +109,16 @@ function createGestureConfigs(state: CameraState, viewport: Size, onPress: Press
     maxDistance: MAX_DOUBLE_TAP_DISTANCE,
     onActivate: (event) => {
       'worklet';
-      const timing = { duration: ZOOM_STEP_DURATION_MS, easing: Easing.out(Easing.quad) };
-      animateCamera(state, getZoomedCamera(1, event), timing);
+      animateZoom(1, event);
+    },
+  };
+  const twoFingerTap: TapGestureConfig = {
+    minPointers: 2,
+    maxDistance: TOUCH_SLOP,
+    onActivate: () => {
+      'worklet';
+      // Platforms report different positions for a tap of two fingers, so the centre stays fixed.
+      animateZoom(-1, { x: viewport.width / 2, y: viewport.height / 2 });
     },
   };
   const tap: TapGestureConfig = {
@@ -123,7 +136,7 @@ function createGestureConfigs(state: CameraState, viewport: Size, onPress: Press
       reportPress('longPress', event);
     },
   };
-  return { pan, pinch, doubleTap, tap, longPress };
+  return { pan, pinch, doubleTap, twoFingerTap, tap, longPress };
 }
 
 /** `onPress` must be stable, or every render reconfigures the native gesture handlers. */
@@ -141,7 +154,11 @@ export function useMapGestures(
     usePanGesture(configs.pan),
     usePinchGesture(configs.pinch),
   );
-  const taps = useExclusiveGestures(useTapGesture(configs.doubleTap), useTapGesture(configs.tap));
+  const taps = useExclusiveGestures(
+    useTapGesture(configs.twoFingerTap),
+    useTapGesture(configs.doubleTap),
+    useTapGesture(configs.tap),
+  );
   const longPress = useLongPressGesture(configs.longPress);
 
   // An unused long press would keep a resting finger from panning. It is left out, because on the
