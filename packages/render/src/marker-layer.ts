@@ -66,6 +66,15 @@ export function buildMarkerPicture(
   return { picture, anchor, zoom: null };
 }
 
+/** Unlike other markers, a town is left out while a control overlaps its name. */
+export function buildTownPicture(
+  context: RenderContext,
+  pictures: PictureCache,
+  town: PlacedMarker,
+): AnchoredPicture {
+  return { ...buildMarkerPicture(context, pictures, town), labelBox: town.labelPlacement?.box };
+}
+
 /** The id of the nearest marker whose touch target or label contains `position`. */
 export function findMarkerId(
   markers: readonly PlacedMarker[],

@@ -1,6 +1,6 @@
 import type { MapCamera } from '@tornado/model/radar-view';
 
-import { getMetersPerPoint, type Point } from './camera.ts';
+import { getMetersPerPoint, type Box, type Point } from './camera.ts';
 import { measureTextWidth, recordPicture, type RenderContext } from './painter.ts';
 import type { PictureCache } from './picture-cache.ts';
 import type { SkCanvas, SkiaApi, SkPicture } from './skia.ts';
@@ -33,6 +33,20 @@ export interface ScaleBar {
   haloColor: string;
   steps: { lengthM: number; label: SkPicture }[];
   attribution: SkPicture;
+}
+
+/** The screen areas of the bar at its longest, and of the attribution. */
+export function getScaleBarBoxes(
+  context: RenderContext,
+  { corner: { x, y } }: ScaleBarOptions,
+  attributionText: string,
+): Box[] {
+  const barY = y - ATTRIBUTION_HEIGHT;
+  const attributionWidth = measureTextWidth(context, attributionText, ATTRIBUTION_SIZE);
+  return [
+    { minX: x, minY: barY - TICK_HEIGHT - LABEL_SIZE, maxX: x + MAX_WIDTH, maxY: barY },
+    { minX: x, minY: barY, maxX: x + attributionWidth, maxY: y },
+  ];
 }
 
 export function buildScaleBar(

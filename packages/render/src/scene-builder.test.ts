@@ -4,7 +4,7 @@ import { panCamera, unprojectFromScreen } from './camera.ts';
 import type { MapOverlay } from './overlay.ts';
 import { ResourceCache } from './resource-cache.ts';
 import { SceneBuilder } from './scene-builder.ts';
-import { drawScene } from './scene.ts';
+import { drawScene, getSceneKey } from './scene.ts';
 import { createContext, renderMap, renderPixels, skia } from './test/headless.ts';
 import { CODE_TABLE, createPatch } from './test/patches.ts';
 
@@ -117,6 +117,33 @@ test('stepping to another sweep replaces only the radar picture', () => {
   );
 
   expect(unusedPictures).toHaveLength(1);
+});
+
+describe('the scene key', () => {
+  const scaleBar = { unit: { symbol: 'km', lengthM: 1000 }, corner: { x: 10, y: 90 } };
+  const builder = new SceneBuilder();
+  const context = createContext();
+  const buildKey = (radar) =>
+    getSceneKey(builder.buildScene(context, { radar, scaleBar }, CAMERA, VIEWPORT).scene);
+
+  test('is the same when nothing changed', () => {
+    const radar = createRadar();
+    expect(buildKey(radar)).toBe(buildKey({ ...radar }));
+  });
+
+  test('differs for another sweep', () => {
+    expect(buildKey(createRadar())).not.toBe(buildKey(createRadar()));
+  });
+});
+
+test('a town name is left out while a control overlaps it', () => {
+  const moore = { lat: 35.33, lon: -97.476, zoom: 10 };
+  const hasText = (controlBoxes) =>
+    renderMap({ controlBoxes }, moore, VIEWPORT).pixels.some(
+      (value, index) => index % 4 === 0 && value > 200,
+    );
+  expect(hasText([{ minX: 0, minY: 95, maxX: 5, maxY: 100 }])).toBe(true);
+  expect(hasText([{ minX: 30, minY: 20, maxX: 70, maxY: 70 }])).toBe(false);
 });
 
 test('500 different sweeps do not grow Skia’s heap', () => {

@@ -2,9 +2,9 @@ import type { LatLon } from '@tornado/model/geo';
 import type { MapCamera } from '@tornado/model/radar-view';
 
 import { drawBoundaries } from './boundary-layer.ts';
-import type { Size } from './camera.ts';
+import type { Box, Size } from './camera.ts';
 import { getLayoutRegion, projectBoxToRegion, type LayoutRegion } from './layout-region.ts';
-import { buildMarkerPicture, measureLabel } from './marker-layer.ts';
+import { buildMarkerPicture, buildTownPicture, measureLabel } from './marker-layer.ts';
 import { layOutMarkers, type PlacedMarker } from './marker-layout.ts';
 import { getObjectId } from './object-id.ts';
 import type { MapMarker, MapOverlay, OverlayLevel } from './overlay.ts';
@@ -12,7 +12,7 @@ import { recordPicture, type Painter, type RenderContext } from './painter.ts';
 import { PictureCache } from './picture-cache.ts';
 import { drawPointSet } from './point-layer.ts';
 import { buildRadarPicture, type RadarLayer } from './radar-layer.ts';
-import { buildScaleBar, type ScaleBarOptions } from './scale-bar.ts';
+import { buildScaleBar, getScaleBarBoxes, type ScaleBarOptions } from './scale-bar.ts';
 import type { AnchoredPicture, MapScene } from './scene.ts';
 import { drawShape } from './shape-layer.ts';
 import type { SkPicture } from './skia.ts';
@@ -27,6 +27,8 @@ export interface MapContent {
   tiles?: TileSet;
   /** The tile attribution is drawn under the scale bar. */
   scaleBar?: ScaleBarOptions;
+  /** What floating controls cover, in screen points. No town name is drawn there. */
+  controlBoxes?: readonly Box[];
 }
 
 export interface SceneUpdate {
@@ -49,7 +51,7 @@ export class SceneBuilder {
     viewport: Size,
   ): SceneUpdate {
     const { pictures } = this;
-    const { radar, overlays = [], tiles, scaleBar } = content;
+    const { radar, overlays = [], tiles, scaleBar, controlBoxes = [] } = content;
     const region = getLayoutRegion(camera, viewport);
     pictures.beginScene([context.theme, context.typeface].map(getObjectId).join());
 
@@ -84,11 +86,15 @@ export class SceneBuilder {
         buildLayer(`roads/${tilesKey}`, (painter) => drawTileLines(painter, region, visibleTiles)),
         buildLayer('boundaries', (painter) => drawBoundaries(painter, region)),
         ...buildOverlays('belowLabels'),
-        ...this.buildMarkerPictures(context, markers.towns),
+        ...markers.towns.map((town) => buildTownPicture(context, pictures, town)),
         ...buildOverlays('aboveLabels'),
         ...this.buildMarkerPictures(context, markers.markers),
       ],
       scaleBar: scaleBar ? buildScaleBar(context, pictures, scaleBar, attribution) : null,
+      controlBoxes: [
+        ...controlBoxes,
+        ...(scaleBar ? getScaleBarBoxes(context, scaleBar, attribution) : []),
+      ],
     };
     return { scene, markers: markers.markers, unusedPictures: pictures.endScene() };
   }

@@ -2,7 +2,8 @@
 // content or the layout region changes; each frame only positions the pictures, in a worklet.
 import type { MapCamera } from '@tornado/model/radar-view';
 
-import { getVisibleWorldBox, getWorldSize, type Point, type Size } from './camera.ts';
+import { getVisibleWorldBox, getWorldSize, type Box, type Point, type Size } from './camera.ts';
+import { getObjectId } from './object-id.ts';
 import { drawScaleBar, type ScaleBar } from './scale-bar.ts';
 import type { SkCanvas, SkiaApi, SkPicture } from './skia.ts';
 
@@ -12,6 +13,8 @@ export interface AnchoredPicture {
   anchor: Point;
   /** The zoom at which one picture unit is one screen point; null for a constant size on screen. */
   zoom: number | null;
+  /** In screen points from the anchor. The picture is left out while a control overlaps this box. */
+  labelBox?: Box;
 }
 
 /** Plain data and pictures only, so that it can be copied to the UI thread. */
@@ -21,6 +24,31 @@ export interface MapScene {
   /** Bottom to top. */
   pictures: AnchoredPicture[];
   scaleBar: ScaleBar | null;
+  /** What the scale bar and floating controls cover, in screen points. */
+  controlBoxes?: Box[];
+}
+
+/** Equal for two scenes that draw the same pixels. */
+export function getSceneKey(scene: MapScene): string {
+  const { pictures, scaleBar } = scene;
+  const layerKeys = pictures.map(({ picture, anchor }) => [getObjectId(picture), anchor]);
+  const scaleBarKey = scaleBar && [
+    scaleBar.origin,
+    getObjectId(scaleBar.attribution),
+    scaleBar.steps.map(({ label }) => getObjectId(label)),
+  ];
+  return JSON.stringify({ ...scene, pictures: layerKeys, scaleBar: scaleBarKey });
+}
+
+function isUnderControl(scene: MapScene, labelBox: Box, x: number, y: number): boolean {
+  'worklet';
+  return (scene.controlBoxes ?? []).some(
+    ({ minX, minY, maxX, maxY }) =>
+      x + labelBox.maxX > minX &&
+      x + labelBox.minX < maxX &&
+      y + labelBox.maxY > minY &&
+      y + labelBox.minY < maxY,
+  );
 }
 
 export function drawScene(
@@ -33,9 +61,12 @@ export function drawScene(
   const { minX, minY } = getVisibleWorldBox(camera, scene.viewport);
   const worldSize = getWorldSize(camera.zoom);
   canvas.drawColor(skia.Color(scene.backgroundColor));
-  for (const { picture, anchor, zoom } of scene.pictures) {
+  for (const { picture, anchor, zoom, labelBox } of scene.pictures) {
+    const x = (anchor.x - minX) * worldSize;
+    const y = (anchor.y - minY) * worldSize;
+    if (labelBox && isUnderControl(scene, labelBox, x, y)) continue;
     canvas.save();
-    canvas.translate((anchor.x - minX) * worldSize, (anchor.y - minY) * worldSize);
+    canvas.translate(x, y);
     if (zoom !== null) {
       const scale = 2 ** (camera.zoom - zoom);
       canvas.scale(scale, scale);

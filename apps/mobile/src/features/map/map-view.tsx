@@ -26,6 +26,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { MARGIN, SPACING } from '../../ui/tokens';
 import { useFormat } from '../settings/use-format';
 import type { CameraController } from './camera-controller';
+import { useControlBoxes } from './floating-controls';
 import { MapCanvas } from './map-canvas';
 import { useMapGestures, type PressType } from './use-map-gestures';
 import { useMapScene } from './use-map-scene';
@@ -67,6 +68,8 @@ export function MapView(props: MapViewProps) {
   const { camera, radar, overlays, ownPosition, onPress, onLongPress } = props;
   const styles = useStyles();
   const [viewport, setViewport] = useState<Size>();
+  const surfaceRef = useRef<ComponentRef<typeof View>>(null);
+  const controlBoxes = useControlBoxes(surfaceRef, viewport);
 
   const { symbol, size: lengthM } = useFormat().getUnit('distance');
   const { left, bottom } = props.insets ?? NO_INSETS;
@@ -77,9 +80,10 @@ export function MapView(props: MapViewProps) {
       radar,
       overlays,
       ownPosition,
+      controlBoxes,
       scaleBar: { unit: { symbol, lengthM }, corner: { x, y } },
     }),
-    [radar, overlays, ownPosition, symbol, lengthM, x, y],
+    [radar, overlays, ownPosition, controlBoxes, symbol, lengthM, x, y],
   );
   const { scene, publisher } = useMapScene(
     camera,
@@ -105,7 +109,6 @@ export function MapView(props: MapViewProps) {
     handlePress,
     Boolean(onLongPress),
   );
-  const surfaceRef = useRef<ComponentRef<typeof View>>(null);
   useDesktopInput(surfaceRef, camera);
   useSrgbCanvas(surfaceRef);
 

@@ -2,13 +2,16 @@ import type { MapCamera } from '@tornado/model/radar-view';
 import type { Size } from '@tornado/render/camera';
 import type { PlacedMarker } from '@tornado/render/marker-layout';
 import type { RenderContext } from '@tornado/render/painter';
-import type { MapScene } from '@tornado/render/scene';
+import { getSceneKey, type MapScene } from '@tornado/render/scene';
 import { SceneBuilder, type MapContent } from '@tornado/render/scene-builder';
 import type { SkPicture } from '@tornado/render/skia';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import type { TileStore } from './tile-store';
+
+/** A view needs a dozen tiles, and each new scene redraws the whole map. */
+const TILE_BATCH_INTERVAL_MS = 250;
 
 export interface SceneInputs {
   context: RenderContext;
@@ -39,6 +42,8 @@ export class ScenePublisher {
   private inputs: SceneInputs | undefined;
   private camera: MapCamera | undefined;
   private frameRequest: number | undefined;
+  private tileTimer: ReturnType<typeof setTimeout> | undefined;
+  private publishedSceneKey: string | undefined;
 
   constructor(target: SharedValue<MapScene | null>, tileStore: TileStore) {
     this.target = target;
@@ -53,25 +58,27 @@ export class ScenePublisher {
 
   setCamera(camera: MapCamera): void {
     this.camera = camera;
-    this.requestScene();
+    this.frameRequest ??= requestAnimationFrame(() => this.publishScene());
   }
 
   /** Releases the scene. `setInputs` starts publishing again. */
   stopPublishing(): void {
     this.inputs = undefined;
+    this.publishedSceneKey = undefined;
     this.cancelRequest();
-    this.tileStore.removeView(this.requestScene);
+    this.tileStore.removeView(this.handleTileLoaded);
     scheduleOnUI(replaceScene, this.target, null, this.builder.releasePictures());
   }
 
-  /** Coalesces a burst of camera and tile updates into one scene. */
-  private readonly requestScene = (): void => {
-    this.frameRequest ??= requestAnimationFrame(() => this.publishScene());
+  private readonly handleTileLoaded = (): void => {
+    this.tileTimer ??= setTimeout(() => this.publishScene(), TILE_BATCH_INTERVAL_MS);
   };
 
   private cancelRequest(): void {
     if (this.frameRequest !== undefined) cancelAnimationFrame(this.frameRequest);
     this.frameRequest = undefined;
+    clearTimeout(this.tileTimer);
+    this.tileTimer = undefined;
   }
 
   private publishScene(): void {
@@ -82,8 +89,12 @@ export class ScenePublisher {
     const content = { ...inputs.content, tiles: tileStore.getTileSet() };
     const update = this.builder.buildScene(context, content, camera, viewport);
     this.markers = update.markers;
-    scheduleOnUI(replaceScene, this.target, update.scene, update.unusedPictures);
-    if (inputs.isTileLoadingPaused) tileStore.removeView(this.requestScene);
-    else tileStore.setView(this.requestScene, { camera, viewport });
+    const sceneKey = getSceneKey(update.scene);
+    if (sceneKey !== this.publishedSceneKey) {
+      this.publishedSceneKey = sceneKey;
+      scheduleOnUI(replaceScene, this.target, update.scene, update.unusedPictures);
+    }
+    if (inputs.isTileLoadingPaused) tileStore.removeView(this.handleTileLoaded);
+    else tileStore.setView(this.handleTileLoaded, { camera, viewport });
   }
 }

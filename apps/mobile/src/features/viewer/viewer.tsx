@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../ui/theme';
+import { MapArea } from '../map/floating-controls';
 import { DisplayOptions } from './controls/display-options';
 import { LayersButton } from './controls/layers-button';
 import { PlaybackBar } from './controls/playback-bar';
@@ -58,7 +59,7 @@ export function Viewer({
 
   return (
     <View style={[styles.screen, hasSidePanel && styles.row]}>
-      <View style={styles.panes}>
+      <MapArea style={styles.panes}>
         <RadarPanes layers={layers} insets={mapInsets} />
         <LoadingIndicator />
         <MapControls
@@ -81,7 +82,7 @@ export function Viewer({
           }
           actions={actions}
         />
-      </View>
+      </MapArea>
       <Panel readouts={readouts} chips={chips} playback={playback} />
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MARGIN, SPACING } from '../../../ui/tokens';
+import { FloatingControl } from '../../map/floating-controls';
 import { ActionStack, type ViewerAction } from './action-stack';
 
 interface MapControlsProps {
@@ -24,16 +25,16 @@ export function MapControls({
   const { top, left } = useSafeAreaInsets();
   return (
     <View style={[styles.controls, { top, left }]}>
-      <View style={styles.topRow}>
+      <FloatingControl style={styles.topRow}>
         {title}
         {banner}
-      </View>
-      <View style={styles.notices}>{notices}</View>
-      <View style={styles.mapButtons}>{mapButtons}</View>
+      </FloatingControl>
+      <FloatingControl style={styles.notices}>{notices}</FloatingControl>
+      <FloatingControl style={styles.mapButtons}>{mapButtons}</FloatingControl>
       {actions.length > 0 && (
-        <View style={styles.actions}>
+        <FloatingControl style={styles.actions}>
           <ActionStack actions={actions} />
-        </View>
+        </FloatingControl>
       )}
     </View>
   );
