@@ -40,15 +40,15 @@ async function countOutlinePixels(map) {
 
 test.use({ clockStart: '2026-05-12T22:06Z', position: NORMAN, colorScheme: 'dark' });
 
-test.beforeEach(async ({ page, backend }) => {
+test.beforeEach(async ({ backend }) => {
   backend.weather.addAlerts(NORMAN_ALERTS);
   await backend.feeds.pollFeeds(['warnings']);
-  await getRadarPage(page).limitScanCount(1);
 });
 
 test('a warning issued after the last sweep is on the newest frame only', async ({ page }) => {
   const radar = getRadarPage(page);
   const alertSheet = page.getByRole('dialog', { name: 'Tornado Emergency' });
+  await radar.limitScanCount(1);
   await page.goto('/');
   await radar.waitForPicture();
   await radar.map.click();
@@ -63,6 +63,8 @@ test('a warning issued after the last sweep is on the newest frame only', async 
 });
 
 test('a saved town gets a notification, which opens the warning', async ({ page, backend }) => {
+  // Warnings do not depend on radar, and simulating it would only slow the test.
+  backend.weather.addFault(/^\/level2/, 'fail');
   await page.goto('/');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Add a place' }).click();

@@ -10,6 +10,9 @@ import { Touchable } from '../../ui/touchable';
 import { WarningIcon } from './warning-icon';
 import { getWarningStyle } from './warning-style';
 
+/** A longer title would take three or four lines of a phone at full size. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface AlertHeaderProps {
   warning: Warning;
   onOpenList: () => void;
@@ -18,12 +21,14 @@ interface AlertHeaderProps {
 
 export function AlertHeader({ warning, onOpenList, onClose }: AlertHeaderProps) {
   const { fillColor, onFillColor: color } = getWarningStyle(warning);
+  const title = getWarningTitle(warning);
+  const titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <View style={[styles.header, { backgroundColor: fillColor }]}>
       <WarningIcon event={warning.event} color={color} size={30} />
       <View style={styles.text}>
-        <Text variant="title" role="heading" aria-level={2} style={{ color }}>
-          {getWarningTitle(warning)}
+        <Text variant={titleVariant} role="heading" aria-level={2} style={{ color }}>
+          {title}
         </Text>
         {warning.areaName ? (
           <Text variant="detail" numberOfLines={2} style={{ color }}>
