@@ -41,6 +41,7 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
     PORT: '0',
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
+    FEATURED_ANALYSIS_DELAY_SECONDS: 'never',
     ...(hasLiveWeather ? {} : weather.environment),
     ...accounts.environment,
     ...push.environment,

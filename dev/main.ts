@@ -25,6 +25,8 @@ async function runUntilStopped(options: DevOptions): Promise<number> {
 
   const environment: NodeJS.ProcessEnv = {
     LOG_LEVEL: 'warn',
+    // After the app's first bundle and first radar loop, which need the CPU more.
+    FEATURED_ANALYSIS_DELAY_SECONDS: '300',
     ...process.env,
     HOST: ALL_INTERFACES,
     PORT: String(ports.api),

@@ -8,6 +8,7 @@ import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
 
+import { findArchiveScene } from './archive-scene.ts';
 import { createDiskCache } from './disk-cache.ts';
 import { getLiveScene, type Scene } from './scene.ts';
 import type { SimulationTask } from './worker.ts';
@@ -24,7 +25,8 @@ export type Simulator = ReturnType<typeof createSimulator>;
 
 /** Simulates radar files on worker threads, newest first, and caches them. */
 export function createSimulator() {
-  let sceneSource: SceneSource = getLiveScene;
+  let sceneSource: SceneSource = (site, timeMs) =>
+    findArchiveScene(site, timeMs) ?? getLiveScene(site, timeMs);
   const sourceHash = hashSimulationSource();
   const diskCache = createDiskCache(DISK_CACHE_DIRECTORY, DISK_CACHE_MAX_BYTES);
   const queue = new PQueue({ concurrency: WORKER_COUNT });

@@ -3,6 +3,7 @@ import { registerAccountRoutes } from './accounts/routes.ts';
 import { createStormMotionReader } from './analysis/default-storm-motion.ts';
 import { registerAnalysisRoutes } from './analysis/routes.ts';
 import { VolumeAnalysis } from './analysis/volume-analysis.ts';
+import { registerArchive } from './archive/archive.ts';
 import type { ServerContext } from './context.ts';
 import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
@@ -50,4 +51,6 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   const { logger } = context;
   const getStormMotion = createStormMotionReader({ radar, analysis, officialMarkers, logger });
   registerAnalysisRoutes(app, radar, analysis, getStormMotion);
+
+  await registerArchive(app, context, radar, analysis);
 }

@@ -4,6 +4,7 @@ import { accountSettings } from './accounts/settings.ts';
 import { cacheSettings } from './cache/settings.ts';
 import { historySettings } from './history/settings.ts';
 import { liveSettings } from './live/settings.ts';
+import { lifeChartSettings } from './life-chart/settings.ts';
 import { mapSettings } from './map/settings.ts';
 import { officialMarkerSettings } from './official-markers/settings.ts';
 import { purchaseSettings } from './purchases/settings.ts';
@@ -29,6 +30,7 @@ const settingsSchema = z.object({
   ...cacheSettings,
   ...historySettings,
   ...liveSettings,
+  ...lifeChartSettings,
   ...mapSettings,
   ...officialMarkerSettings,
   ...purchaseSettings,

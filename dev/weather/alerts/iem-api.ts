@@ -2,9 +2,11 @@ import type { RadarSite } from '@tornado/model/site';
 import { MS_PER_HOUR } from '@tornado/model/units';
 import type { FastifyInstance } from 'fastify';
 
+import { isNearRecordedDay } from '../recorded-volumes.ts';
 import type { AlertSources } from './nws-api.ts';
 import { listRecordedReports, listRecordedWatches } from './recorded-alerts.ts';
 import { simulateWatch } from './simulated-alerts.ts';
+import { listWarnedStorms } from './simulated-polygons.ts';
 import { simulateReports } from './simulated-reports.ts';
 
 export const IEM_PATH = '/iem';
@@ -21,13 +23,16 @@ export function registerIemApi(
     `${IEM_PATH}/geojson/lsr.geojson`,
     ({ query }) => {
       const endTimeMs = Math.min(Date.parse(query.ets), clock.getTimeMs());
-      const simulatedReports = watchedSites
+      const watchedStorms = watchedSites
         .listSites()
         .flatMap((site) => [
           ...simulator.getScene(site, endTimeMs).supercells,
           ...simulator.getScene(site, endTimeMs - EARLIER_SCENE_AGE_MS).supercells,
-        ])
-        .flatMap(simulateReports);
+        ]);
+      const archivedStorms = listWarnedStorms(endTimeMs).map(({ supercell }) => supercell);
+      const simulatedReports = isNearRecordedDay(endTimeMs)
+        ? []
+        : [...watchedStorms, ...archivedStorms].flatMap(simulateReports);
       const features = [...new Set(simulatedReports), ...listRecordedReports(endTimeMs)].filter(
         ({ properties }) => {
           const timeMs = Date.parse(properties.valid);

@@ -1,14 +1,34 @@
 import { parseIemWarnings } from '@tornado/formats/alerts/iem-warnings';
-import { doesPathCrossPolygons } from '@tornado/science/life-chart/path-geometry';
+import { doesPathCrossPolygons } from '@tornado/science/polygons';
 import type { FastifyInstance } from 'fastify';
 
 import { IEM_PATH } from './iem-api.ts';
 import { listRecordedPolygons } from './recorded-alerts.ts';
+import { listSimulatedPolygons, SIMULATED_PRODUCT_SUFFIX } from './simulated-polygons.ts';
 
 type LineQuery = Record<`${'start' | 'end'}_${'lat' | 'lon'}` | 'begints' | 'endts', string>;
 
 /** The Iowa Environmental Mesonet's archive of warning polygons. */
 export function registerIemWarningArchive(app: FastifyInstance): void {
+  app.get<{ Querystring: { ts: string } | { sts: string; ets: string } }>(
+    `${IEM_PATH}/geojson/sbw.geojson`,
+    ({ query }) => ({
+      type: 'FeatureCollection',
+      features:
+        'ts' in query
+          ? listPolygonsInForce(Date.parse(query.ts))
+          : listFirstIssues(Date.parse(query.sts), Date.parse(query.ets)),
+    }),
+  );
+
+  app.get<{ Params: { productId: string } }>(
+    `${IEM_PATH}/api/1/nwstext/:productId`,
+    ({ params }) =>
+      params.productId.endsWith(SIMULATED_PRODUCT_SUFFIX)
+        ? 'This warning was written for a simulated storm. It is not real.'
+        : 'The recording has the polygon and times of this warning, but not its text.',
+  );
+
   // Dossiers present this answer as history, so it holds nothing simulated.
   app.get<{ Querystring: LineQuery }>(`${IEM_PATH}/api/1/nws/sbw_by_line.geojson`, ({ query }) => {
     const line = [
@@ -24,5 +44,23 @@ export function registerIemWarningArchive(app: FastifyInstance): void {
       ),
     );
     return { type: 'FeatureCollection', features };
+  });
+}
+
+function listPolygonsNear(timeMs: number) {
+  return [...listRecordedPolygons(timeMs), ...listSimulatedPolygons(timeMs)];
+}
+
+function listPolygonsInForce(timeMs: number) {
+  return listPolygonsNear(timeMs).filter(
+    ({ properties }) =>
+      Date.parse(properties.polygon_begin) <= timeMs && timeMs < Date.parse(properties.polygon_end),
+  );
+}
+
+function listFirstIssues(startTimeMs: number, endTimeMs: number) {
+  return listPolygonsNear((startTimeMs + endTimeMs) / 2).filter(({ properties }) => {
+    const timeMs = Date.parse(properties.polygon_begin);
+    return properties.status === 'NEW' && startTimeMs <= timeMs && timeMs < endTimeMs;
   });
 }

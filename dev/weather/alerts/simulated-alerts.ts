@@ -51,9 +51,14 @@ export function simulateWarnings({ site, supercells, cells }: Scene): AlertFeatu
     ...cells.filter(({ peakDbz }) => peakDbz >= MIN_SEVERE_CELL_DBZ).map(planSevereWarning),
   ];
   return [
-    ...plans.map((plan) => UPDATE_DELAYS_MS.map((delayMs) => createMessage(site, plan, delayMs))),
+    ...plans.map((plan) => createMessages(site, plan)),
     ...supercells.map((storm) => [createFloodMessage(site, storm)]),
   ].flatMap(createAlertFeatures);
+}
+
+/** The messages of each tornado warning for one storm. */
+export function simulateTornadoWarnings(site: RadarSite, storm: Supercell): AlertOptions[][] {
+  return planTornadoWarnings(storm).map((plan) => createMessages(site, plan));
 }
 
 /** The tornado watch around `site` at `timeMs`. */
@@ -129,6 +134,10 @@ function createFloodMessage(site: RadarSite, storm: Supercell): AlertOptions {
     sentTimeMs: peakTimeMs,
     expiryTimeMs: peakTimeMs + 2 * MS_PER_HOUR,
   };
+}
+
+function createMessages(site: RadarSite, plan: WarningPlan): AlertOptions[] {
+  return UPDATE_DELAYS_MS.map((delayMs) => createMessage(site, plan, delayMs));
 }
 
 function createMessage(site: RadarSite, plan: WarningPlan, delayMs: number): AlertOptions {

@@ -8,7 +8,7 @@ import { MS_PER_HOUR } from './units.ts';
 export const ARCHIVE_START_MS = Date.parse('1991-06-01T00:00Z');
 /** IEM holds no warning polygons from before this time. */
 export const WARNING_ARCHIVE_START_MS = Date.parse('2002-01-01T00:00Z');
-export const MAX_SPAN_DURATION_MS = 6 * MS_PER_HOUR;
+export const MAX_SPAN_DURATION_MS = 8 * MS_PER_HOUR;
 
 export const timeSpanSchema = z.object({ startTimeMs: z.number(), endTimeMs: z.number() });
 export type TimeSpan = z.infer<typeof timeSpanSchema>;
@@ -18,24 +18,28 @@ export interface SiteSpan extends TimeSpan {
   siteId: string;
 }
 
-export const tornadoTrackSchema = timeSpanSchema.extend({
-  /** One point when only the start is recorded. */
-  path: z.array(latLonSchema).min(1),
-  /** True when no record gives `endTimeMs`, which then follows from the path's length. */
-  isEndEstimated: z.boolean(),
+const trackPointSchema = latLonSchema.extend({ timeMs: z.number() });
+
+const trackSchema = z.object({
+  /** One point when only the start is recorded, and for hurricanes and outbreaks. */
+  points: z.array(trackPointSchema).min(1),
+  /** True when the times after the first rest on an assumed speed. */
+  isTimeEstimated: z.boolean(),
 });
-export type TornadoTrack = z.infer<typeof tornadoTrackSchema>;
+export type Track = z.infer<typeof trackSchema>;
 
 /** Where and when the Archive Player shows an event. */
 export const eventReplaySchema = timeSpanSchema.extend({
+  eventId: z.string(),
   /** "Moore EF5". */
   title: z.string(),
   /** The nearest site that has scans, or the nearest of all when none has. */
   siteId: siteIdSchema,
   /** Where and when the player opens. */
-  focus: latLonSchema.extend({ timeMs: z.number() }),
-  /** Null for hurricanes and derechos, which have no life chart. */
-  track: tornadoTrackSchema.nullable(),
+  focus: trackPointSchema,
+  track: trackSchema,
+  /** True for tornadoes. */
+  hasLifeChart: z.boolean(),
 });
 export type EventReplay = z.infer<typeof eventReplaySchema>;
 

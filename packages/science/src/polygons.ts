@@ -2,6 +2,7 @@ import type { LatLon } from '@tornado/model/geo';
 import type { Polygons } from '@tornado/model/polygons';
 import { bbox } from '@turf/bbox';
 import { bboxClip } from '@turf/bbox-clip';
+import { booleanIntersects } from '@turf/boolean-intersects';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 type Bounds = Record<'west' | 'south' | 'east' | 'north', number>;
@@ -12,6 +13,11 @@ function createGeometry(coordinates: Polygons) {
 
 export function isInsidePolygons({ lat, lon }: LatLon, polygons: Polygons): boolean {
   return booleanPointInPolygon([lon, lat], createGeometry(polygons));
+}
+
+export function doesPathCrossPolygons(path: readonly LatLon[], polygons: Polygons): boolean {
+  const coordinates = path.map(({ lat, lon }) => [lon, lat]);
+  return booleanIntersects({ type: 'LineString', coordinates }, createGeometry(polygons));
 }
 
 export function getPolygonBounds(polygons: Polygons): Bounds {

@@ -6,6 +6,7 @@ import { diagnosticMigrations } from '../diagnostics/migrations.ts';
 import { feedMigrations } from '../feeds/migrations.ts';
 import { historyMigrations } from '../history/migrations.ts';
 import { liveMigrations } from '../live/migrations.ts';
+import { lifeChartMigrations } from '../life-chart/migrations.ts';
 import { purchaseMigrations } from '../purchases/migrations.ts';
 import { pushMigrations } from '../push/migrations.ts';
 import { rateLimitMigrations } from '../rate-limit/migrations.ts';
@@ -20,6 +21,7 @@ const migrations: Record<string, Migration> = {
   ...feedMigrations,
   ...historyMigrations,
   ...liveMigrations,
+  ...lifeChartMigrations,
   ...purchaseMigrations,
   ...pushMigrations,
   ...rateLimitMigrations,

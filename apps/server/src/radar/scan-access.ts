@@ -1,27 +1,58 @@
+// The one place that decides who may fetch radar data. A route calls one of these functions before
+// it reads any cache, and puts the returned scope in its Cache-Control header.
+import { getReplayFeature, getScanFeature, getSpanFeature } from '@tornado/model/archive-access';
+import type { SiteSpan } from '@tornado/model/archive-api';
+import { getScanStartTimeMs } from '@tornado/model/radar-api';
+import { hasFeature, type Feature } from '@tornado/model/tiers';
 import type { FastifyRequest } from 'fastify';
 
 import type { AccessControl } from '../accounts/access-control.ts';
 import type { ScanCatalog } from './scan-catalog.ts';
 import type { ScanAddress } from './scan.ts';
 
-export interface ScanAccess {
-  isLive: boolean;
-  /** The Cache-Control scope: `public` only for data that every tier may fetch. */
-  cacheScope: 'public' | 'private';
-}
+/** `public` only for data that every tier may fetch. */
+type CacheScope = 'public' | 'private';
 
 export type AuthorizeScan = (
   request: FastifyRequest<{ Params: ScanAddress }>,
   /** `3d` for grids and cross-sections. */
   mode?: '2d' | '3d',
-) => Promise<ScanAccess>;
+) => Promise<{ isLive: boolean; cacheScope: CacheScope }>;
 
-/** Every route that returns data from a scan calls this first, before it reads any cache. */
+/** For everything derived from one scan. */
 export function createScanAuthorizer(catalog: ScanCatalog, access: AccessControl): AuthorizeScan {
   return async (request, mode = '2d') => {
+    const { siteId, scanId } = request.params;
     const isLive = await catalog.isLiveScan(request.params);
-    if (isLive && mode === '2d') return { isLive, cacheScope: 'public' };
-    await access.requireFeature(request, isLive ? 'radar3d' : 'archivedRadar');
-    return { isLive, cacheScope: 'private' };
+    const scan = { siteId, startTimeMs: getScanStartTimeMs(scanId), isLive };
+    const cacheScope = await authorizeFeature(access, request, getScanFeature(scan, mode));
+    return { isLive, cacheScope };
   };
+}
+
+/** For lists of archived scans, warnings and reports. */
+export function authorizeSpan(
+  access: AccessControl,
+  request: FastifyRequest,
+  span: SiteSpan,
+): Promise<CacheScope> {
+  return authorizeFeature(access, request, getSpanFeature(span));
+}
+
+/** For an event's replay and life chart. */
+export function authorizeReplay(
+  access: AccessControl,
+  request: FastifyRequest,
+  eventId: string,
+): Promise<CacheScope> {
+  return authorizeFeature(access, request, getReplayFeature(eventId));
+}
+
+async function authorizeFeature(
+  access: AccessControl,
+  request: FastifyRequest,
+  feature: Feature,
+): Promise<CacheScope> {
+  await access.requireFeature(request, feature);
+  return hasFeature('free', feature) ? 'public' : 'private';
 }

@@ -12,6 +12,8 @@ export interface Scan extends ScanAddress {
   revision: string;
   /** Work on live scans runs before work on archived ones. */
   isLive: boolean;
+  /** Set by jobs that no response waits for, whose work runs after all other. */
+  isBackground?: boolean;
 }
 
 /** The prefix of the cache key of everything derived from a scan. */
@@ -21,7 +23,7 @@ export function getScanKey({ siteId, scanId, revision }: Omit<Scan, 'isLive'>): 
 
 export function getScanPriority(scan: Scan, stage: 'response' | 'decode'): TaskPriority {
   return {
-    level: `${scan.isLive ? 'live' : 'archive'}-${stage}`,
+    level: scan.isBackground ? 'background' : `${scan.isLive ? 'live' : 'archive'}-${stage}`,
     dataTimeMs: getScanStartTimeMs(scan.scanId),
   };
 }

@@ -1,4 +1,5 @@
 import { FormatError } from '@tornado/model/problem';
+import PQueue from 'p-queue';
 import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 
@@ -16,11 +17,14 @@ const YOUNG_GENERATION_MB = 6;
 export class WorkerPool {
   readonly #piscina: Piscina<object, TaskResult>;
   readonly #waitingTasks = new PriorityQueue<() => void>();
+  /** A running task cannot be interrupted, so background tasks leave one thread for all others. */
+  readonly #backgroundTasks: PQueue;
   #freeThreadCount: number;
   #isDestroyed = false;
 
   constructor(threadCount: number, logger: Pick<Logger, 'error'>) {
     this.#freeThreadCount = threadCount;
+    this.#backgroundTasks = new PQueue({ concurrency: Math.max(1, threadCount - 1) });
     this.#piscina = new Piscina({
       filename: new URL('./tasks.ts', import.meta.url).href,
       minThreads: threadCount,
@@ -33,7 +37,16 @@ export class WorkerPool {
   }
 
   /** Throws BusyError when the queue for `priority.level` is full. */
-  async runTask<Name extends TaskName>(
+  runTask<Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+    priority: TaskPriority,
+  ): Promise<TaskOutput<Name>> {
+    const runOnThread = () => this.#runOnThread(name, input, priority);
+    return priority.level === 'background' ? this.#backgroundTasks.add(runOnThread) : runOnThread();
+  }
+
+  async #runOnThread<Name extends TaskName>(
     name: Name,
     input: TaskInput<Name>,
     priority: TaskPriority,
