@@ -3,6 +3,20 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each browser context would start two more renderers for its invisible address bar.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats the entries that affect a test.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ||
@@ -19,6 +33,9 @@ export function getLaunchOptions(): LaunchOptions {
       // of the page to the software compositor, which is far cheaper than an emulated GPU.
       '--use-angle=swiftshader-webgl',
       '--enable-unsafe-swiftshader',
+      // A page lives for seconds, too short to repay an optimising compile of Skia's WebAssembly.
+      '--js-flags=--liftoff-only',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       // Only loopback resolves, so a stray request cannot leave the machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
