@@ -50,7 +50,12 @@ if (process.platform === 'linux' && process.arch === 'arm64') exportArguments.pu
 
 execFileSync('npx', exportArguments, {
   cwd: APP_DIRECTORY,
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_SERVER_URL: 'https://radar.example.com',
+  },
   encoding: 'utf8',
   stdio: 'pipe',
 });
