@@ -3,7 +3,7 @@ import { FormatError, type Problem } from '@tornado/model/problem';
 import { ByteReader, type ByteSource } from './byte-reader.ts';
 import { readSiteId } from './fields.ts';
 import { FRAME_HEADER_BYTES, readFrameHeader } from './frame.ts';
-import { gunzipChunks } from './gunzip.ts';
+import { openGzip } from './gunzip.ts';
 import { MAX_RADIAL_COUNT, MAX_RECORD_BYTES } from './limits.ts';
 import type { Level2Record } from './record.ts';
 
@@ -30,7 +30,8 @@ export interface Level2Container {
 
 /**
  * Opens an Archive II file or real-time chunk, and yields each record as soon as its bytes have
- * arrived. Throws FormatError when the source is empty or in another format.
+ * arrived; a gzipped file must arrive whole. Throws FormatError when the source is empty or in
+ * another format.
  */
 export async function openContainer(
   source: ByteSource,
@@ -39,9 +40,9 @@ export async function openContainer(
   let reader = new ByteReader(source);
   const signature = await reader.peek(GZIP_SIGNATURE.length);
   if (signature.length === 0) throw new FormatError('The file is empty');
-  if (signature.equals(GZIP_SIGNATURE)) {
-    reader = new ByteReader(gunzipChunks(reader.readRemaining(), reportProblem));
-  }
+  const gzip = signature.equals(GZIP_SIGNATURE) ? await openGzip(reader.readRemaining()) : null;
+  if (gzip) reader = new ByteReader(gzip.chunks);
+  if (gzip?.problem) reportProblem(gzip.problem);
 
   const start = await reader.peek(VOLUME_HEADER_BYTES);
   const hasVolumeHeader = startsWithVolumeHeader(start);
@@ -54,6 +55,8 @@ export async function openContainer(
   const isCompressed =
     findRecordStart(await reader.peek(RECORD_START_BYTES)) === 0 ||
     findRecordStart(await reader.peek(RECORD_SEARCH_BYTES)) >= 0;
+  // A bzip2 record has its own checksum. Plain messages from corrupt gzip data could hold wrong gates.
+  if (gzip?.problem && !isCompressed) reader = new ByteReader([]);
   const readRecords = isCompressed ? readCompressedRecords : readUncompressedRecords;
   return {
     siteId: hasVolumeHeader ? readSiteId(start, SITE_ID_OFFSET) : null,

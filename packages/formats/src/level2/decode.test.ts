@@ -100,6 +100,21 @@ describe('a damaged file', () => {
     expect(getProblemCodes(result)).toContain('damaged-message');
   });
 
+  test('yields no plain message from gzip data that fails its checksum', async () => {
+    // Level 0 stores the bytes, so this changes two of them and leaves the stream well formed.
+    const gzipFile = gzipSync(plainFile, { level: 0 });
+    const result = await decodeLevel2(overwriteBytes(gzipFile, gzipFile.length - 12, [199, 201]));
+    expect(countRadials(result)).toEqual([]);
+    expect(getProblemCodes(result)).toContain('damaged-gzip');
+  });
+
+  test('keeps the bzip2 records of gzip data that fails its checksum', async () => {
+    const gzipFile = gzipSync(Buffer.concat([file, Buffer.alloc(2 ** 20)]));
+    const result = await decodeLevel2(overwriteBytes(gzipFile, gzipFile.length - 8, [0, 0, 0, 0]));
+    expect(countRadials(result)).toEqual([720, 720, 360]);
+    expect(getProblemCodes(result)).toContain('damaged-gzip');
+  });
+
   test('keeps the sweeps before a cut in gzip data', async () => {
     const gzipFile = containers['gzipped messages'];
     const result = await decodeLevel2(gzipFile.subarray(0, gzipFile.length * 0.95));

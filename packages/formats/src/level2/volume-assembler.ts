@@ -82,7 +82,10 @@ export class VolumeAssembler {
   }
 
   #addSegment(segment: SweepSegment): void {
-    if (this.#openSegments[0]?.elevationNumber !== segment.elevationNumber) this.#closeSweep();
+    if (this.#openSegments[0]?.elevationNumber !== segment.elevationNumber) {
+      this.#reportUnfinishedSweep();
+      this.#closeSweep();
+    }
 
     if (this.#openSegments.every((openSegment) => haveSameLayout(openSegment, segment))) {
       this.#openSegments.push(segment);
@@ -107,6 +110,13 @@ export class VolumeAssembler {
     this.#sweeps.push(sweep);
     this.#enforceSweepLimits(sweep);
     this.#onSweep?.(sweep);
+  }
+
+  #reportUnfinishedSweep(): void {
+    const segment = this.#openSegments.at(-1);
+    if (!segment) return;
+    const message = `Elevation ${segment.elevationNumber} ends early, at radial ${segment.radials.at(-1)?.azimuthNumber}`;
+    this.addProblem({ code: 'missing-radials', message });
   }
 
   #reportMissingRadials({ azimuthsDeg, elevationNumber }: Sweep<SegmentedMoment>): void {
