@@ -9,9 +9,10 @@ import {
   type GridResolution,
   type PlanePoint,
 } from './grid.ts';
-import { patchProductSchema } from './product.ts';
+import type { Product } from './product.ts';
 import { getRevisionPath, scanIdSchema, type RevisionAddress } from './radar-api.ts';
 import type { StormMotion } from './storm-motion.ts';
+import { MS_PER_MINUTE } from './units.ts';
 
 /** Positions snap to these steps, so that nearby views request the same cacheable URL. */
 const BOX_STEP_M = 2000;
@@ -19,8 +20,8 @@ const SECTION_STEP_M = 100;
 /** A radar's range plus half of the widest box. */
 const MAX_COORDINATE_M = 640_000;
 
-export const sectionProductSchema = z.enum([...patchProductSchema.options, 'SRV']);
-export type SectionProduct = z.infer<typeof sectionProductSchema>;
+/** Longer than the slowest scan plan. */
+export const MAX_EARLIER_SCAN_AGE_MS = 12 * MS_PER_MINUTE;
 
 function createCoordinateSchema(stepM: number) {
   return z.coerce.number().min(-MAX_COORDINATE_M).max(MAX_COORDINATE_M).multipleOf(stepM);
@@ -29,8 +30,8 @@ function createCoordinateSchema(stepM: number) {
 const volumeQuerySchema = z.object({
   headingDeg: z.coerce.number().int().min(0).max(359),
   speedMps: z.coerce.number().min(0).max(100).multipleOf(0.5),
+  cutCount: z.coerce.number().int().min(1).max(100),
   earlierScanId: scanIdSchema.optional(),
-  earlierRevision: z.string().max(32).optional(),
 });
 export type VolumeQuery = z.infer<typeof volumeQuerySchema>;
 
@@ -50,8 +51,10 @@ export const sectionQuerySchema = volumeQuerySchema.extend({
 export interface VolumeAddress extends RevisionAddress {
   /** Shifts every sweep to the start time of the scan. */
   motion: StormMotion;
-  /** Supplies the tilts above the highest one of a scan that is in progress or ended early. */
-  earlierScan?: { scanId: string; revision: string };
+  /** How many of the scan's cuts to use, so that the URL stays valid as a volume grows. */
+  cutCount: number;
+  /** For a live scan in progress: a recent scan that supplies the tilts not reached yet. */
+  earlierScanId?: string;
 }
 
 function snapPoint({ eastM, northM }: PlanePoint, stepM: number): PlanePoint {
@@ -60,15 +63,13 @@ function snapPoint({ eastM, northM }: PlanePoint, stepM: number): PlanePoint {
   return { eastM: snapCoordinate(eastM), northM: snapCoordinate(northM) };
 }
 
-function formatQuery({ motion, earlierScan }: VolumeAddress, geometry: object): string {
+function formatQuery({ motion, cutCount, earlierScanId }: VolumeAddress, geometry: object): string {
   const query: VolumeQuery = {
     ...geometry,
     headingDeg: Math.round(motion.headingDeg) % 360,
     speedMps: Math.round(motion.speedMps * 2) / 2,
-    ...(earlierScan && {
-      earlierScanId: earlierScan.scanId,
-      earlierRevision: earlierScan.revision,
-    }),
+    cutCount,
+    ...(earlierScanId && { earlierScanId }),
   };
   return Object.entries(query)
     .map(([name, value]) => `${name}=${value}`)
@@ -87,7 +88,7 @@ export function getGridPath(
 
 export function getCrossSectionPath(
   volume: VolumeAddress,
-  product: SectionProduct,
+  product: Product,
   line: SectionLine,
 ): string {
   const start = snapPoint(line.start, SECTION_STEP_M);

@@ -1,11 +1,12 @@
 import type { CrossSection, SectionLine } from '@tornado/model/cross-section';
 import { GRID_HEIGHT_M } from '@tornado/model/grid';
 import { CODE_NOT_SCANNED, MAX_VALUE_CODE } from '@tornado/model/patch';
+import { getPatchProduct } from '@tornado/model/product';
 import { CODE_BELOW_THRESHOLD, MIN_VALUE_CODE, type GateEncoding } from '@tornado/model/volume';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
 import { getPlaneDistanceM, interpolatePoint, RADAR_ORIGIN } from './radar-plane.ts';
-import { getSourceProduct, TiltSampler, type TiltStack } from './tilt-sampler.ts';
+import { TiltSampler, type TiltStack } from './tilt-sampler.ts';
 import { VerticalProfile } from './vertical-profile.ts';
 
 const COLUMN_COUNT = 256;
@@ -23,7 +24,7 @@ const VELOCITY_ENCODING: GateEncoding = { scale: 1, offset: 128 };
 export function createCrossSection(stack: TiltStack, line: SectionLine): CrossSection {
   const midpoint = interpolatePoint(line.start, line.end, 0.5);
   const samplers = stack.sweeps.map((sweep) => new TiltSampler(sweep, stack, midpoint));
-  const isVelocity = getSourceProduct(stack.product) === 'VEL';
+  const isVelocity = getPatchProduct(stack.product) === 'VEL';
   const { scale, offset } = isVelocity ? VELOCITY_ENCODING : samplers[0]!.patch;
   const readColumn = stack.product === 'REF' ? readInterpolatedColumn : readNearestColumn;
 

@@ -1,7 +1,6 @@
 import type { PlanePoint } from '@tornado/model/grid';
-import type { SectionProduct } from '@tornado/model/grid-api';
 import { CODE_NOT_SCANNED, MAX_VALUE_CODE, type Patch } from '@tornado/model/patch';
-import type { PatchProduct } from '@tornado/model/product';
+import { getPatchProduct, type Product } from '@tornado/model/product';
 import type { StormMotion } from '@tornado/model/storm-motion';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import { MIN_VALUE_CODE, type Sweep } from '@tornado/model/volume';
@@ -14,15 +13,11 @@ import { advectPoint, getPlaneBearingDeg, RADAR_ORIGIN } from './radar-plane.ts'
 
 /** The sweeps of one product, to be shown as they were at one instant. */
 export interface TiltStack {
-  product: SectionProduct;
+  product: Product;
   /** One for each tilt, lowest first. Velocity must be dealiased. */
   sweeps: Sweep[];
   timeMs: number;
   motion: StormMotion;
-}
-
-export function getSourceProduct(product: SectionProduct): PatchProduct {
-  return product === 'SRV' ? 'VEL' : product;
 }
 
 /**
@@ -47,7 +42,7 @@ export class TiltSampler {
 
   /** The sweep's time is taken at the azimuth of `center`, as one turn lasts up to 30 s. */
   constructor(sweep: Sweep, { product, timeMs, motion }: TiltStack, center: PlanePoint) {
-    const patch = createFullPatch(sweep, getSourceProduct(product));
+    const patch = createFullPatch(sweep, getPatchProduct(product));
     this.patch = patch;
     this.shift = advectPoint(RADAR_ORIGIN, motion, getBeamTimeMs(sweep, center) - timeMs);
     this.sourceRows = findSourceRows(patch);

@@ -1,0 +1,105 @@
+import { gridProductSchema, gridResolutionSchema } from '@tornado/model/grid';
+import { gridQuerySchema, sectionQuerySchema } from '@tornado/model/grid-api';
+import { productSchema } from '@tornado/model/product';
+import type { RevisionAddress } from '@tornado/model/radar-api';
+import { MS_PER_MINUTE } from '@tornado/model/units';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
+import type { ServerContext } from '../context.ts';
+import type { App } from '../http/app.ts';
+import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
+import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
+import type { Radar } from '../radar/radar.ts';
+import { cutParamsSchema } from '../radar/route-params.ts';
+import { getScanKey, getScanPriority, type Scan } from '../radar/scan.ts';
+import { getClientNetwork } from '../rate-limit/client-network.ts';
+import type { RateLimit } from '../rate-limit/rate-limiter.ts';
+import { createTiltStackReader } from './tilt-stack.ts';
+
+/** These count only responses that are not cached yet. */
+const RATE_LIMITS = {
+  full: { name: 'full-grids', maxCount: 120, windowMs: MS_PER_MINUTE },
+  coarse: { name: 'coarse-grids', maxCount: 480, windowMs: MS_PER_MINUTE },
+  section: { name: 'cross-sections', maxCount: 900, windowMs: MS_PER_MINUTE },
+};
+
+const revisionParamsSchema = cutParamsSchema.omit({ cutIndex: true });
+
+export function registerGridRoutes(
+  app: App,
+  { responseCache, workerPool, rateLimiter }: ServerContext,
+  radar: Radar,
+  analysis: VolumeAnalysis,
+): void {
+  const readTiltStack = createTiltStackReader(radar, analysis);
+
+  async function sendCachedBody(
+    request: FastifyRequest<{ Params: RevisionAddress }>,
+    reply: FastifyReply,
+    rateLimit: RateLimit,
+    createBody: (scan: Scan, encoding: ContentEncoding) => Promise<Uint8Array>,
+  ) {
+    const { isLive, cacheScope } = await radar.authorizeScan(request, '3d');
+    const { siteId, scanId, revision, ...otherParams } = request.params;
+    const scan = { siteId, scanId, revision, isLive };
+    const encoding = chooseContentEncoding(request.headers['accept-encoding']);
+    const key = `${getScanKey(scan)}/3d/${JSON.stringify([otherParams, request.query, encoding])}`;
+    const body = await responseCache.getOrCreate(key, async () => {
+      await rateLimiter.countRequest(rateLimit, getClientNetwork(request));
+      return createBody(scan, encoding);
+    });
+    return sendImmutableBody(reply, body, encoding, cacheScope);
+  }
+
+  app.get(
+    '/sites/:siteId/scans/:scanId/:revision/grids/:product/:resolution',
+    {
+      schema: {
+        summary: 'All tilts of one product on a Cartesian grid, shifted to the start of the scan',
+        params: revisionParamsSchema.extend({
+          product: gridProductSchema,
+          resolution: gridResolutionSchema,
+        }),
+        querystring: gridQuerySchema,
+        response: BINARY_MESSAGE_RESPONSES,
+      },
+      compress: false,
+    },
+    (request, reply) => {
+      const { product, resolution } = request.params;
+      const { eastM, northM, widthM } = request.query;
+      return sendCachedBody(request, reply, RATE_LIMITS[resolution], async (scan, encoding) => {
+        const stack = await readTiltStack(scan, product, request.query);
+        const input = { stack, box: { eastM, northM, widthM }, resolution, encoding };
+        // A grid takes as long as many patches, so it queues behind them, with the decoding.
+        return workerPool.runTask('renderGrid', input, getScanPriority(scan, 'decode'));
+      });
+    },
+  );
+
+  app.get(
+    '/sites/:siteId/scans/:scanId/:revision/cross-sections/:product',
+    {
+      schema: {
+        summary: 'A vertical slice through all tilts of one product',
+        params: revisionParamsSchema.extend({ product: productSchema }),
+        querystring: sectionQuerySchema,
+        response: BINARY_MESSAGE_RESPONSES,
+      },
+      compress: false,
+    },
+    (request, reply) => {
+      const { startEastM, startNorthM, endEastM, endNorthM } = request.query;
+      const line = {
+        start: { eastM: startEastM, northM: startNorthM },
+        end: { eastM: endEastM, northM: endNorthM },
+      };
+      return sendCachedBody(request, reply, RATE_LIMITS.section, async (scan, encoding) => {
+        const stack = await readTiltStack(scan, request.params.product, request.query);
+        const priority = getScanPriority(scan, 'response');
+        return workerPool.runTask('renderCrossSection', { stack, line, encoding }, priority);
+      });
+    },
+  );
+}
