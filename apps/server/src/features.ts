@@ -6,6 +6,7 @@ import { VolumeAnalysis } from './analysis/volume-analysis.ts';
 import { registerArchive } from './archive/archive.ts';
 import type { ServerContext } from './context.ts';
 import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
+import { registerGridRoutes } from './grids/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import type { App } from './http/app.ts';
 import { startLiveRadar } from './live/live-radar.ts';
@@ -43,6 +44,7 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   const analysis = new VolumeAnalysis(context, radar.volumes);
   registerScanRoutes(app, context, radar);
   registerPatchRoutes(app, context, radar, analysis);
+  registerGridRoutes(app, context, radar, analysis);
   const socketHub = await startLiveRadar(app, context, radar.liveVolumes, analysis);
   broadcastWarningChanges(context, warningFeed, socketHub);
 

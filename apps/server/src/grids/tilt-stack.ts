@@ -10,8 +10,10 @@ import type { PackedSweep } from '../radar/packed-sweep.ts';
 import type { Radar } from '../radar/radar.ts';
 import type { Scan } from '../radar/scan.ts';
 
-export interface PackedTiltStack<StackProduct extends Product = Product>
-  extends Omit<TiltStack, 'sweeps'> {
+export interface PackedTiltStack<StackProduct extends Product = Product> extends Omit<
+  TiltStack,
+  'sweeps'
+> {
   product: StackProduct;
   sweeps: PackedSweep[];
 }
@@ -25,7 +27,11 @@ export function createTiltStackReader({ catalog, volumes }: Radar, analysis: Vol
     const startTimeMs = getScanStartTimeMs(scan.scanId);
     // Access to an archived scan does not imply access to the one before it.
     const candidates = scan.isLive
-      ? await catalog.listScansBetween(scan.siteId, startTimeMs - MAX_EARLIER_SCAN_AGE_MS, startTimeMs)
+      ? await catalog.listScansBetween(
+          scan.siteId,
+          startTimeMs - MAX_EARLIER_SCAN_AGE_MS,
+          startTimeMs,
+        )
       : [];
     const earlierScan = candidates.find(({ scanId }) => scanId === earlierScanId);
     if (!earlierScan) {

@@ -1,32 +1,21 @@
-import { apiErrorSchema } from '@tornado/model/api-error';
 import { parsePatchRegion, patchRegionNameSchema } from '@tornado/model/patch-window';
 import { patchProductSchema } from '@tornado/model/product';
 import { getPatchPath, type PatchAddress } from '@tornado/model/radar-api';
-import { z } from 'zod';
 
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
+import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
 import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
 import type { Radar } from './radar.ts';
 import { cutParamsSchema } from './route-params.ts';
 import { getScanPriority, type Scan } from './scan.ts';
 
-const PATCH_CONTENT_TYPE = 'application/octet-stream';
-
 const schema = {
   summary: 'One region of one product of one cut',
   params: cutParamsSchema.extend({ product: patchProductSchema, region: patchRegionNameSchema }),
-  response: {
-    200: {
-      description: 'A big-endian u16 header length, a JSON header, then one byte for each gate',
-      content: {
-        [PATCH_CONTENT_TYPE]: { schema: z.unknown().meta({ type: 'string', format: 'binary' }) },
-      },
-    },
-    default: apiErrorSchema,
-  },
+  response: BINARY_MESSAGE_RESPONSES,
 };
 
 export function registerPatchRoutes(
@@ -59,13 +48,7 @@ export function registerPatchRoutes(
         `${getPatchPath(request.params)}.${encoding}`,
         () => createPatchBody({ ...request.params, isLive }, encoding),
       );
-
-      if (encoding !== 'identity') reply.header('content-encoding', encoding);
-      return reply
-        .type(PATCH_CONTENT_TYPE)
-        .header('cache-control', `${cacheScope}, max-age=31536000, immutable`)
-        .header('vary', 'accept-encoding')
-        .send(body);
+      return sendImmutableBody(reply, body, encoding, cacheScope);
     },
   );
 }

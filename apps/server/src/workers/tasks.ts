@@ -9,6 +9,7 @@ import {
 import { trackCells } from '../analysis/tracking-task.ts';
 import { findRotation, runDealiasStep } from '../analysis/velocity-tasks.ts';
 import { createWedgePatch, renderWedge } from '../live/wedge-tasks.ts';
+import { renderCrossSection, renderGrid } from '../grids/grid-tasks.ts';
 import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
 import { renderPatch } from '../radar/render-patch.ts';
 
@@ -16,6 +17,8 @@ import { renderPatch } from '../radar/render-patch.ts';
 const tasks = {
   decodeAndPackRecord,
   renderPatch,
+  renderGrid,
+  renderCrossSection,
   createWedgePatch,
   renderWedge,
   runDealiasStep,

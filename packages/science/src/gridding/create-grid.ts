@@ -7,7 +7,7 @@ import {
 } from '@tornado/model/grid';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
-import { blurImage, blurSample, createGaussianKernel } from './gaussian-blur.ts';
+import { blurImage, LineBlur } from './gaussian-blur.ts';
 import { blendBlurs, GRID_FIELDS, WEAK_ECHO_SIGMA_CELLS, type GridField } from './grid-fields.ts';
 import { getPlaneDistanceM, RADAR_ORIGIN } from './radar-plane.ts';
 import { resampleTilt, type TiltLayer } from './tilt-layer.ts';
@@ -98,8 +98,8 @@ function fillVoxels(
   const { sideCount, levelCount } = GRID_SIZES[resolution];
   const scale = field.scale[resolution];
   const levelsPerCell = levelCount / GRID_SIZES.full.levelCount;
-  const narrowKernel = createGaussianKernel(field.sigmaCells * levelsPerCell);
-  const wideKernel = createGaussianKernel(WEAK_ECHO_SIGMA_CELLS.vertical * levelsPerCell);
+  const narrowBlur = new LineBlur(levelCount, field.sigmaCells * levelsPerCell);
+  const wideBlur = new LineBlur(levelCount, WEAK_ECHO_SIGMA_CELLS.vertical * levelsPerCell);
   const profile = new VerticalProfile(layers.length);
   const levels = new Float32Array(levelCount);
   const clearCode = encodeValue(field.clearValue, field, scale);
@@ -118,10 +118,10 @@ function fillVoxels(
 
     profile.fillLevels(levels, GRID_HEIGHT_M / levelCount);
     fadeUnscannedLevels(levels, profile, field);
+    const narrow = narrowBlur.blurLine(levels);
+    const wide = field.smoothsWeakEcho ? wideBlur.blurLine(levels) : narrow;
     for (let level = 0; level < levelCount; level++) {
-      let value = blurSample(levels, level, narrowKernel);
-      if (field.smoothsWeakEcho) value = blendBlurs(value, blurSample(levels, level, wideKernel));
-      const code = encodeValue(value, field, scale);
+      const code = encodeValue(blendBlurs(narrow[level]!, wide[level]!), field, scale);
       codes[cell * levelCount + level] = code;
       if (code !== clearCode && level >= usedLevelCount) usedLevelCount = level + 1;
     }

@@ -11,6 +11,8 @@ import { createFullPatch } from '../patches/full-patch.ts';
 import { getStormRelativeVelocityMps } from '../storm-motion/storm-relative.ts';
 import { advectPoint, getPlaneBearingDeg, RADAR_ORIGIN } from './radar-plane.ts';
 
+const CUBIC_TAP_COUNT = 4;
+
 /** The sweeps of one product, to be shown as they were at one instant. */
 export interface TiltStack {
   product: Product;
@@ -36,6 +38,8 @@ export class TiltSampler {
   private readonly valuesByCode: Float32Array;
   /** Added to each value of a row: minus the storm's radial motion for SRV, otherwise zero. */
   private readonly offsetsByRow: Float32Array;
+  private readonly rowWeights = new Float64Array(CUBIC_TAP_COUNT);
+  private readonly gateWeights = new Float64Array(CUBIC_TAP_COUNT);
   /** Fractional indexes, whole at the centre of a row or gate. */
   private row = 0;
   private gate = 0;
@@ -84,33 +88,28 @@ export class TiltSampler {
 
   /** Catmull-Rom interpolation of 4 by 4 gates. A gate without a value counts as `missingValue`. */
   readBicubic(missingValue: number): number {
-    const row = Math.floor(this.row);
-    return interpolateCubic(
-      this.readAlongRow(row - 1, missingValue),
-      this.readAlongRow(row, missingValue),
-      this.readAlongRow(row + 1, missingValue),
-      this.readAlongRow(row + 2, missingValue),
-      this.row - row,
-    );
-  }
-
-  private readAlongRow(unwrappedRow: number, missingValue: number): number {
-    const row = this.getSourceRow(unwrappedRow);
-    const gate = Math.floor(this.gate);
-    return interpolateCubic(
-      this.readGate(row, gate - 1, missingValue),
-      this.readGate(row, gate, missingValue),
-      this.readGate(row, gate + 1, missingValue),
-      this.readGate(row, gate + 2, missingValue),
-      this.gate - gate,
-    );
-  }
-
-  private readGate(row: number, gate: number, missingValue: number): number {
+    const { valuesByCode, rowWeights, gateWeights } = this;
     const { codes, gateCount } = this.patch;
-    if (gate < 0 || gate >= gateCount) return missingValue;
-    const value = this.valuesByCode[codes[row * gateCount + gate]!]!;
-    return Number.isNaN(value) ? missingValue : value + this.offsetsByRow[row]!;
+    const firstRow = Math.floor(this.row) - 1;
+    const firstGate = Math.floor(this.gate) - 1;
+    fillCubicWeights(rowWeights, this.row - firstRow - 1);
+    fillCubicWeights(gateWeights, this.gate - firstGate - 1);
+    const startGate = Math.max(firstGate, 0);
+    const endGate = Math.min(firstGate + CUBIC_TAP_COUNT, gateCount);
+
+    // Sums differences from `missingValue`, so that missing gates can be skipped.
+    let sum = 0;
+    for (let rowTap = 0; rowTap < CUBIC_TAP_COUNT; rowTap++) {
+      const row = this.getSourceRow(firstRow + rowTap);
+      const offset = this.offsetsByRow[row]! - missingValue;
+      let rowSum = 0;
+      for (let gate = startGate; gate < endGate; gate++) {
+        const value = valuesByCode[codes[row * gateCount + gate]!]!;
+        if (!Number.isNaN(value)) rowSum += (value + offset) * gateWeights[gate - firstGate]!;
+      }
+      sum += rowSum * rowWeights[rowTap]!;
+    }
+    return missingValue + sum;
   }
 
   private getSourceRow(unwrappedRow: number): number {
@@ -130,15 +129,11 @@ function findSourceRows({ codes, azimuthCount, gateCount }: Patch): Int32Array {
   });
 }
 
-/** The Catmull-Rom spline between `from` and `to`. */
-function interpolateCubic(
-  before: number,
-  from: number,
-  to: number,
-  after: number,
-  fraction: number,
-): number {
-  const quadratic = 2 * before - 5 * from + 4 * to - after;
-  const cubic = 3 * (from - to) + after - before;
-  return from + 0.5 * fraction * (to - before + fraction * (quadratic + fraction * cubic));
+/** The Catmull-Rom weights of four samples, at `fraction` between the second and the third. */
+function fillCubicWeights(weights: Float64Array, fraction: number): void {
+  const rest = 1 - fraction;
+  weights[0] = -0.5 * fraction * rest * rest;
+  weights[1] = 1 + fraction * fraction * (1.5 * fraction - 2.5);
+  weights[2] = 1 + rest * rest * (1.5 * rest - 2.5);
+  weights[3] = -0.5 * rest * fraction * fraction;
 }
