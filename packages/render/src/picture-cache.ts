@@ -1,9 +1,12 @@
-import type { SkPicture } from './skia.ts';
+import type { SkiaObject } from './skia.ts';
 
-/** Keeps the pictures of the latest scene, so that the next scene records only what changed. */
+/**
+ * Keeps the pictures of the latest scene, and any other Skia object that it takes to the UI thread,
+ * so that the next scene records only what changed.
+ */
 export class PictureCache {
-  private previous = new Map<string, SkPicture>();
-  private current = new Map<string, SkPicture>();
+  private previous = new Map<string, SkiaObject>();
+  private current = new Map<string, SkiaObject>();
   private keyPrefix = '';
 
   /** `keyPrefix` identifies the inputs that every picture depends on. */
@@ -12,16 +15,19 @@ export class PictureCache {
   }
 
   /** `keyParts` must identify every other input of `record`. */
-  getOrRecord(keyParts: (string | number | boolean | undefined)[], record: () => SkPicture) {
+  getOrRecord<T extends SkiaObject>(
+    keyParts: (string | number | boolean | undefined)[],
+    record: () => T,
+  ): T {
     const key = `${this.keyPrefix}|${keyParts.join('|')}`;
     const picture = this.current.get(key) ?? this.previous.get(key) ?? record();
     this.previous.delete(key);
     this.current.set(key, picture);
-    return picture;
+    return picture as T;
   }
 
   /** Returns the pictures that only the previous scene used. The caller now owns them. */
-  endScene(): SkPicture[] {
+  endScene(): SkiaObject[] {
     const unusedPictures = [...this.previous.values()];
     this.previous = this.current;
     this.current = new Map();

@@ -8,14 +8,22 @@ import { EARTH_RADIUS_M, getWorldSize, projectToWorld, type Box } from './camera
 import { getObjectId } from './object-id.ts';
 import { convertBoxToRect, recordPicture, type RenderContext } from './painter.ts';
 import type { PictureCache } from './picture-cache.ts';
+import {
+  createProgramShader,
+  fillWithShader,
+  type PatchInputs,
+  type RadarProgram,
+} from './radar-program.ts';
 import { getRadarShaderSource } from './radar-shader.ts';
 import { createCodeShader, createPaletteShader } from './radar-textures.ts';
 import type { AnchoredPicture } from './scene.ts';
-import { BLEND_MODE_DST_IN, type SkShader } from './skia.ts';
+import { BLEND_MODE_DST_IN, type SkRuntimeEffect, type SkShader } from './skia.ts';
 
 /** The zoom at which a screen point is one Mercator kilometre, the shader's unit. */
 const SHADER_ZOOM = Math.log2((2 * Math.PI * EARTH_RADIUS_M) / 1000 / getWorldSize(0));
 const HATCH_PERIOD_POINTS = 8;
+/** About the length of the shader's source. */
+const EFFECT_BYTES = 8000;
 
 /** Only the alpha is used. */
 const WEAK_ECHO_MASK: ColorTable = {
@@ -39,6 +47,8 @@ export interface RadarLayer {
   isSmoothed: boolean;
   /** Subtracted from velocity patches to show storm-relative velocity. */
   stormMotion?: StormMotion;
+  /** Lets `drawScene` replace `stormMotion` on the UI thread. */
+  isMotionDraggable?: boolean;
   /** Reflectivity of the whole cut. Gates under 35 dBZ in it are dimmed, since their CC is noisy. */
   reflectivityMask?: Patch;
 }
@@ -47,14 +57,9 @@ function getSinCos(angleDeg: number): number[] {
   return [Math.sin(angleDeg * RADIANS_PER_DEGREE), Math.cos(angleDeg * RADIANS_PER_DEGREE)];
 }
 
-/** Draws the last of `layer.patches`, and defers to a shader for the others where it has no data. */
-function createPatchShader(context: RenderContext, layer: RadarLayer, zoom: number): SkShader {
-  const { skia, resources } = context;
-  const patch = layer.patches.at(-1);
-  if (!patch) return skia.Shader.MakeColor(skia.Color('#00000000'));
-
-  const uniforms: Record<string, number | number[]> = {
-    hasLowerPatch: Number(layer.patches.length > 1),
+function getUniforms(layer: RadarLayer, patch: Patch, zoom: number): PatchInputs['uniforms'] {
+  return {
+    hasLowerPatch: Number(patch !== layer.patches[0]),
     siteLatSinCos: getSinCos(layer.site.lat),
     elevationSinCos: getSinCos(patch.elevationDeg),
     firstAzimuthDeg: patch.firstAzimuthDeg,
@@ -63,28 +68,59 @@ function createPatchShader(context: RenderContext, layer: RadarLayer, zoom: numb
     firstGateM: patch.firstGateM,
     gateSpacingM: patch.gateSpacingM,
     gateCount: patch.gateCount,
-    stormHeadingDeg: layer.stormMotion?.headingDeg ?? 0,
-    stormSpeedCodes: (layer.stormMotion?.speedMps ?? 0) * patch.scale,
     hatchPeriodKm: HATCH_PERIOD_POINTS * 2 ** (SHADER_ZOOM - zoom),
     rangeFoldedColor: parseColor(layer.colorTable.rangeFoldedColor).map((channel) => channel / 255),
   };
-  const children = [
-    createCodeShader(context, patch),
-    createPaletteShader(context, layer.colorTable, patch),
-    createPatchShader(context, { ...layer, patches: layer.patches.slice(0, -1) }, zoom),
-  ];
-  const source = getRadarShaderSource(layer.isSmoothed);
-  const effect = resources.getOrCreate(`radar-effect/${layer.isSmoothed}`, source.length, () => {
-    const compiled = skia.RuntimeEffect.Make(source);
-    if (!compiled) throw new Error('The radar shader does not compile');
-    return compiled;
-  });
-  const uniformValues = Array.from({ length: effect.getUniformCount() }).flatMap(
-    (_, index) => uniforms[effect.getUniformName(index)] ?? [],
+}
+
+function compileEffect({ skia }: RenderContext, { isSmoothed }: RadarLayer): SkRuntimeEffect {
+  const effect = skia.RuntimeEffect.Make(getRadarShaderSource(isSmoothed));
+  if (!effect) throw new Error('The radar shader does not compile');
+  return effect;
+}
+
+function createPatchShader(context: RenderContext, layer: RadarLayer, zoom: number): SkShader {
+  const patches = layer.patches.map((patch) => ({
+    uniforms: getUniforms(layer, patch, zoom),
+    scale: patch.scale,
+    codeShader: createCodeShader(context, patch),
+    paletteShader: createPaletteShader(context, layer.colorTable, patch),
+  }));
+  const effect = context.resources.getOrCreate(
+    `radar-effect/${layer.isSmoothed}`,
+    EFFECT_BYTES,
+    () => compileEffect(context, layer),
   );
-  const shader = effect.makeShaderWithChildren(uniformValues, children);
-  children.forEach((child) => child.dispose());
+  const shader = createProgramShader(context.skia, { effect, patches }, layer.stormMotion);
+  for (const { codeShader, paletteShader } of patches) {
+    codeShader.dispose();
+    paletteShader.dispose();
+  }
   return shader;
+}
+
+/** Its Skia objects go to the UI thread, so the scene owns them and not the evicting cache. */
+function buildRadarProgram(
+  context: RenderContext,
+  pictures: PictureCache,
+  layer: RadarLayer,
+  zoom: number,
+): RadarProgram {
+  const { colorTable, isSmoothed } = layer;
+  return {
+    effect: pictures.getOrRecord(['effect', isSmoothed], () => compileEffect(context, layer)),
+    patches: layer.patches.map((patch) => ({
+      uniforms: getUniforms(layer, patch, zoom),
+      scale: patch.scale,
+      codeShader: pictures.getOrRecord(['codes', getObjectId(patch)], () =>
+        createCodeShader(context, patch),
+      ),
+      paletteShader: pictures.getOrRecord(
+        ['palette', ...[patch, colorTable].map(getObjectId)],
+        () => createPaletteShader(context, colorTable, patch),
+      ),
+    })),
+  };
 }
 
 function createLayerShader(context: RenderContext, layer: RadarLayer, zoom: number): SkShader {
@@ -128,17 +164,15 @@ export function buildRadarPicture(
     ...[stormMotion?.headingDeg, stormMotion?.speedMps],
     ...[colorTable, reflectivityMask, ...patches].map(getObjectId),
   ];
-  const picture = pictures.getOrRecord(keyParts, () => {
-    const box = getCoverageBox(layer);
-    return recordPicture(context, box, ({ canvas }) => {
-      const shader = createLayerShader(context, layer, zoom);
-      const paint = context.skia.Paint();
-      paint.setAntiAlias(false);
-      paint.setShader(shader);
-      canvas.drawRect(convertBoxToRect(box), paint);
-      paint.dispose();
-      shader.dispose();
-    });
-  });
-  return { picture, anchor: projectToWorld(site), zoom: SHADER_ZOOM };
+  const box = getCoverageBox(layer);
+  const bounds = convertBoxToRect(box);
+  const picture = pictures.getOrRecord(keyParts, () =>
+    recordPicture(context, box, ({ canvas }) =>
+      fillWithShader(context.skia, canvas, bounds, createLayerShader(context, layer, zoom)),
+    ),
+  );
+  const draggableRadar = layer.isMotionDraggable
+    ? { program: buildRadarProgram(context, pictures, layer, zoom), bounds }
+    : undefined;
+  return { picture, anchor: projectToWorld(site), zoom: SHADER_ZOOM, draggableRadar };
 }

@@ -1,11 +1,9 @@
 import { LRUCache } from 'lru-cache';
 
+import type { SkiaObject } from './skia.ts';
+
 /** Holds a 12-frame loop of full sweeps (1.3 MB each) in two panes. */
 const DEFAULT_MAX_BYTES = 34 * 1024 * 1024;
-
-interface Resource {
-  dispose(): void;
-}
 
 /**
  * A byte-bounded cache of Skia objects, which disposes each one that it evicts.
@@ -15,7 +13,7 @@ interface Resource {
  * must use a returned object before they request another, which could evict it.
  */
 export class ResourceCache {
-  private readonly resources: LRUCache<string, Resource>;
+  private readonly resources: LRUCache<string, SkiaObject>;
 
   constructor(maxBytes = DEFAULT_MAX_BYTES) {
     this.resources = new LRUCache({ maxSize: maxBytes, dispose: (resource) => resource.dispose() });
@@ -25,7 +23,7 @@ export class ResourceCache {
     return this.resources.calculatedSize;
   }
 
-  getOrCreate<T extends Resource>(key: string, byteCount: number, create: () => T): T {
+  getOrCreate<T extends SkiaObject>(key: string, byteCount: number, create: () => T): T {
     const cached = this.resources.get(key);
     if (cached) return cached as T;
     const resource = create();

@@ -15,7 +15,7 @@ import { buildRadarPicture, type RadarLayer } from './radar-layer.ts';
 import { buildScaleBar, getScaleBarBoxes, type ScaleBarOptions } from './scale-bar.ts';
 import type { AnchoredPicture, MapScene } from './scene.ts';
 import { drawShape } from './shape-layer.ts';
-import type { SkPicture } from './skia.ts';
+import type { SkiaObject } from './skia.ts';
 import { OWN_POSITION_SYMBOL } from './symbols.ts';
 import { drawTileLines, drawWaterFill, selectVisibleTiles, type TileSet } from './tile-layer.ts';
 import { selectTownMarkers } from './town-markers.ts';
@@ -35,7 +35,7 @@ export interface SceneUpdate {
   scene: MapScene;
   markers: PlacedMarker[];
   /** Pictures of the previous scene, to dispose once nothing will draw that scene again. */
-  unusedPictures: SkPicture[];
+  unusedPictures: SkiaObject[];
 }
 
 /** Builds successive scenes for one view, recording only what differs from the previous one. */
@@ -100,7 +100,7 @@ export class SceneBuilder {
   }
 
   /** Returns the latest scene's pictures for the caller to dispose. The builder stays usable. */
-  releasePictures(): SkPicture[] {
+  releasePictures(): SkiaObject[] {
     return this.pictures.endScene();
   }
 

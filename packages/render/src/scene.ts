@@ -1,11 +1,13 @@
 // A scene is the map recorded as Skia pictures. Recording runs on the JavaScript thread when the
 // content or the layout region changes; each frame only positions the pictures, in a worklet.
 import type { MapCamera } from '@tornado/model/radar-view';
+import type { StormMotion } from '@tornado/model/storm-motion';
 
 import { getVisibleWorldBox, getWorldSize, type Box, type Point, type Size } from './camera.ts';
 import { getObjectId } from './object-id.ts';
+import { createProgramShader, fillWithShader, type RadarProgram } from './radar-program.ts';
 import { drawScaleBar, type ScaleBar } from './scale-bar.ts';
-import type { SkCanvas, SkiaApi, SkPicture } from './skia.ts';
+import type { SkCanvas, SkiaApi, SkPicture, SkRect } from './skia.ts';
 
 export interface AnchoredPicture {
   picture: SkPicture;
@@ -13,11 +15,13 @@ export interface AnchoredPicture {
   anchor: Point;
   /** The zoom at which one picture unit is one screen point; null for a constant size on screen. */
   zoom: number | null;
+  /** Drawn in place of the picture while the storm motion is dragged. */
+  draggableRadar?: { program: RadarProgram; bounds: SkRect };
   /** In screen points from the anchor. The picture is left out while a control overlaps this box. */
   labelBox?: Box;
 }
 
-/** Plain data and pictures only, so that it can be copied to the UI thread. */
+/** Plain data and Skia objects only, so that it can be copied to the UI thread. */
 export interface MapScene {
   viewport: Size;
   backgroundColor: string;
@@ -31,7 +35,11 @@ export interface MapScene {
 /** Equal for two scenes that draw the same pixels. */
 export function getSceneKey(scene: MapScene): string {
   const { pictures, scaleBar } = scene;
-  const layerKeys = pictures.map(({ picture, anchor }) => [getObjectId(picture), anchor]);
+  const layerKeys = pictures.map(({ picture, anchor, draggableRadar }) => [
+    getObjectId(picture),
+    getObjectId(draggableRadar?.program.effect),
+    anchor,
+  ]);
   const scaleBarKey = scaleBar && [
     scaleBar.origin,
     getObjectId(scaleBar.attribution),
@@ -56,12 +64,13 @@ export function drawScene(
   canvas: SkCanvas,
   scene: MapScene,
   camera: MapCamera,
+  draggedMotion?: StormMotion | null,
 ): void {
   'worklet';
   const { minX, minY } = getVisibleWorldBox(camera, scene.viewport);
   const worldSize = getWorldSize(camera.zoom);
   canvas.drawColor(skia.Color(scene.backgroundColor));
-  for (const { picture, anchor, zoom, labelBox } of scene.pictures) {
+  for (const { picture, anchor, zoom, labelBox, draggableRadar } of scene.pictures) {
     const x = (anchor.x - minX) * worldSize;
     const y = (anchor.y - minY) * worldSize;
     if (labelBox && isUnderControl(scene, labelBox, x, y)) continue;
@@ -71,7 +80,12 @@ export function drawScene(
       const scale = 2 ** (camera.zoom - zoom);
       canvas.scale(scale, scale);
     }
-    canvas.drawPicture(picture);
+    if (draggableRadar && draggedMotion) {
+      const shader = createProgramShader(skia, draggableRadar.program, draggedMotion);
+      fillWithShader(skia, canvas, draggableRadar.bounds, shader);
+    } else {
+      canvas.drawPicture(picture);
+    }
     canvas.restore();
   }
   if (scene.scaleBar) drawScaleBar(skia, canvas, scene.scaleBar, camera);

@@ -26,11 +26,16 @@ export type {
   SkPath,
   SkPicture,
   SkRect,
+  SkRuntimeEffect,
   SkShader,
   SkTypeface,
 } from '@shopify/react-native-skia';
 
 export type SkiaApi = typeof Skia;
+
+export interface SkiaObject {
+  dispose(): void;
+}
 
 export const ALPHA_TYPE_PREMULTIPLIED: AlphaType.Premul = 2;
 export const ALPHA_TYPE_UNPREMULTIPLIED: AlphaType.Unpremul = 3;

@@ -1,5 +1,6 @@
 import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
 import type { MapCamera } from '@tornado/model/radar-view';
+import type { StormMotion } from '@tornado/model/storm-motion';
 import { drawScene, type MapScene } from '@tornado/render/scene';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,21 +14,26 @@ import {
 interface MapCanvasProps {
   scene: SharedValue<MapScene | null>;
   camera: SharedValue<MapCamera>;
+  draggedMotion?: SharedValue<StormMotion | null>;
 }
 
-function recordFrame(scene: MapScene | null, camera: MapCamera): SkPicture {
+function recordFrame(
+  scene: MapScene | null,
+  camera: MapCamera,
+  draggedMotion?: StormMotion | null,
+): SkPicture {
   'worklet';
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
-  if (scene) drawScene(Skia, canvas, scene, camera);
+  if (scene) drawScene(Skia, canvas, scene, camera, draggedMotion);
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;
 }
 
 /** Draws a frame on the UI thread when the scene or the camera changes, and at no other time. */
-export const MapCanvas = memo(function MapCanvas({ scene, camera }: MapCanvasProps) {
-  const frame = useDerivedValue(() => recordFrame(scene.get(), camera.get()));
+export const MapCanvas = memo(function MapCanvas({ scene, camera, draggedMotion }: MapCanvasProps) {
+  const frame = useDerivedValue(() => recordFrame(scene.get(), camera.get(), draggedMotion?.get()));
 
   // A frame keeps its textures alive, so it must not wait for garbage collection. It is disposed
   // one frame late, because a mounting Canvas reads the current frame from the JavaScript thread.

@@ -1,4 +1,5 @@
 import type { LatLon } from '@tornado/model/geo';
+import type { StormMotion } from '@tornado/model/storm-motion';
 import { NO_INSETS, type Insets, type Size } from '@tornado/render/camera';
 import { findMarkerId } from '@tornado/render/marker-layer';
 import type { MapOverlay } from '@tornado/render/overlay';
@@ -21,6 +22,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../ui/theme';
 import { MARGIN, SPACING } from '../../ui/tokens';
@@ -49,6 +51,8 @@ interface MapViewProps {
   camera: CameraController;
   accessibilityLabel: string;
   radar?: RadarLayer;
+  /** While set, replaces the storm motion of a radar layer that has `isMotionDraggable`. */
+  draggedMotion?: SharedValue<StormMotion | null>;
   /** Bottom to top. */
   overlays?: readonly MapOverlay[];
   ownPosition?: LatLon;
@@ -138,7 +142,11 @@ export function MapView(props: MapViewProps) {
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
         >
-          <MapCanvas scene={scene} camera={camera.state.current} />
+          <MapCanvas
+            scene={scene}
+            camera={camera.state.current}
+            draggedMotion={props.draggedMotion}
+          />
         </View>
       </GestureDetector>
       {props.children}

@@ -4,7 +4,7 @@ import type { PlacedMarker } from '@tornado/render/marker-layout';
 import type { RenderContext } from '@tornado/render/painter';
 import { getSceneKey, type MapScene } from '@tornado/render/scene';
 import { SceneBuilder, type MapContent } from '@tornado/render/scene-builder';
-import type { SkPicture } from '@tornado/render/skia';
+import type { SkiaObject } from '@tornado/render/skia';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -24,7 +24,7 @@ export interface SceneInputs {
 function replaceScene(
   target: SharedValue<MapScene | null>,
   scene: MapScene | null,
-  unusedPictures: SkPicture[],
+  unusedPictures: SkiaObject[],
 ): void {
   'worklet';
   target.set(scene);

@@ -1,4 +1,6 @@
+import type { StormMotion } from '@tornado/model/storm-motion';
 import { createContext, use } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { CameraController } from '../map/camera-controller';
@@ -10,6 +12,10 @@ import type { ViewerState } from './viewer-store';
 interface ViewerContextValue extends ViewerSession {
   /** Shared by all panes. `view.camera` follows it whenever it comes to rest. */
   camera: CameraController;
+  /** Set on the UI thread while the storm motion arrow is dragged. */
+  draggedMotion: SharedValue<StormMotion | null>;
+  /** False while another screen or app is in front. Nothing loads then. */
+  isVisible: boolean;
 }
 
 export const ViewerContext = createContext<ViewerContextValue | undefined>(undefined);

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { RadarView } from '@tornado/model/radar-view';
+import type { StormMotion } from '@tornado/model/storm-motion';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Dimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useIsForeground } from '../../services/use-device-status';
 import type { FrameSource } from './frames/frame-source';
@@ -27,10 +29,14 @@ export function ViewerProvider({ source, initialView, children }: ViewerProvider
   const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
   const camera = useViewerCamera(session.viewerStore);
+  const draggedMotion = useSharedValue<StormMotion | null>(null);
   const scanListStatus = useFrameLoading(session, isVisible);
   useLoopTimer(session, isVisible);
 
-  const value = useMemo(() => ({ ...session, camera }), [session, camera]);
+  const value = useMemo(
+    () => ({ ...session, camera, draggedMotion, isVisible }),
+    [session, camera, draggedMotion, isVisible],
+  );
   return (
     <ViewerContext value={value}>
       <ScanListStatusContext value={scanListStatus}>{children}</ScanListStatusContext>

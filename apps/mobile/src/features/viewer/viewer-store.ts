@@ -1,3 +1,4 @@
+import type { LatLon } from '@tornado/model/geo';
 import {
   getDefaultCamera,
   LOWEST_TILT_DEG,
@@ -9,7 +10,12 @@ import { findSite } from '@tornado/model/sites';
 import type { Size } from '@tornado/render/camera';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { RotationMarker } from '../rotation/marker';
+
 const DEFAULT_FRAMES_PER_SECOND = 5;
+
+/** A tool reads the map under a crosshair at the centre of the panes. */
+export type Tool = { kind: 'inspector' } | { kind: 'distance'; origin: LatLon };
 
 export interface ViewerState {
   /** Everything that is persisted, saved or linked. */
@@ -21,6 +27,11 @@ export interface ViewerState {
   isPlaying: boolean;
   isScrubbing: boolean;
   framesPerSecond: number;
+  tool: Tool | null;
+  /** Whether storm-relative panes show the storm motion arrow. */
+  isAdjustingMotion: boolean;
+  /** The marker whose detail is open. */
+  selectedMarker: RotationMarker | null;
 
   updateView: (changes: Partial<RadarView>) => void;
   /** Shows the newest lowest sweep of `site`. `camera` defaults to one centred on it. */
@@ -37,6 +48,9 @@ export function createViewerStore(initialView: RadarView, viewport: Size): Viewe
     isPlaying: false,
     isScrubbing: false,
     framesPerSecond: DEFAULT_FRAMES_PER_SECOND,
+    tool: null,
+    isAdjustingMotion: false,
+    selectedMarker: null,
 
     updateView: (changes) => {
       const view = { ...get().view, ...changes };
@@ -51,6 +65,10 @@ export function createViewerStore(initialView: RadarView, viewport: Size): Viewe
       });
     },
   }));
+}
+
+export function hasTwoPanes({ view }: ViewerState): boolean {
+  return view.secondProduct !== null;
 }
 
 function getSite(siteId: string): RadarSite {

@@ -1,10 +1,17 @@
+import { getPaneProducts } from '@tornado/model/radar-view';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../ui/theme';
 import { MapArea } from '../map/floating-controls';
+import { MarkerSheet } from '../rotation/marker-sheet';
+import { CoupletsChip, OfficialMarkerOptions } from '../rotation/rotation-controls';
+import { RotationSummary } from '../rotation/rotation-summary';
+import { StormMotionBar } from '../storm-motion/storm-motion-bar';
+import { ToolButtons, ToolReadout } from '../tools/tool-controls';
 import { DisplayOptions } from './controls/display-options';
 import { LayersButton } from './controls/layers-button';
+import { PanesButton } from './controls/panes-button';
 import { PlaybackBar } from './controls/playback-bar';
 import type { ViewerAction } from './layout/action-stack';
 import { Dock } from './layout/dock';
@@ -15,6 +22,8 @@ import type { MapLayer } from './map-layer';
 import { RadarPanes } from './radar-panes';
 import { LoadingIndicator } from './status/loading-indicator';
 import { ViewerNotice } from './status/viewer-notice';
+import { useViewerState } from './viewer-context';
+import { hasTwoPanes } from './viewer-store';
 
 /** What one screen adds to the viewer. A feature that every screen gets is added in `Viewer`. */
 interface ViewerProps {
@@ -56,6 +65,8 @@ export function Viewer({
   const styles = useStyles();
   const { hasSidePanel, mapInsets } = useViewerLayout();
   const Panel = hasSidePanel ? SidePanel : Dock;
+  const isSplit = useViewerState(hasTwoPanes);
+  const isStormRelative = useViewerState(({ view }) => getPaneProducts(view).includes('SRV'));
 
   return (
     <View style={[styles.screen, hasSidePanel && styles.row]}>
@@ -69,21 +80,42 @@ export function Viewer({
             <>
               <ViewerNotice />
               {notices}
+              <RotationSummary />
             </>
           }
           mapButtons={
             <>
+              <ToolButtons />
               {mapButtons}
               <LayersButton>
                 {layerOptions}
+                <OfficialMarkerOptions />
                 <DisplayOptions />
               </LayersButton>
             </>
           }
           actions={actions}
+          isCompact={isSplit}
         />
       </MapArea>
-      <Panel readouts={readouts} chips={chips} playback={playback} />
+      <Panel
+        readouts={
+          <>
+            <ToolReadout />
+            {isStormRelative && <StormMotionBar />}
+            {readouts}
+          </>
+        }
+        chips={
+          <>
+            <CoupletsChip />
+            <PanesButton />
+            {chips}
+          </>
+        }
+        playback={playback}
+      />
+      <MarkerSheet />
     </View>
   );
 }

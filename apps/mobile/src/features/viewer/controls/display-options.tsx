@@ -10,6 +10,7 @@ const COLOR_SET_OPTIONS = [
 
 export function DisplayOptions() {
   const isSmoothed = useViewerState((state) => state.view.isSmoothed);
+  const isDealiased = useViewerState((state) => state.view.isDealiased);
   const colorSet = useViewerState((state) => state.view.colorSet);
   const updateView = useViewerState((state) => state.updateView);
   return (
@@ -19,6 +20,12 @@ export function DisplayOptions() {
         subtitle="Turn off to see the radar’s raw gates"
         isOn={isSmoothed}
         onChange={(isOn) => updateView({ isSmoothed: isOn })}
+      />
+      <ToggleRow
+        title="Dealias velocity"
+        subtitle="Turn off to see raw velocity, in which the fastest winds look reversed"
+        isOn={isDealiased}
+        onChange={(isOn) => updateView({ isDealiased: isOn })}
       />
       <Section title="Colors" footnote="Classic: green is toward the radar, red is away.">
         <SegmentedControl

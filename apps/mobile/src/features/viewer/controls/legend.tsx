@@ -1,5 +1,5 @@
 import { getColorTableRange } from '@tornado/model/color-table';
-import { getPatchProduct } from '@tornado/model/product';
+import { getPatchProduct, type Product } from '@tornado/model/product';
 import { getPaneProducts } from '@tornado/model/radar-view';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { MARGIN, SPACING } from '../../../ui/tokens';
 import { getDisplayUnit, PRODUCT_INFO } from '../products';
 import { useColorTable } from '../use-color-table';
 import { useViewerFormat, useViewerState } from '../viewer-context';
+import { ClassLegend } from './class-legend';
 import { ColorBar } from './color-bar';
 import { getLegendTicks } from './legend-ticks';
 
@@ -16,8 +17,13 @@ const TICK_WIDTH = 80;
 /** Larger labels would overlap their neighbours. */
 const LABEL_PROPS = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
 
-export function Legend({ paneIndex }: { paneIndex: number }) {
-  const product = useViewerState(({ view }) => getPaneProducts(view)[paneIndex] ?? view.product);
+/** Defaults to the last pane, which borders the dock. */
+export function Legend({ paneIndex = -1 }: { paneIndex?: number }) {
+  const product = useViewerState(({ view }) => getPaneProducts(view).at(paneIndex) ?? view.product);
+  return product === 'HCA' ? <ClassLegend /> : <ScaleLegend product={product} />;
+}
+
+function ScaleLegend({ product }: { product: Product }) {
   const format = useViewerFormat();
   const colorTable = useColorTable(product);
   const { symbol, factor } = getDisplayUnit(product, format);

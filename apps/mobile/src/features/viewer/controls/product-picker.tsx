@@ -1,38 +1,54 @@
 import { productSchema, type Product } from '@tornado/model/product';
+import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../ui/chip';
 import { OptionRow } from '../../../ui/list-row';
+import { SegmentedControl } from '../../../ui/segmented-control';
 import { getSelectedScan } from '../frames/frame-state';
 import { ViewerSheet } from '../layout/viewer-sheet';
 import { getUnavailableReason, PRODUCT_INFO } from '../products';
 import { useColorTable } from '../use-color-table';
 import { useFrameState, useViewerState } from '../viewer-context';
+import { hasTwoPanes } from '../viewer-store';
 import { ColorBar } from './color-bar';
 
 const SWATCH_SIZE = 28;
+const PANE_OPTIONS = [
+  { value: 'upper', label: 'Upper pane' },
+  { value: 'lower', label: 'Lower pane' },
+] as const;
 
+function getShortName(product: Product, { isDealiased }: RadarView): string {
+  return product === 'VEL' && !isDealiased ? 'Raw velocity' : PRODUCT_INFO[product].shortName;
+}
+
+/** The dock's chip, which covers both panes. */
 export function ProductChip() {
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = useCallback(() => setIsOpen(false), []);
+  const [paneIndex, setPaneIndex] = useState<number | null>(null);
   return (
     <>
-      <SelectedProductChip onPress={() => setIsOpen(true)} />
-      <ViewerSheet title="Product" isOpen={isOpen} onClose={closeSheet}>
-        <ProductOptions onSelect={closeSheet} />
-      </ViewerSheet>
+      <SelectedProductChip onPress={() => setPaneIndex(0)} />
+      <ProductSheet paneIndex={paneIndex} onChangePane={setPaneIndex} />
     </>
   );
 }
 
 function SelectedProductChip({ onPress }: { onPress: () => void }) {
-  const { name, shortName } = useViewerState((state) => PRODUCT_INFO[state.view.product]);
+  const label = useViewerState(({ view }) =>
+    view.secondProduct ? getPaneProducts(view).join(' + ') : getShortName(view.product, view),
+  );
+  const names = useViewerState(({ view }) =>
+    getPaneProducts(view)
+      .map((product) => PRODUCT_INFO[product].name)
+      .join(' and '),
+  );
   return (
     <Chip
-      label={shortName}
-      aria-label={`Product: ${name}`}
+      label={label}
+      aria-label={`Product: ${names}`}
       trailingIcon={ChevronDown}
       style={styles.chip}
       onPress={onPress}
@@ -40,13 +56,62 @@ function SelectedProductChip({ onPress }: { onPress: () => void }) {
   );
 }
 
-export function ProductOptions({ onSelect }: { onSelect?: () => void }) {
+/** The chip on one of two panes. */
+export function PaneProductChip({ paneIndex, product }: { paneIndex: number; product: Product }) {
+  const [openPaneIndex, setOpenPaneIndex] = useState<number | null>(null);
+  const label = useViewerState(({ view }) => getShortName(product, view));
+  return (
+    <>
+      <Chip
+        variant="floating"
+        label={label}
+        aria-label={`${PANE_OPTIONS[paneIndex]?.label}: ${PRODUCT_INFO[product].name}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setOpenPaneIndex(paneIndex)}
+      />
+      <ProductSheet paneIndex={openPaneIndex} onChangePane={setOpenPaneIndex} />
+    </>
+  );
+}
+
+interface ProductSheetProps {
+  /** Null while the sheet is closed. */
+  paneIndex: number | null;
+  onChangePane: (paneIndex: number | null) => void;
+}
+
+function ProductSheet({ paneIndex, onChangePane }: ProductSheetProps) {
+  const isSplit = useViewerState(hasTwoPanes);
+  const closeSheet = useCallback(() => onChangePane(null), [onChangePane]);
+  return (
+    <ViewerSheet title="Product" isOpen={paneIndex !== null} onClose={closeSheet}>
+      {isSplit && (
+        <SegmentedControl
+          label="Pane"
+          options={PANE_OPTIONS}
+          value={paneIndex === 1 ? 'lower' : 'upper'}
+          onChange={(pane) => onChangePane(pane === 'lower' ? 1 : 0)}
+        />
+      )}
+      <ProductOptions paneIndex={paneIndex ?? 0} onSelect={closeSheet} />
+    </ViewerSheet>
+  );
+}
+
+export function ProductOptions({
+  paneIndex,
+  onSelect,
+}: {
+  paneIndex: number;
+  onSelect?: () => void;
+}) {
   const scan = useFrameState(getSelectedScan);
   return (
     <View role="radiogroup" aria-label="Product">
       {productSchema.options.map((product, index) => (
         <ProductOption
           key={product}
+          paneIndex={paneIndex}
           product={product}
           unavailableReason={getUnavailableReason(product, scan)}
           hasDivider={index > 0}
@@ -58,6 +123,7 @@ export function ProductOptions({ onSelect }: { onSelect?: () => void }) {
 }
 
 interface ProductOptionProps {
+  paneIndex: number;
   product: Product;
   unavailableReason: string | null;
   hasDivider: boolean;
@@ -65,8 +131,8 @@ interface ProductOptionProps {
 }
 
 const ProductOption = memo(function ProductOption(props: ProductOptionProps) {
-  const { product, unavailableReason, hasDivider, onSelect } = props;
-  const isSelected = useViewerState((state) => state.view.product === product);
+  const { paneIndex, product, unavailableReason, hasDivider, onSelect } = props;
+  const isSelected = useViewerState(({ view }) => getPaneProducts(view)[paneIndex] === product);
   const updateView = useViewerState((state) => state.updateView);
   return (
     <OptionRow
@@ -77,7 +143,7 @@ const ProductOption = memo(function ProductOption(props: ProductOptionProps) {
       disabled={unavailableReason !== null}
       hasDivider={hasDivider}
       onPress={() => {
-        updateView({ product });
+        updateView(paneIndex === 0 ? { product } : { secondProduct: product });
         onSelect?.();
       }}
     />

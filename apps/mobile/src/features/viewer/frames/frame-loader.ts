@@ -1,4 +1,5 @@
-import { formatPatchRegion, type PatchRegion } from '@tornado/model/patch-window';
+import type { Patch } from '@tornado/model/patch';
+import { formatPatchRegion, type PatchRegion, type PatchWindow } from '@tornado/model/patch-window';
 import { getPatchProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import { getPatchPath } from '@tornado/model/radar-api';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
@@ -11,7 +12,7 @@ import { INITIAL_FRAME_STATE, type FrameState, type FrameStatus } from './frame-
 import { getFirstRegion, planLoading, type Resource } from './load-plan';
 import { buildPicture, getSweepAddress, reuseIfEqual } from './picture';
 import { ScanCatalog } from './scan-catalog';
-import { SweepCache } from './sweep-cache';
+import { SweepCache, type SweepAddress } from './sweep-cache';
 import { buildFrames, findFrameIndex, getTiltsDeg, type Frame } from './timeline';
 import { getVisibleWindow } from './visible-window';
 
@@ -70,6 +71,11 @@ export class FrameLoader {
   retryFailedDownloads(): void {
     this.queue.clearFailures();
     this.updateFrames();
+  }
+
+  /** A loaded patch that has every gate of `window`. */
+  findWindowPatch(sweep: SweepAddress, window: PatchWindow): Patch | undefined {
+    return this.cache.hasRegion(sweep, window) ? this.cache.getPatches(sweep).at(-1) : undefined;
   }
 
   private updateFrames(): void {

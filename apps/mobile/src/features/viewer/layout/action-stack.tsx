@@ -15,10 +15,16 @@ export interface ViewerAction {
   onPress: () => void;
 }
 
-export function ActionStack({ actions }: { actions: ViewerAction[] }) {
+export function ActionStack({
+  actions,
+  isHorizontal,
+}: {
+  actions: ViewerAction[];
+  isHorizontal?: boolean;
+}) {
   const styles = useStyles();
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, isHorizontal && styles.horizontal]}>
       {actions.map(({ label, icon, isDisabled, onPress }) => (
         <Touchable key={label} disabled={isDisabled} style={styles.action} onPress={onPress}>
           <Icon icon={icon} />
@@ -39,5 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  horizontal: { flexDirection: 'row', paddingVertical: 0, paddingHorizontal: SPACING.xs },
   action: { alignItems: 'center', gap: 2, padding: SPACING.xxs },
 }));

@@ -19,7 +19,7 @@ export function Dock({ readouts, chips, playback }: PanelProps) {
   const styles = useStyles();
   return (
     <View style={[styles.dock, { paddingBottom: useBottomInset() }]}>
-      <Legend paneIndex={0} />
+      <Legend />
       {readouts}
       <View style={styles.chips}>
         <ProductChip />

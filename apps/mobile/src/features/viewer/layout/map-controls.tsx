@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '../../../ui/icon-button';
 import { MARGIN, SPACING } from '../../../ui/tokens';
 import { FloatingControl } from '../../map/floating-controls';
 import { ActionStack, type ViewerAction } from './action-stack';
@@ -12,6 +14,8 @@ interface MapControlsProps {
   notices?: ReactNode;
   mapButtons?: ReactNode;
   actions?: ViewerAction[];
+  /** Folds the buttons and actions behind one button, to leave a small map uncovered. */
+  isCompact?: boolean;
 }
 
 /** Positions the controls that float over the map. Touches between them reach the map. */
@@ -21,6 +25,7 @@ export function MapControls({
   notices,
   mapButtons,
   actions = [],
+  isCompact,
 }: MapControlsProps) {
   const { top, left } = useSafeAreaInsets();
   return (
@@ -30,13 +35,40 @@ export function MapControls({
         {banner}
       </FloatingControl>
       <FloatingControl style={styles.notices}>{notices}</FloatingControl>
-      <FloatingControl style={styles.mapButtons}>{mapButtons}</FloatingControl>
-      {actions.length > 0 && (
-        <FloatingControl style={styles.actions}>
-          <ActionStack actions={actions} />
-        </FloatingControl>
+      {isCompact ? (
+        <FoldedControls mapButtons={mapButtons} actions={actions} />
+      ) : (
+        <>
+          <FloatingControl style={styles.mapButtons}>{mapButtons}</FloatingControl>
+          <FloatingControl style={styles.actions}>
+            {actions.length > 0 && <ActionStack actions={actions} />}
+          </FloatingControl>
+        </>
       )}
     </View>
+  );
+}
+
+function FoldedControls({
+  mapButtons,
+  actions,
+}: {
+  mapButtons: ReactNode;
+  actions: ViewerAction[];
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <FloatingControl style={[styles.actions, styles.folded]}>
+      {isOpen && actions.length > 0 && <ActionStack actions={actions} isHorizontal />}
+      {isOpen && <View style={styles.buttonRow}>{mapButtons}</View>}
+      <IconButton
+        icon={Ellipsis}
+        label="More controls"
+        variant="floating"
+        isOn={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+    </FloatingControl>
   );
 }
 
@@ -59,4 +91,6 @@ const styles = StyleSheet.create({
   notices: { maxWidth: 420, gap: SPACING.sm, pointerEvents: 'box-none' },
   mapButtons: { position: 'absolute', bottom: 0, left: 0, gap: SPACING.sm },
   actions: { position: 'absolute', right: 0, bottom: 0 },
+  folded: { alignItems: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row', gap: SPACING.sm },
 });

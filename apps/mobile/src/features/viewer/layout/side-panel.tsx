@@ -27,13 +27,13 @@ export function SidePanel({ readouts, chips, playback }: PanelProps) {
     <View style={[styles.panel, safeAreaStyle]}>
       <ScrollView contentContainerStyle={styles.pickers}>
         <Section title="Product">
-          <ProductOptions />
+          <ProductOptions paneIndex={0} />
         </Section>
         <Section title="Tilt">
           <TiltOptions />
         </Section>
       </ScrollView>
-      <Legend paneIndex={0} />
+      <Legend />
       {readouts}
       <View style={styles.chips}>{chips}</View>
       {playback}

@@ -1,0 +1,80 @@
+import type { Circulation } from '@tornado/model/rotation';
+import { clamp } from '@tornado/render/camera';
+import type { MapMarker, MapOverlay, MapShape } from '@tornado/render/overlay';
+import { createRingSymbol, SYMBOL_CASING_COLOR } from '@tornado/render/rotation-symbols';
+
+import type { ThemeName } from '../../ui/tokens';
+import type { Format } from '../settings/use-format';
+import { ROTATION_KIND_LABELS, type CoupletMarker } from './marker';
+import { DEBRIS_TEXT_COLORS, ROTATION_COLORS } from './rotation-colors';
+
+/** The ring stands this far outside the velocity extremes, so that it never covers them. */
+const RING_MARGIN_M = 1200;
+/** In screen points. */
+const MIN_RING_RADIUS = { tvs: 16, meso: 12 };
+const MAX_RING_RADIUS = 90;
+const MIN_MESO_LABEL_ZOOM = 6.5;
+
+interface CoupletOverlayOptions {
+  /** The tilt on the map. Each ring is drawn where the circulation crosses it. */
+  tiltDeg: number | undefined;
+  metersPerPoint: number;
+  format: Format;
+  themeName: ThemeName;
+}
+
+export function createCoupletOverlay(
+  markers: CoupletMarker[],
+  options: CoupletOverlayOptions,
+): MapOverlay {
+  return {
+    shapes: markers.flatMap(({ feature }) => createDebrisShapes(feature, options.tiltDeg)),
+    markers: markers.map((marker) => createRingMarker(marker, options)),
+  };
+}
+
+function createDebrisShapes(circulation: Circulation, tiltDeg: number | undefined): MapShape[] {
+  return circulation.possibleDebris
+    .filter((debris) => debris.tiltDeg === tiltDeg)
+    .map(({ outline }) => ({
+      coordinates: outline.map((ring) => ring.map(({ lat, lon }) => [lon, lat])),
+      strokes: [
+        { color: SYMBOL_CASING_COLOR, width: 3.5 },
+        { color: ROTATION_COLORS.debris, width: 1.5 },
+      ],
+    }));
+}
+
+function createRingMarker(
+  { id, feature }: CoupletMarker,
+  options: CoupletOverlayOptions,
+): MapMarker {
+  const { tiltDeg, metersPerPoint, format, themeName } = options;
+  const { kind, sense, deltaVMps, possibleDebris, evidence } = feature;
+  const ring = feature.rings.find((candidate) => candidate.tiltDeg === tiltDeg);
+  const radiusM = (ring?.radiusM ?? feature.widthM / 2) + RING_MARGIN_M;
+  const radius = clamp(radiusM / metersPerPoint, MIN_RING_RADIUS[kind], MAX_RING_RADIUS);
+
+  const lines: { text: string; color?: string; size?: number }[] = [
+    { text: `${ROTATION_KIND_LABELS[kind]} · ${format.formatVelocity(deltaVMps)}` },
+  ];
+  if (possibleDebris.length > 0) {
+    lines.push({ text: 'Possible debris', color: DEBRIS_TEXT_COLORS[themeName], size: 12 });
+  }
+  if (!ring) {
+    lines.push({ text: 'Not seen at this tilt', size: 11 });
+  } else if (!evidence.searchedTiltsDeg.includes(ring.tiltDeg)) {
+    lines.push({ text: `${format.formatVelocity(ring.deltaVMps)} at this tilt`, size: 11 });
+  }
+  return {
+    id,
+    position: ring ?? feature,
+    symbol: createRingSymbol(ROTATION_COLORS[kind], radius, sense),
+    // Hooks open to the south-east, so a label there hides the least echo.
+    label: {
+      lines,
+      sides: ['below', 'right', 'left', 'above'],
+      minZoom: kind === 'meso' ? MIN_MESO_LABEL_ZOOM : 0,
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import type { Product } from '@tornado/model/product';
+import { MAX_RADAR_RANGE_M } from '@tornado/model/patch-window';
+import { getBeamHeightM, getSlantRangeM } from '@tornado/science/beam-geometry';
+import { formatAzimuth } from '@tornado/science/compass';
+import { getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
+import { getStormRelativeVelocityMps } from '@tornado/science/storm-motion/storm-relative';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/text';
+import { MARGIN, SPACING } from '../../ui/tokens';
+import { useStormMotion } from '../storm-motion/use-storm-motion';
+import { useFrameState, useViewerFormat, useViewerState } from '../viewer/viewer-context';
+import { formatReading, type ReadingText } from './reading-text';
+import { useCrosshair } from './use-crosshair';
+import { useGateReading, type InspectedPoint } from './use-gate-reading';
+
+/** Larger text would run into the next column. */
+const MAX_FONT_MULTIPLIER = 1.2;
+
+/** Every product's value under the crosshair, with the range and the height of the beam. */
+export function InspectorReadout() {
+  const { formatQuantityParts } = useViewerFormat();
+  const site = useViewerState((state) => state.site);
+  const isDealiased = useViewerState((state) => state.view.isDealiased);
+  const elevationDeg = useFrameState((state) => state.picture?.patchesByPane[0]?.[0]?.elevationDeg);
+  const { position, isMoving } = useCrosshair();
+
+  const groundRangeM = getDistanceM(site, position);
+  const point = { azimuthDeg: getBearingDeg(site, position), groundRangeM, isMoving };
+  const hasBeam = elevationDeg !== undefined && groundRangeM <= MAX_RADAR_RANGE_M;
+  const beamHeightM = hasBeam
+    ? getBeamHeightM(getSlantRangeM(groundRangeM, elevationDeg), elevationDeg)
+    : NaN;
+  const range = formatQuantityParts('distance', groundRangeM);
+
+  return (
+    <View role="group" aria-label="Inspector readings" style={styles.readout}>
+      <View style={styles.narrowColumn}>
+        <ProductCell label={isDealiased ? 'Velocity' : 'Raw vel.'} product="VEL" point={point} />
+        <ProductCell label="Width" product="SW" point={point} />
+      </View>
+      <View style={styles.column}>
+        <StormRelativeCell point={point} />
+        <ProductCell label="ZDR" product="ZDR" point={point} />
+      </View>
+      <View style={styles.narrowColumn}>
+        <ProductCell label="CC" product="CC" point={point} />
+        <ProductCell label="KDP" product="KDP" point={point} />
+      </View>
+      <View style={styles.column}>
+        <ProductCell label="Reflectivity" product="REF" point={point} />
+        <Cell label="Beam height" text={formatQuantityParts('height', beamHeightM)} />
+      </View>
+      <View style={styles.wideColumn}>
+        <ProductCell label="Class" product="HCA" point={point} />
+        <Cell
+          label="Range"
+          text={{ ...range, unit: `${range.unit} at ${formatAzimuth(point.azimuthDeg)}` }}
+        />
+      </View>
+    </View>
+  );
+}
+
+function ProductCell(props: { label: string; product: Product; point: InspectedPoint }) {
+  const { label, product, point } = props;
+  const text = formatReading(product, useGateReading(product, point), useViewerFormat());
+  return <Cell label={label} text={text} isCompact={product === 'HCA'} />;
+}
+
+function StormRelativeCell({ point }: { point: InspectedPoint }) {
+  const format = useViewerFormat();
+  const velocity = useGateReading('SRV', point);
+  const { motion, source } = useStormMotion();
+
+  const getReading = () => {
+    if (typeof velocity === 'string') return velocity;
+    if (!motion) return source === 'unknown' ? 'absent' : source;
+    const value = getStormRelativeVelocityMps(velocity.value, velocity.azimuthDeg, motion);
+    return { ...velocity, value };
+  };
+  return <Cell label="Storm-rel." text={formatReading('SRV', getReading(), format)} />;
+}
+
+function Cell({
+  label,
+  text,
+  isCompact,
+}: {
+  label: string;
+  text: ReadingText;
+  isCompact?: boolean;
+}) {
+  const { value, unit, reason } = text;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${reason ?? `${value} ${unit ?? ''}`.trim()}`}
+    >
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+      >
+        {label}
+      </Text>
+      <Text
+        variant={isCompact || reason ? 'label' : 'bodyStrong'}
+        color={reason ? 'muted' : 'text'}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+        style={styles.value}
+      >
+        {value}
+        {unit ? (
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
+            {` ${unit}`}
+          </Text>
+        ) : null}
+      </Text>
+    </View>
+  );
+}
+
+/** A column's flex is the width of its longest text on a 390-point phone. */
+const styles = StyleSheet.create({
+  readout: { flexDirection: 'row', paddingLeft: MARGIN.map, paddingTop: SPACING.xs },
+  narrowColumn: { flex: 62, gap: SPACING.xxs },
+  column: { flex: 74, gap: SPACING.xxs },
+  wideColumn: { flex: 106, gap: SPACING.xxs },
+  value: { lineHeight: 20 },
+});
