@@ -6,8 +6,11 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 
+import { openMemoryConnection } from '../../test/node-sqlite-connection';
 import { buyTier, submitPurchase, synchronizePurchases } from '../features/paywall/purchase-flow';
 import { createApiClient } from './api-client';
+import { createStorage } from './database';
+import { createKeyValueStore } from './key-value-store';
 import { createServerSession } from './server-session';
 
 const serverClock = createClockStartingAt(Date.parse('2026-05-12T22:00Z'));
@@ -29,11 +32,14 @@ function createPhone() {
     getItem: async (key: string) => items.get(key) ?? null,
     setItem: async (key: string, value: string) => void items.set(key, value),
   };
+  const database = createStorage(openMemoryConnection);
   async function launchApp() {
+    const keyValueStore = createKeyValueStore(database);
+    await keyValueStore.loadValues();
     const api = createApiClient(backend.url);
     const session = createServerSession(api, storage, clock);
     await session.loadSession().catch(() => undefined);
-    return { api, session };
+    return { api, session, keyValueStore };
   }
   return { clock, storage, launchApp };
 }
@@ -124,6 +130,15 @@ describe('the cached tier', () => {
     spy.mockRestore();
     expect(await getTierAfterLaunch(phone)).toBe('pro');
   });
+
+  test('survives refreshes while secure storage is unwritable', async () => {
+    const phone = await createProPhone();
+    const { session } = await phone.launchApp();
+    const spy = vi.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    await Promise.allSettled([session.refreshSession(), session.refreshSession()]);
+    spy.mockRestore();
+    expect(await getTierAfterLaunch(phone)).toBe('pro');
+  });
 });
 
 describe('tokens', () => {
@@ -200,6 +215,24 @@ describe('purchases', () => {
     expect(purchase.finishTransaction).toHaveBeenCalledOnce();
     expect(app.session.getState().tier).toBe('pro');
   });
+
+  test.each([
+    ['pending', 'pro'],
+    ['cancelled', 'free'],
+  ])(
+    'after a %s purchase, a subscription that an old install holds gives %s',
+    async (sheetResult, expectedTier) => {
+      const purchase = await createPurchase('pro');
+      await submitPurchase(await createPhone().launchApp(), purchase, 'claim');
+      const phone = createPhone();
+      await buyTier(await phone.launchApp(), { requestPurchase: async () => sheetResult }, 'pro');
+
+      await synchronizePurchases(await phone.launchApp(), {
+        listPurchases: async () => [purchase],
+      });
+      expect(await getTierAfterLaunch(phone)).toBe(expectedTier);
+    },
+  );
 
   test('an unacknowledged purchase is sent again although its tier is granted', async () => {
     const app = await (await createProPhone()).launchApp();

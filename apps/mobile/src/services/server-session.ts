@@ -35,13 +35,24 @@ export function createServerSession(
     return session;
   }
 
+  async function rotateSession(refreshToken: string): Promise<Session> {
+    const session = await postJson('/auth/token/refresh', sessionSchema, { refreshToken });
+    try {
+      await cache.setSession(session);
+    } catch {
+      // Storage still holds `refreshToken`, which is valid only while its successor is unused.
+      await cache.setSession({ ...session, refreshToken }).catch(() => undefined);
+    }
+    return session;
+  }
+
   async function renewSession(): Promise<Session> {
     const session = await cache.getSession();
     if (session) {
       // Stores the age first, so that it keeps growing while the server is unreachable.
       await cache.persistSession().catch(() => undefined);
       try {
-        return await requestSession('/auth/token/refresh', { refreshToken: session.refreshToken });
+        return await rotateSession(session.refreshToken);
       } catch (error) {
         // Only this code ends a session. A captive portal's 401 or a server fault must not.
         if (!(error instanceof ApiError && error.code === 'invalid-refresh-token')) throw error;

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '../../services/services';
 import { useTier } from '../account/use-session';
-import { submitPurchase, synchronizePurchases } from './purchase-flow';
+import { submitDeliveredPurchase, synchronizePurchases } from './purchase-flow';
 
 const SYNCHRONIZATION_INTERVAL_MS = 10 * MS_PER_MINUTE;
 
@@ -17,7 +17,7 @@ export function usePurchaseSynchronization(): void {
   useEffect(
     () =>
       store?.subscribe((purchase) => {
-        submitPurchase(services, purchase, 'sync').catch(diagnostics.recordError);
+        submitDeliveredPurchase(services, purchase).catch(diagnostics.recordError);
       }),
     [diagnostics, services, store],
   );
