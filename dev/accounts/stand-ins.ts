@@ -5,6 +5,7 @@ import cors from '@fastify/cors';
 import type { Clock } from '@tornado/model/clock';
 import Fastify from 'fastify';
 
+import { registerAppStoreApi } from './app-store-api.ts';
 import { createAppStore } from './app-store.ts';
 import { createCertificateAuthority } from './certificate-authority.ts';
 import { GooglePlay } from './google-play.ts';
@@ -29,6 +30,7 @@ export async function startAccountStandIns(
   const storeServer = Fastify({ forceCloseConnections: true });
   await storeServer.register(cors);
   registerStorefront(storeServer, appStore);
+  const appStoreApi = registerAppStoreApi(storeServer, appStore);
   googlePlay.registerRoutes(storeServer);
   await storeServer.listen(storeAddress);
   const storeUrl = `http://127.0.0.1:${(storeServer.server.address() as AddressInfo).port}`;
@@ -37,6 +39,7 @@ export async function startAccountStandIns(
   return {
     mail,
     appStore,
+    appStoreApi,
     googlePlay,
     storeUrl,
     environment: {
@@ -45,6 +48,7 @@ export async function startAccountStandIns(
       HASH_SECRET: hash('sha256', `hash:${databaseUrl}`),
       ...mail.environment,
       ...appStore.environment,
+      ...appStoreApi.getEnvironment(storeUrl),
       ...googlePlay.getEnvironment(storeUrl),
     },
     stop: async () => {

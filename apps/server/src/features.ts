@@ -14,6 +14,8 @@ import { broadcastWarningChanges } from './live/warning-changes.ts';
 import { registerMapRoutes } from './map/routes.ts';
 import { OfficialMarkerStore } from './official-markers/official-marker-store.ts';
 import { registerOfficialMarkerRoutes } from './official-markers/routes.ts';
+import { createPurchases } from './purchases/purchases.ts';
+import { addReconciliationJob } from './purchases/reconciliation-job.ts';
 import { registerPurchaseRoutes } from './purchases/routes.ts';
 import { addPushJobs } from './push/push-jobs.ts';
 import { registerPushRoutes } from './push/routes.ts';
@@ -30,7 +32,9 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   registerMapRoutes(app, context);
 
   registerAccountRoutes(app, context);
-  registerPurchaseRoutes(app, context);
+  const purchases = createPurchases(context);
+  registerPurchaseRoutes(app, context, purchases);
+  addReconciliationJob(context, purchases);
   registerDiagnosticRoutes(app, context);
   await scheduleRetentionJob(context);
 

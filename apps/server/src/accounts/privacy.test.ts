@@ -18,6 +18,7 @@ import { deleteExpiredData } from './retention-job.ts';
 const ACCOUNT_TABLES = [
   'sessions',
   'sign_in_codes',
+  'subscription_checks',
   'subscription_holders',
   'subscriptions',
   'users',
@@ -51,25 +52,24 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
+/** Includes the job queue's tables, whose names are qualified with their schema. */
 async function listTablesWithColumn(namePattern: string) {
   const rows = await backend.queryRows(
-    `select distinct table_name from information_schema.columns
-     where table_schema = 'public' and column_name ~ $1 order by 1`,
+    `select distinct format('%I.%I', table_schema, table_name)::regclass::text as table_name
+     from information_schema.columns
+     where table_schema not in ('pg_catalog', 'information_schema') and column_name ~ $1
+     order by 1`,
     [namePattern],
   );
   return rows.map((row) => row.table_name);
 }
 
 async function listTablesContaining(text: string) {
-  const tableNames = [];
-  for (const tableName of await listTablesWithColumn('')) {
-    const rows = await backend.queryRows(
-      `select from ${tableName} entry where strpos(entry::text, $1) > 0`,
-      [text],
-    );
-    if (rows.length > 0) tableNames.push(tableName);
-  }
-  return tableNames;
+  const queries = (await listTablesWithColumn('')).map(
+    (name) => `select '${name}' as table_name from ${name} entry where strpos(entry::text, $1) > 0`,
+  );
+  const rows = await backend.queryRows(`${queries.join(' union ')} order by 1`, [text]);
+  return rows.map((row) => row.table_name);
 }
 
 test('only account tables have a column for a user, session or subscription', async () => {

@@ -3,11 +3,13 @@ import {
   SignedDataVerifier,
   VerificationException,
   VerificationStatus,
+  type Data,
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 import { findProductTier } from '@tornado/model/purchase-api';
 
 import type { Settings } from '../settings.ts';
+import { fetchSignedSubscription } from './app-store-api.ts';
 import {
   InvalidReceiptError,
   StoreUnavailableError,
@@ -19,8 +21,10 @@ const ENVIRONMENTS = { Production: Environment.PRODUCTION, Sandbox: Environment.
 
 export class AppStoreClient implements StoreClient {
   readonly #verifiers: SignedDataVerifier[];
+  readonly #settings: Settings;
 
   constructor(settings: Settings) {
+    this.#settings = settings;
     this.#verifiers = settings.APPLE_ENVIRONMENTS.map(
       (environment) =>
         new SignedDataVerifier(
@@ -46,13 +50,21 @@ export class AppStoreClient implements StoreClient {
   verifyNotification(signedPayload: string): Promise<VerifiedPurchase | undefined> {
     return this.#tryVerifiers(async (verifier) => {
       const { data } = await verifier.verifyAndDecodeNotification(signedPayload);
-      if (!data?.signedTransactionInfo) return undefined;
-      const transaction = await verifier.verifyAndDecodeTransaction(data.signedTransactionInfo);
-      const renewal = data.signedRenewalInfo
-        ? await verifier.verifyAndDecodeRenewalInfo(data.signedRenewalInfo)
-        : undefined;
-      return toPurchase(transaction, renewal?.gracePeriodExpiresDate);
+      return data && verifySubscription(verifier, data);
     });
+  }
+
+  async fetchPurchase(
+    originalTransactionId: string,
+    isSandbox: boolean,
+  ): Promise<VerifiedPurchase | undefined> {
+    const subscription = await fetchSignedSubscription(this.#settings, {
+      originalTransactionId,
+      isSandbox,
+    });
+    return (
+      subscription && this.#tryVerifiers((verifier) => verifySubscription(verifier, subscription))
+    );
   }
 
   /** A verifier serves one environment, and App Review sends Sandbox receipts to production. */
@@ -75,6 +87,18 @@ export class AppStoreClient implements StoreClient {
   }
 }
 
+async function verifySubscription(
+  verifier: SignedDataVerifier,
+  { signedTransactionInfo, signedRenewalInfo }: Data,
+): Promise<VerifiedPurchase | undefined> {
+  if (!signedTransactionInfo) return undefined;
+  const transaction = await verifier.verifyAndDecodeTransaction(signedTransactionInfo);
+  const renewal = signedRenewalInfo
+    ? await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo)
+    : undefined;
+  return toPurchase(transaction, renewal?.gracePeriodExpiresDate);
+}
+
 function toPurchase(
   transaction: JWSTransactionDecodedPayload,
   graceEndMs?: number,
@@ -85,6 +109,8 @@ function toPurchase(
     return undefined;
   }
   return {
+    store: 'apple',
+    reference: originalTransactionId,
     state: {
       id: `apple:${environment}:${originalTransactionId}`,
       tier,

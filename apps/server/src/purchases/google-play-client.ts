@@ -9,7 +9,7 @@ import type { ServerContext } from '../context.ts';
 import { fetchAccessToken, GOOGLE_TIMEOUT_MS } from './google-auth.ts';
 import {
   InvalidReceiptError,
-  StoreUnavailableError,
+  toUnavailableError,
   type StoreClient,
   type VerifiedPurchase,
 } from './store-client.ts';
@@ -59,7 +59,12 @@ export class GooglePlayClient implements StoreClient {
     this.#clock = clock;
   }
 
-  async verifyReceipt(token: string): Promise<VerifiedPurchase | undefined> {
+  /** A purchase token carries no signature, so it is verified by reading its purchase. */
+  verifyReceipt(token: string): Promise<VerifiedPurchase | undefined> {
+    return this.fetchPurchase(token);
+  }
+
+  async fetchPurchase(token: string): Promise<VerifiedPurchase | undefined> {
     // Taken before the request, so that a slow response cannot overwrite a newer one.
     const reportedAt = new Date(this.#clock.getTimeMs());
     const subscription = await this.#fetchSubscription(token);
@@ -73,6 +78,8 @@ export class GooglePlayClient implements StoreClient {
     if (!lineItem || !tier) return undefined;
 
     const purchase: VerifiedPurchase = {
+      store: 'google',
+      reference: token,
       state: {
         id: getSubscriptionId(token),
         tier,
@@ -107,7 +114,7 @@ export class GooglePlayClient implements StoreClient {
       if (status && INVALID_TOKEN_STATUSES.includes(status)) {
         throw new InvalidReceiptError(`Google Play returned HTTP ${status}`);
       }
-      throw toUnavailableError(error);
+      throw toUnavailableError(error, 'Google');
     }
   }
 
@@ -120,17 +127,12 @@ export class GooglePlayClient implements StoreClient {
         requestBody: {},
       });
     } catch (error) {
-      throw toUnavailableError(error);
+      throw toUnavailableError(error, 'Google');
     }
   }
 }
 
-/** The purchase token is a credential, so only its hash is stored. */
+/** The purchase token is a credential, so the id holds only its hash. */
 function getSubscriptionId(token: string): string {
   return `google:${hash('sha256', token, 'base64url')}`;
-}
-
-function toUnavailableError(error: unknown): StoreUnavailableError {
-  const { name, status = 'none' } = error as Error & { status?: number };
-  return new StoreUnavailableError(`${name} from Google, HTTP status ${status}`);
 }

@@ -25,4 +25,16 @@ export const purchaseMigrations: Record<string, Migration> = {
       `.execute(database);
     },
   },
+  'purchases-002-create-checks': {
+    async up(database) {
+      await sql`
+        create table subscription_checks (
+          subscription_id text primary key references subscriptions on delete cascade,
+          store text not null,
+          encrypted_reference text not null,
+          checked_at timestamptz not null
+        );
+      `.execute(database);
+    },
+  },
 };

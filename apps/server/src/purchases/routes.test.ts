@@ -1,9 +1,9 @@
 import { BILLING_PERIOD_MS } from '@tornado/dev/accounts/app-store';
 import { createCertificateAuthority } from '@tornado/dev/accounts/certificate-authority';
 import { PRODUCT_IDS } from '@tornado/model/purchase-api';
-import { MS_PER_DAY } from '@tornado/model/units';
+import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
 import { UnsecuredJWT } from 'jose';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { startAccountBackend, type AccountBackend } from '../../test/account-backend.ts';
 
@@ -28,6 +28,20 @@ async function buyFromApple(tier: string, changes = {}) {
   const device = await backend.createDevice();
   await device.submitTransaction(transaction);
   return { device, transaction };
+}
+
+async function buyFromGoogle(tier: string) {
+  const token = googlePlay.createSubscription(tier);
+  const device = await backend.createDevice();
+  await device.submitReceipt('google', token);
+  return { device, token, subscription: googlePlay.subscriptions.get(token) };
+}
+
+function startGoogleOutage() {
+  googlePlay.isAvailable = false;
+  onTestFinished(() => {
+    googlePlay.isAvailable = true;
+  });
 }
 
 test('a purchase needs a session', async () => {
@@ -86,7 +100,9 @@ describe('App Store receipts', () => {
   test('refuses the receipt of a past period of an active subscription', async () => {
     const { device, transaction } = await buyFromApple('pro');
     backend.clock.advanceTime(BILLING_PERIOD_MS);
+    await device.refreshSession();
     await device.submitTransaction(appStore.createTransaction('pro', transaction.transactionId));
+    expect(await device.fetchTier()).toBe('pro');
     await expectRefusal(
       'apple',
       await appStore.signTransaction(transaction),
@@ -121,7 +137,8 @@ describe('App Store notifications', () => {
     const { device, transaction } = await buyFromApple('pro');
     const savedReceipt = await appStore.signTransaction(transaction);
     await sendNotification(await signRefund(transaction));
-    await device.submitReceipt('apple', savedReceipt);
+    await device.refreshSession();
+    expect((await device.submitReceipt('apple', savedReceipt)).status).toBe(409);
     expect(await device.fetchTier()).toBe('free');
   });
 
@@ -170,7 +187,8 @@ describe('App Store notifications', () => {
       await appStore.signNotification('DID_FAIL_TO_RENEW', transaction, { gracePeriodExpiresDate }),
     );
     backend.clock.advanceTime(MS_PER_DAY);
-    await device.submitTransaction(transaction);
+    await device.refreshSession();
+    expect((await device.submitTransaction(transaction)).status).toBe(204);
     expect(await device.fetchTier()).toBe('pro');
     backend.clock.advanceTime(MS_PER_DAY);
     expect(await device.fetchTier()).toBe('free');
@@ -191,13 +209,6 @@ describe('App Store notifications', () => {
 });
 
 describe('Google Play', () => {
-  async function buyFromGoogle(tier: string) {
-    const token = googlePlay.createSubscription(tier);
-    const device = await backend.createDevice();
-    await device.submitReceipt('google', token);
-    return { device, token, subscription: googlePlay.subscriptions.get(token) };
-  }
-
   async function sendNotification(purchaseToken: string, claimOverrides?: object) {
     const notification = { subscriptionNotification: { notificationType: 2, purchaseToken } };
     const { body, headers } = await googlePlay.createPushRequest(notification, claimOverrides);
@@ -285,10 +296,77 @@ describe('Google Play', () => {
   });
 
   test('an outage is reported as retryable, not as a bad receipt', async () => {
-    googlePlay.isAvailable = false;
-    onTestFinished(() => {
-      googlePlay.isAvailable = true;
-    });
+    startGoogleOutage();
     await expectRefusal('google', googlePlay.createSubscription('pro'), 'store-unavailable');
+  });
+});
+
+describe('when a notification is lost', () => {
+  async function runChecksAfter(durationMs: number) {
+    backend.clock.advanceTime(durationMs);
+    await backend.feeds.pollFeeds(['subscription-checks']);
+  }
+
+  function refundFromApple(transaction: object) {
+    const revocationDate = backend.clock.getTimeMs();
+    backend.accounts.appStoreApi.setLatestTransaction({ ...transaction, revocationDate });
+  }
+
+  beforeEach(() => backend.queryRows('delete from subscriptions'));
+
+  test.each(['Production', 'Sandbox'])(
+    'an App Store refund in %s ends the tier within a day',
+    async (environment) => {
+      const { device, transaction } = await buyFromApple('pro', { environment });
+      refundFromApple(transaction);
+      await runChecksAfter(MS_PER_DAY);
+      expect(await device.fetchTier()).toBe('free');
+    },
+  );
+
+  test('replaying a receipt does not postpone the check', async () => {
+    const { device, transaction } = await buyFromApple('pro');
+    const savedReceipt = await appStore.signTransaction(transaction);
+    refundFromApple(transaction);
+    await runChecksAfter(MS_PER_DAY / 2);
+    await device.refreshSession();
+    expect((await device.submitReceipt('apple', savedReceipt)).status).toBe(204);
+    await runChecksAfter(MS_PER_DAY / 2);
+    expect(await device.fetchTier()).toBe('free');
+  });
+
+  test('an App Store renewal is found at the expiry', async () => {
+    const { device, transaction } = await buyFromApple('pro');
+    await runChecksAfter(BILLING_PERIOD_MS - MS_PER_HOUR);
+    backend.accounts.appStoreApi.setLatestTransaction(
+      appStore.createTransaction('pro', transaction.transactionId),
+    );
+    await runChecksAfter(MS_PER_HOUR);
+    expect(await device.fetchTier()).toBe('pro');
+  });
+
+  test('a Google Play refund ends the tier within a day', async () => {
+    const { device, subscription } = await buyFromGoogle('pro');
+    subscription.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
+    await runChecksAfter(MS_PER_DAY);
+    expect(await device.fetchTier()).toBe('free');
+  });
+
+  test.each([
+    [20, 'pro'],
+    [61, 'free'],
+  ])('a Google Play payment %i days after the expiry gives %s', async (dayCount, expectedTier) => {
+    const { device, subscription } = await buyFromGoogle('pro');
+    await runChecksAfter(BILLING_PERIOD_MS + dayCount * MS_PER_DAY);
+    subscription.lineItems[0].expiryTime = '2040-01-01T00:00:00Z';
+    await runChecksAfter(MS_PER_DAY);
+    expect(await device.fetchTier()).toBe(expectedTier);
+  });
+
+  test('a check during an outage leaves the tier', async () => {
+    const { device } = await buyFromGoogle('pro');
+    startGoogleOutage();
+    await runChecksAfter(MS_PER_DAY);
+    expect(await device.fetchTier()).toBe('pro');
   });
 });

@@ -6,23 +6,20 @@ import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
-import { AppStoreClient } from './app-store-client.ts';
 import { createPushAuthenticator } from './google-auth.ts';
 import { findPurchaseToken, pushMessageSchema } from './google-notification.ts';
-import { GooglePlayClient } from './google-play-client.ts';
+import type { Purchases } from './purchases.ts';
 import { InvalidReceiptError } from './store-client.ts';
-import { SubscriptionStore } from './subscription-store.ts';
 
 /** Protects the daily quota of Google's API. */
 const RECEIPT_LIMIT = { name: 'receipts-per-network', maxCount: 300, windowMs: MS_PER_HOUR };
 
-export function registerPurchaseRoutes(app: App, context: ServerContext): void {
+export function registerPurchaseRoutes(
+  app: App,
+  context: ServerContext,
+  { stores, subscriptions }: Purchases,
+): void {
   const { access, rateLimiter } = context;
-  const subscriptions = new SubscriptionStore(context);
-  const stores = {
-    apple: new AppStoreClient(context.settings),
-    google: new GooglePlayClient(context),
-  };
 
   app.post(
     '/purchases',

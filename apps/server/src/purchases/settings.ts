@@ -24,10 +24,12 @@ const certificateSchema = createParsingSchema(
   'Expected a base64-encoded certificate',
 );
 
+const privateKeySchema = createParsingSchema(createPrivateKey, 'Expected a PEM private key');
+
 const serviceAccountSchema = createParsingSchema<unknown>(JSON.parse, 'Expected JSON').pipe(
   z.object({
     client_email: z.email(),
-    private_key: createParsingSchema(createPrivateKey, 'Expected a PEM private key'),
+    private_key: privateKeySchema,
     token_uri: httpUrlSchema,
   }),
 );
@@ -48,6 +50,15 @@ export const purchaseSettings = {
     .prefault('Production,Sandbox'),
   /** Asks Apple whether its signing certificates are revoked. Signatures are checked regardless. */
   APPLE_ONLINE_CHECKS: z.stringbool().default(true),
+  /** The content of the In-App Purchase key file from App Store Connect, and its identifiers. */
+  APPLE_API_KEY: privateKeySchema.refine(
+    (key) => key.asymmetricKeyDetails?.namedCurve === 'prime256v1',
+    'Expected a P-256 key',
+  ),
+  APPLE_API_KEY_ID: z.string().min(1),
+  APPLE_API_ISSUER_ID: z.string().min(1),
+  APPLE_API_URL: httpUrlSchema.default('https://api.storekit.apple.com'),
+  APPLE_SANDBOX_API_URL: httpUrlSchema.default('https://api.storekit-sandbox.apple.com'),
   GOOGLE_PACKAGE_NAME: z.string().default(APPLICATION_ID),
   /** The content of the service account's key file. */
   GOOGLE_SERVICE_ACCOUNT: serviceAccountSchema,

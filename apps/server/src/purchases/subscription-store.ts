@@ -1,4 +1,3 @@
-import type { Clock } from '@tornado/model/clock';
 import type { PurchaseRequest } from '@tornado/model/purchase-api';
 
 import type { AccessClaims } from '../accounts/access-control.ts';
@@ -10,6 +9,7 @@ import {
 } from '../accounts/tables.ts';
 import type { ServerContext } from '../context.ts';
 import { addHolder, enforceDeviceLimit, listHolders } from './ownership.ts';
+import { encryptReference } from './reference-cipher.ts';
 import type { VerifiedPurchase } from './store-client.ts';
 import {
   getAccessEndMs,
@@ -25,24 +25,36 @@ interface Claimant {
 
 export class SubscriptionStore {
   readonly #database: AccountDatabase;
-  readonly #clock: Clock;
+  readonly #context: ServerContext;
 
-  constructor({ database, clock }: ServerContext) {
-    this.#database = getAccountDatabase(database);
-    this.#clock = clock;
+  constructor(context: ServerContext) {
+    this.#database = getAccountDatabase(context.database);
+    this.#context = context;
   }
 
   /**
    * Records a purchase, then acknowledges it if somebody holds it. Returns whether it gives access
-   * now. A store notification has no `claimant`.
+   * now. A report from the store has no `claimant`.
    */
   async recordPurchase(purchase: VerifiedPurchase, claimant?: Claimant): Promise<boolean> {
-    const { state, replacedSubscriptionId } = purchase;
-    const timeMs = this.#clock.getTimeMs();
+    const { store, reference, state, replacedSubscriptionId } = purchase;
+    const timeMs = this.#context.clock.getTimeMs();
+    const encryptedReference = await encryptReference(reference, this.#context.computeKeyedHash);
 
     const outcome = await runOwnershipTransaction(this.#database, async (transaction) => {
       const previousHolders = await listHolders(transaction, state.id);
       const mergedState = await saveState(transaction, state);
+      // An existing row is kept, so that replaying a receipt cannot postpone the next check.
+      await transaction
+        .insertInto('subscriptionChecks')
+        .values({
+          subscriptionId: state.id,
+          store,
+          encryptedReference,
+          checkedAt: new Date(timeMs),
+        })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
       if (replacedSubscriptionId)
         await replaceSubscription(transaction, replacedSubscriptionId, state);
 
