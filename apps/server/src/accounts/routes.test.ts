@@ -155,6 +155,23 @@ describe('rate limits', () => {
     expect((await requestCode()).status).toBe(204);
   });
 
+  const requestCodeFrom = (address: string, email: string) =>
+    postJson(`${secondServer.url}/auth/otp/request`, { email }, { 'x-forwarded-for': address });
+
+  test('requests from another network do not lock out the owner of an address', async () => {
+    const email = createEmail();
+    await runConcurrently(51, () => requestCodeFrom('198.51.100.1', email));
+    expect((await requestCodeFrom('198.51.100.2', email)).status).toBe(204);
+  });
+
+  test('an address gets 50 codes a day from all networks together', async () => {
+    const email = createEmail();
+    const responses = await runConcurrently(51, (index) =>
+      requestCodeFrom(`203.0.113.${index}`, email),
+    );
+    expect([countStatus(responses, 204), countStatus(responses, 429)]).toEqual([50, 1]);
+  });
+
   const guessFrom = (serverUrl: string, address: string) =>
     postJson(
       `${serverUrl}/auth/otp/verify`,
@@ -194,6 +211,17 @@ describe('refresh tokens', () => {
     await device.refreshSession();
     await device.refreshSession();
     expect((await refreshWith(firstToken)).status).toBe(401);
+    expect((await device.refreshSession()).status).toBe(200);
+  });
+
+  test('a retry that arrives after a later retry does not end the session', async () => {
+    const device = await backend.createDevice();
+    const firstToken = device.session.refreshToken;
+    await refreshWith(firstToken);
+    backend.clock.advanceTime(ROTATION_GRACE_MS * 0.75);
+    await device.refreshSession();
+    backend.clock.advanceTime(ROTATION_GRACE_MS * 0.25);
+    await refreshWith(firstToken);
     expect((await device.refreshSession()).status).toBe(200);
   });
 
@@ -264,6 +292,9 @@ describe('the server refuses to start', () => {
     'MAIL_FROM',
     'APPLE_APP_ID',
     'APPLE_ROOT_CERTIFICATES',
+    'APPLE_API_KEY',
+    'APPLE_API_KEY_ID',
+    'APPLE_API_ISSUER_ID',
     'GOOGLE_SERVICE_ACCOUNT',
     'GOOGLE_PUSH_AUDIENCE',
     'GOOGLE_PUSH_EMAIL',
@@ -275,6 +306,7 @@ describe('the server refuses to start', () => {
     ['APPLE_ENVIRONMENTS', 'Xcode'],
     ['APPLE_ENVIRONMENTS', 'Production,LocalTesting'],
     ['APPLE_ROOT_CERTIFICATES', ''],
+    ['APPLE_API_KEY', 'key.p8'],
     ['GOOGLE_SERVICE_ACCOUNT', 'key.json'],
     ['TOKEN_SECRET', 'short'],
   ])('with %s=%s', async (name, value) => {

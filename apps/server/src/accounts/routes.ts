@@ -21,8 +21,10 @@ const LIMITS = {
   sessionsPerNetwork: { name: 'sessions-per-network', maxCount: 1000, windowMs: MS_PER_HOUR },
   codesPerNetwork: { name: 'codes-per-network', maxCount: 60, windowMs: MS_PER_HOUR },
   attemptsPerNetwork: { name: 'attempts-per-network', maxCount: 200, windowMs: MS_PER_HOUR },
-  hourlyCodesPerEmail: { name: 'hourly-codes-per-email', maxCount: 5, windowMs: MS_PER_HOUR },
-  dailyCodesPerEmail: { name: 'daily-codes-per-email', maxCount: 10, windowMs: MS_PER_DAY },
+  hourlyCodesPerRequester: { name: 'hourly-codes', maxCount: 5, windowMs: MS_PER_HOUR },
+  dailyCodesPerRequester: { name: 'daily-codes', maxCount: 10, windowMs: MS_PER_DAY },
+  /** Bounds guessing from many networks. One network alone cannot exhaust it. */
+  codesPerEmail: { name: 'codes-per-email', maxCount: 50, windowMs: MS_PER_DAY },
 } satisfies Record<string, RateLimit>;
 
 export function registerAccountRoutes(app: App, context: ServerContext): void {
@@ -48,9 +50,13 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
     { schema: { summary: 'Email a sign-in code', body: codeRequestSchema } },
     async (request, reply) => {
       const { email } = request.body;
-      await rateLimiter.countRequest(LIMITS.codesPerNetwork, getClientNetwork(request));
-      await rateLimiter.countRequest(LIMITS.hourlyCodesPerEmail, email);
-      await rateLimiter.countRequest(LIMITS.dailyCodesPerEmail, email);
+      const network = getClientNetwork(request);
+      const requester = `${network} ${email}`;
+      await rateLimiter.countRequest(LIMITS.codesPerNetwork, network);
+      await rateLimiter.countRequest(LIMITS.hourlyCodesPerRequester, requester);
+      await rateLimiter.countRequest(LIMITS.dailyCodesPerRequester, requester);
+      // Counted last, so that refused requests do not use up the owner's codes.
+      await rateLimiter.countRequest(LIMITS.codesPerEmail, email);
       await sendCode(email, await createSignInCode(context, email));
       return reply.code(204).send();
     },

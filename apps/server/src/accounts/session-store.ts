@@ -152,6 +152,12 @@ export class SessionStore {
           .returningAll()
           .executeTakeFirstOrThrow();
       case 'repeat':
+        // Restarts the grace period, or a delayed retry could replace the token returned here.
+        await transaction
+          .updateTable('sessions')
+          .set({ rotatedAt: new Date(timeMs) })
+          .where('id', '=', session.id)
+          .execute();
         return session;
       case 'refuse':
         return undefined;
