@@ -25,6 +25,7 @@ async function runUntilStopped(options: DevOptions): Promise<number> {
 
   const environment: NodeJS.ProcessEnv = {
     LOG_LEVEL: 'warn',
+    HISTORY_IMPORT_ENABLED: String(hasRecordings || weatherSource.kind === 'live'),
     // After the app's first bundle and first radar loop, which need the CPU more.
     FEATURED_ANALYSIS_DELAY_SECONDS: '300',
     ...process.env,

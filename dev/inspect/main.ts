@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { inspectCatalogue } from './catalogue.ts';
 import { inspectPath } from './inspectors.ts';
 
 try {
@@ -15,7 +16,9 @@ try {
   }
   // npm runs scripts in the repository root, and passes the caller's directory in INIT_CWD.
   const absolutePath = path.resolve(process.env.INIT_CWD ?? '.', inputPath);
-  console.log(JSON.stringify(await inspectPath(absolutePath, values.gates)));
+  const description =
+    inputPath === 'catalogue' ? inspectCatalogue() : inspectPath(absolutePath, values.gates);
+  console.log(JSON.stringify(await description));
 } catch (error) {
   const message = error instanceof Error ? error.message : String(error);
   console.error(message.replaceAll(/\s*\n\s*/g, ' '));

@@ -8,6 +8,8 @@ import type { ServerContext } from './context.ts';
 import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
 import { registerGridRoutes } from './grids/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
+import { scheduleHistoryImport } from './history/import-job.ts';
+import { registerHistoryRoutes } from './history/routes.ts';
 import type { App } from './http/app.ts';
 import { startLiveRadar } from './live/live-radar.ts';
 import { broadcastWarningChanges } from './live/warning-changes.ts';
@@ -43,6 +45,9 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   addPushJobs(context, warningFeed);
   registerPushRoutes(app, context);
   registerReportFeed(app, context);
+
+  registerHistoryRoutes(app, context);
+  await scheduleHistoryImport(context);
 
   const radar = createRadar(context);
   const analysis = new VolumeAnalysis(context, radar.volumes);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { timeSpanSchema } from './archive-api.ts';
 import { encodedCatalogueSchema } from './catalogue-encoding.ts';
 import { latLonSchema } from './geo.ts';
 
@@ -20,14 +21,18 @@ export type Survey = z.infer<typeof surveySchema>;
 
 const timelineItemSchema = z.object({
   timeMs: z.number(),
-  kind: z.enum(['warning', 'observed', 'pds', 'emergency', 'end']),
+  /** The first warning, the first at each higher level, and the last stated expiry. */
+  kind: z.enum(['warning', 'observed', 'pds', 'emergency', 'expiry']),
+  /** False when the archive lacks the update before this one, so it happened by `timeMs`. */
+  isTimeExact: z.boolean(),
 });
 export type TimelineItem = z.infer<typeof timelineItemSchema>;
 
 const warningTimelineSchema = z.object({
   /** In time order. Empty when the archive holds no tornado warning over the path. */
   items: z.array(timelineItemSchema),
-  /** From the warning in force at the touchdown point to touchdown. Null if there was none. */
+  periods: z.array(timeSpanSchema.extend({ isEmergency: z.boolean() })),
+  /** From the warning in force at the touchdown point to touchdown. Null if none was found. */
   leadTimeMs: z.number().nullable(),
 });
 export type WarningTimeline = z.infer<typeof warningTimelineSchema>;
@@ -45,9 +50,6 @@ export const dossierSchema = z.object({
   warningTimeline: warningTimelineSchema.nullable(),
 });
 export type Dossier = z.infer<typeof dossierSchema>;
-
-/** IEM's archive of warning polygons starts here. */
-export const WARNING_ARCHIVE_START_TIME_MS = Date.parse('2002-01-01T00:00Z');
 
 export function getDossierPath(eventId: string): string {
   return `/history/events/${eventId}/dossier`;

@@ -38,7 +38,7 @@ export interface DownloadContext {
   settings: HistorySettings;
   clock: Clock;
   httpClient: HttpClient;
-  logger: Pick<Logger, 'warn'>;
+  logger: Pick<Logger, 'info'>;
   sourceCache: SourceCache;
 }
 
@@ -157,7 +157,7 @@ function logProblems<Item>(
   { items, problems }: { items: Item[]; problems: Problem[] },
 ): Item[] {
   if (problems[0])
-    logger.warn(`${sourceName}: skipped ${problems.length} rows. ${problems[0].message}`);
+    logger.info(`${sourceName}: skipped ${problems.length} rows. ${problems[0].message}`);
   return items;
 }
 

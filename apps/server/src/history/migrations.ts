@@ -21,7 +21,7 @@ export const historyMigrations: Record<string, Migration> = {
         );
         create table history_event_checks (
           event_id text primary key,
-          has_scans boolean,
+          has_scans boolean not null,
           warning_timeline json
         );
       `.execute(database);

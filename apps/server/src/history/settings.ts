@@ -14,6 +14,8 @@ export const historySettings = {
   HISTORY_IMPORT_ENABLED: z.stringbool().default(true),
   /** How long after start-up a database that has never been imported into gets its first import. */
   HISTORY_IMPORT_DELAY_SECONDS: z.coerce.number().int().min(0).default(30),
+  /** Longer than other providers get, since nobody is waiting and the queries are slow. */
+  HISTORY_IDLE_TIMEOUT_MS: z.coerce.number().int().positive().default(120_000),
   /** The pause before each request of the import job, which makes one at a time. */
   HISTORY_REQUEST_INTERVAL_MS: z.coerce.number().int().min(0).default(1000),
 };

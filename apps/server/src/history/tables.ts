@@ -9,10 +9,10 @@ type HistoryTables = {
   /** At most one row: `historyEvents` as the app downloads it. */
   historyCatalogue: EncodedCatalogue;
   historyEvents: { id: string; event: HistoricEvent; survey: Survey | null };
-  /** What takes a request per event. A column is null until its request has succeeded. */
+  /** What takes a request per event. An event has no row until its requests have succeeded. */
   historyEventChecks: {
     eventId: string;
-    hasScans: boolean | null;
+    hasScans: boolean;
     warningTimeline: WarningTimeline | null;
   };
 };

@@ -110,9 +110,15 @@ function parseLocalTimeMs(yearMonth: string, day: string, time: string): number 
   return Date.parse(`${date}T${digits.slice(0, 2)}:${digits.slice(2)}Z`);
 }
 
-/** `|` is a line break: two or more end a paragraph, and one is a hard wrap. */
+/**
+ * `|` is a line break: two or more end a paragraph, and one is a hard wrap. Where NCEI has damaged
+ * a punctuation mark, it was an apostrophe if it stands between two letters.
+ */
 function cleanNarrative(narrative: string): string {
   return narrative
+    .replace(/(ï¿½|\ufffd)+/g, '\ufffd')
+    .replace(/(?<=[a-z])\ufffd(?=[a-z])/gi, '’')
+    .replaceAll('\ufffd', ' ')
     .split(/\|\s*\|/)
     .map((paragraph) => paragraph.replace(/[|\s]+/g, ' ').trim())
     .filter(Boolean)

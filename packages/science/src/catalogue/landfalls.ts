@@ -12,6 +12,8 @@ const MAX_RECORDED_OFFSET_M = 20_000;
 const SAMPLE_INTERVAL_MS = 10 * MS_PER_MINUTE;
 /** A crossing of the coast this close in time to a recorded landfall, in any country, is that one. */
 const SAME_LANDFALL_MS = 12 * MS_PER_HOUR;
+/** A fix this recent is a better estimate than a mix with the next one, which lies inland. */
+const FIX_VALIDITY_MS = 2 * MS_PER_HOUR;
 /** HURDAT2 gives winds in steps of 5 kt. */
 const WIND_STEP_KT = 5;
 const MIN_HURRICANE_WIND_KT = 65;
@@ -98,6 +100,7 @@ function sampleTrack(fixes: readonly CycloneFix[]): TrackSample[] {
 /** A hurricane is taken to hold that strength as far as the coast, since it is land that weakens it. */
 function interpolateWindKt(fix: CycloneFix, nextFix: CycloneFix, fraction: number): number {
   const startKt = fix.windKt ?? 0;
+  if ((nextFix.timeMs - fix.timeMs) * fraction <= FIX_VALIDITY_MS) return startKt;
   const windKt = startKt + ((nextFix.windKt ?? startKt) - startKt) * fraction;
   return Math.max(MIN_HURRICANE_WIND_KT, Math.round(windKt / WIND_STEP_KT) * WIND_STEP_KT);
 }

@@ -1,3 +1,4 @@
+import { ARCHIVE_START_MS } from '@tornado/model/archive-api';
 import { findFeaturedStorm } from '@tornado/model/catalogue-featured';
 import type { LatLon } from '@tornado/model/geo';
 import type { HistoricEvent, TrackPoint } from '@tornado/model/historic-event';
@@ -7,8 +8,6 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import { getDistanceM } from '../geodesy.ts';
 import { createTimedTrack, getPathEnds, interpolateTrackPoint } from './path-geometry.ts';
 
-/** The Level II archive starts in June 1991. */
-export const RADAR_ERA_START_TIME_MS = Date.parse('1991-06-01T00:00Z');
 /** The range of a WSR-88D's velocity data. */
 const MAX_RADAR_RANGE_M = 230_000;
 /** About 30 mph. Used only to size the time range of a tornado whose end time is not recorded. */
@@ -57,7 +56,7 @@ export function getRadarTarget(
 
 /** From June 1991, with a radar in range. Whether that radar has scans is a separate question. */
 export function isInRadarEra(event: HistoricEvent): boolean {
-  return event.timeMs >= RADAR_ERA_START_TIME_MS && getRadarTarget(event).siteIds.length > 0;
+  return event.timeMs >= ARCHIVE_START_MS && getRadarTarget(event).siteIds.length > 0;
 }
 
 function getRecordedTrack(event: HistoricEvent): TrackPoint[] {

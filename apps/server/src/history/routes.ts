@@ -1,0 +1,79 @@
+import { apiErrorSchema } from '@tornado/model/api-error';
+import { findFeaturedStorm } from '@tornado/model/catalogue-featured';
+import {
+  CATALOGUE_PATH,
+  catalogueUpdateSchema,
+  dossierSchema,
+  getDossierPath,
+} from '@tornado/model/dossier';
+import { eventIdSchema } from '@tornado/model/historic-event';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context.ts';
+import type { App } from '../http/app.ts';
+import { getEventRecord } from './event-record.ts';
+import { FEATURED_SUMMARIES } from './featured-summaries.ts';
+import { getHistoryDatabase } from './tables.ts';
+
+const MAX_AGE_SECONDS = 60;
+
+export function registerHistoryRoutes(app: App, { database, access }: ServerContext): void {
+  const tables = getHistoryDatabase(database);
+
+  app.get(
+    CATALOGUE_PATH,
+    {
+      schema: {
+        summary: 'The imported catalogue of events, unless the client has that revision',
+        querystring: z.object({
+          revision: z
+            .string()
+            .regex(/^[0-9a-f]{0,64}$/)
+            .default(''),
+        }),
+        response: { 200: catalogueUpdateSchema, default: apiErrorSchema },
+      },
+    },
+    async (request, reply) => {
+      const update = await tables
+        .selectFrom('historyCatalogue')
+        .selectAll()
+        .where('revision', '!=', request.query.revision)
+        .executeTakeFirst();
+      reply.header('cache-control', `public, max-age=${MAX_AGE_SECONDS}`);
+      return { update: update ?? null };
+    },
+  );
+
+  app.get(
+    getDossierPath(':eventId'),
+    {
+      schema: {
+        summary: 'The summaries, survey and warning timeline of an event. Plus, unless featured',
+        params: z.object({ eventId: eventIdSchema }),
+        response: { 200: dossierSchema, default: apiErrorSchema },
+      },
+    },
+    async (request, reply) => {
+      const { eventId } = request.params;
+      const isFeatured = findFeaturedStorm(eventId) !== undefined;
+      if (!isFeatured) await access.requireFeature(request, 'allDossiers');
+
+      const { survey } = await getEventRecord(database, eventId);
+      const check = await tables
+        .selectFrom('historyEventChecks')
+        .select('warningTimeline')
+        .where('eventId', '=', eventId)
+        .executeTakeFirst();
+      reply.header(
+        'cache-control',
+        `${isFeatured ? 'public' : 'private'}, max-age=${MAX_AGE_SECONDS}`,
+      );
+      return {
+        summary: FEATURED_SUMMARIES[eventId] ?? null,
+        survey,
+        warningTimeline: check?.warningTimeline ?? null,
+      };
+    },
+  );
+}
