@@ -37,18 +37,15 @@ function getDefaultMoments({ cut }: PlannedRadial): RadialMoment[] {
 }
 
 /** Record 0 is the metadata, and each later record holds 120 radials. */
-export async function createSmallVolume(
-  getMoments = getDefaultMoments,
-  startTimeMs = START_TIME_MS,
-) {
-  const header = writeVolumeHeader(SITE.id, startTimeMs);
+export async function createSmallVolume(getMoments = getDefaultMoments) {
+  const header = writeVolumeHeader(SITE.id, START_TIME_MS);
   const writeRadial = (radial: PlannedRadial) =>
-    writeRadialMessage(SITE, startTimeMs + radial.offsetMs, radial, getMoments(radial));
+    writeRadialMessage(SITE, START_TIME_MS + radial.offsetMs, radial, getMoments(radial));
   const radialRecords = RADIAL_RECORDS.filter(({ cut }) =>
     ELEVATION_NUMBERS.includes(cut.elevationNumber),
   ).map(({ radials }) => Buffer.concat(radials.flatMap(writeRadial)));
 
-  const plainRecords = [writeMetadataRecord(startTimeMs), ...radialRecords];
+  const plainRecords = [writeMetadataRecord(START_TIME_MS), ...radialRecords];
   const compressedRecords = await Promise.all(plainRecords.map(compressLdmRecord));
   return {
     header,

@@ -45,6 +45,7 @@ export async function startRadarBackend(environment = {}) {
   return {
     clock,
     bucket,
+    backend,
     environment: backend.environment,
     createSession: backend.createSession,
     request,

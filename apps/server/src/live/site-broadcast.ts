@@ -64,6 +64,7 @@ export class SiteBroadcast {
   async #sendChanges(): Promise<void> {
     const { liveVolumes } = this.#dependencies;
     const loggedVolumes = await liveVolumes.listLoggedVolumes(this.#siteId);
+    if (loggedVolumes.length === 0) this.#position = undefined;
     const firstScanId = this.#position?.detail.scanId ?? loggedVolumes.at(-1)?.scanId ?? '';
     for (const logged of loggedVolumes.filter(({ scanId }) => scanId >= firstScanId)) {
       const volume = logged.status !== 'archived' && (await liveVolumes.loadVolume(logged));

@@ -1,0 +1,73 @@
+import { spawn } from 'node:child_process';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { startBackend } from '@tornado/dev/backend';
+import pg from 'pg';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+
+import { addChunkSet, CHUNK_COUNTS, FAST_LIVE_SETTINGS } from '../../test/live-backend.ts';
+import { connectViewer, WAIT_OPTIONS } from '../../test/live-viewer.ts';
+import { startServer } from '../server.ts';
+import { systemClock } from '../system-clock.ts';
+
+let apiBackend;
+let followerEnvironment;
+beforeAll(async () => {
+  const environment = { ...FAST_LIVE_SETTINGS, SERVER_ROLE: 'api', WORKER_THREADS: '1' };
+  apiBackend = await startBackend({ environment });
+  followerEnvironment = { ...apiBackend.environment, SERVER_ROLE: 'all' };
+});
+afterAll(() => apiBackend.stop());
+
+async function spawnServer() {
+  const child = spawn(process.execPath, [path.join(import.meta.dirname, '../main.ts')], {
+    env: { ...followerEnvironment, LOG_LEVEL: 'info' },
+  });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  for await (const line of createInterface(child.stdout)) {
+    const url = /listening at (http:[^"]+)/.exec(line)?.[1];
+    if (url) return { child, url };
+  }
+  throw new Error('The server exited before it was listening');
+}
+
+async function startFollowerServer() {
+  const server = await startServer({ environment: followerEnvironment });
+  onTestFinished(server.stop);
+  return server;
+}
+
+test('another process takes over from one that is killed in mid-sweep, and loses nothing', async () => {
+  const volume = addChunkSet(apiBackend.weather, systemClock, { siteId: 'KTLX' });
+  volume.publishChunks(4);
+  const firstServer = await spawnServer();
+  await (await connectViewer(firstServer.url, 'KTLX')).waitForWedges(3);
+  const viewer = await connectViewer((await startFollowerServer()).url, 'KTLX');
+  await viewer.waitForWedges(3);
+
+  firstServer.child.kill('SIGKILL');
+  volume.publishChunks(CHUNK_COUNTS.firstSweep);
+  await viewer.waitForWedges(6);
+  volume.publishChunks();
+
+  expect(await viewer.waitForVolumeEnd()).toMatchObject({ cuts: { length: 2 }, problems: [] });
+  const downloads = apiBackend.weather.requestUrls.filter((url) => url.startsWith('/chunks/KTLX/'));
+  expect(downloads).toHaveLength(CHUNK_COUNTS.volume);
+});
+
+test('a follower stops when its site has no viewers', async () => {
+  const client = new pg.Client(followerEnvironment.DATABASE_URL);
+  await client.connect();
+  onTestFinished(() => client.end());
+  const getFollowerId = async () =>
+    (await client.query(`select * from live_sites where site_id = 'KINX'`)).rows[0].follower_id;
+  await startFollowerServer();
+  addChunkSet(apiBackend.weather, systemClock, { siteId: 'KINX' }).publishChunks(2);
+  const viewer = await connectViewer(apiBackend.url, 'KINX');
+  await viewer.waitForWedges(1);
+  expect(await getFollowerId()).not.toBeNull();
+
+  viewer.socket.close();
+  await expect.poll(getFollowerId, WAIT_OPTIONS).toBeNull();
+});
