@@ -22,7 +22,8 @@ export function watchForProblems(
     const { url } = message.location();
     // Chromium logs every failed API request, including those that the app handles.
     const isApiFailure =
-      url.startsWith(`${serverUrl}/`) && message.text().startsWith('Failed to load resource');
+      (url.startsWith(`${serverUrl}/`) && message.text().startsWith('Failed to load resource')) ||
+      message.text().startsWith(`WebSocket connection to '${serverUrl.replace('http', 'ws')}/`);
     if (message.type() === 'error' && !isApiFailure)
       reportProblem(`Console error: ${message.text()} (${url})`);
   });

@@ -13,6 +13,7 @@ import type { LocationService } from '../src/services/location';
 import type { Services } from '../src/services/services';
 import { observeTierRefusals } from '../src/services/tier-refusal';
 import { openMemoryConnection } from './node-sqlite-connection';
+import { createManualSockets } from './manual-sockets';
 import { createStandInSession } from './stand-in-session';
 
 const TEST_TIME_MS = Date.parse('2026-05-12T22:00:00Z');
@@ -91,6 +92,7 @@ export function createTestServices({
 
   return {
     api,
+    ...createManualSockets(),
     clock: { getTimeMs: () => timeMs, synchronizeTime: async () => 0 },
     location: createLocation(position),
     network,

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { patchProductSchema, type PatchProduct } from './product.ts';
 
+/** The number of volumes in the live loop. */
+export const LIVE_SCAN_COUNT = 12;
+
 const SCAN_ID_PATTERN = /^(\d{4})(\d\d)(\d\d)_(\d\d)(\d\d)(\d\d)$/;
 
 /** A volume's start time in UTC as `YYYYMMDD_HHMMSS`; unique within a site. */

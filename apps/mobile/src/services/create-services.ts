@@ -17,6 +17,7 @@ import { createPlatformStore } from './platform-store';
 import { createSecureStorage } from './secure-storage';
 import { createServerSession } from './server-session';
 import type { Services } from './services';
+import { openSocket } from './socket';
 import { openSqliteConnection } from './sqlite-connection';
 import { observeTierRefusals } from './tier-refusal';
 
@@ -35,6 +36,7 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
   const install = createInstallIdentity(keyValueStore, randomUUID);
   return {
     api,
+    openSocket: (path, listener) => openSocket(serverUrl, path, listener),
     clock: createServerClock(api, keyValueStore),
     location,
     network,

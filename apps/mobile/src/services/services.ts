@@ -12,12 +12,14 @@ import type { KeyValueStore } from './key-value-store';
 import type { LocationService } from './location';
 import type { NotificationService } from './notification-service';
 import type { SessionService } from './session';
+import type { OpenSocket } from './socket';
 import type { StatusSource } from './status-source';
 import type { Store } from './store';
 
 /** Everything outside the app. An entry point builds it and passes it to the root component. */
 export interface Services {
   api: ApiClient;
+  openSocket: OpenSocket;
   clock: ServerClock;
   location: LocationService;
   /** Reports whether the device has a network connection. Components use `useIsOnline`. */

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import type { S3Object } from '@tornado/formats/s3-listing';
 import type { Clock } from '@tornado/model/clock';
-import { getScanStartTimeMs, type ScanSummary } from '@tornado/model/radar-api';
+import { getScanStartTimeMs, LIVE_SCAN_COUNT, type ScanSummary } from '@tornado/model/radar-api';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 
@@ -15,7 +15,6 @@ import type { ScanAddress } from './scan.ts';
 const PROCESSING_VERSION = 2;
 const REVISION_LENGTH = 10;
 
-const LIVE_SCAN_COUNT = 12;
 const LIVE_DURATION_MS = 2 * MS_PER_HOUR;
 /** How far back to look for the last volumes of a radar that has stopped reporting. */
 const MAX_LOOKBACK_DAYS = 14;

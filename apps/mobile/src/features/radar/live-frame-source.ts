@@ -1,28 +1,71 @@
 import { decodePatch } from '@tornado/model/patch';
 import { getPatchPath, scanDetailSchema, scanListSchema } from '@tornado/model/radar-api';
 
-import type { ApiClient } from '../../services/api-client';
+import { ApiError, NetworkError, type ApiClient } from '../../services/api-client';
 import type { FrameSource } from '../viewer/frames/frame-source';
+import type { RadarCache } from './radar-cache';
 
-/** A site's newest scans. Live radar is free, so no request waits for a session token. */
-export function createLiveFrameSource(api: ApiClient): FrameSource {
+/** The list is a few kilobytes, so a longer wait means that the link carries nothing. */
+const SCAN_LIST_TIMEOUT_MS = 10_000;
+
+/** A captive portal, or a proxy whose server is down, answers with a page of its own. */
+function isForeignResponse(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'invalid-response';
+}
+
+/** A site's newest scans, through the device's cache. They are free, so requests are anonymous. */
+export function createLiveFrameSource(api: ApiClient, cache: RadarCache): FrameSource {
+  /** Set while the last request for a list did not reach the server. */
+  let networkError: NetworkError | undefined;
+
+  /** Fails at once while offline, so that cached frames do not queue behind requests that hang. */
+  function getRequestOptions(signal: AbortSignal) {
+    if (networkError) throw networkError;
+    return { signal, isAnonymous: true };
+  }
+
   return {
     key: 'live',
     isLive: true,
-    fetchScanList(siteId, signal) {
-      const options = { signal, isAnonymous: true };
-      return api.requestJson(`/sites/${siteId}/scans`, scanListSchema, options);
+    async fetchScanList(siteId, signal) {
+      const options = { signal, isAnonymous: true, timeoutMs: SCAN_LIST_TIMEOUT_MS };
+      try {
+        const scanList = await api.requestJson(`/sites/${siteId}/scans`, scanListSchema, options);
+        networkError = undefined;
+        return scanList;
+      } catch (cause) {
+        const isUnreachable = cause instanceof NetworkError || isForeignResponse(cause);
+        networkError = isUnreachable
+          ? new NetworkError('The server is unreachable', { cause })
+          : undefined;
+        throw networkError ?? cause;
+      }
     },
-    fetchScanDetail(siteId, { scanId }, signal) {
+    async fetchScanDetail(siteId, { scanId }, signal) {
       const path = `/sites/${siteId}/scans/${scanId}`;
-      return api.requestJson(path, scanDetailSchema, { signal, isAnonymous: true });
+      return await api.requestJson(path, scanDetailSchema, getRequestOptions(signal));
     },
     async fetchPatch(address, signal) {
-      const options = { signal, isAnonymous: true };
-      return decodePatch(await api.requestBytes(getPatchPath(address), options));
+      const path = getPatchPath(address);
+      const cachedBlob = await cache.patches.getBlob(path);
+      if (cachedBlob) return decodePatch(cachedBlob.bytes);
+
+      const bytes = await api.requestBytes(path, getRequestOptions(signal));
+      const patch = decodePatch(bytes);
+      void cache.patches.putBlob(path, bytes);
+      return patch;
     },
-    fetchAnalysis(path, schema, signal) {
-      return api.requestJson(path, schema, { signal, isAnonymous: true });
+    // Official markers and storm motion can still change, so the cache is only a fallback.
+    async fetchAnalysis(path, schema, signal) {
+      try {
+        const value = await api.requestJson(path, schema, getRequestOptions(signal));
+        void cache.putJson(path, value);
+        return value;
+      } catch (error) {
+        const cachedValue = await cache.getJson(path, schema);
+        if (cachedValue === undefined) throw error;
+        return cachedValue;
+      }
     },
   };
 }

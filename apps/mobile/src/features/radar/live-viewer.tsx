@@ -1,21 +1,31 @@
 import { useMemo } from 'react';
 
+import { useBeamLayer } from '../live/use-beam-layer';
+import { useLiveConnection } from '../live/use-live-connection';
 import { Viewer } from '../viewer/viewer';
 import { useLiveWarningSource } from '../warnings/use-live-warning-source';
 import { useWarningFeatures } from '../warnings/use-warning-features';
 import { WarningLinkHandler } from '../warnings/warning-link-handler';
 import { LiveSitePill } from './live-site-pill';
 import { LocateButton } from './locate-button';
+import type { RadarCache } from './radar-cache';
 import { useLiveViewPersistence } from './stored-live-view';
 import { useSiteLayer } from './use-site-layer';
+import { useStoredScans } from './use-stored-scans';
 
 /** The viewer with everything that only the live screen has. */
-export function LiveViewer() {
+export function LiveViewer({ cache }: { cache: RadarCache }) {
   useLiveViewPersistence();
+  useStoredScans(cache);
+  useLiveConnection();
+  const beamLayer = useBeamLayer();
   const siteLayer = useSiteLayer();
   const warningSource = useLiveWarningSource();
   const warnings = useWarningFeatures(warningSource);
-  const layers = useMemo(() => [...warnings.layers, siteLayer], [warnings.layers, siteLayer]);
+  const layers = useMemo(
+    () => [beamLayer, ...warnings.layers, siteLayer],
+    [beamLayer, warnings.layers, siteLayer],
+  );
   return (
     <>
       <Viewer

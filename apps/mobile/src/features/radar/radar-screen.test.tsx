@@ -4,6 +4,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import { Dimensions } from 'react-native';
 
 import { renderApp } from '../../../test/render-app';
+import { NetworkError } from '../../services/api-client';
 import { UNITS_PREFERENCE } from '../settings/preferences';
 import {
   createPatch,
@@ -139,4 +140,23 @@ test.each([
 ])('explains %s', async (_name, options, expectedMessage) => {
   await renderRadar(options);
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('shows the stored frames under the offline banner when the server is unreachable', async () => {
+  const { storage } = await renderRadar();
+  await screen.findByLabelText(/Live\. 3 min ago/);
+  await screen.unmount();
+
+  await renderRadar({ storage, handleRequest: () => Promise.reject(new NetworkError()) });
+  expect(await screen.findByText(/^Offline – showing data from 2:01\sPM$/)).toBeOnTheScreen();
+});
+
+test('closes the live socket in the background, and opens another on return', async () => {
+  const { sockets, foreground } = await renderRadar();
+  await screen.findByLabelText(/Live\. 3 min ago/);
+  await act(() => foreground.setStatus(false));
+  expect(sockets).toMatchObject([{ isClosed: true }]);
+
+  await act(() => foreground.setStatus(true));
+  expect(sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]);
 });

@@ -9,11 +9,14 @@ import { ViewerProvider } from '../viewer/viewer-provider';
 import { FirstSiteChooser } from './first-site-chooser';
 import { createLiveFrameSource } from './live-frame-source';
 import { LiveViewer } from './live-viewer';
+import { createRadarCache } from './radar-cache';
 import { STORED_LIVE_VIEW } from './stored-live-view';
 
 export function RadarScreen() {
-  const { api, keyValueStore } = useServices();
-  const source = useMemo(() => createLiveFrameSource(api), [api]);
+  const services = useServices();
+  const { api, keyValueStore } = services;
+  const cache = useMemo(() => createRadarCache(services), [services]);
+  const source = useMemo(() => createLiveFrameSource(api, cache), [api, cache]);
   const [initialView, setInitialView] = useState(() => keyValueStore.getValue(STORED_LIVE_VIEW));
 
   // A notification can be tapped before any radar has been chosen.
@@ -24,7 +27,7 @@ export function RadarScreen() {
   if (!initialView) return <FirstSiteChooser onChoose={setInitialView} />;
   return (
     <ViewerProvider source={source} initialView={initialView}>
-      <LiveViewer />
+      <LiveViewer cache={cache} />
     </ViewerProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { MS_PER_SECOND } from '@tornado/model/units';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { NetworkError } from '../../services/api-client';
@@ -20,7 +20,7 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): Sca
     frameStore,
     (state) => state.statuses[state.selectedIndex] === 'failed',
   );
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
+  const { data, dataUpdatedAt, error, failureReason, refetch } = useQuery({
     queryKey: ['scans', source.key, siteId],
     queryFn: ({ signal }) => source.fetchScanList(siteId, signal),
     enabled: isEnabled,
@@ -28,6 +28,8 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): Sca
       hasFailed && !state.error ? RETRY_INTERVAL_MS : source.isLive && POLL_INTERVAL_MS,
   });
   const scans = data?.scans;
+  // With no list yet, the first failed attempt is reported without waiting for the retries.
+  const isUnreachable = useIsUnreachable(scans ? error : failureReason, scans !== undefined);
 
   // `dataUpdatedAt` makes every successful poll retry failed downloads, even with no new scan.
   useLayoutEffect(() => {
@@ -41,7 +43,7 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): Sca
   }, [loader, isEnabled]);
 
   const getStatus = () => {
-    if ((source.isLive && !isOnline) || error instanceof NetworkError) return 'offline';
+    if ((source.isLive && !isOnline) || isUnreachable) return 'offline';
     if (error) return 'failed';
     if (!scans) return 'loading';
     return scans.length === 0 ? 'empty' : 'loaded';
@@ -51,4 +53,12 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): Sca
     void refetch();
   };
   return { status: getStatus(), fetchTimeMs: data?.serverTimeMs ?? 0, retryLoading };
+}
+
+/** A query without data forgets its failure at each refetch, which would make the banner blink. */
+function useIsUnreachable(failure: Error | null, hasData: boolean): boolean {
+  const [wasUnreachable, setWasUnreachable] = useState(false);
+  const isUnreachable = failure ? failure instanceof NetworkError : wasUnreachable && !hasData;
+  if (isUnreachable !== wasUnreachable) setWasUnreachable(isUnreachable);
+  return isUnreachable;
 }

@@ -1,7 +1,7 @@
 import type { Patch } from '@tornado/model/patch';
 import { formatPatchRegion, type PatchRegion, type PatchWindow } from '@tornado/model/patch-window';
 import { getPatchProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
-import { getPatchPath } from '@tornado/model/radar-api';
+import { getPatchPath, type ScanDetail } from '@tornado/model/radar-api';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import { createStore } from 'zustand/vanilla';
 
@@ -9,11 +9,19 @@ import { DownloadQueue, type Download } from '../../../services/download-queue';
 import type { ViewerStore } from '../viewer-store';
 import type { FrameSource, Scan } from './frame-source';
 import { INITIAL_FRAME_STATE, type FrameState, type FrameStatus } from './frame-state';
+import type { LiveSweep } from './live-sweep';
 import { getFirstRegion, planLoading, type Resource } from './load-plan';
 import { buildPicture, getSweepAddress, reuseIfEqual } from './picture';
 import { ScanCatalog } from './scan-catalog';
 import { SweepCache, type SweepAddress } from './sweep-cache';
-import { buildFrames, findFrameIndex, getTiltsDeg, type Frame } from './timeline';
+import {
+  buildFrames,
+  findFrameIndex,
+  findRepresentativeScan,
+  getTiltsDeg,
+  isAwaitingProduct,
+  type Frame,
+} from './timeline';
 import { getVisibleWindow } from './visible-window';
 
 /** The products to download for `region` of each frame. */
@@ -34,6 +42,7 @@ export class FrameLoader {
   private catalog: ScanCatalog;
   private frames: Frame[] = [];
   private frameInputs: readonly unknown[] = [];
+  private liveSweeps: LiveSweep[] = [];
   private isStarted = false;
 
   constructor(viewerStore: ViewerStore, source: FrameSource) {
@@ -68,6 +77,19 @@ export class FrameLoader {
     this.retryFailedDownloads();
   }
 
+  /** Adds or updates the volume that the radar is scanning. */
+  setLiveDetail(siteId: string, detail: ScanDetail): void {
+    if (siteId !== this.catalog.siteId) return;
+    this.catalog.setLiveDetail(detail);
+    this.setScans(siteId, this.catalog.scans);
+  }
+
+  /** Sets the partial sweeps to draw over the newest frame. */
+  setLiveSweeps(liveSweeps: LiveSweep[]): void {
+    this.liveSweeps = liveSweeps;
+    this.updateFrames();
+  }
+
   retryFailedDownloads(): void {
     this.queue.clearFailures();
     this.updateFrames();
@@ -94,7 +116,7 @@ export class FrameLoader {
     // A viewer that follows the newest sweep shows the newest one that has arrived.
     const drawnIndex = view.frameTimeMs === 'live' ? statuses.lastIndexOf('loaded') : selectedIndex;
     const frame = statuses[drawnIndex] === 'loaded' ? frames[drawnIndex] : previous.picture?.frame;
-    const scan = frames[selectedIndex]?.scan;
+    const scan = findRepresentativeScan(this.catalog.scans, frames[selectedIndex]?.scan);
     const tiltsDeg = scan ? getTiltsDeg(scan, getPatchProduct(view.product)) : [];
 
     this.frameStore.setState({
@@ -103,16 +125,22 @@ export class FrameLoader {
       statuses: reuseIfEqual(statuses, previous.statuses),
       selectedIndex,
       tiltsDeg: reuseIfEqual(tiltsDeg, previous.tiltsDeg),
-      picture: frame ? buildPicture(this.cache, view, frame, previous.picture) : null,
+      picture: frame
+        ? buildPicture(this.cache, view, frame, previous.picture, this.liveSweeps)
+        : null,
     });
   }
 
   /** Memoised, so that a frame step does not render the timeline's track again. */
-  private getFrames({ product, tiltDeg }: RadarView): Frame[] {
-    const inputs = [this.catalog.scans, getPatchProduct(product), tiltDeg] as const;
+  private getFrames({ product, secondProduct, tiltDeg }: RadarView): Frame[] {
+    const { scans } = this.catalog;
+    const inputs = [scans, getPatchProduct(product), secondProduct, tiltDeg];
     if (inputs.some((input, index) => input !== this.frameInputs[index])) {
       this.frameInputs = inputs;
-      this.frames = buildFrames(...inputs);
+      // A new frame waits for both panes, so that the second one does not go blank.
+      this.frames = buildFrames(scans, getPatchProduct(product), tiltDeg).filter(
+        (frame) => !secondProduct || !isAwaitingProduct(frame, getPatchProduct(secondProduct)),
+      );
     }
     return this.frames;
   }

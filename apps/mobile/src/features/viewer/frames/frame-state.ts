@@ -1,20 +1,22 @@
 import type { Patch } from '@tornado/model/patch';
 
 import type { Scan } from './frame-source';
-import type { Frame } from './timeline';
+import { findRepresentativeScan, type Frame } from './timeline';
 
 export type FrameStatus = 'loading' | 'loaded' | 'failed';
 
 /** What the map draws. Every time and tilt on screen, and every timed overlay, follows this. */
 export interface Picture {
   frame: Frame;
-  /** From the header of the patch drawn in the first pane. */
+  /** The start of the sweep in the first pane. A live sweep on top of it does not count. */
   timeMs: number;
   tiltDeg: number;
   /** Parallel to `getPaneProducts(view)`. Only a later pane's list can be empty. */
   patchesByPane: Patch[][];
   /** The whole cut's reflectivity, loaded while a pane dims its weak echoes. */
   reflectivityMask: Patch | undefined;
+  /** The azimuth up to which a live sweep has replaced the frame's; null if none is arriving. */
+  leadingEdgeDeg: number | null;
 }
 
 export interface FrameState {
@@ -42,5 +44,5 @@ export const INITIAL_FRAME_STATE: FrameState = {
 
 /** The selected frame's volume, or the newest one if no volume has the selected product. */
 export function getSelectedScan({ frames, selectedIndex, scans }: FrameState): Scan | undefined {
-  return frames[selectedIndex]?.scan ?? scans.at(-1);
+  return findRepresentativeScan(scans, frames[selectedIndex]?.scan ?? scans.at(-1));
 }

@@ -1,8 +1,11 @@
+import type { Patch } from '@tornado/model/patch';
 import { getPatchProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
+import { isSameTilt } from '@tornado/science/cuts';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Picture } from './frame-state';
+import type { LiveSweep } from './live-sweep';
 import type { SweepAddress, SweepCache } from './sweep-cache';
 import { findCut, type Frame } from './timeline';
 
@@ -28,17 +31,25 @@ export function buildPicture(
   view: RadarView,
   frame: Frame,
   previous: Picture | null,
+  liveSweeps: LiveSweep[] = [],
 ): Picture | null {
   const getPatches = (product: Product) => {
     const sweep = getSweepAddress(view, frame, product);
     return sweep ? cache.getPatches(sweep) : [];
   };
   const products = getPaneProducts(view);
-  const patchesByPane = products.map((product, paneIndex) =>
-    reuseIfEqual(getPatches(product), previous?.patchesByPane[paneIndex]),
-  );
-  const patch = patchesByPane[0]?.[0];
+  const [patch] = getPatches(view.product);
   if (!patch) return null;
+
+  const tiltDeg = findCut(frame)?.tiltDeg ?? patch.elevationDeg;
+  const panes = products.map((product) => {
+    const patches = getPatches(product);
+    const liveSweep = findLiveSweep(liveSweeps, { ...view, product, tiltDeg }, patches[0]);
+    return { liveSweep, patches: liveSweep ? [...patches, liveSweep.patch] : patches };
+  });
+  const patchesByPane = panes.map(({ patches }, paneIndex) =>
+    reuseIfEqual(patches, previous?.patchesByPane[paneIndex]),
+  );
 
   // A mask hides whatever it does not cover, so a window cannot serve as one.
   const maskSweep = products.some(isDimmedInWeakEcho) && getSweepAddress(view, frame, 'REF');
@@ -46,11 +57,24 @@ export function buildPicture(
   const picture = {
     frame,
     timeMs: patch.sweepTimeMs,
-    tiltDeg: findCut(frame)?.tiltDeg ?? patch.elevationDeg,
+    tiltDeg,
     patchesByPane: reuseIfEqual(patchesByPane, previous?.patchesByPane),
     reflectivityMask: hasMask ? getPatches('REF')[0] : undefined,
+    leadingEdgeDeg: panes.find(({ liveSweep }) => liveSweep)?.liveSweep?.leadingEdgeDeg ?? null,
   };
   return reuseIfEqual(picture, previous);
+}
+
+/** The live sweep to draw over `patch`: one of the same kind that is newer, in a live view. */
+function findLiveSweep(liveSweeps: LiveSweep[], view: RadarView, patch: Patch | undefined) {
+  if (!patch || view.frameTimeMs !== 'live') return undefined;
+  return liveSweeps.find(
+    (sweep) =>
+      sweep.siteId === view.siteId &&
+      sweep.product === getPatchProduct(view.product, view.isDealiased) &&
+      isSameTilt(sweep.tiltDeg, view.tiltDeg) &&
+      sweep.patch.sweepTimeMs > patch.sweepTimeMs,
+  );
 }
 
 export function reuseIfEqual<Value>(value: Value, previous: Value | null | undefined): Value {

@@ -71,6 +71,21 @@ export function getLastSweepTimeMs(scan: Scan): number {
   return Math.max(scan.startTimeMs, ...lastCutTimesMs);
 }
 
+/** Whether the radar is still scanning this volume. */
+export function isGrowing(scan: Scan): boolean {
+  return scan.detail?.completeCutCount !== undefined;
+}
+
+/** Whether the frame's volume is still to supply `product` for it. */
+export function isAwaitingProduct(frame: Frame, product: PatchProduct): boolean {
+  return isGrowing(frame.scan) && findCut(frame)?.sweepTimesMs[product] === undefined;
+}
+
+/** A growing volume lacks tilts and products that it will have, so its predecessor stands in. */
+export function findRepresentativeScan(scans: Scan[], scan: Scan | undefined): Scan | undefined {
+  return scan && isGrowing(scan) ? (scans.findLast((other) => !isGrowing(other)) ?? scan) : scan;
+}
+
 function findNearest(values: number[], target: number): number | undefined {
   const distances = values.map((value) => Math.abs(value - target));
   return values[distances.indexOf(Math.min(...distances))];

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { ACTIVE_WARNINGS_ENDPOINT } from '@tornado/model/warning';
+import { useEffect } from 'react';
+
+import { useServices } from '../../services/services';
+import { useIsForeground, useIsOnline } from '../../services/use-device-status';
+import { useViewerSession } from '../viewer/viewer-context';
+import { connectLiveRadar } from './live-connection';
+
+/** Every viewer hears of a change at the same moment, so their requests are spread over this. */
+const MAX_WARNING_DELAY_MS = 2000;
+
+/** Keeps the live socket open while the viewer is visible and the device is online. */
+export function useLiveConnection(): void {
+  const { openSocket } = useServices();
+  const queryClient = useQueryClient();
+  const session = useViewerSession();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isEnabled = useIsOnline() && isForeground && isFocused;
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    let warningTimer: ReturnType<typeof setTimeout> | undefined;
+    const refetchWarnings = () =>
+      void queryClient.invalidateQueries({ queryKey: ['feed', ACTIVE_WARNINGS_ENDPOINT.path] });
+
+    const disconnect = connectLiveRadar(openSocket, session, {
+      onReconnect() {
+        void queryClient.invalidateQueries({ queryKey: ['scans', session.source.key] });
+        refetchWarnings();
+      },
+      onWarningsChange() {
+        clearTimeout(warningTimer);
+        warningTimer = setTimeout(refetchWarnings, Math.random() * MAX_WARNING_DELAY_MS);
+      },
+    });
+    return () => {
+      clearTimeout(warningTimer);
+      disconnect();
+    };
+  }, [isEnabled, openSocket, queryClient, session]);
+}

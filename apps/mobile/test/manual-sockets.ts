@@ -1,0 +1,15 @@
+/** Sockets that reach no server. A test calls the listener of each one in `sockets`. */
+export function createManualSockets() {
+  const sockets = [];
+
+  function openSocket(_path, listener) {
+    const socket = { ...listener, sentMessages: [], isClosed: false };
+    sockets.push(socket);
+    return {
+      sendText: (text) => void socket.sentMessages.push(JSON.parse(text)),
+      close: () => void (socket.isClosed = true),
+    };
+  }
+
+  return { sockets, openSocket };
+}
