@@ -159,6 +159,35 @@ describe('tokens', () => {
   });
 });
 
+describe('sign-in', () => {
+  async function requestCode() {
+    const { session } = await createPhone().launchApp();
+    const email = `${randomUUID()}@example.com`;
+    await session.refreshSession();
+    await session.requestSignInCode(email);
+    return { session, email, code: backend.accounts.mail.getLatestCode(email) };
+  }
+
+  test('rejects a wrong code', async () => {
+    const { session, email, code } = await requestCode();
+    const wrongCode = code === '000000' ? '000001' : '000000';
+    await expect(session.signIn(email, wrongCode)).rejects.toMatchObject({ code: 'invalid-code' });
+  });
+
+  test('succeeds when it is retried after a lost reply', async () => {
+    const { session, email, code } = await requestCode();
+    const originalFetch = fetch;
+    spyOnFetch().mockImplementationOnce(async (url, options) => {
+      await originalFetch(url, options);
+      throw new TypeError('Network is down');
+    });
+    await expect(session.signIn(email, code)).rejects.toThrow('unreachable');
+
+    await session.signIn(email, code);
+    expect(session.getState().email).toBe(email);
+  });
+});
+
 describe('the session listener', () => {
   test('reports sign-in and sign-out', async () => {
     const app = await createPhone().launchApp();

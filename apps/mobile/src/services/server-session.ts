@@ -1,4 +1,4 @@
-import { sessionSchema, type Session } from '@tornado/model/account-api';
+import { emailSchema, sessionSchema, type Session } from '@tornado/model/account-api';
 import type { Clock } from '@tornado/model/clock';
 import { z } from 'zod';
 
@@ -99,7 +99,14 @@ export function createServerSession(
     signIn: (email, code) =>
       runExclusively(async () => {
         const refreshToken = (await cache.getSession())?.refreshToken;
-        await requestSession('/auth/otp/verify', { email, code, refreshToken });
+        try {
+          await requestSession('/auth/otp/verify', { email, code, refreshToken });
+        } catch (error) {
+          if (!(error instanceof ApiError && error.code === 'invalid-code')) throw error;
+          // An earlier attempt whose reply was lost may have used the code and moved the session.
+          const session = await renewSession().catch(() => undefined);
+          if (session?.user.email !== emailSchema.parse(email)) throw error;
+        }
       }),
     signOut: () =>
       runExclusively(async () => {
