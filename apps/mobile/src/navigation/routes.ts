@@ -5,6 +5,7 @@ import type { Tier } from '@tornado/model/tiers';
 
 export type TabParamList = {
   Radar: { warningLink?: WarningLink } | undefined;
+  Environment: undefined;
   Settings: undefined;
 };
 
@@ -13,6 +14,8 @@ export type RootStackParamList = {
   /** An event opens at its worst moment, and a view at its own site and time. */
   Player: { eventId: string } | { view: RadarView };
   DateAndSite: undefined;
+  /** Without `timeMs`, the sounding is the current one. */
+  Sounding: { lat: number; lon: number; timeMs?: number };
   Credits: undefined;
   Paywall: { tier: Tier };
   SignIn: undefined;

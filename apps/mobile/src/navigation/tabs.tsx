@@ -5,6 +5,7 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
+import Wind from 'lucide-react-native/icons/wind';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useNotificationTaps } from '../features/places/use-notification-taps';
@@ -20,6 +21,10 @@ const TAB_BAR_HEIGHT = 54;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+const EnvironmentScreen = createLazyScreen(
+  'EnvironmentScreen',
+  () => import('../features/environment/environment-screen'),
+);
 const SettingsScreen = createLazyScreen(
   'SettingsScreen',
   () => import('../features/settings/settings-screen'),
@@ -58,6 +63,11 @@ export function Tabs() {
       }}
     >
       <Tab.Screen name="Radar" component={RadarScreen} options={createTabOptions(Radar)} />
+      <Tab.Screen
+        name="Environment"
+        component={EnvironmentScreen}
+        options={createTabOptions(Wind)}
+      />
       <Tab.Screen name="Settings" component={SettingsScreen} options={createTabOptions(Settings)} />
     </Tab.Navigator>
   );

@@ -1,12 +1,9 @@
+import type { LatLon } from '@tornado/model/geo';
 import { getDefaultCamera } from '@tornado/model/radar-view';
 import { getDistanceM } from '@tornado/science/geodesy';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 
-import { IconButton } from '../../ui/icon-button';
-import { Sheet } from '../../ui/sheet';
-import { LocationErrorBanner } from '../sites/location-error-banner';
+import { MyLocationButton } from '../sites/my-location-button';
 import { findNearestSite } from '../sites/nearest-site';
-import { usePositionRequest } from '../sites/use-position-request';
 import { useViewerSession } from '../viewer/viewer-context';
 
 /** Within this distance the chosen radar still sees the low levels, so the choice is kept. */
@@ -15,7 +12,7 @@ const MAX_KEPT_SITE_DISTANCE_M = 100_000;
 /** Centres the map on the user, and changes to the nearest radar if the chosen one is far away. */
 export function LocateButton() {
   const { viewerStore } = useViewerSession();
-  const request = usePositionRequest((position) => {
+  const showPosition = (position: LatLon) => {
     const { site, view, selectSite, updateView } = viewerStore.getState();
     const camera = {
       ...position,
@@ -25,21 +22,7 @@ export function LocateButton() {
     const nearestSite = isSiteNear ? site : (findNearestSite(position) ?? site);
     if (nearestSite === site) updateView({ camera });
     else selectSite(nearestSite, camera);
-  });
+  };
 
-  return (
-    <>
-      <IconButton
-        icon={LocateFixed}
-        label="Show my location"
-        variant="floating"
-        aria-busy={request.isPending}
-        disabled={request.isPending}
-        onPress={() => request.mutate()}
-      />
-      <Sheet title="Can’t show your location" isOpen={request.isError} onClose={request.reset}>
-        <LocationErrorBanner />
-      </Sheet>
-    </>
-  );
+  return <MyLocationButton onLocate={showPosition} />;
 }
