@@ -23,6 +23,14 @@ const LegalScreen = createLazyScreen(
   'LegalScreen',
   () => import('../features/account/legal-screen'),
 );
+const PlayerScreen = createLazyScreen(
+  'PlayerScreen',
+  () => import('../features/player/player-screen'),
+);
+const DateAndSiteScreen = createLazyScreen(
+  'DateAndSiteScreen',
+  () => import('../features/player/date-and-site-screen'),
+);
 
 export function RootStack() {
   return (
@@ -39,6 +47,13 @@ export function RootStack() {
       />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
+      {/* A swipe on the map or the scrubber must not close the player; one from the edge does. */}
+      <Stack.Screen
+        name="Player"
+        component={PlayerScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="DateAndSite" component={DateAndSiteScreen} />
     </Stack.Navigator>
   );
 }

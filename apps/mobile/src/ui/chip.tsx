@@ -14,10 +14,12 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: LucideIcon;
   /** For example a chevron on a chip that opens a picker. */
   trailingIcon?: LucideIcon;
+  /** Shown before the label, for example a colour key. */
+  leading?: ReactNode;
   /** Shown after the label, for example a tier lock. */
   trailing?: ReactNode;
-  /** `floating` is outlined, for use over a map. */
-  variant?: 'control' | 'floating';
+  /** `floating` is outlined, for use over a map. `unavailable` is dimmed, but can be pressed. */
+  variant?: 'control' | 'floating' | 'unavailable';
   /** A chosen option or an active filter: text and page colours are swapped. */
   isSelected?: boolean;
   /** A tool that is switched on: tinted with the accent. */
@@ -28,6 +30,7 @@ export function Chip({
   label,
   icon,
   trailingIcon,
+  leading,
   trailing,
   variant = 'control',
   isSelected,
@@ -38,6 +41,7 @@ export function Chip({
   let stateColor: ColorName | undefined;
   if (isSelected) stateColor = 'page';
   else if (isOn) stateColor = 'accent';
+  else if (variant === 'unavailable') stateColor = 'muted';
 
   return (
     <Touchable {...getToggleStateProps(isSelected ?? isOn)} {...props}>
@@ -45,6 +49,7 @@ export function Chip({
         style={[styles.shape, styles[variant], isOn && styles.on, isSelected && styles.selected]}
       >
         {icon && <Icon icon={icon} color={stateColor} size={SIZE.smallIcon} />}
+        {leading}
         <Text
           variant="label"
           color={stateColor}
@@ -75,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   control: { backgroundColor: colors.control },
   floating: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+  unavailable: { borderWidth: 1, borderColor: colors.line, paddingHorizontal: SPACING.sm },
   on: { backgroundColor: colors.toggleOn },
   selected: { backgroundColor: colors.text },
   label: { flexShrink: 1 },

@@ -1,6 +1,7 @@
 import { getBeamHeightM, getSlantRangeM } from '@tornado/science/beam-geometry';
 import { formatAzimuth, getCompassPoint } from '@tornado/science/compass';
 import { getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { View } from 'react-native';
 
@@ -99,6 +100,17 @@ function MarkerDetail({ marker }: { marker: RotationMarker }) {
         isCompact
         onPress={zoomToMarker}
       />
+      {marker.type === 'couplet' && (
+        <Button
+          label="Show life chart"
+          icon={ChartColumn}
+          variant="secondary"
+          isCompact
+          onPress={() =>
+            viewerStore.setState({ chartedCouplet: marker.feature, selectedMarker: null })
+          }
+        />
+      )}
       <TownsAheadSection marker={marker} officialMotion={motion} />
       <Section
         title="Evidence"

@@ -38,5 +38,6 @@ export function useFrameState<Value>(selector: (state: FrameState) => Value): Va
 
 /** The user's units, and times for the viewer's site. */
 export function useViewerFormat(): Format {
-  return useFormat(useViewerState((state) => state.site.timeZone));
+  const timeZone = useViewerState((state) => state.site.timeZone);
+  return useFormat(timeZone, { isHistoric: !useViewerSession().source.isLive });
 }

@@ -21,7 +21,7 @@ export function createViewerSession(
   initialView: RadarView,
   viewport: Size,
 ): ViewerSession {
-  const viewerStore = createViewerStore(initialView, viewport);
+  const viewerStore = createViewerStore(initialView, viewport, source.isLive);
   const loader = new FrameLoader(viewerStore, source);
   return { source, viewerStore, frameStore: loader.frameStore, loader };
 }

@@ -5,6 +5,7 @@ import {
   type MapCamera,
   type RadarView,
 } from '@tornado/model/radar-view';
+import type { Circulation } from '@tornado/model/rotation';
 import type { RadarSite } from '@tornado/model/site';
 import { findSite } from '@tornado/model/sites';
 import type { Size } from '@tornado/render/camera';
@@ -26,42 +27,57 @@ export interface ViewerState {
   viewport: Size;
   isPlaying: boolean;
   isScrubbing: boolean;
+  /** Whether playing starts again after the last frame. */
+  isLooping: boolean;
   framesPerSecond: number;
   tool: Tool | null;
   /** Whether storm-relative panes show the storm motion arrow. */
   isAdjustingMotion: boolean;
   /** The marker whose detail is open. */
   selectedMarker: RotationMarker | null;
+  /** The couplet whose life chart is open. */
+  chartedCouplet: Circulation | null;
 
   updateView: (changes: Partial<RadarView>) => void;
-  /** Shows the newest lowest sweep of `site`. `camera` defaults to one centred on it. */
+  /**
+   * Shows the lowest tilt of `site`: its newest sweep if the viewer is live, and else the one at the
+   * same time. `camera` defaults to one centred on it.
+   */
   selectSite: (site: RadarSite, camera?: MapCamera) => void;
 }
 
 export type ViewerStore = StoreApi<ViewerState>;
 
-export function createViewerStore(initialView: RadarView, viewport: Size): ViewerStore {
+export function createViewerStore(
+  initialView: RadarView,
+  viewport: Size,
+  isLive: boolean,
+): ViewerStore {
   return createStore<ViewerState>((set, get) => ({
     view: initialView,
     site: getSite(initialView.siteId),
     viewport,
     isPlaying: false,
     isScrubbing: false,
+    isLooping: true,
     framesPerSecond: DEFAULT_FRAMES_PER_SECOND,
     tool: null,
     isAdjustingMotion: false,
     selectedMarker: null,
+    chartedCouplet: null,
 
     updateView: (changes) => {
       const view = { ...get().view, ...changes };
       set({ view, site: getSite(view.siteId) });
     },
     selectSite: (site, camera = getDefaultCamera(site)) => {
-      const changes = { siteId: site.id, frameTimeMs: 'live', tiltDeg: LOWEST_TILT_DEG } as const;
+      const frameTimeMs = isLive ? 'live' : get().view.frameTimeMs;
+      const changes = { siteId: site.id, frameTimeMs, tiltDeg: LOWEST_TILT_DEG };
       set({
         view: { ...get().view, ...changes, camera, stormMotion: null },
         site,
         isPlaying: false,
+        chartedCouplet: null,
       });
     },
   }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../ui/theme';
+import { CoupletChart } from '../life-chart/couplet-chart';
 import { MapArea } from '../map/floating-controls';
 import { MarkerSheet } from '../rotation/marker-sheet';
 import { CoupletsChip, OfficialMarkerOptions } from '../rotation/rotation-controls';
@@ -47,6 +48,8 @@ interface ViewerProps {
   chips?: ReactNode;
   /** Replaces the play button, timeline and time. */
   playback?: ReactNode;
+  /** Set when `playback` has several rows. The actions then lie flat. */
+  hasTallDock?: boolean;
 }
 
 /** The radar map with its controls. It must be inside a `ViewerProvider`. */
@@ -61,10 +64,12 @@ export function Viewer({
   readouts,
   chips,
   playback = <PlaybackBar />,
+  hasTallDock = false,
 }: ViewerProps) {
   const styles = useStyles();
   const { hasSidePanel, mapInsets } = useViewerLayout();
   const Panel = hasSidePanel ? SidePanel : Dock;
+  const chartedCouplet = useViewerState((state) => state.chartedCouplet);
   const isSplit = useViewerState(hasTwoPanes);
   const isStormRelative = useViewerState(({ view }) => getPaneProducts(view).includes('SRV'));
 
@@ -96,6 +101,7 @@ export function Viewer({
           }
           actions={actions}
           isCompact={isSplit}
+          isFlat={hasTallDock || chartedCouplet !== null}
         />
       </MapArea>
       <Panel
@@ -113,7 +119,12 @@ export function Viewer({
             {chips}
           </>
         }
-        playback={playback}
+        playback={
+          <>
+            {chartedCouplet && <CoupletChart couplet={chartedCouplet} />}
+            {playback}
+          </>
+        }
       />
       <MarkerSheet />
     </View>

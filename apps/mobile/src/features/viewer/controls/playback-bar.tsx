@@ -63,7 +63,7 @@ function TimeReadout() {
   );
 }
 
-function SweepTime() {
+export function SweepTime() {
   const { formatTimeParts } = useViewerFormat();
   const timeMs = useFrameState((state) => state.picture?.timeMs);
   if (timeMs === undefined) {

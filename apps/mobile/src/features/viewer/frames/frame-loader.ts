@@ -10,7 +10,7 @@ import type { ViewerStore } from '../viewer-store';
 import type { FrameSource, Scan } from './frame-source';
 import { INITIAL_FRAME_STATE, type FrameState, type FrameStatus } from './frame-state';
 import type { LiveSweep } from './live-sweep';
-import { getFirstRegion, planLoading, type Resource } from './load-plan';
+import { getFirstRegion, getMaxLoopFrameCount, planLoading, type Resource } from './load-plan';
 import { buildPicture, getSweepAddress, reuseIfEqual } from './picture';
 import { ScanCatalog } from './scan-catalog';
 import { SweepCache, type SweepAddress } from './sweep-cache';
@@ -123,6 +123,7 @@ export class FrameLoader {
       scans: this.catalog.scans,
       frames,
       statuses: reuseIfEqual(statuses, previous.statuses),
+      prefetchCount: Math.min(frames.length, getMaxLoopFrameCount(productCount)),
       selectedIndex,
       tiltsDeg: reuseIfEqual(tiltsDeg, previous.tiltsDeg),
       picture: frame

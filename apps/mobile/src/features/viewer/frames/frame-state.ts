@@ -25,6 +25,8 @@ export interface FrameState {
   frames: Frame[];
   /** Parallel to `frames`. */
   statuses: FrameStatus[];
+  /** How many frames are loaded ahead: all of them, or as many as fit in memory. */
+  prefetchCount: number;
   /** The frame that the view asks for; -1 if there are none. */
   selectedIndex: number;
   /** The tilts at which that frame's volume has the selected product, ascending. */
@@ -37,6 +39,7 @@ export const INITIAL_FRAME_STATE: FrameState = {
   scans: [],
   frames: [],
   statuses: [],
+  prefetchCount: 0,
   selectedIndex: -1,
   tiltsDeg: [],
   picture: null,

@@ -63,6 +63,11 @@ function listResources(frames: Frame[], region: PatchRegion): Resource[] {
   ]);
 }
 
+export function getMaxLoopFrameCount(productCount: number): number {
+  // A frame holds at least its overview and a first region of half that size.
+  return Math.floor(LOOP_BUDGET_BYTES / (1.5 * OVERVIEW_BYTES * productCount));
+}
+
 /** The frames that fit in memory, in the order in which the user is likely to reach them. */
 function listLoopFrames({
   frames,
@@ -74,11 +79,9 @@ function listLoopFrames({
     isPlaying
       ? (index - selectedIndex + frames.length) % frames.length
       : Math.abs(index - selectedIndex);
-  // A frame holds at least its overview and a first region of half that size.
-  const maxFrameCount = Math.floor(LOOP_BUDGET_BYTES / (1.5 * OVERVIEW_BYTES * productCount));
   return frames
     .map((frame, index) => ({ frame, stepCount: getStepCount(index) }))
     .sort((first, second) => first.stepCount - second.stepCount)
-    .slice(0, maxFrameCount)
+    .slice(0, getMaxLoopFrameCount(productCount))
     .map(({ frame }) => frame);
 }

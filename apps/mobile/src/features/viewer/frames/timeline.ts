@@ -56,6 +56,11 @@ export function findFrameIndex(frames: Frame[], frameTimeMs: number | 'live'): n
   return frames.findIndex((frame) => frame.timeMs === nearestTimeMs);
 }
 
+export function findNearestFrameIndex(frames: Frame[], timeMs: number): number {
+  const offsetsMs = frames.map((frame) => Math.abs(frame.timeMs - timeMs));
+  return offsetsMs.indexOf(Math.min(...offsetsMs));
+}
+
 /** The distinct tilts at which `scan` has `product`, ascending. */
 export function getTiltsDeg(scan: Scan, product: PatchProduct): number[] {
   const cuts = scan.detail?.cuts.filter((cut) => product in cut.sweepTimesMs) ?? [];

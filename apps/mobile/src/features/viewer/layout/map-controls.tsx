@@ -16,6 +16,8 @@ interface MapControlsProps {
   actions?: ViewerAction[];
   /** Folds the buttons and actions behind one button, to leave a small map uncovered. */
   isCompact?: boolean;
+  /** Lays the actions in a row, for a map that a tall dock has shortened. */
+  isFlat?: boolean;
 }
 
 /** Positions the controls that float over the map. Touches between them reach the map. */
@@ -26,6 +28,7 @@ export function MapControls({
   mapButtons,
   actions = [],
   isCompact,
+  isFlat,
 }: MapControlsProps) {
   const { top, left } = useSafeAreaInsets();
   return (
@@ -41,7 +44,7 @@ export function MapControls({
         <>
           <FloatingControl style={styles.mapButtons}>{mapButtons}</FloatingControl>
           <FloatingControl style={styles.actions}>
-            {actions.length > 0 && <ActionStack actions={actions} />}
+            {actions.length > 0 && <ActionStack actions={actions} isHorizontal={isFlat} />}
           </FloatingControl>
         </>
       )}

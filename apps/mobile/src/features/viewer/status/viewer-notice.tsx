@@ -11,6 +11,8 @@ import {
 import { getFreshness, getNewestSweepTimeMs } from './freshness';
 import { useScanListStatus } from './scan-list-status';
 
+export const NO_ARCHIVED_RADAR_MESSAGE = 'No radar archived for this site and time.';
+
 function findFrameProblem({ scans, frames, statuses, selectedIndex, picture }: FrameState) {
   if (scans.length === 0) return 'unreadable';
   if (frames.length === 0) return 'missing-product';
@@ -37,7 +39,7 @@ export function ViewerNotice() {
   if (status === 'empty') {
     const message = source.isLive
       ? `${siteId} has sent no recent scans. It may be down.`
-      : 'No radar archived for this site and time.';
+      : NO_ARCHIVED_RADAR_MESSAGE;
     return <OtherSiteBanner message={message} />;
   }
   if (problem === 'unreadable') {

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { getDefaultCamera } from '@tornado/model/radar-view';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { createThemedStyles } from '../../ui/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { useFeatureGate } from '../paywall/use-feature-gate';
+import { SitePicker } from '../sites/site-picker';
+import { useViewerFormat, useViewerSession, useViewerState } from '../viewer/viewer-context';
+
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.control };
+
+/** The back button, and what is being replayed. Tapping the text changes the radar. */
+export function PlayerTitle({ eventTitle }: { eventTitle: string | undefined }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatDate } = useViewerFormat();
+  const { runIfUnlocked } = useFeatureGate('archivedRadar');
+  const site = useViewerState((state) => state.site);
+  const { viewerStore } = useViewerSession();
+  const date = useViewerState(({ view }) =>
+    view.frameTimeMs === 'live' ? '' : formatDate(view.frameTimeMs),
+  );
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <View style={[styles.pill, styles.title]}>
+      <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+      <Touchable
+        testID="player-title"
+        accessibilityHint="Changes the radar site"
+        style={styles.text}
+        onPress={() => runIfUnlocked(() => setIsPickerOpen(true))}
+      >
+        <Text variant="bodyStrong" {...TEXT_PROPS}>
+          {eventTitle ?? 'Archive'}
+        </Text>
+        <Text variant="caption" color="muted" {...TEXT_PROPS}>
+          {`${date} · ${site.id}`}
+        </Text>
+      </Touchable>
+      <SitePicker
+        isOpen={isPickerOpen}
+        selectedSite={site}
+        onSelect={(newSite, center) => {
+          const { view, selectSite } = viewerStore.getState();
+          // An event stays in view from its new radar.
+          selectSite(newSite, eventTitle ? view.camera : getDefaultCamera(center));
+        }}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
+  );
+}
+
+/** In place of the warning pill, whose "No warnings in view" would be untrue. */
+export function NoWarningArchiveBadge() {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pill, styles.badge]}>
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+        {'Warnings not\narchived'}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  pill: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  title: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingRight: SPACING.md },
+  badge: { paddingHorizontal: SPACING.lg },
+}));
