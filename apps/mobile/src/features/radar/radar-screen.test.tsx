@@ -98,10 +98,18 @@ test('the velocity legend is in the chosen units', async () => {
   await screen.findByText('2:01 PM');
 });
 
-test('rotating to landscape moves the pickers into a side panel', async () => {
+test('a phone in landscape keeps the pickers in sheets', async () => {
   await renderRadar();
   await screen.findByText('2:01 PM');
   await act(() => setWindowSize(844, 390));
+  expect(screen.getByLabelText('Product: Reflectivity')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: /^Reflectivity/ })).toBeNull();
+});
+
+test('a tablet has the pickers open in a side panel', async () => {
+  await renderRadar();
+  await screen.findByText('2:01 PM');
+  await act(() => setWindowSize(1024, 768));
   expect(screen.queryByLabelText('Product: Reflectivity')).toBeNull();
   expect(screen.getByRole('radio', { name: /^Reflectivity/ })).toBeChecked();
 });
