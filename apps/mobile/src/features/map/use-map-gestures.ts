@@ -20,7 +20,7 @@ import {
   type PinchGestureConfig,
   type TapGestureConfig,
 } from 'react-native-gesture-handler';
-import { Easing, ReduceMotion } from 'react-native-reanimated';
+import { Easing, ReduceMotion, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { animateCamera, settleCamera, stopCamera, type CameraState } from './camera-controller';
@@ -55,7 +55,12 @@ function flingCamera(state: CameraState, velocity: Point): void {
   });
 }
 
-function createGestureConfigs(state: CameraState, viewport: Size, onPress: PressListener) {
+function createGestureConfigs(
+  state: CameraState,
+  viewport: Size,
+  onPress: PressListener,
+  fingerCount: SharedValue<number>,
+) {
   const getZoomedCamera = (zoomDelta: number, { x, y }: Point) => {
     'worklet';
     const { width, height } = viewport;
@@ -65,6 +70,11 @@ function createGestureConfigs(state: CameraState, viewport: Size, onPress: Press
     'worklet';
     const timing = { duration: ZOOM_STEP_DURATION_MS, easing: Easing.out(Easing.quad) };
     animateCamera(state, getZoomedCamera(zoomDelta, point), timing);
+  };
+  // Platforms report different positions for a tap of two fingers, so the centre stays fixed.
+  const zoomOut = () => {
+    'worklet';
+    animateZoom(-1, { x: viewport.width / 2, y: viewport.height / 2 });
   };
   const reportPress = (type: PressType, point: Point) => {
     'worklet';
@@ -107,19 +117,21 @@ function createGestureConfigs(state: CameraState, viewport: Size, onPress: Press
     numberOfTaps: 2,
     maxDelay: MAX_DOUBLE_TAP_DELAY_MS,
     maxDistance: MAX_DOUBLE_TAP_DISTANCE,
+    onTouchesDown: ({ numberOfTouches }) => {
+      'worklet';
+      fingerCount.set(numberOfTouches);
+    },
     onActivate: (event) => {
       'worklet';
-      animateZoom(1, event);
+      // iOS counts two fingers that land in different frames as two taps.
+      if (fingerCount.get() > 1) zoomOut();
+      else animateZoom(1, event);
     },
   };
   const twoFingerTap: TapGestureConfig = {
     minPointers: 2,
     maxDistance: TOUCH_SLOP,
-    onActivate: () => {
-      'worklet';
-      // Platforms report different positions for a tap of two fingers, so the centre stays fixed.
-      animateZoom(-1, { x: viewport.width / 2, y: viewport.height / 2 });
-    },
+    onActivate: zoomOut,
   };
   const tap: TapGestureConfig = {
     maxDistance: TOUCH_SLOP,
@@ -146,9 +158,10 @@ export function useMapGestures(
   onPress: PressListener,
   isLongPressEnabled: boolean,
 ) {
+  const fingerCount = useSharedValue(0);
   const configs = useMemo(
-    () => createGestureConfigs(state, viewport, onPress),
-    [state, viewport, onPress],
+    () => createGestureConfigs(state, viewport, onPress, fingerCount),
+    [state, viewport, onPress, fingerCount],
   );
   const movement = useSimultaneousGestures(
     usePanGesture(configs.pan),
