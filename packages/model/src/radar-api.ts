@@ -6,15 +6,23 @@ import { patchProductSchema, type PatchProduct } from './product.ts';
 export const LIVE_SCAN_COUNT = 12;
 
 const SCAN_ID_PATTERN = /^(\d{4})(\d\d)(\d\d)_(\d\d)(\d\d)(\d\d)$/;
+const isoTimeSchema = z.iso.datetime();
 
 /** A volume's start time in UTC as `YYYYMMDD_HHMMSS`; unique within a site. */
 export const scanIdSchema = z
   .string()
   .regex(SCAN_ID_PATTERN)
-  .refine((scanId) => !Number.isNaN(getScanStartTimeMs(scanId)), 'Invalid date or time');
+  .refine(
+    (scanId) => isoTimeSchema.safeParse(convertScanIdToIso(scanId)).success,
+    'Invalid date or time',
+  );
+
+function convertScanIdToIso(scanId: string): string {
+  return scanId.replace(SCAN_ID_PATTERN, '$1-$2-$3T$4:$5:$6Z');
+}
 
 export function getScanStartTimeMs(scanId: string): number {
-  return Date.parse(scanId.replace(SCAN_ID_PATTERN, '$1-$2-$3T$4:$5:$6Z'));
+  return Date.parse(convertScanIdToIso(scanId));
 }
 
 /** One visit to one elevation angle: a single sweep, or the sweeps of a split cut. */

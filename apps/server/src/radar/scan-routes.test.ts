@@ -146,6 +146,7 @@ describe('a scan detail', () => {
   test.each([
     ['/sites/KTLX/scans/20240507_000001', 404],
     ['/sites/KTLX/scans/20241399_000000', 400],
+    ['/sites/KTLX/scans/20240230_000000', 400],
     ['/sites/ZZZZ/scans/20240507_000001', 400],
   ])('answers %s with %i', async (path, expectedStatus) => {
     expect((await radar.request(path)).status).toBe(expectedStatus);
