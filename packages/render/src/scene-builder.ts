@@ -65,6 +65,7 @@ export class SceneBuilder {
     const buildOverlays = (level: OverlayLevel) =>
       overlays
         .filter((overlay) => (overlay.level ?? 'belowLabels') === level)
+        .filter(({ shapes, pointSets }) => shapes?.length || pointSets?.length)
         .map((overlay) =>
           buildLayer(`overlay/${getObjectId(overlay)}`, (painter) => {
             overlay.shapes?.forEach((shape) => drawShape(painter, region, shape));
