@@ -36,7 +36,6 @@ function restoreColumns(row: CsvRow): CsvRow {
   return {
     EVENT_TYPE: 'Tornado',
     STATE: STATE_NAMES[row.STATE_ABBR ?? ''],
-    CZ_NAME: row.CZ_NAME_STR?.replace(/ (CO|PAR)\.$/, ''),
     DEATHS_DIRECT: row.DEATHS,
     INJURIES_DIRECT: row.INJURIES,
     ...row,

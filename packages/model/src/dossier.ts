@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { timeSpanSchema } from './archive-api.ts';
 import { encodedCatalogueSchema } from './catalogue-encoding.ts';
+import { findFeaturedStorm } from './catalogue-featured.ts';
 import { latLonSchema } from './geo.ts';
+import type { Feature } from './tiers.ts';
 
 /** What the import job adds to a tornado. None of it is bundled with the app. */
 const surveySchema = z.object({
@@ -15,7 +17,8 @@ const surveySchema = z.object({
   peakWindMps: z.number().nullable(),
   /** NCEI's account of the whole day, which is not always about the weather setup. */
   episodeNarrative: z.string().nullable(),
-  countyNarratives: z.array(z.object({ countyName: z.string(), text: z.string() })),
+  /** The survey text of each county along the path, as paragraphs. */
+  narrative: z.string().nullable(),
 });
 export type Survey = z.infer<typeof surveySchema>;
 
@@ -38,7 +41,6 @@ const warningTimelineSchema = z.object({
 export type WarningTimeline = z.infer<typeof warningTimelineSchema>;
 
 const sourcedTextSchema = z.object({ text: z.string(), source: z.string() });
-export type SourcedText = z.infer<typeof sourcedTextSchema>;
 
 const featuredSummarySchema = z.object({ setup: sourcedTextSchema, survey: sourcedTextSchema });
 export type FeaturedSummary = z.infer<typeof featuredSummarySchema>;
@@ -50,6 +52,10 @@ export const dossierSchema = z.object({
   warningTimeline: warningTimelineSchema.nullable(),
 });
 export type Dossier = z.infer<typeof dossierSchema>;
+
+export function getDossierFeature(eventId: string): Feature {
+  return findFeaturedStorm(eventId) ? 'featuredStorms' : 'allDossiers';
+}
 
 export function getDossierPath(eventId: string): string {
   return `/history/events/${eventId}/dossier`;

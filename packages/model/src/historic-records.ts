@@ -19,7 +19,6 @@ export interface TornadoRecord {
 
 /** One county's part of a tornado in NCEI Storm Events. */
 export interface CountySegment extends TornadoRecord {
-  countyName: string;
   /** Whether the row names a neighbouring county that the same tornado also crossed. */
   hasOtherSegment: boolean;
   eventNarrative: string;

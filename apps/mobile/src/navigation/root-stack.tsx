@@ -7,6 +7,10 @@ import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const DossierScreen = createLazyScreen(
+  'DossierScreen',
+  () => import('../features/dossier/dossier-screen'),
+);
 const CreditsScreen = createLazyScreen(
   'CreditsScreen',
   () => import('../features/settings/credits-screen'),
@@ -39,6 +43,7 @@ export function RootStack() {
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Dossier" component={DossierScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen
         name="Paywall"

@@ -6,6 +6,7 @@ import type { Tier } from '@tornado/model/tiers';
 export type TabParamList = {
   Radar: { warningLink?: WarningLink } | undefined;
   Environment: undefined;
+  Archive: undefined;
   Settings: undefined;
 };
 
@@ -13,6 +14,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** An event opens at its worst moment, and a view at its own site and time. */
   Player: { eventId: string } | { view: RadarView };
+  Dossier: { eventId: string };
   DateAndSite: undefined;
   /** Without `timeMs`, the sounding is the current one. */
   Sounding: { lat: number; lon: number; timeMs?: number };

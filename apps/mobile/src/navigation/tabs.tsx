@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
 import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import Wind from 'lucide-react-native/icons/wind';
@@ -24,6 +25,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const EnvironmentScreen = createLazyScreen(
   'EnvironmentScreen',
   () => import('../features/environment/environment-screen'),
+);
+const ArchiveScreen = createLazyScreen(
+  'ArchiveScreen',
+  () => import('../features/archive/archive-screen'),
 );
 const SettingsScreen = createLazyScreen(
   'SettingsScreen',
@@ -63,6 +68,7 @@ export function Tabs() {
       }}
     >
       <Tab.Screen name="Radar" component={RadarScreen} options={createTabOptions(Radar)} />
+      <Tab.Screen name="Archive" component={ArchiveScreen} options={createTabOptions(Archive)} />
       <Tab.Screen
         name="Environment"
         component={EnvironmentScreen}

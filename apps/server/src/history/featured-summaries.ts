@@ -16,7 +16,7 @@ export const FEATURED_SUMMARIES: Readonly<Record<string, FeaturedSummary>> = {
   },
   'tornado-20130520-1956-ok': {
     setup: {
-      text: 'A balloon launched from Norman at noon, three hours before touchdown, found very unstable air under strong deep-layer shear. Tornadoes followed that afternoon and evening from central Oklahoma to near the Red River.',
+      text: 'A balloon launched from Norman at noon, three hours before touchdown, found very unstable air (CAPE near 2,900 J/kg) under 52 kt of deep-layer shear. Tornadoes followed that afternoon and evening from central Oklahoma to near the Red River.',
       source: `NWS Norman sounding; ${STORM_EVENTS}`,
     },
     survey: {

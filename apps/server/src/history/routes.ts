@@ -1,9 +1,9 @@
 import { apiErrorSchema } from '@tornado/model/api-error';
-import { findFeaturedStorm } from '@tornado/model/catalogue-featured';
 import {
   CATALOGUE_PATH,
   catalogueUpdateSchema,
   dossierSchema,
+  getDossierFeature,
   getDossierPath,
 } from '@tornado/model/dossier';
 import { eventIdSchema } from '@tornado/model/historic-event';
@@ -56,8 +56,9 @@ export function registerHistoryRoutes(app: App, { database, access }: ServerCont
     },
     async (request, reply) => {
       const { eventId } = request.params;
-      const isFeatured = findFeaturedStorm(eventId) !== undefined;
-      if (!isFeatured) await access.requireFeature(request, 'allDossiers');
+      const feature = getDossierFeature(eventId);
+      const isFeatured = feature === 'featuredStorms';
+      if (!isFeatured) await access.requireFeature(request, feature);
 
       const { survey } = await getEventRecord(database, eventId);
       const check = await tables

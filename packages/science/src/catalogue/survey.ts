@@ -24,7 +24,8 @@ export function createSurvey(
   const peakWindsMps = lines.chain.flatMap(({ magnitude, peakWindMps }) =>
     magnitude === tornado.magnitude ? (peakWindMps ?? []) : [],
   );
-  const narrated = counties.chain.filter(({ eventNarrative }) => eventNarrative !== '');
+  // Some offices repeat one text for every county.
+  const narratives = new Set(counties.chain.map(({ eventNarrative }) => eventNarrative));
   const survey: Survey = {
     track:
       surveyedTrack.length > 0 || !counties.isComplete
@@ -34,15 +35,13 @@ export function createSurvey(
     peakWindMps: lines.isComplete && peakWindsMps.length > 0 ? Math.max(...peakWindsMps) : null,
     episodeNarrative:
       counties.chain.find(({ episodeNarrative }) => episodeNarrative)?.episodeNarrative ?? null,
-    countyNarratives: narrated
-      .filter(({ eventNarrative }, index) => eventNarrative !== narrated[index - 1]?.eventNarrative)
-      .map(({ countyName, eventNarrative }) => ({ countyName, text: eventNarrative })),
+    narrative: [...narratives].filter(Boolean).join('\n\n') || null,
   };
   const hasContent =
     survey.track.length > 0 ||
     survey.peakWindMps !== null ||
     survey.episodeNarrative !== null ||
-    narrated.length > 0;
+    survey.narrative !== null;
   return hasContent ? survey : null;
 }
 

@@ -1,0 +1,81 @@
+import type { LatLon } from '@tornado/model/geo';
+import {
+  getHurricaneCategory,
+  getMagnitude,
+  type HistoricEvent,
+} from '@tornado/model/historic-event';
+import type { MapMarker, MapOverlay } from '@tornado/render/overlay';
+import { getPathEnds } from '@tornado/science/catalogue/path-geometry';
+
+import type { Theme } from '../../ui/theme';
+import { getIntensityColors } from '../archive/intensity-colors';
+import type { TrackLine } from '../archive/track-lines';
+import type { EventFormat } from './event-format';
+
+const END_RADIUS = 6;
+
+export function createEventOverlay(
+  event: HistoricEvent,
+  lines: TrackLine[],
+  theme: Theme,
+  format: EventFormat,
+): MapOverlay {
+  const width = event.type === 'outbreak' ? 2 : 4.5;
+  const getColor = (magnitude: number | null) => getIntensityColors(magnitude)[theme.name];
+
+  function createMarker(
+    position: LatLon,
+    magnitude: number | null,
+    isHollow: boolean,
+    text?: string,
+  ): MapMarker {
+    return {
+      position,
+      symbol: {
+        radius: END_RADIUS + 2,
+        draw(painter) {
+          painter.drawCircle(END_RADIUS + 2, { color: theme.colors.surface });
+          painter.drawCircle(END_RADIUS, { color: getColor(magnitude) });
+          if (isHollow) painter.drawCircle(END_RADIUS - 2.5, { color: theme.colors.surface });
+        },
+      },
+      label: text ? { lines: [{ text }], sides: ['below', 'above', 'right', 'left'] } : undefined,
+    };
+  }
+
+  function createMarkers(): MapMarker[] {
+    if (event.type === 'outbreak') return [];
+    if (event.type === 'hurricane') {
+      return event.landfalls.map((landfall) => {
+        const category = getHurricaneCategory(landfall.windKt);
+        return createMarker(landfall, category, true, `Cat ${category}`);
+      });
+    }
+    const { start, end } = getPathEnds(event.path);
+    const magnitude = getMagnitude(event);
+    const endText = event.endTimeMs === null ? undefined : format.formatClock(event.endTimeMs);
+    const startMarker = createMarker(start, magnitude, true, format.formatClock(event.timeMs));
+    return start === end
+      ? [startMarker]
+      : [startMarker, createMarker(end, magnitude, false, endText)];
+  }
+
+  return {
+    shapes: lines.map(({ path, magnitude }) => ({
+      coordinates: [path.map(({ lat, lon }) => [lon, lat])],
+      strokes: [
+        { color: theme.colors.surface, width: width * 1.7 },
+        { color: getColor(magnitude), width },
+      ],
+    })),
+    // A line of one point has no length to stroke.
+    pointSets: lines
+      .filter(({ path }) => path.length === 1)
+      .map(({ path, magnitude }) => ({
+        positions: path,
+        color: getColor(magnitude),
+        radius: width,
+      })),
+    markers: createMarkers(),
+  };
+}

@@ -1,0 +1,60 @@
+import {
+  getHurricaneCategory,
+  type HurricaneEvent,
+  type Landfall,
+} from '@tornado/model/historic-event';
+import { View } from 'react-native';
+
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { RatingBadge } from '../archive/rating-badge';
+import { formatHurricaneWind, formatLandfallPlace } from './describe-event';
+import { createEventFormat, type EventFormat } from './event-format';
+
+const ESTIMATE_NOTE =
+  'Entries marked “About” are estimated from the track between two recorded positions. Official figures may differ.';
+
+export function LandfallCard({ event, format }: { event: HurricaneEvent; format: EventFormat }) {
+  const { landfalls } = event;
+  return (
+    <Card>
+      <Section
+        title={
+          landfalls[0]?.kind === 'closePass'
+            ? 'Closest approach'
+            : 'US landfalls at hurricane strength'
+        }
+        footnote={landfalls.some(({ kind }) => kind !== 'recorded') ? ESTIMATE_NOTE : undefined}
+      >
+        <View>
+          {landfalls.map((landfall, index) => (
+            <ListRow
+              key={landfall.timeMs}
+              title={`${landfall.nearestTown ? 'Near ' : ''}${formatLandfallPlace(landfall)}`}
+              subtitle={describeLandfall(landfall, createEventFormat(format, landfall.timeZone))}
+              trailing={
+                <RatingBadge event={{ rating: `Cat ${getHurricaneCategory(landfall.windKt)}` }} />
+              }
+              hasDivider={index > 0}
+            />
+          ))}
+        </View>
+      </Section>
+    </Card>
+  );
+}
+
+function describeLandfall(
+  { kind, timeMs, windKt, pressureHpa, isPostTropical }: Landfall,
+  format: EventFormat,
+): string {
+  const { value, unit } = formatHurricaneWind(windKt, format);
+  const intensity = [
+    `${value} ${unit}`,
+    pressureHpa !== null && `${pressureHpa} mb`,
+    isPostTropical && 'Post-tropical',
+  ];
+  const prefix = kind === 'recorded' ? '' : 'About ';
+  return `${prefix}${format.formatTime(timeMs)}, ${format.formatDate(timeMs)}\n${prefix}${intensity.filter(Boolean).join(' · ')}`;
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const MAX_UNFOLDED_LENGTH = 450;
+const FOLDED_LINE_COUNT = 4;
+
+/** Text with its source. A long one starts folded. */
+export function Passage({ text, source }: { text: string; source: string }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isFoldable = text.length > MAX_UNFOLDED_LENGTH;
+  const isFolded = isFoldable && !isExpanded;
+  return (
+    <View style={styles.passage}>
+      <Text
+        selectable={!isFolded}
+        numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}
+        style={styles.text}
+      >
+        {isFolded ? text.replaceAll('\n\n', ' ') : text}
+      </Text>
+      <View style={styles.footer}>
+        <Text variant="caption" color="muted" style={styles.source}>
+          {source}
+        </Text>
+        {isFoldable && (
+          <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+            <Text variant="label" color="accent">
+              {isExpanded ? 'Show less' : 'Read all'}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  passage: { gap: SPACING.xxs },
+  text: { lineHeight: 22 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  source: { flex: 1 },
+});
