@@ -3,6 +3,7 @@ import { globSync, readFileSync } from 'node:fs';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 
+import { ARCHIVE_START_MS } from '@tornado/model/archive-api';
 import type { RadarSite } from '@tornado/model/site';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
@@ -27,6 +28,7 @@ export type Simulator = ReturnType<typeof createSimulator>;
 export function createSimulator() {
   let sceneSource: SceneSource = (site, timeMs) =>
     findArchiveScene(site, timeMs) ?? getLiveScene(site, timeMs);
+  let allowedStartTimesMs: number[] | undefined;
   const sourceHash = hashSimulationSource();
   const diskCache = createDiskCache(DISK_CACHE_DIRECTORY, DISK_CACHE_MAX_BYTES);
   const queue = new PQueue({ concurrency: WORKER_COUNT });
@@ -59,6 +61,12 @@ export function createSimulator() {
     /** Replaces the live scene. Call it before the server has cached any scan of the site. */
     setSceneSource(source: SceneSource): void {
       sceneSource = source;
+    },
+    hasVolume: (startTimeMs: number) =>
+      allowedStartTimesMs?.includes(startTimeMs) ?? startTimeMs >= ARCHIVE_START_MS,
+    /** Lists only these volumes, because each takes seconds to simulate. */
+    limitVolumes(startTimesMs: number[]): void {
+      allowedStartTimesMs = startTimesMs;
     },
     readVolume: (site: RadarSite, startTimeMs: number) => readFile(site, startTimeMs),
     readChunk: (site: RadarSite, startTimeMs: number, chunkIndex: number) =>

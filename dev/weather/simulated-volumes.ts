@@ -9,8 +9,6 @@ import type { BucketObject } from './s3-bucket.ts';
 
 /** A volume is simulated only when it is fetched, so a listing cannot know its size. */
 const ESTIMATED_VOLUME_BYTES = 5_000_000;
-/** The real bucket holds nothing older. */
-const ARCHIVE_START_MS = Date.parse('1991-06-01T00:00Z');
 /** Twelve simulated volumes. */
 const LOOP_DURATION_MS = MS_PER_HOUR;
 
@@ -25,17 +23,18 @@ export function listSimulatedVolumes(
 
   const siteDay = parseLevel2Prefix(prefix);
   const site = siteDay && findSite(siteDay.siteId);
-  if (!site || siteDay.dayStartMs < ARCHIVE_START_MS) return [];
+  if (!site) return [];
   if (isNearRecordedDay(siteDay.dayStartMs)) return [];
 
-  return Array.from({ length: MS_PER_DAY / VOLUME_INTERVAL_MS }, (_, volumeIndex) => {
-    const startTimeMs = siteDay.dayStartMs + volumeIndex * VOLUME_INTERVAL_MS;
-    return {
-      key: formatLevel2Key(site.id, startTimeMs, '_V06.gz'),
-      lastModifiedMs: startTimeMs + VOLUME_INTERVAL_MS,
-      sizeBytes: ESTIMATED_VOLUME_BYTES,
-      version: simulator.sourceHash,
-      readBody: () => simulator.readVolume(site, startTimeMs),
-    };
-  });
+  const startTimesMs = Array.from(
+    { length: MS_PER_DAY / VOLUME_INTERVAL_MS },
+    (_, volumeIndex) => siteDay.dayStartMs + volumeIndex * VOLUME_INTERVAL_MS,
+  );
+  return startTimesMs.filter(simulator.hasVolume).map((startTimeMs) => ({
+    key: formatLevel2Key(site.id, startTimeMs, '_V06.gz'),
+    lastModifiedMs: startTimeMs + VOLUME_INTERVAL_MS,
+    sizeBytes: ESTIMATED_VOLUME_BYTES,
+    version: simulator.sourceHash,
+    readBody: () => simulator.readVolume(site, startTimeMs),
+  }));
 }
