@@ -50,7 +50,7 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   await scheduleHistoryImport(context);
 
   const radar = createRadar(context);
-  const analysis = new VolumeAnalysis(context, radar.volumes);
+  const analysis = new VolumeAnalysis(context, radar);
   registerScanRoutes(app, context, radar);
   registerPatchRoutes(app, context, radar, analysis);
   registerGridRoutes(app, context, radar, analysis);
@@ -59,8 +59,7 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
 
   const officialMarkers = new OfficialMarkerStore(context);
   registerOfficialMarkerRoutes(app, radar, officialMarkers);
-  const { logger } = context;
-  const getStormMotion = createStormMotionReader({ radar, analysis, officialMarkers, logger });
+  const getStormMotion = createStormMotionReader({ radar, analysis, officialMarkers });
   registerAnalysisRoutes(app, radar, analysis, getStormMotion);
 
   await registerArchive(app, context, radar, analysis);

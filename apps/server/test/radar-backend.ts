@@ -47,6 +47,7 @@ export async function startRadarBackend(environment = {}) {
     bucket,
     backend,
     environment: backend.environment,
+    weather: backend.weather,
     createSession: backend.createSession,
     request,
     addSite,

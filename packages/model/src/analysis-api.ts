@@ -21,8 +21,8 @@ export function getRotationPath(address: CutAddress): string {
   return `${getCutPath(address)}/rotation`;
 }
 
-export function getMeltingLayerPath(address: RevisionAddress): string {
-  return `${getRevisionPath(address)}/melting-layer`;
+export function getMeltingLayerPath(address: CutAddress): string {
+  return `${getCutPath(address)}/melting-layer`;
 }
 
 export function getStormMotionPath(address: RevisionAddress): string {

@@ -8,8 +8,10 @@ import { stormMotionSchema } from './storm-motion.ts';
 
 /** Below every scan plan, so that the nearest tilt is always a volume's lowest. */
 export const LOWEST_TILT_DEG = -1;
-/** About 200 km across a phone. */
-const DEFAULT_ZOOM = 7;
+/** About 200 km across a phone, which shows where a radar's storms are. */
+const SITE_ZOOM = 7;
+/** About 80 km across a phone, which shows a hook echo. */
+const DEFAULT_ZOOM = 8.25;
 
 /** A north-up Web Mercator camera. At zoom z the world is 512 * 2^z points wide. */
 export const mapCameraSchema = latLonSchema.extend({ zoom: z.number().min(0).max(22) });
@@ -40,8 +42,16 @@ export const radarViewSchema = z.object({
 });
 export type RadarView = z.infer<typeof radarViewSchema>;
 
+/** The camera on the user's position or on a town. */
 export function getDefaultCamera({ lat, lon }: LatLon): MapCamera {
   return { lat, lon, zoom: DEFAULT_ZOOM };
+}
+
+/** The camera after choosing a radar, either directly or through a position near it. */
+export function getSiteCamera(site: RadarSite, center: LatLon = site): MapCamera {
+  return center === site
+    ? { ...getDefaultCamera(site), zoom: SITE_ZOOM }
+    : getDefaultCamera(center);
 }
 
 /** The newest base reflectivity of `site`, with the map centred on `center`. */
@@ -53,7 +63,7 @@ export function createRadarView(site: RadarSite, center: LatLon = site): RadarVi
     product: 'REF',
     secondProduct: null,
     tiltDeg: LOWEST_TILT_DEG,
-    camera: getDefaultCamera(center),
+    camera: getSiteCamera(site, center),
     isSmoothed: true,
     colorSet: 'default',
     isDealiased: true,

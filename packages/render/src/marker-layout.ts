@@ -74,13 +74,15 @@ export function layOutMarkers(
   function placeLabel({ marker: { label, symbol }, anchor }: PlacedMarker, radius = symbol.radius) {
     if (!label || region.zoom < (label.minZoom ?? 0)) return undefined;
     const size = measureLabel(label);
-    for (const side of label.sides ?? ALL_SIDES) {
-      const box = getLabelBox(side, size, radius);
-      if (!collisions.isFree(anchor, box)) continue;
-      collisions.reserveBox(anchor, box);
-      return { side, box };
-    }
-    return undefined;
+    const sides = label.sides ?? ALL_SIDES;
+    const freeSide = sides.find((side) =>
+      collisions.isFree(anchor, getLabelBox(side, size, radius)),
+    );
+    const side = freeSide ?? (label.isRequired ? sides[0] : undefined);
+    if (!side) return undefined;
+    const box = getLabelBox(side, size, radius);
+    collisions.reserveBox(anchor, box);
+    return { side, box };
   }
 
   for (const marker of markers) {

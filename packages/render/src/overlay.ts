@@ -59,5 +59,7 @@ export interface MarkerLabel {
   lines: readonly { text: string; color?: string; size?: number }[];
   /** The sides to try, in order. Defaults to all four. */
   sides?: readonly LabelSide[];
+  /** Takes its first side when none is free. For a label that must never be dropped. */
+  isRequired?: boolean;
   minZoom?: number;
 }

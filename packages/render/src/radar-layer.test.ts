@@ -197,6 +197,27 @@ test.each([
   },
 );
 
+test('a dragged storm motion replaces the recorded one', () => {
+  const radar = {
+    site: KTLX,
+    patches: [createPatch(() => 100)],
+    colorTable: CODE_TABLE,
+    isSmoothed: false,
+    stormMotion: { headingDeg: 60, speedMps: 20 },
+    isMotionDraggable: true,
+  };
+  const camera = createCamera(240, 20);
+  // A cache that keeps nothing shows that the scene owns all that a drag needs.
+  const context = createContext({ resources: new ResourceCache(1) });
+  const pictures = [buildRadarPicture(context, new PictureCache(), radar, camera.zoom)];
+  const scene = { viewport: VIEWPORT, backgroundColor: '#000000', pictures, scaleBar: null };
+
+  const { getRgb } = renderPixels(VIEWPORT, (canvas) =>
+    drawScene(skia, canvas, scene, camera, { headingDeg: 240, speedMps: 30 }),
+  );
+  expect(getRgb(SIZE / 2, SIZE / 2)).toEqual([70, 255, 0]);
+});
+
 test('the reflectivity mask dims weak echo only', () => {
   const getOpacity = (dbz: number) => {
     const layer = { patches: [createPatch(() => 100)], reflectivityMask: createPatch(() => dbz) };

@@ -53,22 +53,34 @@ export function createRingSymbol(
   };
 }
 
-/** The conventional TVS symbol: a triangle on its tip, which is open for an elevated signature. */
+/** The conventional TVS symbol. Its tip is on the position, so it hides little of the couplet. */
 export function createTriangleSymbol(color: string, isFilled: boolean): MarkerSymbol {
   const corners = [
-    { x: -5.5, y: -4 },
-    { x: 5.5, y: -4 },
-    { x: 0, y: 6 },
+    { x: -4, y: -9 },
+    { x: 4, y: -9 },
+    { x: 0, y: -1.5 },
   ];
-  return {
-    radius: 8,
-    draw: (painter) =>
-      drawPolygon(painter, corners, [
-        { color: SYMBOL_CASING_COLOR, width: 5 },
-        { color: isFilled ? color : SYMBOL_CASING_COLOR },
-        { color, width: 1.5 },
-      ]),
-  };
+  const paints = [
+    { color: SYMBOL_CASING_COLOR, width: 4 },
+    { color: isFilled ? color : SYMBOL_CASING_COLOR },
+    { color, width: 1.5 },
+  ];
+  return { radius: 9, draw: (painter) => drawPolygon(painter, corners, paints) };
+}
+
+/** Unlike a dot, a square is not mistaken for a town. */
+export function createSquareSymbol(color: string): MarkerSymbol {
+  const corners = [
+    { x: -2.5, y: -2.5 },
+    { x: 2.5, y: -2.5 },
+    { x: 2.5, y: 2.5 },
+    { x: -2.5, y: 2.5 },
+  ];
+  const paints = [
+    { color: SYMBOL_CASING_COLOR, width: 3.5 },
+    { color, width: 1.25 },
+  ];
+  return { radius: 4, draw: (painter) => drawPolygon(painter, corners, paints) };
 }
 
 /** A dark disc with a coloured rim. */

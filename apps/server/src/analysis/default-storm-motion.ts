@@ -2,13 +2,11 @@ import { findLastVelocityCutIndex } from '@tornado/model/analysis-api';
 import type { SourcedStormMotion, StormMotion } from '@tornado/model/storm-motion';
 import { selectStormMotion } from '@tornado/science/storm-motion/default-motion';
 import type { WindProfile } from '@tornado/science/wind-profile';
-import type { Logger } from 'pino';
 
 import type { OfficialMarkerStore } from '../official-markers/official-marker-store.ts';
 import type { Radar } from '../radar/radar.ts';
 import type { Scan } from '../radar/scan.ts';
-import { UpstreamError } from '../upstream/upstream-error.ts';
-import { findPreviousScan } from './previous-scan.ts';
+import { findPreviousScan, ignoreUpstreamError } from './previous-scan.ts';
 import type { VolumeAnalysis } from './volume-analysis.ts';
 
 /** Null when no source has a motion. The result changes once the official tracks are issued. */
@@ -18,12 +16,11 @@ interface StormMotionDependencies {
   radar: Radar;
   analysis: VolumeAnalysis;
   officialMarkers: OfficialMarkerStore;
-  logger: Logger;
 }
 
 /** Reads each source only when every better one is missing. */
 export function createStormMotionReader(dependencies: StormMotionDependencies): GetStormMotion {
-  const { radar, analysis, officialMarkers, logger } = dependencies;
+  const { radar, analysis, officialMarkers } = dependencies;
 
   /** Tracks are issued after a volume ends, so the newest volume uses those of the previous one. */
   async function getOfficialMotion(scan: Scan): Promise<StormMotion | null> {
@@ -45,15 +42,9 @@ export function createStormMotionReader(dependencies: StormMotionDependencies): 
       : (await analysis.getDealiasStep(scan, cutIndex)).windProfile;
   }
 
-  function skipUnreachableSource(error: unknown): null {
-    if (!(error instanceof UpstreamError)) throw error;
-    logger.warn({ err: error }, 'Storm motion source failed');
-    return null;
-  }
-
   return async (scan) => {
-    const official = await getOfficialMotion(scan).catch(skipUnreachableSource);
-    const tracked = official ? null : await getTrackedMotion(scan).catch(skipUnreachableSource);
+    const official = await getOfficialMotion(scan).catch(ignoreUpstreamError);
+    const tracked = official ? null : await getTrackedMotion(scan).catch(ignoreUpstreamError);
     const windProfile = (official ?? tracked) ? [] : await getWindProfile(scan);
     return selectStormMotion({ official, tracked, windProfile });
   };

@@ -1,11 +1,13 @@
 import { scanRotationSchema, scanStormMotionSchema } from '@tornado/model/analysis-api';
 import { apiErrorSchema } from '@tornado/model/api-error';
 import { meltingLayerSchema } from '@tornado/model/hydrometeor';
+import type { PatchProduct } from '@tornado/model/product';
 
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import type { Radar } from '../radar/radar.ts';
 import { cutParamsSchema } from '../radar/route-params.ts';
+import type { Scan } from '../radar/scan.ts';
 import type { GetStormMotion } from './default-storm-motion.ts';
 import type { VolumeAnalysis } from './volume-analysis.ts';
 
@@ -17,6 +19,12 @@ export function registerAnalysisRoutes(
   analysis: VolumeAnalysis,
   getStormMotion: GetStormMotion,
 ): void {
+  async function requireProduct(scan: Scan, cutIndex: number, product: PatchProduct) {
+    if (await analysis.getProductSweep(scan, cutIndex, product)) return;
+    const message = `Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`;
+    throw new ApiError(404, { code: 'not-found', message });
+  }
+
   app.get(
     '/sites/:siteId/scans/:scanId/:revision/cuts/:cutIndex/rotation',
     {
@@ -30,10 +38,7 @@ export function registerAnalysisRoutes(
       const { isLive, cacheScope } = await radar.authorizeScan(request);
       const { cutIndex, ...address } = request.params;
       const scan = { ...address, isLive };
-      if (!(await analysis.getProductSweep(scan, cutIndex, 'RAW_VEL'))) {
-        const message = `Scan ${scan.scanId} has no velocity in cut ${cutIndex}`;
-        throw new ApiError(404, { code: 'not-found', message });
-      }
+      await requireProduct(scan, cutIndex, 'RAW_VEL');
       const frames = await analysis.getRotation(scan, cutIndex);
       reply.header('cache-control', `${cacheScope}, max-age=31536000, immutable`);
       return { frames };
@@ -58,18 +63,21 @@ export function registerAnalysisRoutes(
   );
 
   app.get(
-    '/sites/:siteId/scans/:scanId/:revision/melting-layer',
+    '/sites/:siteId/scans/:scanId/:revision/cuts/:cutIndex/melting-layer',
     {
       schema: {
-        summary: 'The melting layer that the classes of one volume assume',
-        params: revisionParamsSchema,
+        summary: 'The melting layer that the classes of one cut assume',
+        params: cutParamsSchema,
         response: { 200: meltingLayerSchema, default: apiErrorSchema },
       },
     },
     async (request, reply) => {
       const { isLive, cacheScope } = await radar.authorizeScan(request);
-      const meltingLayer = await analysis.getMeltingLayer({ ...request.params, isLive });
-      reply.header('cache-control', `${cacheScope}, max-age=60`);
+      const { cutIndex, ...address } = request.params;
+      const scan = { ...address, isLive };
+      await requireProduct(scan, cutIndex, 'CC');
+      const meltingLayer = await analysis.getMeltingLayer(scan, cutIndex);
+      reply.header('cache-control', `${cacheScope}, max-age=31536000, immutable`);
       return meltingLayer;
     },
   );

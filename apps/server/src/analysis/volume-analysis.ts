@@ -3,7 +3,7 @@ import { deserialize, serialize } from 'node:v8';
 import { findLastVelocityCutIndex } from '@tornado/model/analysis-api';
 import type { MeltingLayer } from '@tornado/model/hydrometeor';
 import type { PatchProduct } from '@tornado/model/product';
-import { getScanStartTimeMs } from '@tornado/model/radar-api';
+import { getCompleteCutCount, getScanStartTimeMs } from '@tornado/model/radar-api';
 import type { RotationFrame } from '@tornado/model/rotation';
 import { findSite } from '@tornado/model/sites';
 import type { StormMotion } from '@tornado/model/storm-motion';
@@ -12,15 +12,20 @@ import { findSweepWithMoment } from '@tornado/science/cuts';
 import { findProductSweep } from '@tornado/science/patches/products';
 
 import type { ServerContext } from '../context.ts';
-import { ApiError } from '../http/api-error.ts';
 import type { PackedCut, PackedSweep } from '../radar/packed-sweep.ts';
 import type { Radar } from '../radar/radar.ts';
 import { getScanKey, getScanPriority, type Scan } from '../radar/scan.ts';
 import type { TaskInput, TaskName } from '../workers/tasks.ts';
+import { findPreviousScan, ignoreUpstreamError } from './previous-scan.ts';
 import { INITIAL_DEALIAS_STEP, type DealiasStep } from './velocity-tasks.ts';
 
 const DEALIAS_MOMENT_NAMES: MomentName[] = ['VEL', 'SW'];
 const ROTATION_MOMENT_NAMES: MomentName[] = ['REF', 'VEL', 'SW', 'RHO'];
+
+/** Possible debris needs a TVS-level couplet, which any of the lowest three tilts may show. */
+export function getLastClassInputIndex(cutIndex: number): number {
+  return Math.max(cutIndex, 2);
+}
 
 /**
  * Everything that is computed from one volume. Each result is computed on a worker at first use and
@@ -28,16 +33,18 @@ const ROTATION_MOMENT_NAMES: MomentName[] = ['REF', 'VEL', 'SW', 'RHO'];
  */
 export class VolumeAnalysis {
   readonly #context: ServerContext;
+  readonly #catalog: Radar['catalog'];
   readonly #volumes: Radar['volumes'];
 
-  constructor(context: ServerContext, volumes: Radar['volumes']) {
+  constructor(context: ServerContext, { catalog, volumes }: Radar) {
+    this.#catalog = catalog;
     this.#context = context;
     this.#volumes = volumes;
   }
 
   /**
    * A sweep whose only moment is the `momentName` of `product`; null when the cut lacks the product.
-   * HCA uses the rotation and the melting layer of all the cuts in the scan's detail.
+   * HCA reads up to `getLastClassInputIndex`.
    */
   async getProductSweep(
     scan: Scan,
@@ -99,16 +106,15 @@ export class VolumeAnalysis {
     });
   }
 
-  /** From all the cuts of the scan's detail, because steep tilts show the layer best. */
-  async getMeltingLayer(scan: Scan): Promise<MeltingLayer> {
-    const lastCutIndex = findLastVelocityCutIndex(await this.#volumes.getDetail(scan)) ?? 0;
+  /** The layer that the classes of a cut assume. Reads up to `getLastClassInputIndex`. */
+  getMeltingLayer(scan: Scan, cutIndex: number): Promise<MeltingLayer> {
+    const lastCutIndex = getLastClassInputIndex(cutIndex);
     return this.#getOrCompute(scan, `cuts/${lastCutIndex}/melting-layer`, async () => {
-      const cuts = await this.#getCuts(scan, lastCutIndex);
-      return this.#runTask(scan, 'findMeltingLayer', {
-        sweeps: cuts.flatMap((cut) => findProductSweep(cut, 'HCA') ?? []),
-        antenna: getAntenna(scan),
-        timeMs: getScanStartTimeMs(scan.scanId),
-      });
+      const layer = await this.#estimateMeltingLayer(scan, lastCutIndex);
+      if (layer.source === 'brightBand') return layer;
+      // Steep tilts show the band best, and only the previous volume is sure to have them yet.
+      const earlierLayer = await this.#getEarlierMeltingLayer(scan).catch(ignoreUpstreamError);
+      return earlierLayer?.source === 'brightBand' ? earlierLayer : layer;
     });
   }
 
@@ -124,6 +130,24 @@ export class VolumeAnalysis {
     });
   }
 
+  async #estimateMeltingLayer(scan: Scan, lastCutIndex: number): Promise<MeltingLayer> {
+    const cuts = await this.#getCuts(scan, lastCutIndex);
+    return this.#runTask(scan, 'findMeltingLayer', {
+      sweeps: cuts.flatMap((cut) => findProductSweep(cut, 'HCA') ?? []),
+      antenna: getAntenna(scan),
+      timeMs: getScanStartTimeMs(scan.scanId),
+    });
+  }
+
+  async #getEarlierMeltingLayer(scan: Scan): Promise<MeltingLayer | null> {
+    const previousScan = await findPreviousScan(this.#catalog, scan);
+    if (!previousScan) return null;
+    const lastCutIndex = getCompleteCutCount(await this.#volumes.getDetail(previousScan)) - 1;
+    return this.#getOrCompute(previousScan, `cuts/${lastCutIndex}/own-melting-layer`, () =>
+      this.#estimateMeltingLayer(previousScan, lastCutIndex),
+    );
+  }
+
   #getKdp(scan: Scan, cutIndex: number, sweep: PackedSweep): Promise<PackedSweep | null> {
     return this.#getOrCompute(scan, `cuts/${cutIndex}/kdp`, () =>
       this.#runTask(scan, 'computeKdpSweep', sweep),
@@ -132,14 +156,10 @@ export class VolumeAnalysis {
 
   #getClasses(scan: Scan, cutIndex: number): Promise<PackedSweep | null> {
     return this.#getOrCompute(scan, `cuts/${cutIndex}/classes`, async () => {
-      if ((await this.#volumes.getDetail(scan)).completeCutCount !== undefined) {
-        const message = `Scan ${scan.scanId} has no HCA until its volume ends`;
-        throw new ApiError(404, { code: 'not-found', message });
-      }
       const [cut, meltingLayer, frames] = await Promise.all([
         this.#getCutWithVelocity(scan, cutIndex),
-        this.getMeltingLayer(scan),
-        this.getVolumeRotation(scan),
+        this.getMeltingLayer(scan, cutIndex),
+        this.getRotation(scan, getLastClassInputIndex(cutIndex)),
       ]);
       const antenna = getAntenna(scan);
       return (

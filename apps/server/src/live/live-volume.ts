@@ -4,6 +4,7 @@ import type { ScanDetail, ScanSummary } from '@tornado/model/radar-api';
 import { groupSweepsIntoCuts, isSameTilt } from '@tornado/science/cuts';
 import { summarizeCut } from '@tornado/science/patches/products';
 
+import { getLastClassInputIndex } from '../analysis/volume-analysis.ts';
 import type { PackedCut, PackedSweep } from '../radar/packed-sweep.ts';
 
 /** The radials that one record added to a sweep. */
@@ -90,8 +91,10 @@ export class LiveVolume {
   #describeVolume(completeCutCount: number | undefined): ScanDetail {
     const { volume, problems } = this.#assembler.getVolume();
     const cuts = this.#cuts.map(summarizeCut);
-    // Classes use the melting layer and rotation of every cut, so they would change as cuts arrive.
-    if (completeCutCount !== undefined) cuts.forEach((cut) => delete cut.sweepTimesMs.HCA);
+    for (const { cutIndex, sweepTimesMs } of cuts) {
+      const hasClassInputs = getLastClassInputIndex(cutIndex) < (completeCutCount ?? Infinity);
+      if (!hasClassInputs) delete sweepTimesMs.HCA;
+    }
     return { ...this.#summary, vcp: volume.vcp, cuts, completeCutCount, problems: [...problems] };
   }
 }

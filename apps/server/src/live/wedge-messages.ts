@@ -37,7 +37,7 @@ export interface WedgeDependencies {
 export function createWedgeFilter({ wedges }: Subscription): WedgeFilter | undefined {
   if (!wedges) return undefined;
   const region = parsePatchRegion(wedges.region)!;
-  // Classes depend on the whole volume.
+  // Classes depend on whole sweeps.
   const products = [...new Set(wedges.products)].filter((product) => product !== 'HCA');
   return { ...wedges, products, window: typeof region === 'string' ? WHOLE_SWEEP : region };
 }

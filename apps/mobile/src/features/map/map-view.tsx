@@ -58,6 +58,8 @@ interface MapViewProps {
   ownPosition?: LatLon;
   /** The edges that controls cover. The scale bar and attribution stay inside them. */
   insets?: Insets;
+  /** False also hides the attribution, so another map on the screen must show it. */
+  hasScaleBar?: boolean;
   /** Leaves the connection to something more urgent than roads, such as the first radar picture. */
   isTileLoadingPaused?: boolean;
   onPress?: (press: MapPress) => void;
@@ -69,7 +71,7 @@ interface MapViewProps {
 }
 
 export function MapView(props: MapViewProps) {
-  const { camera, radar, overlays, ownPosition, onPress, onLongPress } = props;
+  const { camera, radar, overlays, ownPosition, hasScaleBar = true, onPress, onLongPress } = props;
   const styles = useStyles();
   const [viewport, setViewport] = useState<Size>();
   const surfaceRef = useRef<ComponentRef<typeof View>>(null);
@@ -85,9 +87,9 @@ export function MapView(props: MapViewProps) {
       overlays,
       ownPosition,
       controlBoxes,
-      scaleBar: { unit: { symbol, lengthM }, corner: { x, y } },
+      scaleBar: hasScaleBar ? { unit: { symbol, lengthM }, corner: { x, y } } : undefined,
     }),
-    [radar, overlays, ownPosition, controlBoxes, symbol, lengthM, x, y],
+    [radar, overlays, ownPosition, controlBoxes, hasScaleBar, symbol, lengthM, x, y],
   );
   const { scene, publisher } = useMapScene(
     camera,

@@ -1,4 +1,4 @@
-import { getDefaultCamera } from '@tornado/model/radar-view';
+import { getSiteCamera } from '@tornado/model/radar-view';
 import { useState } from 'react';
 
 import { useCurrentTimeMs } from '../../services/use-current-time';
@@ -29,7 +29,7 @@ export function LiveSitePill() {
       <SitePicker
         isOpen={isPickerOpen}
         selectedSite={site}
-        onSelect={(newSite, center) => selectSite(newSite, getDefaultCamera(center))}
+        onSelect={(newSite, center) => selectSite(newSite, getSiteCamera(newSite, center))}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

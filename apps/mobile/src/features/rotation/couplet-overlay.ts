@@ -1,7 +1,8 @@
-import type { Circulation } from '@tornado/model/rotation';
+import type { Circulation, PossibleDebris } from '@tornado/model/rotation';
 import { clamp } from '@tornado/render/camera';
 import type { MapMarker, MapOverlay, MapShape } from '@tornado/render/overlay';
 import { createRingSymbol, SYMBOL_CASING_COLOR } from '@tornado/render/rotation-symbols';
+import { getDistanceM } from '@tornado/science/geodesy';
 
 import type { ThemeName } from '../../ui/tokens';
 import type { Format } from '../settings/use-format';
@@ -10,14 +11,17 @@ import { DEBRIS_TEXT_COLORS, ROTATION_COLORS } from './rotation-colors';
 
 /** The ring stands this far outside the velocity extremes, so that it never covers them. */
 const RING_MARGIN_M = 1200;
+const DEBRIS_MARGIN_M = 300;
 /** In screen points. */
 const MIN_RING_RADIUS = { tvs: 16, meso: 12 };
-const MAX_RING_RADIUS = 90;
+const MAX_RING_RADIUS = 110;
 const MIN_MESO_LABEL_ZOOM = 6.5;
 
 interface CoupletOverlayOptions {
   /** The tilt on the map. Each ring is drawn where the circulation crosses it. */
   tiltDeg: number | undefined;
+  /** False over velocity, where the outline would hide the couplet. */
+  outlinesDebris: boolean;
   metersPerPoint: number;
   format: Format;
   themeName: ThemeName;
@@ -28,21 +32,28 @@ export function createCoupletOverlay(
   options: CoupletOverlayOptions,
 ): MapOverlay {
   return {
-    shapes: markers.flatMap(({ feature }) => createDebrisShapes(feature, options.tiltDeg)),
+    shapes: markers
+      .flatMap(({ feature }) => findOutlinedDebris(feature, options) ?? [])
+      .map(createDebrisShape),
     markers: markers.map((marker) => createRingMarker(marker, options)),
   };
 }
 
-function createDebrisShapes(circulation: Circulation, tiltDeg: number | undefined): MapShape[] {
-  return circulation.possibleDebris
-    .filter((debris) => debris.tiltDeg === tiltDeg)
-    .map(({ outline }) => ({
-      coordinates: outline.map((ring) => ring.map(({ lat, lon }) => [lon, lat])),
-      strokes: [
-        { color: SYMBOL_CASING_COLOR, width: 3.5 },
-        { color: ROTATION_COLORS.debris, width: 1.5 },
-      ],
-    }));
+function findOutlinedDebris(
+  { possibleDebris }: Circulation,
+  { tiltDeg, outlinesDebris }: CoupletOverlayOptions,
+): PossibleDebris | undefined {
+  return outlinesDebris ? possibleDebris.find((debris) => debris.tiltDeg === tiltDeg) : undefined;
+}
+
+function createDebrisShape({ outline }: PossibleDebris): MapShape {
+  return {
+    coordinates: outline.map((ring) => ring.map(({ lat, lon }) => [lon, lat])),
+    strokes: [
+      { color: SYMBOL_CASING_COLOR, width: 3 },
+      { color: ROTATION_COLORS.debris, width: 1.25 },
+    ],
+  };
 }
 
 function createRingMarker(
@@ -52,7 +63,12 @@ function createRingMarker(
   const { tiltDeg, metersPerPoint, format, themeName } = options;
   const { kind, sense, deltaVMps, possibleDebris, evidence } = feature;
   const ring = feature.rings.find((candidate) => candidate.tiltDeg === tiltDeg);
-  const radiusM = (ring?.radiusM ?? feature.widthM / 2) + RING_MARGIN_M;
+  const position = ring ?? feature;
+  const debrisCorners = findOutlinedDebris(feature, options)?.outline.flat() ?? [];
+  const radiusM = Math.max(
+    (ring?.radiusM ?? feature.widthM / 2) + RING_MARGIN_M,
+    ...debrisCorners.map((corner) => getDistanceM(position, corner) + DEBRIS_MARGIN_M),
+  );
   const radius = clamp(radiusM / metersPerPoint, MIN_RING_RADIUS[kind], MAX_RING_RADIUS);
 
   const lines: { text: string; color?: string; size?: number }[] = [
@@ -68,12 +84,13 @@ function createRingMarker(
   }
   return {
     id,
-    position: ring ?? feature,
+    position,
     symbol: createRingSymbol(ROTATION_COLORS[kind], radius, sense),
     // Hooks open to the south-east, so a label there hides the least echo.
     label: {
       lines,
       sides: ['below', 'right', 'left', 'above'],
+      isRequired: kind === 'tvs',
       minZoom: kind === 'meso' ? MIN_MESO_LABEL_ZOOM : 0,
     },
   };

@@ -8,7 +8,7 @@ import type { Circulation } from '@tornado/model/rotation';
 import type { StormMotion } from '@tornado/model/storm-motion';
 
 import type { Format } from '../settings/use-format';
-import type { RotationMarker } from './marker';
+import type { CoupletMarker, RotationMarker } from './marker';
 
 export interface MarkerFact {
   label: string;
@@ -35,19 +35,16 @@ const MESOCYCLONE_CATEGORY_TEXTS = {
   weak: 'Its strength rank is under 5, the threshold for a mesocyclone.',
 };
 
-export function describeMarker(
-  { type, feature }: RotationMarker,
-  format: Format,
-): MarkerDescription {
-  switch (type) {
+export function describeMarker(marker: RotationMarker, format: Format): MarkerDescription {
+  switch (marker.type) {
     case 'couplet':
-      return describeCouplet(feature, format);
+      return describeCouplet(marker, format);
     case 'mesocyclone':
-      return describeMesocyclone(feature, format);
+      return describeMesocyclone(marker.feature, format);
     case 'tvs':
-      return describeTvs(feature, format);
+      return describeTvs(marker.feature, format);
     case 'stormTrack':
-      return describeStormTrack(feature, format);
+      return describeStormTrack(marker.feature, format);
   }
 }
 
@@ -63,13 +60,19 @@ export function describeDebris({ possibleDebris }: Circulation, format: Format):
   );
 }
 
-function describeCouplet(circulation: Circulation, format: Format): MarkerDescription {
+function describeCouplet(marker: CoupletMarker, format: Format): MarkerDescription {
+  const circulation = marker.feature;
   const { kind, sense, rings, evidence } = circulation;
-  const { formatVelocity, formatHeight } = format;
+  const { formatVelocity } = format;
   const reachesLowestBeam = rings[0]?.tiltDeg === evidence.searchedTiltsDeg[0];
   const base = {
     valueM: circulation.baseHeightM,
     bound: reachesLowestBeam ? 'atMost' : 'exact',
+  } as const;
+  const reachesHighestBeam = rings.at(-1)?.tiltDeg === marker.highestTiltDeg;
+  const top = {
+    valueM: circulation.topHeightM,
+    bound: reachesHighestBeam ? 'atLeast' : 'exact',
   } as const;
   return {
     title: kind === 'tvs' ? 'TVS-level couplet' : 'Meso-level couplet',
@@ -79,7 +82,7 @@ function describeCouplet(circulation: Circulation, format: Format): MarkerDescri
       { label: 'Width', value: format.formatDistance(circulation.widthM) },
       { label: 'Sense', value: sense === 'cyclonic' ? 'Cyclonic' : 'Anticyclonic' },
       { label: 'Base', value: formatBoundedHeight(base, format) },
-      { label: 'Top', value: formatHeight(circulation.topHeightM) },
+      { label: 'Top', value: formatBoundedHeight(top, format) },
     ],
     evidence: listCoupletEvidence(circulation, format),
   };

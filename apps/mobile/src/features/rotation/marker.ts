@@ -15,7 +15,11 @@ interface Marker<Type extends string, Feature extends LatLon> {
   feature: Feature;
 }
 
-export type CoupletMarker = Marker<'couplet', Circulation>;
+export interface CoupletMarker extends Marker<'couplet', Circulation> {
+  /** The highest tilt scanned. A circulation that reaches it may be taller still. */
+  highestTiltDeg: number;
+}
+
 export type OfficialMarker =
   | Marker<'mesocyclone', OfficialMesocyclone>
   | Marker<'tvs', OfficialTvs>

@@ -2,6 +2,7 @@ import type { LatLon } from '@tornado/model/geo';
 import type { MapMarker, MapOverlay } from '@tornado/render/overlay';
 import {
   createDiscSymbol,
+  createSquareSymbol,
   createTriangleSymbol,
   SYMBOL_CASING_COLOR,
 } from '@tornado/render/rotation-symbols';
@@ -13,14 +14,14 @@ import type { OfficialLayer, OfficialLayers } from './use-official-markers';
 
 const MIN_LABEL_ZOOM = 7;
 const MIN_TRACK_MARKER_ZOOM = 6;
-const TRACK_CASING_COLOR = `${SYMBOL_CASING_COLOR}99`;
+const TRACK_CASING_COLOR = `${SYMBOL_CASING_COLOR}66`;
 
 const SYMBOLS = {
   tvs: createTriangleSymbol(ROTATION_COLORS.officialTvs, true),
   elevatedTvs: createTriangleSymbol(ROTATION_COLORS.officialTvs, false),
-  mesocyclone: createDiscSymbol(ROTATION_COLORS.officialMesocyclone, 6, 3),
+  mesocyclone: createDiscSymbol(ROTATION_COLORS.officialMesocyclone, 5, 2.5),
   weakCirculation: createDiscSymbol(ROTATION_COLORS.officialMesocyclone, 4, 1),
-  stormTrack: createDiscSymbol(ROTATION_COLORS.stormTrack, 3, 3),
+  stormTrack: createSquareSymbol(ROTATION_COLORS.stormTrack),
 };
 
 export function createOfficialOverlay(
@@ -31,15 +32,12 @@ export function createOfficialOverlay(
     marker.type === 'stormTrack' ? marker.feature : [],
   );
   const forecastPositions = tracks.flatMap((track) => track.forecastTrack.slice(1));
-  const color = ROTATION_COLORS.stormTrack;
+  const color = `${ROTATION_COLORS.stormTrack}B3`;
   return {
     shapes: [
       {
         coordinates: tracks.map((track) => convertToCoordinates(track.pastTrack)),
-        strokes: [
-          { color: TRACK_CASING_COLOR, width: 2.5, dash: [2, 3] },
-          { color, width: 1, dash: [2, 3] },
-        ],
+        strokes: [{ color: `${ROTATION_COLORS.pastTrack}B3`, width: 1, dash: [2, 3] }],
       },
       {
         coordinates: tracks.map((track) => convertToCoordinates(track.forecastTrack)),
@@ -50,8 +48,8 @@ export function createOfficialOverlay(
       },
     ],
     pointSets: [
-      { positions: forecastPositions, color: TRACK_CASING_COLOR, radius: 3 },
-      { positions: forecastPositions, color, radius: 2 },
+      { positions: forecastPositions, color: TRACK_CASING_COLOR, radius: 2.75 },
+      { positions: forecastPositions, color, radius: 1.75 },
     ],
     markers: [tvs, mesocyclones, stormTracks].flatMap((layer) => createMarkers(layer, format)),
   };

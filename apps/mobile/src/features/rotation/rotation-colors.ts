@@ -8,6 +8,7 @@ export const ROTATION_COLORS = {
   officialTvs: '#FF6B66',
   officialMesocyclone: '#FFC94D',
   stormTrack: '#F2F6FA',
+  pastTrack: '#8FA0B4',
 };
 
 export const DEBRIS_TEXT_COLORS: Record<ThemeName, string> = {

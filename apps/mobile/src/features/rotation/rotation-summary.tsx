@@ -10,7 +10,13 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { ViewerSheet } from '../viewer/layout/viewer-sheet';
 import { useScanListStatus } from '../viewer/status/scan-list-status';
-import { useFrameState, useViewerFormat, useViewerSession } from '../viewer/viewer-context';
+import {
+  useFrameState,
+  useViewerFormat,
+  useViewerSession,
+  useViewerState,
+} from '../viewer/viewer-context';
+import { hasTwoPanes } from '../viewer/viewer-store';
 import type { RotationMarker } from './marker';
 import { MarkerRows } from './marker-rows';
 import { describeCouplets, describeOfficialRotation } from './status-text';
@@ -45,6 +51,7 @@ export function RotationSummary() {
 function SummaryChip({ onPress }: { onPress: () => void }) {
   const format = useViewerFormat();
   const hasPicture = useFrameState((state) => state.picture !== null);
+  const isSplit = useViewerState(hasTwoPanes);
   const isOffline = useScanListStatus().status === 'offline';
   const couplets = useCouplets();
   const official = useOfficialMarkers();
@@ -54,6 +61,8 @@ function SummaryChip({ onPress }: { onPress: () => void }) {
     [official.tvs, official.mesocyclones].some(({ status }) => status === 'sourceFailed');
   const isOff = couplets.status === 'off';
   if (!hasPicture || (isOff && !hasOfficialFailed)) return null;
+  // The chip would cover the upper pane's crosshair, and the rings already show what was found.
+  if (isSplit && couplets.markers.length > 0 && !hasOfficialFailed) return null;
 
   const hasProblem = hasOfficialFailed || ['failed', 'noVelocity'].includes(couplets.status);
   return (

@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import type { Scan } from '../viewer/frames/frame-source';
 import type { FrameState, Picture } from '../viewer/frames/frame-state';
 import { createRotationQuery } from '../viewer/frames/scan-queries';
+import { getTiltsDeg } from '../viewer/frames/timeline';
 import { findEarlierScan, getPictureScan, useScanQuery } from '../viewer/use-scan-query';
 import { useFrameState, useViewerState } from '../viewer/viewer-context';
 import type { CoupletMarker } from './marker';
@@ -58,6 +59,7 @@ export function useCouplets(): Couplets {
       picture && frame && Math.abs(picture.timeMs - frame.timeMs) > MAX_SAME_PASS_INTERVAL_MS,
     ),
   );
+  const highestTiltDeg = (scan && getTiltsDeg(scan, 'VEL').at(-1)) ?? NaN;
   const markers = useMemo(
     () =>
       (frame?.circulations ?? []).map((feature, index): CoupletMarker => ({
@@ -65,8 +67,9 @@ export function useCouplets(): Couplets {
         type: 'couplet',
         timeMs: feature.timeMs,
         feature,
+        highestTiltDeg,
       })),
-    [frame],
+    [frame, highestTiltDeg],
   );
 
   const getStatus = () => {

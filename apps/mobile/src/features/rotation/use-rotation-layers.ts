@@ -1,3 +1,4 @@
+import { getPatchProduct, type Product } from '@tornado/model/product';
 import { getMetersPerPoint } from '@tornado/render/camera';
 import type { MapOverlay } from '@tornado/render/overlay';
 import { useMemo } from 'react';
@@ -35,9 +36,9 @@ function createLayer(
 }
 
 /** The official markers, then ours. A layer without markers is left out. */
-export function useRotationLayers(): MapLayer[] {
+export function useRotationLayers(product: Product): MapLayer[] {
   const officialLayer = useOfficialLayer();
-  const coupletLayer = useCoupletLayer();
+  const coupletLayer = useCoupletLayer(getPatchProduct(product) !== 'VEL');
   return useMemo(
     () => [officialLayer, coupletLayer].filter((layer) => layer !== null),
     [officialLayer, coupletLayer],
@@ -60,7 +61,7 @@ function useOfficialLayer(): MapLayer | null {
   }, [layers, format, viewerStore]);
 }
 
-function useCoupletLayer(): MapLayer | null {
+function useCoupletLayer(outlinesDebris: boolean): MapLayer | null {
   const { viewerStore } = useViewerSession();
   const format = useViewerFormat();
   const themeName = useTheme().name;
@@ -74,7 +75,13 @@ function useCoupletLayer(): MapLayer | null {
 
   return useMemo(() => {
     if (markers.length === 0) return null;
-    const overlay = createCoupletOverlay(markers, { tiltDeg, metersPerPoint, format, themeName });
+    const overlay = createCoupletOverlay(markers, {
+      tiltDeg,
+      outlinesDebris,
+      metersPerPoint,
+      format,
+      themeName,
+    });
     return createLayer(overlay, markers, viewerStore);
-  }, [markers, tiltDeg, metersPerPoint, format, themeName, viewerStore]);
+  }, [markers, tiltDeg, outlinesDebris, metersPerPoint, format, themeName, viewerStore]);
 }

@@ -26,7 +26,7 @@ export function StormMotionArrow({ motion = STATIONARY_MOTION }: { motion?: Stor
     ({ viewport }) => Math.min(viewport.width, viewport.height) / 2 / MAX_SPEED_KT,
   );
   const tip = useDerivedValue(() => getArrowTip(draggedMotion.get() ?? motion, pointsPerKnot));
-  const dragStartTip = useSharedValue<Point>({ x: 0, y: 0 });
+  const fingerToTip = useSharedValue<Point>({ x: 0, y: 0 });
 
   // Cleared only once the view has the new motion, or the map would flash back to the old one.
   useEffect(() => draggedMotion.set(null), [draggedMotion, userMotion]);
@@ -35,17 +35,17 @@ export function StormMotionArrow({ motion = STATIONARY_MOTION }: { motion?: Stor
   const commitMotion = (stormMotion: StormMotion) =>
     viewerStore.getState().updateView({ stormMotion });
   const gesture = usePanGesture({
+    testID: 'storm-motion-drag',
     minDistance: 0,
-    onBegin: () => {
+    onBegin: ({ absoluteX, absoluteY }) => {
       'worklet';
-      dragStartTip.set(tip.get());
+      const { x, y } = tip.get();
+      fingerToTip.set({ x: x - absoluteX, y: y - absoluteY });
     },
-    onUpdate: ({ translationX, translationY }) => {
+    onUpdate: ({ absoluteX, absoluteY }) => {
       'worklet';
-      const { x, y } = dragStartTip.get();
-      draggedMotion.set(
-        getMotionAtTip({ x: x + translationX, y: y + translationY }, pointsPerKnot),
-      );
+      const { x, y } = fingerToTip.get();
+      draggedMotion.set(getMotionAtTip({ x: x + absoluteX, y: y + absoluteY }, pointsPerKnot));
     },
     onFinalize: () => {
       'worklet';

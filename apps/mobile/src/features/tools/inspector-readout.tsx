@@ -39,7 +39,7 @@ export function InspectorReadout() {
         <ProductCell label={isDealiased ? 'Velocity' : 'Raw vel.'} product="VEL" point={point} />
         <ProductCell label="Width" product="SW" point={point} />
       </View>
-      <View style={styles.column}>
+      <View style={styles.narrowColumn}>
         <StormRelativeCell point={point} />
         <ProductCell label="ZDR" product="ZDR" point={point} />
       </View>
@@ -129,8 +129,8 @@ function Cell({
 /** A column's flex is the width of its longest text on a 390-point phone. */
 const styles = StyleSheet.create({
   readout: { flexDirection: 'row', paddingLeft: MARGIN.map, paddingTop: SPACING.xs },
-  narrowColumn: { flex: 62, gap: SPACING.xxs },
-  column: { flex: 74, gap: SPACING.xxs },
-  wideColumn: { flex: 106, gap: SPACING.xxs },
+  narrowColumn: { flex: 63, gap: SPACING.xxs },
+  column: { flex: 80, gap: SPACING.xxs },
+  wideColumn: { flex: 109, gap: SPACING.xxs },
   value: { lineHeight: 20 },
 });

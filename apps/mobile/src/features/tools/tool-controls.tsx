@@ -7,6 +7,7 @@ import type { Tool } from '../viewer/viewer-store';
 import { DistanceReadout } from './distance-readout';
 import { InspectorReadout } from './inspector-readout';
 
+/** The ruler appears with the crosshair, which is where a measurement starts. */
 export function ToolButtons() {
   const { viewerStore } = useViewerSession();
   const activeKind = useViewerState((state) => state.tool?.kind);
@@ -14,13 +15,17 @@ export function ToolButtons() {
     viewerStore.setState({ tool: tool.kind === activeKind ? null : tool });
   return (
     <>
-      <IconButton
-        icon={Ruler}
-        label="Measure distance"
-        variant="floating"
-        isOn={activeKind === 'distance'}
-        onPress={() => toggleTool({ kind: 'distance', origin: viewerStore.getState().view.camera })}
-      />
+      {activeKind && (
+        <IconButton
+          icon={Ruler}
+          label="Measure distance"
+          variant="floating"
+          isOn={activeKind === 'distance'}
+          onPress={() =>
+            toggleTool({ kind: 'distance', origin: viewerStore.getState().view.camera })
+          }
+        />
+      )}
       <IconButton
         icon={ScanSearch}
         label="Inspector"

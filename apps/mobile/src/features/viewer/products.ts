@@ -34,7 +34,7 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
   },
   SRV: {
     name: 'Storm-relative velocity',
-    shortName: 'Storm-relative',
+    shortName: 'Storm-rel.',
     description: 'Wind minus storm motion, to show rotation',
     unit: 'velocity',
     fractionDigits: 0,
@@ -42,7 +42,7 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
   },
   SW: {
     name: 'Spectrum width',
-    shortName: 'Spectrum width',
+    shortName: 'Spec. width',
     description: 'How turbulent the wind is',
     unit: 'velocity',
     fractionDigits: 0,
@@ -74,7 +74,7 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
   },
   HCA: {
     name: 'Hydrometeor classification',
-    shortName: 'Classification',
+    shortName: 'Classes',
     description: 'Rain, hail, snow or possible debris',
     unit: '',
     fractionDigits: 0,
@@ -92,9 +92,10 @@ export function getDisplayUnit(
   return { symbol: format.getUnit(unit).symbol, factor: format.convertQuantity(unit, 1) };
 }
 
-/** Why `scan` cannot show `product`; null if it can, or if its detail has not loaded. */
+/** Why `scan` cannot show `product`; null if it can, or if its cuts are not all known yet. */
 export function getUnavailableReason(product: Product, scan: Scan | undefined): string | null {
-  if (!scan?.detail || getTiltsDeg(scan, getPatchProduct(product)).length > 0) return null;
+  if (!scan?.detail || scan.detail.completeCutCount !== undefined) return null;
+  if (getTiltsDeg(scan, getPatchProduct(product)).length > 0) return null;
   return PRODUCT_INFO[product].isDualPol
     ? 'Needs dual polarization, which this scan lacks'
     : 'Not recorded in this scan';

@@ -1,21 +1,25 @@
 import type { LatLon } from '@tornado/model/geo';
 import { isDimmedInWeakEcho, type Product } from '@tornado/model/product';
-import type { Insets } from '@tornado/render/camera';
+import { NO_INSETS, type Insets } from '@tornado/render/camera';
 import { useMemo } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZE } from '../../ui/tokens';
 import { MapView, type MapPress } from '../map/map-view';
+import { useRotationLayers } from '../rotation/use-rotation-layers';
 import { StormMotionArrow } from '../storm-motion/storm-motion-arrow';
 import { useStormMotion } from '../storm-motion/use-storm-motion';
 import { ToolOverlay } from '../tools/tool-overlay';
-import { PANE_CHIP_WIDTH, PaneControls } from './layout/pane-controls';
+import { PaneControls } from './layout/pane-controls';
 import type { MapLayer } from './map-layer';
 import { PRODUCT_INFO } from './products';
 import { useIsLoading } from './status/use-is-loading';
 import { useColorTable } from './use-color-table';
 import { useFrameState, useViewerSession, useViewerState } from './viewer-context';
 import { hasTwoPanes } from './viewer-store';
+
+/** With its attribution line. */
+const SCALE_BAR_HEIGHT = 46;
 
 interface RadarPaneProps {
   paneIndex: number;
@@ -30,6 +34,7 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
   const { camera, draggedMotion, viewerStore } = useViewerSession();
   const site = useViewerState((state) => state.site);
   const isSplit = useViewerState(hasTwoPanes);
+  const paneHeight = useViewerState((state) => state.viewport.height);
   const isSmoothed = useViewerState((state) => state.view.isSmoothed && product === 'REF');
   const hasArrow = useViewerState((state) => state.isAdjustingMotion && product === 'SRV');
   const patches = useFrameState((state) => state.picture?.patchesByPane[paneIndex]);
@@ -54,7 +59,15 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
       },
     [site, patches, colorTable, isSmoothed, reflectivityMask, stormMotion, hasArrow],
   );
-  const overlays = useMemo(() => layers.map((layer) => layer.overlay), [layers]);
+  const rotationLayers = useRotationLayers(product);
+  const allLayers = useMemo(() => [...layers, ...rotationLayers], [layers, rotationLayers]);
+  const overlays = useMemo(() => allLayers.map((layer) => layer.overlay), [allLayers]);
+  // Two panes share one scale bar. It sits at the top of the lower one, clear of the chips.
+  const splitInsets = {
+    ...NO_INSETS,
+    left: useSafeAreaInsets().left,
+    bottom: paneHeight - SCALE_BAR_HEIGHT,
+  };
 
   const handlePress = (event: MapPress) => {
     // Warning polygons would take every tap on a storm, so a tool yields only to markers.
@@ -62,7 +75,7 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
       camera.animateTo(event.position);
       return;
     }
-    for (const layer of [...layers].reverse()) {
+    for (const layer of [...allLayers].reverse()) {
       if (layer.onPress?.(event)) return;
     }
   };
@@ -81,9 +94,8 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
         draggedMotion={draggedMotion}
         overlays={overlays}
         ownPosition={ownPosition}
-        insets={
-          isSplit ? { ...insets, left: insets.left + PANE_CHIP_WIDTH - SIZE.touchTarget } : insets
-        }
+        insets={isSplit ? splitInsets : insets}
+        hasScaleBar={!isSplit || paneIndex > 0}
         isTileLoadingPaused={isLoading && !patches}
         style={styles.fill}
         onPress={handlePress}

@@ -1,12 +1,11 @@
 import { getPaneProducts } from '@tornado/model/radar-view';
 import type { Insets } from '@tornado/render/camera';
-import { Fragment, useMemo } from 'react';
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useLocation } from '../../services/use-location';
 import { createThemedStyles } from '../../ui/theme';
-import { useRotationLayers } from '../rotation/use-rotation-layers';
 import { Legend } from './controls/legend';
 import type { MapLayer } from './map-layer';
 import { RadarPane } from './radar-pane';
@@ -23,15 +22,13 @@ export function RadarPanes({ layers, insets }: RadarPanesProps) {
   const styles = useStyles();
   const products = useViewerState(useShallow((state) => getPaneProducts(state.view)));
   const { position } = useLocation();
-  const rotationLayers = useRotationLayers();
-  const allLayers = useMemo(() => [...layers, ...rotationLayers], [layers, rotationLayers]);
 
   return products.map((product, index) => (
     <Fragment key={index}>
       <RadarPane
         paneIndex={index}
         product={product}
-        layers={allLayers}
+        layers={layers}
         insets={insets}
         ownPosition={position}
       />

@@ -1,6 +1,6 @@
 import type { LatLon } from '@tornado/model/geo';
 import {
-  getDefaultCamera,
+  getSiteCamera,
   LOWEST_TILT_DEG,
   type MapCamera,
   type RadarView,
@@ -70,7 +70,7 @@ export function createViewerStore(
       const view = { ...get().view, ...changes };
       set({ view, site: getSite(view.siteId) });
     },
-    selectSite: (site, camera = getDefaultCamera(site)) => {
+    selectSite: (site, camera = getSiteCamera(site)) => {
       const frameTimeMs = isLive ? 'live' : get().view.frameTimeMs;
       const changes = { siteId: site.id, frameTimeMs, tiltDeg: LOWEST_TILT_DEG };
       set({

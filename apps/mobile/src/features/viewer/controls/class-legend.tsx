@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { MARGIN, MAX_FONT_SCALE, SPACING } from '../../../ui/tokens';
 import { createMeltingLayerQuery } from '../frames/scan-queries';
+import { findCut } from '../frames/timeline';
 import { useColorTable } from '../use-color-table';
-import { getPictureScan, useScanQuery } from '../use-scan-query';
+import { useScanQuery } from '../use-scan-query';
 import { useFrameState } from '../viewer-context';
 
 const CLASSES_BY_HAZARD = Object.values(HYDROMETEOR_CLASSES).reverse();
@@ -14,9 +15,11 @@ const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: MAX_FONT_SCALE.
 
 export function ClassLegend() {
   const colorTable = useColorTable('HCA');
+  const frame = useFrameState((state) => state.picture?.frame);
+  const cut = frame && findCut(frame);
   const { data: meltingLayer } = useScanQuery(
-    createMeltingLayerQuery,
-    useFrameState(getPictureScan),
+    (source, siteId, scan) => createMeltingLayerQuery(source, siteId, scan, cut?.cutIndex ?? 0),
+    cut && 'HCA' in cut.sweepTimesMs ? frame.scan : undefined,
     { keepsPreviousValue: true },
   );
   return (

@@ -2,7 +2,7 @@ import { productSchema, type Product } from '@tornado/model/product';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../../ui/chip';
 import { OptionRow } from '../../../ui/list-row';
@@ -16,6 +16,8 @@ import { hasTwoPanes } from '../viewer-store';
 import { ColorBar } from './color-bar';
 
 const SWATCH_SIZE = 28;
+/** On a narrower screen the dock has room only for a product's code. */
+const MIN_NAMED_CHIP_WINDOW_WIDTH = 385;
 const PANE_OPTIONS = [
   { value: 'upper', label: 'Upper pane' },
   { value: 'lower', label: 'Lower pane' },
@@ -37,8 +39,12 @@ export function ProductChip() {
 }
 
 function SelectedProductChip({ onPress }: { onPress: () => void }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_NAMED_CHIP_WINDOW_WIDTH;
   const label = useViewerState(({ view }) =>
-    view.secondProduct ? getPaneProducts(view).join(' + ') : getShortName(view.product, view),
+    view.secondProduct || isNarrow
+      ? getPaneProducts(view).join(' + ')
+      : getShortName(view.product, view),
   );
   const names = useViewerState(({ view }) =>
     getPaneProducts(view)

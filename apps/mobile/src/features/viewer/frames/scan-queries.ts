@@ -60,8 +60,10 @@ export function createMeltingLayerQuery(
   source: FrameSource,
   siteId: string,
   scan: Scan | undefined,
+  cutIndex: number,
 ) {
-  return createQuery(source, scan && getMeltingLayerPath({ ...scan, siteId }), meltingLayerSchema);
+  const path = scan && getMeltingLayerPath({ ...scan, siteId, cutIndex });
+  return createQuery(source, path, meltingLayerSchema);
 }
 
 export function createOfficialMarkersQuery(

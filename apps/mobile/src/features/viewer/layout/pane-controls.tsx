@@ -10,8 +10,6 @@ import { getSweepAddress } from '../frames/picture';
 import { PRODUCT_INFO } from '../products';
 import { useFrameState, useViewerState } from '../viewer-context';
 
-export const PANE_CHIP_WIDTH = 150;
-
 /** What each of two panes shows over its map: its product, and the reason if it is blank. */
 export function PaneControls({ paneIndex, product }: { paneIndex: number; product: Product }) {
   const { left } = useSafeAreaInsets();
@@ -25,7 +23,7 @@ export function PaneControls({ paneIndex, product }: { paneIndex: number; produc
   return (
     <View style={[styles.controls, { left }]}>
       {blankReason && <Banner message={`${PRODUCT_INFO[product].name} ${blankReason}.`} />}
-      <FloatingControl style={styles.chip}>
+      <FloatingControl>
         <PaneProductChip paneIndex={paneIndex} product={product} />
       </FloatingControl>
     </View>
@@ -42,5 +40,4 @@ const styles = StyleSheet.create({
     marginHorizontal: MARGIN.map,
     pointerEvents: 'box-none',
   },
-  chip: { maxWidth: PANE_CHIP_WIDTH },
 });
