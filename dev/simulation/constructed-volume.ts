@@ -21,6 +21,9 @@ const ENCODINGS = {
   PHI: { scale: 2.8361, offset: 2 },
   RHO: { scale: 300, offset: -60.5 },
 };
+/** Above this Nyquist velocity, steps of 0.5 m/s no longer fit in a byte. */
+const MAX_FINE_VELOCITY_MPS = 63;
+const COARSE_VELOCITY_ENCODING = { scale: 1, offset: 129 };
 
 type FieldName = keyof typeof ENCODINGS;
 /** A physical value at a point east and north of the radar. */
@@ -82,7 +85,8 @@ function sampleField(field: Field, azimuthDeg: number, gateCount: number): numbe
 }
 
 function encodeMoment(name: FieldName, values: number[], nyquistMps: number): RadialMoment {
-  const { scale, offset } = ENCODINGS[name];
+  const isCoarseVelocity = name === 'VEL' && nyquistMps > MAX_FINE_VELOCITY_MPS;
+  const { scale, offset } = isCoarseVelocity ? COARSE_VELOCITY_ENCODING : ENCODINGS[name];
   const codes = values.map((value) => {
     if (Number.isNaN(value)) return CODE_BELOW_THRESHOLD;
     if (value === RANGE_FOLDED) return CODE_RANGE_FOLDED;

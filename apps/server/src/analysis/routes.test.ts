@@ -108,8 +108,9 @@ describe('velocity', () => {
       const radialIndex = Math.round(2 * normalizeAzimuthDeg(azimuthDeg - azimuthsDeg[0])) % 720;
       return values[radialIndex * gateCount + Math.floor(Math.hypot(eastM, northM) / gateSpacingM)];
     };
+    // Not folded: the extremes are single gates, which no dealiasing can tell from their neighbours.
     const [scan] = await addScans([
-      { fields: { VEL: getVelocityMps }, tiltsDeg: [0.5], gateCount: 1000, nyquistMps: 32 },
+      { fields: { VEL: getVelocityMps }, tiltsDeg: [0.5], gateCount: 1000, nyquistMps: 100 },
     ]);
 
     const valuesMps = listValues(await fetchPatch(scan, 'VEL'));
