@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { sectionLineSchema } from './cross-section.ts';
 import { gridBoxSchema, gridProductSchema, planePointSchema } from './grid.ts';
+import { productSchema } from './product.ts';
 import { stormMotionSchema } from './storm-motion.ts';
 
 export const THRESHOLD_DBZ = { min: 10, max: 60, step: 5 };
@@ -25,6 +26,7 @@ export const gridViewSchema = z.object({
   box: gridBoxSchema,
   camera: orbitCameraSchema,
   sectionLine: sectionLineSchema.nullable(),
+  sectionProduct: productSchema,
   thresholdDbz: z.number().min(THRESHOLD_DBZ.min).max(THRESHOLD_DBZ.max),
   colorProduct: gridProductSchema,
   showsRotation: z.boolean(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { colorSetSchema } from './color-tables.ts';
 import { latLonSchema, type LatLon } from './geo.ts';
+import { gridViewSchema } from './grid-view.ts';
 import { productSchema, type Product } from './product.ts';
 import { siteIdSchema, type RadarSite } from './site.ts';
 import { stormMotionSchema } from './storm-motion.ts';
@@ -39,6 +40,9 @@ export const radarViewSchema = z.object({
   showsCouplets: z.boolean(),
   showsOfficialMarkers: z.boolean(),
   showsStormTracks: z.boolean(),
+  mode: z.enum(['2d', '3d']),
+  /** Null in 2D. In 3D, null frames the area of `camera`. */
+  gridView: gridViewSchema.nullable(),
 });
 export type RadarView = z.infer<typeof radarViewSchema>;
 
@@ -71,6 +75,8 @@ export function createRadarView(site: RadarSite, center: LatLon = site): RadarVi
     showsCouplets: false,
     showsOfficialMarkers: true,
     showsStormTracks: true,
+    mode: '2d',
+    gridView: null,
   };
 }
 

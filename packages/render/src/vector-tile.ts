@@ -34,7 +34,7 @@ export interface DecodedTile {
   byteCount: number;
 }
 
-function readLines(bytes: Uint8Array): Map<FeatureClass, Point[][]> {
+export function readTileLines(bytes: Uint8Array): Map<FeatureClass, Point[][]> {
   const { layers } = new VectorTile(new PbfReader(bytes));
   const linesByClass = new Map<FeatureClass, Point[][]>();
   for (const [layerName, classify] of Object.entries(CLASSIFIERS_BY_LAYER)) {
@@ -58,7 +58,7 @@ function readLines(bytes: Uint8Array): Map<FeatureClass, Point[][]> {
 /** Empty `bytes` are an empty tile. Throws on malformed input. Release with disposeTile. */
 export function decodeTile(skia: SkiaApi, bytes: Uint8Array): DecodedTile {
   const tile: DecodedTile = { paths: new Map(), byteCount: 0 };
-  for (const [featureClass, lines] of readLines(bytes)) {
+  for (const [featureClass, lines] of readTileLines(bytes)) {
     const path = createPath(skia, lines);
     tile.paths.set(featureClass, path);
     tile.byteCount += path.countPoints() * PATH_BYTES_PER_POINT;

@@ -9,15 +9,15 @@ import { StateView } from '../ui/state-view';
  * Loads a screen's module when the screen is first opened: a separate download on the web, and
  * deferred evaluation on phones. Unlike `React.lazy`, it can retry a failed download.
  */
-export function createLazyScreen<Name extends string>(
+export function createLazyScreen<Name extends string, Props extends object = object>(
   exportName: Name,
   importModule: () => Promise<Record<NoInfer<Name>, (props: never) => unknown>>,
-): ComponentType {
+): ComponentType<Props> {
   return function LazyScreen(props) {
     const navigation = useNavigation();
     const { data, isPending, refetch } = useQuery({
       queryKey: ['screen-module', exportName],
-      queryFn: async () => ({ Screen: (await importModule())[exportName] as ComponentType }),
+      queryFn: async () => ({ Screen: (await importModule())[exportName] as ComponentType<Props> }),
       staleTime: 'static',
       gcTime: Infinity,
       // Anything but a failed download is a defect, which the error boundary reports.

@@ -17,8 +17,7 @@ import { Text } from '../ui/text';
 import { FONT_FAMILY } from '../ui/tokens';
 import { createLazyScreen } from './lazy-screen';
 import type { TabParamList } from './routes';
-
-const TAB_BAR_HEIGHT = 54;
+import { TAB_BAR_HEIGHT } from './tab-bar-style';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

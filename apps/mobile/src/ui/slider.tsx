@@ -1,4 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
@@ -13,10 +14,21 @@ interface SliderProps {
   minimum: number;
   maximum: number;
   step: number;
+  /** Replaces the plain track. Its top 8 points lie behind the thumb. */
+  track?: ReactNode;
   onChange: (value: number) => void;
 }
 
-export function Slider({ label, valueText, value, minimum, maximum, step, onChange }: SliderProps) {
+export function Slider({
+  label,
+  valueText,
+  value,
+  minimum,
+  maximum,
+  step,
+  track,
+  onChange,
+}: SliderProps) {
   const { colors } = useTheme();
   return (
     <View>
@@ -28,6 +40,11 @@ export function Slider({ label, valueText, value, minimum, maximum, step, onChan
           {valueText}
         </Text>
       </View>
+      {track && (
+        <View aria-hidden style={styles.track}>
+          {track}
+        </View>
+      )}
       <NativeSlider
         aria-label={label}
         aria-valuemin={minimum}
@@ -38,8 +55,8 @@ export function Slider({ label, valueText, value, minimum, maximum, step, onChan
         minimumValue={minimum}
         maximumValue={maximum}
         step={step}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.line}
+        minimumTrackTintColor={track ? 'transparent' : colors.accent}
+        maximumTrackTintColor={track ? 'transparent' : colors.line}
         thumbTintColor={colors.text}
         style={styles.slider}
         onValueChange={onChange}
@@ -50,5 +67,6 @@ export function Slider({ label, valueText, value, minimum, maximum, step, onChan
 
 const styles = StyleSheet.create({
   labelLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  track: { position: 'absolute', right: 0, bottom: 0, left: 0, height: SIZE.touchTarget / 2 + 4 },
   slider: { height: SIZE.touchTarget },
 });

@@ -20,13 +20,14 @@ export function layOutLabels(
     Math.min(box.minX, box.minY, viewport.width - box.maxX, viewport.height - box.maxY) >= 0 &&
     !placedLabels.some((placed) => doBoxesIntersect(placed.box, box));
 
-  for (const { position, image, isOptional } of labels) {
+  for (const { position, image, clearanceM = 0, isOptional } of labels) {
     const point = projectScenePoint(position, planeToClip, viewport);
     if (!point) continue;
+    const x = point.x + clearanceM * point.pointsPerMeter;
     const box = {
-      minX: point.x + image.bounds.minX,
+      minX: x + image.bounds.minX,
       minY: point.y + image.bounds.minY,
-      maxX: point.x + image.bounds.maxX,
+      maxX: x + image.bounds.maxX,
       maxY: point.y + image.bounds.maxY,
     };
     if (!isOptional || hasRoom(box)) placedLabels.push({ image, box });

@@ -18,7 +18,11 @@ const QUAD_CORNERS = [[0, -1], [0, 1], [1, 1], [0, -1], [1, 1], [1, -1]] as cons
 const INFINITE_DEPTH = 1e9;
 
 /** Lines fade out between these distances from the centre, in model space. */
-const FADE_RADII = { sky: { start: 0.7, end: 1.4 }, transparent: { start: 0.95, end: 1 } };
+const FADE_RADII = {
+  sky: { start: 0.7, end: 1.4 },
+  transparent: { start: 0.95, end: 1 },
+  unfaded: { start: 100, end: 101 },
+};
 
 const SHADERS = {
   vertex: /* glsl */ `
@@ -93,10 +97,11 @@ export function drawLines(context: PassContext, lineSets: readonly LineSet[], fr
   const program = context.bindProgram(SHADERS);
   program.setMatrix('planeToClip', frame.planeToClip);
   program.setMatrix('planeToModel', frame.planeToModel);
-  program.setFloat('fadeStartRadius', FADE_RADII[frame.background].start);
-  program.setFloat('fadeEndRadius', FADE_RADII[frame.background].end);
 
-  for (const { paths, strokes, depthCenter } of lineSets) {
+  for (const { paths, strokes, depthCenter, isUnfaded } of lineSets) {
+    const fadeRadii = FADE_RADII[isUnfaded ? 'unfaded' : frame.background];
+    program.setFloat('fadeStartRadius', fadeRadii.start);
+    program.setFloat('fadeEndRadius', fadeRadii.end);
     const mesh = cache.getOrCreate(`lines/${getObjectId(paths)}`, () => createMesh(gl, paths));
     gl.bindVertexArray(mesh.vertexArray);
     program.setFloat('centerDepth', depthCenter ? getDepth(depthCenter, frame) : INFINITE_DEPTH);

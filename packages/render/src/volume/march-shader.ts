@@ -174,7 +174,7 @@ Surface shadeShell(vec3 position, vec3 outward, vec3 direction, vec3 color, vec2
   float alpha = mix(faceAndRimAlpha.x, faceAndRimAlpha.y, rim) * getEdgeFade(position);
   if (facing < 0.0) alpha *= isSolid ? 0.5 : 0.3;
   // Steps miss some of the rays that only graze a shell. Fading those rays smooths its outline.
-  alpha *= smoothstep(0.0, 0.14, abs(facing));
+  alpha *= smoothstep(-0.02, 0.1, abs(facing));
 
   float light = getLightTransmission(position);
   float brightness = 0.5 + 0.75 * max(dot(normal, lightDirection), 0.0) * light;

@@ -40,16 +40,22 @@ export function invertMatrix(matrix: ReadonlyMat4): mat4 {
   return inverse;
 }
 
+export interface ProjectedPoint extends Point {
+  /** The horizontal scale at that position. */
+  pointsPerMeter: number;
+}
+
 /** The position from the top left of `viewport`; null behind the camera. */
 export function projectScenePoint(
   { eastM, northM, heightM }: ScenePoint,
   planeToClip: ReadonlyMat4,
   viewport: Size,
-): Point | null {
+): ProjectedPoint | null {
   const clip = vec4.transformMat4([0, 0, 0, 0], [eastM, northM, heightM, 1], planeToClip);
   if (clip[3] <= 0) return null;
   return {
     x: ((1 + clip[0] / clip[3]) * viewport.width) / 2,
     y: ((1 - clip[1] / clip[3]) * viewport.height) / 2,
+    pointsPerMeter: ((Math.hypot(planeToClip[0], planeToClip[4]) / clip[3]) * viewport.width) / 2,
   };
 }

@@ -18,7 +18,7 @@ export interface VolumeScene {
   colorField?: ColoredGrid;
   /** Weaker echoes are hidden. */
   thresholdDbz: number;
-  /** Drawn under the storm, and faded out beyond the grid. */
+  /** Drawn under the storm. */
   groundLines: readonly LineSet[];
   /** Drawn over the storm. */
   lines: readonly LineSet[];
@@ -32,11 +32,15 @@ export interface LineSet {
   strokes: readonly { color: string; width: number }[];
   /** Parts that are farther from the camera than this point are dimmed. */
   depthCenter?: ScenePoint;
+  /** Other lines fade out beyond the edge of the grid. */
+  isUnfaded?: boolean;
 }
 
 export interface SceneLabel {
   position: ScenePoint;
   image: LabelImage;
+  /** Moves the label to the right on screen by this distance in the scene. */
+  clearanceM?: number;
   /** Drops the label when it would overlap an earlier one or the edge of the viewport. */
   isOptional?: boolean;
 }

@@ -43,7 +43,15 @@ export function createCrossSection(stack: TiltStack, line: SectionLine): CrossSe
       if (heightM >= bottomM && heightM <= topM) codes[level * COLUMN_COUNT + column] = code;
     });
   }
-  return { line, columnCount: COLUMN_COUNT, levelCount: LEVEL_COUNT, scale, offset, codes };
+  return {
+    product: stack.product,
+    line,
+    columnCount: COLUMN_COUNT,
+    levelCount: LEVEL_COUNT,
+    scale,
+    offset,
+    codes,
+  };
 }
 
 function readInterpolatedColumn(beams: TiltSampler[], encoding: GateEncoding): Uint8Array {

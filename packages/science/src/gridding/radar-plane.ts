@@ -4,7 +4,9 @@ import type { PlanePoint } from '@tornado/model/grid';
 import type { StormMotion } from '@tornado/model/storm-motion';
 import { MS_PER_SECOND, RADIANS_PER_DEGREE } from '@tornado/model/units';
 
-import { getBearingDeg, getDestination, getDistanceM, normalizeAzimuthDeg } from '../geodesy.ts';
+import { normalizeAzimuthDeg } from '../geodesy.ts';
+
+const EARTH_RADIUS_M = 6_371_000;
 
 export const RADAR_ORIGIN: PlanePoint = { eastM: 0, northM: 0 };
 
@@ -47,11 +49,16 @@ export function getPlaneBearingDeg(from: PlanePoint, to: PlanePoint): number {
   return normalizeAzimuthDeg(bearingRad / RADIANS_PER_DEGREE);
 }
 
+/** On a sphere. It allocates less than a bearing and a distance, as roads have many points. */
 export function projectToPlane(site: LatLon, position: LatLon): PlanePoint {
-  return movePoint(RADAR_ORIGIN, getBearingDeg(site, position), getDistanceM(site, position));
-}
-
-export function unprojectFromPlane(site: LatLon, point: PlanePoint): LatLon {
-  const bearingDeg = getPlaneBearingDeg(RADAR_ORIGIN, point);
-  return getDestination(site, bearingDeg, getPlaneDistanceM(RADAR_ORIGIN, point));
+  const siteLatRad = site.lat * RADIANS_PER_DEGREE;
+  const latRad = position.lat * RADIANS_PER_DEGREE;
+  const lonOffsetRad = (position.lon - site.lon) * RADIANS_PER_DEGREE;
+  const meridional = Math.cos(latRad) * Math.cos(lonOffsetRad);
+  const east = Math.cos(latRad) * Math.sin(lonOffsetRad);
+  const north = Math.cos(siteLatRad) * Math.sin(latRad) - Math.sin(siteLatRad) * meridional;
+  const up = Math.sin(siteLatRad) * Math.sin(latRad) + Math.cos(siteLatRad) * meridional;
+  const sinArc = Math.hypot(east, north);
+  const scaleM = sinArc === 0 ? 0 : (EARTH_RADIUS_M * Math.atan2(sinArc, up)) / sinArc;
+  return { eastM: east * scaleM, northM: north * scaleM };
 }

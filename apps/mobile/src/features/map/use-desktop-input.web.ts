@@ -1,13 +1,10 @@
 import type { MapCamera } from '@tornado/model/radar-view';
-import { clamp, panCamera, zoomCamera } from '@tornado/render/camera';
+import { panCamera, zoomCamera } from '@tornado/render/camera';
 import { useEffect, type RefObject } from 'react';
 
 import { settleCamera, stopCamera, type CameraController } from './camera-controller';
+import { getWheelZoomDelta } from './wheel-zoom';
 
-const PIXELS_PER_ZOOM_LEVEL = 240;
-/** Browsers report a trackpad pinch as small wheel deltas with the control key down. */
-const PINCH_PIXELS_PER_ZOOM_LEVEL = 70;
-const PIXELS_PER_LINE = 40;
 const SETTLE_DELAY_MS = 150;
 const KEY_PAN_DISTANCE = 64;
 const KEY_ZOOM_DELTA = 0.5;
@@ -37,13 +34,9 @@ export function useDesktopInput(viewRef: RefObject<unknown>, { state }: CameraCo
     };
     const handleWheel = (event: WheelEvent) => {
       event.preventDefault();
-      const pixels =
-        event.deltaY * (event.deltaMode === event.DOM_DELTA_PIXEL ? 1 : PIXELS_PER_LINE);
-      const zoomDelta =
-        -pixels / (event.ctrlKey ? PINCH_PIXELS_PER_ZOOM_LEVEL : PIXELS_PER_ZOOM_LEVEL);
       const { left, top, width, height } = element.getBoundingClientRect();
       const offset = { x: event.clientX - left - width / 2, y: event.clientY - top - height / 2 };
-      moveCamera(zoomCamera(state.current.get(), clamp(zoomDelta, -1, 1), offset));
+      moveCamera(zoomCamera(state.current.get(), getWheelZoomDelta(event), offset));
     };
     const handleKeyDown = (event: KeyboardEvent) => {
       const getMovedCamera = CAMERA_MOVES_BY_KEY[event.key];

@@ -14,7 +14,7 @@ export const STORED_LIVE_VIEW: StoredValue<RadarView | null> = {
   defaultValue: null,
 };
 
-/** Stores the viewer's view as it changes, except for its time and storm motion, which expire. */
+/** Stores the viewer's view as it changes, except for what expires: its time, motion and 3D. */
 export function useLiveViewPersistence(): void {
   const { keyValueStore } = useServices();
   const { viewerStore } = useViewerSession();
@@ -25,6 +25,8 @@ export function useLiveViewPersistence(): void {
         ...viewerStore.getState().view,
         frameTimeMs: 'live',
         stormMotion: null,
+        mode: '2d',
+        gridView: null,
       };
       if (shallow(view, keyValueStore.getValue(STORED_LIVE_VIEW))) return;
       // A failed write costs only the restored view, which is no reason to interrupt the radar.

@@ -16,6 +16,8 @@ interface ViewerContextValue extends ViewerSession {
   draggedMotion: SharedValue<StormMotion | null>;
   /** False while another screen or app is in front. Nothing loads then. */
   isVisible: boolean;
+  /** Set for the slots that the 3D view renders. */
+  is3d?: boolean;
 }
 
 export const ViewerContext = createContext<ViewerContextValue | undefined>(undefined);

@@ -9,7 +9,6 @@ import { useIsForeground } from '../../services/use-device-status';
 import type { FrameSource } from './frames/frame-source';
 import { ScanListStatusContext } from './status/scan-list-status';
 import { useFrameLoading } from './use-frame-loading';
-import { useLoopTimer } from './use-loop-timer';
 import { useViewerCamera } from './use-viewer-camera';
 import { ViewerContext } from './viewer-context';
 import { createViewerSession } from './viewer-session';
@@ -31,7 +30,6 @@ export function ViewerProvider({ source, initialView, children }: ViewerProvider
   const camera = useViewerCamera(session.viewerStore);
   const draggedMotion = useSharedValue<StormMotion | null>(null);
   const scanListStatus = useFrameLoading(session, isVisible);
-  useLoopTimer(session, isVisible);
 
   const value = useMemo(
     () => ({ ...session, camera, draggedMotion, isVisible }),

@@ -2,12 +2,15 @@ import { getPaneProducts } from '@tornado/model/radar-view';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createLazyScreen } from '../../navigation/lazy-screen';
 import { createThemedStyles } from '../../ui/theme';
 import { CoupletChart } from '../life-chart/couplet-chart';
 import { MapArea } from '../map/floating-controls';
 import { MarkerSheet } from '../rotation/marker-sheet';
 import { CoupletsChip, OfficialMarkerOptions } from '../rotation/rotation-controls';
 import { RotationSummary } from '../rotation/rotation-summary';
+import type { Storm3dViewProps } from '../storm-3d/storm-3d-view';
+import { useStorm3dMode } from '../storm-3d/use-storm-3d-mode';
 import { StormMotionBar } from '../storm-motion/storm-motion-bar';
 import { ToolButtons, ToolReadout } from '../tools/tool-controls';
 import { DisplayOptions } from './controls/display-options';
@@ -23,7 +26,8 @@ import type { MapLayer } from './map-layer';
 import { RadarPanes } from './radar-panes';
 import { LoadingIndicator } from './status/loading-indicator';
 import { ViewerNotice } from './status/viewer-notice';
-import { useViewerState } from './viewer-context';
+import { useLoopTimer } from './use-loop-timer';
+import { useViewerSession, useViewerState } from './viewer-context';
 import { hasTwoPanes } from './viewer-store';
 
 /** What one screen adds to the viewer. A feature that every screen gets is added in `Viewer`. */
@@ -52,8 +56,23 @@ interface ViewerProps {
   hasTallDock?: boolean;
 }
 
-/** The radar map with its controls. It must be inside a `ViewerProvider`. */
-export function Viewer({
+const Storm3dView = createLazyScreen<'Storm3dView', Storm3dViewProps>(
+  'Storm3dView',
+  () => import('../storm-3d/storm-3d-view'),
+);
+const NO_LAYERS: MapLayer[] = [];
+
+/** The radar in 2D or 3D, with its controls. It must be inside a `ViewerProvider`. */
+export function Viewer(props: ViewerProps) {
+  const { title, banner, notices, layers = NO_LAYERS, actions = [] } = props;
+  const { playback = <PlaybackBar /> } = props;
+  const storm3d = useStorm3dMode();
+  if (storm3d.is3d)
+    return <Storm3dView {...{ title, banner, notices, layers, actions, playback }} />;
+  return <MapViewer {...props} actions={[storm3d.action, ...actions]} playback={playback} />;
+}
+
+function MapViewer({
   title,
   banner,
   notices,
@@ -63,7 +82,7 @@ export function Viewer({
   actions = [],
   readouts,
   chips,
-  playback = <PlaybackBar />,
+  playback,
   hasTallDock = false,
 }: ViewerProps) {
   const styles = useStyles();
@@ -72,6 +91,8 @@ export function Viewer({
   const chartedCouplet = useViewerState((state) => state.chartedCouplet);
   const isSplit = useViewerState(hasTwoPanes);
   const isStormRelative = useViewerState(({ view }) => getPaneProducts(view).includes('SRV'));
+  const session = useViewerSession();
+  useLoopTimer(session, session.isVisible);
 
   return (
     <View style={[styles.screen, hasSidePanel && styles.row]}>

@@ -20,6 +20,10 @@ const LABEL_PROPS = { variant: 'caption', color: 'muted', maxFontSizeMultiplier:
 /** Defaults to the last pane, which borders the dock. */
 export function Legend({ paneIndex = -1 }: { paneIndex?: number }) {
   const product = useViewerState(({ view }) => getPaneProducts(view).at(paneIndex) ?? view.product);
+  return <ProductLegend product={product} />;
+}
+
+export function ProductLegend({ product }: { product: Product }) {
   return product === 'HCA' ? <ClassLegend /> : <ScaleLegend product={product} />;
 }
 

@@ -107,7 +107,15 @@ export class FrameLoader {
     const visibleWindow = getVisibleWindow(site, view.tiltDeg, view.camera, viewport);
     const productCount = listRequiredProducts(view, 'overview').length;
 
-    const input = { frames, selectedIndex, visibleWindow, productCount, isPlaying, isScrubbing };
+    const input = {
+      frames,
+      selectedIndex,
+      visibleWindow,
+      productCount,
+      isPlaying,
+      isScrubbing,
+      isCovered: view.gridView !== null,
+    };
     this.queue.setStages(this.isStarted ? this.listDownloadStages(view, planLoading(input)) : []);
 
     const previous = this.frameStore.getState();

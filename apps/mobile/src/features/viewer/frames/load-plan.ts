@@ -21,6 +21,8 @@ interface LoadPlanInput {
   productCount: number;
   isPlaying: boolean;
   isScrubbing: boolean;
+  /** The 3D view covers the map, which then needs no full sweeps. */
+  isCovered: boolean;
 }
 
 /** The smallest region that fills the view. */
@@ -38,7 +40,7 @@ export function* planLoading(input: LoadPlanInput): Generator<Resource[]> {
 
   // While the loop plays, the selected frame is only the head of the loop's own stages.
   if (!isPlaying) yield listResources([selectedFrame], firstRegion);
-  if (!isPlaying && !isScrubbing) {
+  if (!isPlaying && !isScrubbing && !input.isCovered) {
     if (visibleWindow) yield listResources([selectedFrame], visibleWindow);
     yield listResources([selectedFrame], 'overview');
     yield listResources([selectedFrame], 'full');

@@ -1,0 +1,135 @@
+import type { SectionLine } from '@tornado/model/cross-section';
+import { GRID_HEIGHT_M } from '@tornado/model/grid';
+import { productSchema, type Product } from '@tornado/model/product';
+import { getPlaneDistanceM } from '@tornado/science/gridding/radar-plane';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../ui/icon';
+import { Text } from '../../../ui/text';
+import { createThemedStyles } from '../../../ui/theme';
+import { RADIUS, SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { ProductLegend } from '../../viewer/controls/legend';
+import { getUnavailableReason, PRODUCT_INFO } from '../../viewer/products';
+import { useViewerFormat, useViewerSession } from '../../viewer/viewer-context';
+import { useCrossSection } from '../loading/use-cross-section';
+import type { VolumePicture } from '../loading/volume-picture';
+import { getHeightTicks } from '../scene/height-ticks';
+import { updateGridView } from '../storm-3d-context';
+import { CrossSectionImage } from './cross-section-image';
+import { ProductSheet } from './product-sheet';
+
+const PLOT_HEIGHT = 84;
+const AXIS_WIDTH = 44;
+const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
+const PRODUCT_OPTIONS = productSchema.options.map((product) => ({
+  product,
+  description: PRODUCT_INFO[product].description,
+}));
+
+interface CrossSectionPanelProps {
+  picture: VolumePicture;
+  product: Product;
+  line: SectionLine;
+}
+
+/** The slice from A to B. A tap chooses its product, or retries after a failure. */
+export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelProps) {
+  const styles = useStyles();
+  const format = useViewerFormat();
+  const { viewerStore } = useViewerSession();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { data, isError, refetch } = useCrossSection(picture, product, line);
+  const section = data?.product === product ? data : undefined;
+  const unavailableReason = getUnavailableReason(product, picture.scan);
+  const canRetry = isError && !unavailableReason;
+  const status = unavailableReason ?? (canRetry ? 'Didn’t load. Tap to try again.' : 'Loading…');
+  const length = format.formatDistance(getPlaneDistanceM(line.start, line.end));
+  const ticks = getHeightTicks(format.unitSystem).filter((_, index) => index % 2 === 0);
+
+  return (
+    <>
+      <Touchable
+        testID="cross-section"
+        aria-label={`Cross-section of ${PRODUCT_INFO[product].name}, ${length}. ${section ? 'Change product' : status}`}
+        style={styles.panel}
+        onPress={() => (canRetry ? void refetch() : setIsSheetOpen(true))}
+      >
+        <View style={styles.plot}>
+          {section ? (
+            <CrossSectionImage section={section} />
+          ) : (
+            <Text variant="detail" color="muted" style={styles.status}>
+              {status}
+            </Text>
+          )}
+          {ticks.map(({ heightM, label }) => (
+            <Text
+              key={label}
+              {...LABEL_PROPS}
+              color="muted"
+              style={[styles.tick, { bottom: (PLOT_HEIGHT * heightM) / GRID_HEIGHT_M }]}
+            >
+              {label}
+            </Text>
+          ))}
+        </View>
+        <View style={styles.footer}>
+          <Text {...LABEL_PROPS}>A</Text>
+          <View style={styles.product}>
+            <Text {...LABEL_PROPS} color="accent">
+              {PRODUCT_INFO[product].shortName}
+            </Text>
+            <Icon icon={ChevronDown} color="accent" size={12} />
+          </View>
+          <Text {...LABEL_PROPS} color="muted" numberOfLines={1} style={styles.note}>
+            {length} · hatched: not scanned
+          </Text>
+          <Text {...LABEL_PROPS}>B</Text>
+        </View>
+        {product !== 'REF' && <ProductLegend product={product} />}
+      </Touchable>
+      <ProductSheet
+        title="Cross-section"
+        isOpen={isSheetOpen}
+        options={PRODUCT_OPTIONS}
+        selectedProduct={product}
+        onSelect={(sectionProduct) => updateGridView(viewerStore, { sectionProduct })}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { borderRadius: RADIUS.field, overflow: 'hidden', backgroundColor: colors.page },
+  plot: {
+    height: PLOT_HEIGHT,
+    justifyContent: 'center',
+    marginLeft: AXIS_WIDTH,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+    pointerEvents: 'none',
+  },
+  status: { textAlign: 'center' },
+  tick: {
+    position: 'absolute',
+    left: -AXIS_WIDTH,
+    width: AXIS_WIDTH - SPACING.xs,
+    marginBottom: -7,
+    textAlign: 'right',
+  },
+  footer: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingVertical: 3,
+    paddingLeft: AXIS_WIDTH,
+    paddingRight: SPACING.sm,
+  },
+  product: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  note: { flexShrink: 1 },
+}));

@@ -1,0 +1,50 @@
+import type { Product } from '@tornado/model/product';
+import { View } from 'react-native';
+
+import { OptionRow } from '../../../ui/list-row';
+import { Sheet } from '../../../ui/sheet';
+import { getSelectedScan } from '../../viewer/frames/frame-state';
+import { getUnavailableReason, PRODUCT_INFO } from '../../viewer/products';
+import { useFrameState } from '../../viewer/viewer-context';
+
+interface ProductSheetProps<Option extends Product> {
+  title: string;
+  isOpen: boolean;
+  options: { product: Option; description: string }[];
+  selectedProduct: Option;
+  onSelect: (product: Option) => void;
+  onClose: () => void;
+}
+
+/** A choice among products. Those that the selected scan lacks are disabled, with the reason. */
+export function ProductSheet<Option extends Product>({
+  options,
+  selectedProduct,
+  onSelect,
+  ...sheetProps
+}: ProductSheetProps<Option>) {
+  const scan = useFrameState(getSelectedScan);
+  return (
+    <Sheet {...sheetProps}>
+      <View role="radiogroup" aria-label={sheetProps.title}>
+        {options.map(({ product, description }, index) => {
+          const unavailableReason = getUnavailableReason(product, scan);
+          return (
+            <OptionRow
+              key={product}
+              title={PRODUCT_INFO[product].name}
+              subtitle={unavailableReason ?? description}
+              isSelected={product === selectedProduct}
+              disabled={unavailableReason !== null}
+              hasDivider={index > 0}
+              onPress={() => {
+                onSelect(product);
+                sheetProps.onClose();
+              }}
+            />
+          );
+        })}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { RING_COLORS, type ColumnRing } from '@tornado/render/volume/rotation-column';
+import { View } from 'react-native';
+
+import { Text } from '../../../ui/text';
+import { createThemedStyles } from '../../../ui/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { useViewerFormat, useViewerState } from '../../viewer/viewer-context';
+import { formatBeamHeight } from '../scene/annotations';
+import type { StormScene } from '../scene/storm-scene';
+import { useVolumePicture } from '../storm-3d-context';
+import { OVERLAY_TEXT_PROPS } from './overlay-text';
+
+const EMPTY_MESSAGES = {
+  loading: 'Looking for rotation…',
+  loaded: 'No rotation detected here',
+  failed: 'Rotation didn’t load',
+  unavailable: 'No velocity data in this scan',
+};
+const RING_LEGEND = [
+  { label: 'TVS level', color: RING_COLORS.tvs },
+  { label: 'Meso level', color: RING_COLORS.meso },
+];
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE.control };
+
+interface RingReadoutProps {
+  scene: StormScene;
+  onSelectRing: (ring: ColumnRing | undefined) => void;
+}
+
+/** The selected ring, or else the main column's strongest. A tap selects the next ring up. */
+export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: RingReadoutProps) {
+  const styles = useStyles();
+  const format = useViewerFormat();
+  const rotationStatus = useVolumePicture()?.rotationStatus ?? 'loading';
+  const showsRotation = useViewerState((state) => state.view.gridView?.showsRotation);
+  const column = columns.find((rings) => !selectedRing || rings.includes(selectedRing));
+  if (!showsRotation) return null;
+  if (!column) return <Text {...OVERLAY_TEXT_PROPS}>{EMPTY_MESSAGES[rotationStatus]}</Text>;
+
+  const ring =
+    selectedRing ??
+    column.reduce((strongest, other) =>
+      other.deltaVMps > strongest.deltaVMps ? other : strongest,
+    );
+  const ringIndex = column.indexOf(ring);
+  const deltaV = format.formatVelocity(ring.deltaVMps);
+  const height = formatBeamHeight(ring.center.heightM, format);
+  return (
+    <Touchable
+      aria-label={`Ring ${ringIndex + 1} of ${column.length}: ΔV ${deltaV} at ${height}. Next ring`}
+      style={styles.readout}
+      onPress={() => onSelectRing(selectedRing ? column[(ringIndex + 1) % column.length] : ring)}
+    >
+      <Text variant="title" isTabular {...TEXT_PROPS}>
+        {deltaV}
+        <Text variant="detail" color="muted" {...TEXT_PROPS} style={styles.height}>
+          {`  ΔV at ${height}`}
+        </Text>
+      </Text>
+      <View style={styles.legend}>
+        {RING_LEGEND.map(({ label, color }) => (
+          <View key={label} style={styles.legendItem}>
+            <View style={[styles.ring, { borderColor: color }]} />
+            <Text variant="caption" color="muted" {...TEXT_PROPS}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  readout: {
+    flexShrink: 1,
+    gap: 2,
+    padding: SPACING.xxs,
+    borderRadius: SPACING.sm,
+    backgroundColor: `${colors.surface}B3`,
+  },
+  height: { letterSpacing: 0 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  ring: { width: 16, height: 8, borderWidth: 1.25, borderRadius: RADIUS.pill },
+}));

@@ -1,0 +1,50 @@
+import type { SectionLine } from '@tornado/model/cross-section';
+import type { LabelImages } from '@tornado/render/volume/label-images';
+import { RING_COLORS, type ColumnRing } from '@tornado/render/volume/rotation-column';
+import type { LineSet, SceneLabel } from '@tornado/render/volume/volume-scene';
+import { interpolatePoint } from '@tornado/science/gridding/radar-plane';
+
+import type { Format } from '../../settings/use-format';
+
+const DASH_COUNT = 24;
+const DASH_FRACTION = 0.55;
+const SECTION_STROKES = [
+  { color: '#0A0F1680', width: 3 },
+  { color: '#F2F6FA', width: 1.5 },
+];
+
+/** A beam is hundreds of metres thick, so its height is rounded to 100 ft or 100 m. */
+export function formatBeamHeight(heightM: number, format: Format): string {
+  const stepM = 100 * format.getUnit('height').size;
+  return format.formatHeight(Math.round(heightM / stepM) * stepM);
+}
+
+export function buildRingLabel(ring: ColumnRing, images: LabelImages, format: Format): SceneLabel {
+  const height = formatBeamHeight(ring.center.heightM, format);
+  const text = `${format.formatVelocity(ring.deltaVMps)} · ${height}`;
+  return {
+    position: ring.center,
+    clearanceM: ring.radiusM,
+    image: images.getTextImage(text, RING_COLORS[ring.kind]),
+  };
+}
+
+export function buildSectionDashes({ start, end }: SectionLine): LineSet {
+  const paths = Array.from({ length: DASH_COUNT }, (_, index) =>
+    [index, index + DASH_FRACTION].map((position) => ({
+      ...interpolatePoint(start, end, position / DASH_COUNT),
+      heightM: 0,
+    })),
+  );
+  return { paths, strokes: SECTION_STROKES, isUnfaded: true };
+}
+
+export function buildSectionHandles(
+  { start, end }: SectionLine,
+  images: LabelImages,
+): SceneLabel[] {
+  return [
+    { position: { ...start, heightM: 0 }, image: images.getHandleImage('A') },
+    { position: { ...end, heightM: 0 }, image: images.getHandleImage('B') },
+  ];
+}
