@@ -81,3 +81,13 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(devModules).toHaveProperty('new-module');
   });
 });
+
+test.each([
+  ['apple', 'ArTrackingModule'],
+  ['android', 'com.tornadoradar.artracking.ArTrackingModule'],
+])('both entries register the AR module class on %s', async (platform, className) => {
+  for (const { modules } of await runAutolinking(ROOT_DIRECTORY, 'resolve', platform)) {
+    const arModule = modules.find(({ packageName }) => packageName === 'ar-tracking');
+    expect(JSON.stringify(arModule)).toContain(`"${className}"`);
+  }
+});

@@ -16,10 +16,12 @@ const ANDROID_PERMISSIONS = {
   'android.permission.ACCESS_FINE_LOCATION': 'the position on the map',
   'android.permission.VIBRATE': 'haptic feedback',
   'android.permission.POST_NOTIFICATIONS': 'warning notifications',
+  'android.permission.CAMERA': 'the AR view',
   'com.android.vending.BILLING': 'subscriptions',
 };
 const IOS_USAGE_DESCRIPTIONS = {
   NSLocationWhenInUseUsageDescription: 'the nearest radar and the position on the map',
+  NSCameraUsageDescription: 'the AR view',
   NSLocalNetworkUsageDescription: 'expo-dev-client, whose build phase removes it from releases',
 };
 
@@ -56,6 +58,11 @@ async function readPermissions(manifestPath: string) {
     isBlocked: attributes['tools:node'] === 'remove',
   }));
 }
+
+const readAppManifest = () =>
+  AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(projectDirectory, 'android/app', MANIFEST_PATH),
+  );
 
 const readAppPermissions = () =>
   readPermissions(path.join(projectDirectory, 'android/app', MANIFEST_PATH));
@@ -102,6 +109,23 @@ test('Android blocks the advertising id, whichever library asks for it', async (
     isBlocked: true,
   });
 });
+
+test('Android declares ARCore as optional', async () => {
+  const manifest = await readAppManifest();
+  expect(
+    AndroidConfig.Manifest.getMainApplicationMetaDataValue(manifest, 'com.google.ar.core'),
+  ).toBe('optional');
+});
+
+test.each(['android.hardware.camera', 'android.hardware.camera.autofocus'])(
+  'Android declares %s as optional',
+  async (name) => {
+    const { manifest } = await readAppManifest();
+    expect(manifest['uses-feature']).toContainEqual({
+      $: { 'android:name': name, 'android:required': 'false' },
+    });
+  },
+);
 
 test('iOS asks for exactly the permissions that the app uses', async () => {
   const keys = Object.keys(await readPlist('Info.plist')).filter((key) =>

@@ -31,6 +31,10 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
         text: 'Your notes, colors and custom products stay yours. When you share something, you allow us to store it and show it to anyone who has its link, until you delete it. Do not share anything unlawful, or that you have no right to share.',
       },
       {
+        heading: 'AR on Android',
+        text: 'The Android app includes ARCore, provided by Google. Using AR is subject to the current Google Terms of Service (policies.google.com/terms) and Google Privacy Policy (policies.google.com/privacy).',
+      },
+      {
         heading: 'Fair use',
         text: 'Do not resell access, get around a plan’s limits, or overload the service. We may limit requests that put it at risk for others.',
       },
@@ -58,6 +62,10 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
       {
         heading: 'Location',
         text: 'Your position is used on your device to pick the nearest radar and show you on the map. A place reaches our server only when you ask for something about it, such as a sounding or warning notifications. Places you choose for notifications are kept under a random install ID, and are delivered through Expo and Apple or Google. The map’s tile provider sees your network address and which tiles you load.',
+      },
+      {
+        heading: 'Camera',
+        text: 'The AR view uses the camera on your device. We do not record or receive its pictures. On Android, AR runs on Google Play Services for AR (ARCore), which sends Google usage data and an account or device identifier under the Google Privacy Policy.',
       },
       {
         heading: 'Your library and shares',

@@ -2,6 +2,7 @@ import type { Feature } from '@tornado/model/tiers';
 import { randomUUID } from 'expo-crypto';
 
 import { createApiClient } from './api-client';
+import { createArService } from './ar';
 import { createServerClock } from './clock';
 import { createStorage } from './database';
 import { createDiagnostics } from './diagnostics';
@@ -49,6 +50,7 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
     store: createPlatformStore(),
     tierRefusals,
     haptics,
+    ar: createArService(),
     notifications: createNotificationService(),
   };
 }

@@ -2,6 +2,7 @@ import type { Feature } from '@tornado/model/tiers';
 import { createContext, use } from 'react';
 
 import type { ApiClient } from './api-client';
+import type { ArService } from './ar-service';
 import type { ServerClock } from './clock';
 import type { Storage } from './database';
 import type { Diagnostics } from './diagnostics';
@@ -39,6 +40,8 @@ export interface Services {
   haptics?: Haptics;
   /** Absent in browsers. */
   notifications?: NotificationService;
+  /** Absent in browsers without WebXR. */
+  ar?: ArService;
   /** Present when the weather is not real. It is shown on every screen and belongs in exports. */
   dataLabel?: string;
 }

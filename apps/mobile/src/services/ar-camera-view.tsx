@@ -1,0 +1,83 @@
+import { requireNativeView } from 'expo';
+import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  PixelRatio,
+  StyleSheet,
+  useWindowDimensions,
+  type NativeSyntheticEvent,
+  type ViewProps,
+} from 'react-native';
+
+import type { ArCameraViewProps, ArFrame, WorldPosition } from './ar-service';
+import { createEmitter, type Emitter } from './emitter';
+
+interface TrackingViewProps extends ViewProps {
+  anchorPosition: WorldPosition | null;
+  onTrackingFrame: (event: NativeSyntheticEvent<ArFrame>) => void;
+  onSessionError: (event: NativeSyntheticEvent<{ message: string }>) => void;
+}
+
+const TrackingView = requireNativeView<TrackingViewProps>('ArTracking');
+
+/** The native camera view under a transparent GL view. */
+export function ArCameraView({ anchorPosition, onFrame, onError }: ArCameraViewProps) {
+  const { width, height } = useWindowDimensions();
+  const [frames] = useState(createEmitter<ArFrame>);
+  useKeepAwake();
+
+  return (
+    <>
+      <TrackingView
+        testID="ar-tracking-view"
+        style={StyleSheet.absoluteFill}
+        anchorPosition={anchorPosition}
+        onTrackingFrame={({ nativeEvent }) => frames.emitEvent(nativeEvent)}
+        onSessionError={({ nativeEvent }) => onError(new Error(nativeEvent.message))}
+      />
+      {/* expo-gl cannot resize a drawing buffer, so a rotation replaces it. */}
+      <GlOverlay key={`${width}x${height}`} frames={frames} onFrame={onFrame} onError={onError} />
+    </>
+  );
+}
+
+interface GlOverlayProps extends Pick<ArCameraViewProps, 'onFrame' | 'onError'> {
+  frames: Emitter<ArFrame>;
+}
+
+function GlOverlay({ frames, onFrame, onError }: GlOverlayProps) {
+  const [gl, setGl] = useState<ExpoWebGLRenderingContext>();
+
+  const drawFrame = useEffectEvent((frame: ArFrame) => {
+    if (!gl) return;
+    const viewport = { x: 0, y: 0, width: gl.drawingBufferWidth, height: gl.drawingBufferHeight };
+    try {
+      // Waits for the GL thread, so that frames cannot queue up behind a slow GPU.
+      gl.flushEXP();
+      onFrame(frame, { gl, framebuffer: null, viewport, pixelRatio: PixelRatio.get() });
+      gl.endFrameEXP();
+    } catch (error) {
+      onError(error);
+    }
+  });
+
+  // Of the frames that arrive within one display refresh, only the latest is drawn.
+  useEffect(() => {
+    let latestFrame: ArFrame;
+    let requestId: number | undefined;
+    const unsubscribe = frames.subscribe((frame) => {
+      latestFrame = frame;
+      requestId ??= requestAnimationFrame(() => {
+        requestId = undefined;
+        drawFrame(latestFrame);
+      });
+    });
+    return () => {
+      unsubscribe();
+      if (requestId !== undefined) cancelAnimationFrame(requestId);
+    };
+  }, [frames]);
+
+  return <GLView msaaSamples={0} style={StyleSheet.absoluteFill} onContextCreate={setGl} />;
+}
