@@ -57,6 +57,8 @@ interface Radial {
 export interface RadialMoment extends GateEncoding {
   name: MomentName;
   codes: Uint8Array | Uint16Array;
+  firstGateM?: number;
+  gateSpacingM?: number;
 }
 
 export function writeVolumeHeader(siteId: string, startTimeMs: number): Buffer {
@@ -186,12 +188,19 @@ function writeRadialBlock({ cut }: Radial): Buffer {
   return block;
 }
 
-function writeMomentBlock({ name, codes, scale, offset }: RadialMoment): Buffer {
+function writeMomentBlock({
+  name,
+  codes,
+  scale,
+  offset,
+  firstGateM = FIRST_GATE_M,
+  gateSpacingM = GATE_SPACING_M,
+}: RadialMoment): Buffer {
   const block = allocateZeroed(28 + codes.byteLength);
   block.write(`D${name.padEnd(3)}`);
   block.writeUInt16BE(codes.length, 8);
-  block.writeInt16BE(FIRST_GATE_M, 10);
-  block.writeUInt16BE(GATE_SPACING_M, 12);
+  block.writeInt16BE(firstGateM, 10);
+  block.writeUInt16BE(gateSpacingM, 12);
   block.writeUInt8(8 * codes.BYTES_PER_ELEMENT, 19);
   block.writeFloatBE(scale, 20);
   block.writeFloatBE(offset, 24);

@@ -44,6 +44,10 @@ describe.skipIf(!hasRecordings)('the Moore 2013 volume in the Level II bucket', 
     expect(tiltsDeg).toEqual([0.5, 0.9, 1.3, 1.8, 2.4, 3.1]);
   });
 
+  it('keeps reflectivity on its 1 km gates', () => {
+    expect(decoded.volume.sweeps[0].moments.REF.gateSpacingM).toBe(1000);
+  });
+
   it.each([
     ['REF', 'N0Q', 0],
     ['ZDR', 'N0X', 0],

@@ -7,7 +7,7 @@ import { MOMENT_NAMES, type Moment, type Sweep } from '@tornado/model/volume';
 
 import { writeRadialMessage, writeVolumeHeader } from '../simulation/archive2-writer.ts';
 import type { PlanSummary } from '../simulation/archive2-writer.ts';
-import { FIRST_GATE_M, GATE_SPACING_M } from '../simulation/scan-plan.ts';
+import { FIRST_GATE_M } from '../simulation/scan-plan.ts';
 import { formatLevel2Key } from './level2-key.ts';
 import { assembleMooreVolume } from './moore-volume.ts';
 
@@ -15,20 +15,17 @@ const SITE = findSite('KTLX')!;
 const START_TIME_MS = Date.parse('2013-05-20T20:16:43Z');
 const PRODUCT_RANGE_M = 300_000;
 
-/** One radial on Level II's gates, which start farther out. A 1 km gate is repeated four times. */
-function resampleCodes(moment: Moment, radialIndex: number): Uint8Array | Uint16Array {
+/** One radial, without the gates before Level II's first. */
+function getRadialGates(moment: Moment, radialIndex: number) {
   const { codes, gateCount, firstGateM, gateSpacingM } = moment;
-  const maxRangeM = firstGateM + (gateCount - 0.5) * gateSpacingM;
+  const firstGate = Math.ceil((FIRST_GATE_M - firstGateM) / gateSpacingM);
+  const start = radialIndex * gateCount + firstGate;
   // Message 31 blocks hold an even number of bytes.
-  const length = 2 * Math.floor(Math.ceil((maxRangeM - FIRST_GATE_M) / GATE_SPACING_M) / 2);
-  const resampled = codes instanceof Uint16Array ? new Uint16Array(length) : new Uint8Array(length);
-  for (let gate = 0; gate < length; gate++) {
-    const sourceGate = Math.round(
-      (FIRST_GATE_M + gate * GATE_SPACING_M - firstGateM) / gateSpacingM,
-    );
-    resampled[gate] = codes[radialIndex * gateCount + sourceGate]!;
-  }
-  return resampled;
+  const length = 2 * Math.floor((gateCount - firstGate) / 2);
+  return {
+    firstGateM: firstGateM + firstGate * gateSpacingM,
+    codes: codes.subarray(start, start + length),
+  };
 }
 
 function writeSweep(sweep: Sweep, plan: PlanSummary): Buffer[] {
@@ -47,7 +44,7 @@ function writeSweep(sweep: Sweep, plan: PlanSummary): Buffer[] {
       startTimeMs + Math.round(((endTimeMs - startTimeMs) * radialIndex) / radialCount);
     const moments = MOMENT_NAMES.flatMap((name) => {
       const moment = sweep.moments[name];
-      return moment ? { ...moment, name, codes: resampleCodes(moment, radialIndex) } : [];
+      return moment ? { ...moment, name, ...getRadialGates(moment, radialIndex) } : [];
     });
     return writeRadialMessage(SITE, timeMs, { cut, radialIndex, azimuthDeg }, moments, plan);
   });
