@@ -80,3 +80,16 @@ test('a failing disk only causes misses', async () => {
 
   expect(await cache.getBlob('a')).toBeUndefined();
 });
+
+test('a read does not wait for a backlog of writes in another namespace', async () => {
+  const services = createServices();
+  const busyCache = createBlobCache(services, 'busy', MAX_BYTES);
+  let writeCount = 0;
+  for (let index = 0; index < 20; index++) {
+    void busyCache.putBlob(String(index), new Uint8Array(1)).then(() => writeCount++);
+  }
+
+  await createBlobCache(services, 'idle', MAX_BYTES).getBlob('key');
+
+  expect(writeCount).toBeLessThan(3);
+});

@@ -50,7 +50,8 @@ export function createBlobCache(
   namespace: string,
   maxBytes: number,
 ): BlobCache {
-  const database = storage.getDatabase(BLOB_CACHE_SCHEMA);
+  // A queue for each namespace, so that a read does not wait for another namespace's backlog.
+  const database = storage.getDatabase(BLOB_CACHE_SCHEMA, `blob-cache/${namespace}`);
 
   async function readBlob(key: string): Promise<CachedBlob | undefined> {
     const [row] = await database.getRows<{

@@ -28,8 +28,11 @@ export interface FeatureSchema {
 }
 
 export interface Storage {
-  /** Returns the app's database. It opens, and applies `schema`'s migrations, on first use. */
-  getDatabase(schema: FeatureSchema): Database;
+  /**
+   * Returns the app's database. It opens, and applies `schema`'s migrations, on first use.
+   * `queueName` defaults to the feature's name.
+   */
+  getDatabase(schema: FeatureSchema, queueName?: string): Database;
 }
 
 async function runInTransaction<Result>(
@@ -80,13 +83,13 @@ function createSerialQueue() {
 }
 
 /**
- * Shares one connection among all features. A feature's operations run in call order, and features
+ * Shares one connection among all features. A queue's operations run in call order, and queues
  * are served round-robin, so saving the user's data never waits for a backlog of cache writes.
  */
 export function createStorage(openConnection: () => Promise<SqlConnection>): Storage {
   const migratedFeatures = new Set<string>();
   const enqueueForConnection = createSerialQueue();
-  const queuesByFeature: Record<string, ReturnType<typeof createSerialQueue>> = {};
+  const queuesByName: Record<string, ReturnType<typeof createSerialQueue>> = {};
   let sharedConnection: SqlConnection | undefined;
 
   async function prepareConnection(schema: FeatureSchema): Promise<SqlConnection> {
@@ -100,22 +103,27 @@ export function createStorage(openConnection: () => Promise<SqlConnection>): Sto
 
   function enqueueOperation<Result>(
     schema: FeatureSchema,
+    queueName: string,
     operation: (connection: SqlConnection) => Promise<Result>,
   ): Promise<Result> {
-    const enqueueForFeature = (queuesByFeature[schema.feature] ??= createSerialQueue());
-    return enqueueForFeature(() =>
+    const enqueueInOrder = (queuesByName[queueName] ??= createSerialQueue());
+    return enqueueInOrder(() =>
       enqueueForConnection(async () => operation(await prepareConnection(schema))),
     );
   }
 
   return {
-    getDatabase: (schema) => ({
+    getDatabase: (schema, queueName = schema.feature) => ({
       runStatement: (sql, parameters) =>
-        enqueueOperation(schema, (connection) => connection.runStatement(sql, parameters)),
+        enqueueOperation(schema, queueName, (connection) =>
+          connection.runStatement(sql, parameters),
+        ),
       getRows: (sql, parameters) =>
-        enqueueOperation(schema, (connection) => connection.getRows(sql, parameters)),
+        enqueueOperation(schema, queueName, (connection) => connection.getRows(sql, parameters)),
       runTransaction: (operation) =>
-        enqueueOperation(schema, (connection) => runInTransaction(connection, operation)),
+        enqueueOperation(schema, queueName, (connection) =>
+          runInTransaction(connection, operation),
+        ),
     }),
   };
 }
