@@ -6,13 +6,12 @@ import { PNG } from 'pngjs';
 
 import { expect, test } from './support/fixtures.ts';
 import { getRadarPage } from './support/radar-page.ts';
+import { createTouchScreen } from './support/touch-screen.ts';
 
 const MOORE = { lat: 35.34, lon: -97.49 };
 const TOKC = { lat: 35.276, lon: -97.51 };
 /** Matching it exactly also shows that the canvas is in sRGB, like the legend. */
 const DOT_COLOR = 0x3d8bff;
-const FRAME_SECONDS = 1 / 60;
-const MOVE_COUNT = 8;
 /** A gesture is recognised only after the fingers have moved a little. */
 const GESTURE_TOLERANCE = 14;
 
@@ -47,27 +46,6 @@ async function openMap(page: Page): Promise<Point> {
   await expect(getRadarPage(page).sitePill).toContainText('KTLX');
   await expect.poll(async () => (await findPositionDot(page)).x).not.toBeNaN();
   return findPositionDot(page);
-}
-
-/** Events carry their own timestamps, so that gesture speeds do not depend on the machine's load. */
-async function createTouchScreen(page: Page) {
-  const session = await page.context().newCDPSession(page);
-  let timestamp = Date.now() / 1000;
-  const sendTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) => {
-    timestamp += FRAME_SECONDS;
-    const touchPoints = points.map((point, id) => ({ ...point, id }));
-    return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
-  };
-  return {
-    pressFingers: (points: Point[]) => sendTouch('touchStart', points),
-    /** Moves the fingers in steps, as `progress` goes from 0 to 1. */
-    async moveFingers(getPoints: (progress: number) => Point[]) {
-      for (let index = 1; index <= MOVE_COUNT; index++) {
-        await sendTouch('touchMove', getPoints(index / MOVE_COUNT));
-      }
-    },
-    liftFingers: () => sendTouch('touchEnd', []),
-  };
 }
 
 test('the map follows a finger and coasts on after it lifts', async ({ page }) => {

@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { writeConstructedVolume } from '@tornado/dev/simulation/constructed-volume';
 import { createSupercell } from '@tornado/dev/simulation/storm';
 import { formatLevel2Key } from '@tornado/dev/weather/level2-key';
-import { startMemoryBucket } from '@tornado/dev/weather/memory-bucket';
 import { sampleColorTable } from '@tornado/model/color-table';
 import { getColorTable } from '@tornado/model/color-tables';
 import { findSite } from '@tornado/model/sites';
@@ -13,7 +12,8 @@ import {
   createUniformWind,
 } from '@tornado/science/rotation/test/constructed-sweep';
 
-import { expect, test as baseTest } from './support/fixtures.ts';
+import { testWithBucket } from './support/bucket-fixture.ts';
+import { expect } from './support/fixtures.ts';
 import { getRotationPage } from './support/rotation-page.ts';
 
 const SITE = findSite('KTLX');
@@ -22,15 +22,7 @@ const START_TIME_MS = Date.parse('2026-05-12T22:00Z');
 const CENTER = { azimuthDeg: 240, rangeM: 34_375 };
 const WHITE = [255, 255, 255];
 
-const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  bucket: async ({}, use) => {
-    const bucket = await startMemoryBucket();
-    await use(bucket);
-    await bucket.stop();
-  },
-  serverEnvironment: ({ bucket }, use) => use({ LEVEL2_BUCKET_URL: bucket.url }),
-
+const test = testWithBucket.extend({
   /** Opens one volume with this velocity. Its official tracks come from 240° at 30 kt. */
   openVolume: ({ page, bucket, backend }, use) =>
     use(async (velocityField) => {

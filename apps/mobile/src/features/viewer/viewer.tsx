@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { createLazyScreen } from '../../navigation/lazy-screen';
 import { createThemedStyles } from '../../ui/theme';
+import type { ArViewProps } from '../ar/ar-view';
+import { useArMode } from '../ar/use-ar-mode';
 import { CoupletChart } from '../life-chart/couplet-chart';
 import { MapArea } from '../map/floating-controls';
 import { MarkerSheet } from '../rotation/marker-sheet';
@@ -60,13 +62,17 @@ const Storm3dView = createLazyScreen<'Storm3dView', Storm3dViewProps>(
   'Storm3dView',
   () => import('../storm-3d/storm-3d-view'),
 );
+const ArView = createLazyScreen<'ArView', ArViewProps>('ArView', () => import('../ar/ar-view'));
 const NO_LAYERS: MapLayer[] = [];
 
-/** The radar in 2D or 3D, with its controls. It must be inside a `ViewerProvider`. */
+/** The radar in 2D, 3D or AR, with its controls. It must be inside a `ViewerProvider`. */
 export function Viewer(props: ViewerProps) {
-  const { title, banner, notices, layers = NO_LAYERS, actions = [] } = props;
+  const { title, banner, notices, layers = NO_LAYERS } = props;
   const { playback = <PlaybackBar /> } = props;
   const storm3d = useStorm3dMode();
+  const ar = useArMode();
+  const actions = [...ar.actions, ...(props.actions ?? [])];
+  if (ar.mode) return <ArView {...ar.mode} {...{ title, banner, notices, layers }} />;
   if (storm3d.is3d)
     return <Storm3dView {...{ title, banner, notices, layers, actions, playback }} />;
   return <MapViewer {...props} actions={[storm3d.action, ...actions]} playback={playback} />;

@@ -38,12 +38,14 @@ export async function renderViewer({
   details = createScanDetails(1),
   view = {},
   responders = {},
+  isLive = true,
+  serviceOptions = {},
 } = {}) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   const timeMs = details.at(-1).startTimeMs;
   const source = {
     key: 'test',
-    isLive: true,
+    isLive,
     fetchScanList: async () => ({
       serverTimeMs: timeMs,
       scans: details.map((detail) => ({ ...detail, detail })),
@@ -55,13 +57,14 @@ export async function renderViewer({
     },
   };
   const initialView = { ...createRadarView(SITE, getDestination(SITE, 240.2, 30_000)), ...view };
-  await renderWithProviders(
+  const services = await renderWithProviders(
     <ViewerProvider source={source} initialView={initialView}>
       <Viewer title={null} />
     </ViewerProvider>,
-    { timeMs },
+    { timeMs, ...serviceOptions },
   );
   await screen.findByTestId('sweep-time');
+  return services;
 }
 
 export async function pressButton(name: string | RegExp) {

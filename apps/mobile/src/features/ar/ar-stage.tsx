@@ -1,0 +1,114 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import type { ArCameraViewProps, ArSession } from '../../services/ar-service';
+import { useServices } from '../../services/services';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { OVERLAY_TEXT_PROPS } from '../storm-3d/controls/overlay-text';
+import { SceneCaptions } from '../storm-3d/controls/scene-captions';
+import { useStormScene } from '../storm-3d/scene/use-storm-scene';
+import type { MapLayer } from '../viewer/map-layer';
+import { LoadingIndicator } from '../viewer/status/loading-indicator';
+import { ViewerNotice } from '../viewer/status/viewer-notice';
+import { useViewerState } from '../viewer/viewer-context';
+import { ArDock } from './ar-dock';
+import { ArOverlay } from './ar-overlay';
+import { createArRenderer, type ArRenderer } from './ar-renderer';
+import { Coaching } from './coaching';
+import { createPlacementStore } from './placement-store';
+import { usePlacementGestures } from './use-placement-gestures';
+
+const MAX_COLUMN_WIDTH = 400;
+
+/** The viewer's slots of the same names. */
+export interface ArSlots {
+  title: ReactNode;
+  banner: ReactNode;
+  notices: ReactNode;
+  layers: MapLayer[];
+}
+
+interface ArStageProps extends ArSlots, Pick<ArCameraViewProps, 'onError' | 'onEnd'> {
+  session: ArSession;
+}
+
+/** The camera, the storm and the controls of a running session. */
+export function ArStage({ session, title, banner, notices, layers, onError, onEnd }: ArStageProps) {
+  const { haptics } = useServices();
+  const [store] = useState(createPlacementStore);
+  const anchorPosition = useStore(store, (state) => state.placement?.position ?? null);
+  // The storm is first seen from the same side as in the 3D view.
+  const frontBearingDeg = useViewerState((state) => state.view.gridView?.camera.bearingDeg);
+  const scene = useStormScene(layers);
+  const rendererRef = useRef<ArRenderer>(undefined);
+
+  const drawFrame: ArCameraViewProps['onFrame'] = (frame, target) => {
+    store.getState().applyFrame(frame);
+    const { placement, candidate } = store.getState();
+    if (rendererRef.current?.gl !== target.gl) rendererRef.current = createArRenderer(target.gl);
+    rendererRef.current.drawFrame(
+      { scene, placement, candidate, frontBearingDeg },
+      frame.pose,
+      target,
+    );
+  };
+  const placeStorm = () => {
+    if (store.getState().placeStorm()) haptics?.playFeedback('impact');
+  };
+  const gesture = usePlacementGestures(store, placeStorm);
+
+  return (
+    <>
+      <session.CameraView
+        anchorPosition={anchorPosition}
+        onFrame={drawFrame}
+        onError={onError}
+        onEnd={onEnd}
+      />
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label="Camera view"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
+      {anchorPosition && <LoadingIndicator />}
+      <ArOverlay title={title} onClose={onEnd}>
+        <View style={styles.row}>
+          {banner}
+          {scene && <SceneCaptions scene={scene} />}
+        </View>
+        <View style={styles.column}>
+          <ViewerNotice />
+          {notices}
+        </View>
+        <View style={[styles.column, styles.bottom]}>
+          {anchorPosition && scene?.attribution ? (
+            <View style={styles.attribution}>
+              <Text {...OVERLAY_TEXT_PROPS}>{scene.attribution}</Text>
+            </View>
+          ) : null}
+          <Coaching store={store} />
+          <ArDock store={store} onPlace={placeStorm} />
+        </View>
+      </ArOverlay>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, gap: SPACING.sm, pointerEvents: 'box-none' },
+  bottom: { marginTop: 'auto', alignSelf: 'flex-end' },
+  attribution: { alignItems: 'flex-end', pointerEvents: 'none' },
+});
