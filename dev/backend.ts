@@ -42,6 +42,7 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
     FEATURED_ANALYSIS_DELAY_SECONDS: 'never',
+    RAP_PREFETCH_ENABLED: String(hasLiveWeather),
     ...(hasLiveWeather ? {} : weather.environment),
     ...accounts.environment,
     ...push.environment,

@@ -13,6 +13,8 @@ import { createLevel3Bucket } from './level3-bucket.ts';
 import { createLevel3FileLister } from './level3-files.ts';
 import { NWS_FILE_SERVER_PATH, registerNwsFileServer } from './nws-file-server.ts';
 import { registerBucket } from './s3-bucket.ts';
+import { registerIemBalloons } from './soundings/iem-balloons.ts';
+import { createRapBucket } from './soundings/rap-bucket.ts';
 import { registerTiles, TILE_JSON_PATH } from './tiles.ts';
 import { trackWatchedSites } from './watched-sites.ts';
 
@@ -45,6 +47,8 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   registerIemApi(app, { clock, simulator, watchedSites });
   registerIemWarningArchive(app);
   const { setHistoryFiles } = registerHistoryProviders(app);
+  registerBucket(app, '/rap', createRapBucket(clock));
+  registerIemBalloons(app, clock);
   await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -55,6 +59,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
       LEVEL2_BUCKET_URL: `${url}/level2`,
       LEVEL2_CHUNK_BUCKET_URL: `${url}/chunks`,
       LEVEL3_BUCKET_URL: `${url}/level3`,
+      RAP_BUCKET_URL: `${url}/rap`,
       NWS_FILE_SERVER_URL: `${url}${NWS_FILE_SERVER_PATH}`,
       NWS_API_URL: `${url}${NWS_API_PATH}`,
       IEM_URL: `${url}${IEM_PATH}`,

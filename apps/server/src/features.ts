@@ -25,6 +25,7 @@ import { registerPatchRoutes } from './radar/patch-routes.ts';
 import { createRadar } from './radar/radar.ts';
 import { registerScanRoutes } from './radar/scan-routes.ts';
 import { registerReportFeed } from './reports/report-feed.ts';
+import { registerSoundings } from './soundings/soundings.ts';
 import { registerWarningRoutes } from './warnings/routes.ts';
 import { addWarningFeeds } from './warnings/warning-feeds.ts';
 
@@ -48,6 +49,8 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
 
   registerHistoryRoutes(app, context);
   await scheduleHistoryImport(context);
+
+  registerSoundings(app, context);
 
   const radar = createRadar(context);
   const analysis = new VolumeAnalysis(context, radar);

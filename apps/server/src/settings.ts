@@ -11,6 +11,7 @@ import { purchaseSettings } from './purchases/settings.ts';
 import { pushSettings } from './push/settings.ts';
 import { radarSettings } from './radar/settings.ts';
 import { rateLimitSettings } from './rate-limit/settings.ts';
+import { soundingSettings } from './soundings/settings.ts';
 import { upstreamSettings } from './upstream/settings.ts';
 import { warningSettings } from './warnings/settings.ts';
 import { workerSettings } from './workers/settings.ts';
@@ -37,6 +38,7 @@ const settingsSchema = z.object({
   ...pushSettings,
   ...radarSettings,
   ...rateLimitSettings,
+  ...soundingSettings,
   ...upstreamSettings,
   ...warningSettings,
   ...workerSettings,

@@ -12,6 +12,7 @@ import { createWedgePatch, renderWedge } from '../live/wedge-tasks.ts';
 import { renderCrossSection, renderGrid } from '../grids/grid-tasks.ts';
 import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
 import { renderPatch } from '../radar/render-patch.ts';
+import { decodeRapMessage } from '../soundings/decode-task.ts';
 
 /** Every function that can run on a worker. Its one argument and its result must be cloneable. */
 const tasks = {
@@ -27,6 +28,7 @@ const tasks = {
   computeKdpSweep,
   computeClassSweep,
   trackCells,
+  decodeRapMessage,
 };
 
 export type TaskName = keyof typeof tasks;

@@ -1,0 +1,27 @@
+import { readGribFields, type CodeScale } from '@tornado/formats/grib2/fields';
+import type { LambertGrid } from '@tornado/formats/grib2/lambert-grid';
+import { unpackCodes } from '@tornado/formats/grib2/unpack';
+import { findRapFieldName } from '@tornado/formats/soundings/rap';
+import { FormatError } from '@tornado/model/problem';
+
+export interface DecodedField {
+  name: string;
+  grid: LambertGrid;
+  scale: CodeScale;
+  codes: Uint16Array;
+}
+
+/** Decodes the fields of a GRIB2 message that a sounding uses. */
+export async function decodeRapMessage(message: Uint8Array): Promise<DecodedField[]> {
+  const decodedFields: DecodedField[] = [];
+  for (const field of readGribFields(message)) {
+    const name = findRapFieldName(field);
+    if (!name) continue;
+    const { grid, scale, pointCount } = field;
+    if (!grid || grid.columnCount * grid.rowCount !== pointCount) {
+      throw new FormatError(`Field ${name} is not on a supported Lambert conformal grid`);
+    }
+    decodedFields.push({ name, grid, scale, codes: await unpackCodes(field) });
+  }
+  return decodedFields;
+}
