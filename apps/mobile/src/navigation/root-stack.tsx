@@ -11,6 +11,10 @@ const DossierScreen = createLazyScreen(
   'DossierScreen',
   () => import('../features/dossier/dossier-screen'),
 );
+const SoundingScreen = createLazyScreen(
+  'SoundingScreen',
+  () => import('../features/sounding/sounding-screen'),
+);
 const CreditsScreen = createLazyScreen(
   'CreditsScreen',
   () => import('../features/settings/credits-screen'),
@@ -44,6 +48,7 @@ export function RootStack() {
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Dossier" component={DossierScreen} />
+      <Stack.Screen name="Sounding" component={SoundingScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen
         name="Paywall"

@@ -14,6 +14,11 @@ export const CREDITS = [
     source:
       'NOAA’s Storm Prediction Center, National Centers for Environmental Information, National Hurricane Center and NWS damage surveys. Derechos by Squitieri, Wade and Jirak. Daily observations compiled by Lai and Dzombak (2019).',
   },
+  {
+    subject: 'Soundings',
+    source:
+      'NOAA’s Rapid Refresh model, and weather balloons through the Iowa Environmental Mesonet.',
+  },
   { subject: 'Roads and water', source: '© OpenStreetMap contributors, © OpenMapTiles.' },
   { subject: 'States and counties', source: 'US Census Bureau, through us-atlas.' },
   { subject: 'Towns', source: 'US Census Bureau gazetteer.' },

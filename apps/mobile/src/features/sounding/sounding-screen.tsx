@@ -1,0 +1,99 @@
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import type { SoundingRequest } from '@tornado/model/sounding';
+
+import type { RootStackParamList } from '../../navigation/routes';
+import { ApiError, NetworkError } from '../../services/api-client';
+import { useServices } from '../../services/services';
+import { useIsOnline } from '../../services/use-device-status';
+import { Page } from '../../ui/page';
+import { StateView } from '../../ui/state-view';
+import { LockedState } from '../paywall/locked-state';
+import { useFeatureGate } from '../paywall/use-feature-gate';
+import { useFormat } from '../settings/use-format';
+import { SoundingDetails } from './sounding-details';
+import { describeSource, formatPosition } from './source-text';
+import { useSounding } from './use-sounding';
+
+const SOURCE_NAMES = { model: 'RAP model', balloon: 'Observed' };
+
+export function SoundingScreen({ route }: { route: RouteProp<RootStackParamList, 'Sounding'> }) {
+  const navigation = useNavigation();
+  const goBack = () => navigation.goBack();
+  if (useFeatureGate('soundings').isUnlocked)
+    return <SoundingPage request={route.params} onBack={goBack} />;
+  return (
+    <Page title="Sounding" isScrollable={false} onBack={goBack}>
+      <LockedState feature="soundings" />
+    </Page>
+  );
+}
+
+function SoundingPage({ request, onBack }: { request: SoundingRequest; onBack: () => void }) {
+  const { clock } = useServices();
+  const { data: sounding, error, refetch } = useSounding(request);
+  const format = useFormat(sounding?.timeZone, { isHistoric: request.timeMs !== undefined });
+
+  if (!sounding) {
+    return (
+      <Page
+        title="Sounding"
+        subtitle={formatPosition(request)}
+        isScrollable={false}
+        onBack={onBack}
+      >
+        <SoundingStatus error={error} onRetry={() => void refetch()} />
+      </Page>
+    );
+  }
+  const sourceText = describeSource(sounding, request.timeMs ?? clock.getTimeMs(), format);
+  return (
+    <Page
+      title={sounding.placeName ?? formatPosition(sounding)}
+      subtitle={`${format.formatDateTime(sounding.validTimeMs)} · ${SOURCE_NAMES[sounding.source.kind]}`}
+      onBack={onBack}
+    >
+      <SoundingDetails sounding={sounding} sourceText={sourceText} />
+    </Page>
+  );
+}
+
+function SoundingStatus({ error, onRetry }: { error: Error | null; onRetry: () => void }) {
+  const isOnline = useIsOnline();
+  const retryAction = { label: 'Try again', onPress: onRetry };
+  if (!isOnline || error instanceof NetworkError) {
+    return (
+      <StateView
+        state="offline"
+        title="Soundings need a connection"
+        message="Check your connection, then try again."
+        action={retryAction}
+      />
+    );
+  }
+  if (!error) {
+    return (
+      <StateView
+        state="loading"
+        title="Loading the sounding"
+        message="The first one for an hour can take a few seconds."
+      />
+    );
+  }
+  if (error instanceof ApiError && error.code === 'not-found') {
+    return (
+      <StateView
+        state="empty"
+        title="No sounding for this place and time"
+        message="The model doesn’t cover it, and no complete weather balloon flight is on record nearby. Go back and try another place."
+      />
+    );
+  }
+  return (
+    <StateView
+      state="error"
+      title="The sounding didn’t load"
+      message="Its source may be down. Wait a moment, then try again."
+      action={retryAction}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { LatLon } from '@tornado/model/geo';
+import type { Sounding } from '@tornado/model/sounding';
+
+import type { Format } from '../settings/use-format';
+
+type SoundingOrigin = Pick<Sounding, 'source' | 'placeName' | 'validTimeMs' | 'isTruncated'>;
+
+export function formatPosition({ lat, lon }: LatLon): string {
+  const latText = `${Math.abs(lat).toFixed(1)}°${lat < 0 ? 'S' : 'N'}`;
+  return `${latText}, ${Math.abs(lon).toFixed(1)}°${lon < 0 ? 'W' : 'E'}`;
+}
+
+/** Says where the profile is from and, for a balloon, how far that is from what was asked for. */
+export function describeSource(
+  { source, placeName, validTimeMs, isTruncated }: SoundingOrigin,
+  requestedTimeMs: number,
+  format: Format,
+): string {
+  if (source.kind === 'model') {
+    const product = source.forecastHour === 0 ? 'analysis' : `${source.forecastHour}-hour step`;
+    return `A model estimate, not a measurement: the ${product} of NOAA’s ${format.formatTimeWithZone(source.runTimeMs)} Rapid Refresh run, at the nearest point of its grid.`;
+  }
+  const duration = format.formatDuration(Math.abs(validTimeMs - requestedTimeMs));
+  const offset = `${duration} ${validTimeMs > requestedTimeMs ? 'later' : 'earlier'}`;
+  const timing = validTimeMs === requestedTimeMs ? 'at the same time' : offset;
+  const description = `The nearest weather balloon: ${placeName ?? source.stationId}, ${format.formatDistance(source.distanceM)} away and ${timing}.`;
+  return isTruncated
+    ? `${description} Its data ends early, so CAPE and STP may read too low.`
+    : description;
+}
