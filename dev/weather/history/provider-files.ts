@@ -12,21 +12,25 @@ export interface ProviderFiles {
   damageLines: DamageLine[];
 }
 
-export function createSpcArchive(): Uint8Array {
+export function createSpcDirectory(editionYear: number, csv: string): Map<string, Uint8Array> {
+  const fileName = `1950-${editionYear}_torn.csv`;
+  return new Map([[`${fileName}.zip`, zipSync({ [fileName]: Buffer.from(csv) }, { level: 0 })]]);
+}
+
+function readSpcCsv(): string {
   const lastYear = readHistoryFile('spc/2023_torn.csv');
   const rows = [
     readHistoryFile('spc/1950-2022_torn.csv.gz'),
     lastYear.subarray(lastYear.indexOf('\n')),
   ];
-  const csv = Buffer.from(rows.join('').replaceAll('\r', ''));
-  return zipSync({ '1950-2023_torn.csv': csv }, { level: 0 });
+  return rows.join('').replaceAll('\r', '');
 }
 
 /** The recordings in their providers' formats. It takes seconds, so it runs on a worker thread. */
 export default function createProviderFiles(): ProviderFiles {
   return {
     directories: {
-      spc: new Map([['1950-2023_torn.csv.zip', createSpcArchive()]]),
+      spc: createSpcDirectory(2023, readSpcCsv()),
       'storm-events': createStormEventFiles(),
       hurdat: new Map(
         HURDAT_FILE_NAMES.map((name) => [name, readHistoryFile(`hurricanes/${name}.gz`)]),

@@ -10,8 +10,6 @@ import { createTimedTrack, getPathEnds, interpolateTrackPoint } from './path-geo
 
 /** The range of a WSR-88D's velocity data. */
 const MAX_RADAR_RANGE_M = 230_000;
-/** About 30 mph. Used only to size the time range of a tornado whose end time is not recorded. */
-const ASSUMED_TORNADO_SPEED_MPS = 13;
 
 const TORNADO_LEAD_MS = 30 * MS_PER_MINUTE;
 const TORNADO_TRAIL_MS = 15 * MS_PER_MINUTE;
@@ -67,12 +65,21 @@ function getRecordedTrack(event: HistoricEvent): TrackPoint[] {
       .filter(({ timeMs }) => timeMs === event.timeMs)
       .map(({ lat, lon, timeMs }) => ({ lat, lon, timeMs }));
   }
-  const assumedDurationMs = ((event.lengthM ?? 0) / ASSUMED_TORNADO_SPEED_MPS) * MS_PER_SECOND;
+  const assumedDurationMs = estimateDurationMs(event.lengthM ?? 0);
   return createTimedTrack(
     event.path,
     event.timeMs,
     event.endTimeMs ?? event.timeMs + assumedDurationMs,
   );
+}
+
+/**
+ * Sizes the time range of a tornado whose end time is not recorded. Longer tracks come from faster
+ * storms: this gives 32 minutes for Moore 2013 (39 recorded) and 161 for Mayfield (174).
+ */
+function estimateDurationMs(lengthM: number): number {
+  const speedMps = 10 + lengthM / 15_000;
+  return (lengthM / speedMps) * MS_PER_SECOND;
 }
 
 function listSiteIdsInRange(position: LatLon): string[] {

@@ -37,6 +37,14 @@ export function filterEvents(
   );
 }
 
+/** The `matches` that pass `filters`, in the order of `sortedEvents` if that is given. */
+export function selectEvents(matches: readonly HistoricEvent[], filters: EventFilters, sortedEvents?: readonly HistoricEvent[]): HistoricEvent[] {
+  const results = filterEvents(matches, filters);
+  if (!sortedEvents) return results;
+  const resultSet = new Set(results);
+  return sortedEvents.filter((event) => resultSet.has(event));
+}
+
 /** To a hurricane's nearest landfall, and to the path of any other event. */
 export function getEventDistanceM(event: HistoricEvent, position: LatLon): number {
   const paths =

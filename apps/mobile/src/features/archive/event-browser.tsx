@@ -3,8 +3,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { HistoricEvent } from '@tornado/model/historic-event';
 import { createEventSearch } from '@tornado/science/catalogue/search';
 import {
-  filterEvents,
   getEventDistanceM,
+  selectEvents,
   sortEvents,
   type EventFilters,
 } from '@tornado/science/catalogue/select-events';
@@ -38,11 +38,7 @@ export function EventBrowser({ catalogue }: { catalogue: Catalogue }) {
     () => (order === 'relevance' ? undefined : sortEvents(events, order, position)),
     [events, order, position],
   );
-  const results = useMemo(() => {
-    const matches = filterEvents(searchEvents(query), filters);
-    const matchSet = new Set(matches);
-    return sortedEvents?.filter((event) => matchSet.has(event)) ?? matches;
-  }, [searchEvents, query, filters, sortedEvents]);
+  const results = useMemo(() => selectEvents(searchEvents(query), filters, sortedEvents), [searchEvents, query, filters, sortedEvents]);
 
   const listRef = useRef<FlashListRef<HistoricEvent>>(null);
   useScrollToTop(listRef);

@@ -1,0 +1,177 @@
+import { gzipSync } from 'node:zlib';
+
+import { startBackend } from '@tornado/dev/backend';
+import { createClockStartingAt } from '@tornado/dev/clock';
+import { hasRecordings } from '@tornado/dev/recordings';
+import { createSpcDirectory } from '@tornado/dev/weather/history/provider-files';
+import { readHistoryFile } from '@tornado/dev/weather/history/recorded-files';
+import { STORM_EVENT_COLUMNS } from '@tornado/formats/history/storm-events';
+import { decodeEvents } from '@tornado/model/catalogue-encoding';
+import { FEATURED_STORMS } from '@tornado/model/catalogue-featured';
+import { CATALOGUE_PATH, getDossierPath } from '@tornado/model/dossier';
+import { pino } from 'pino';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { connectDatabase } from '../database/connection.ts';
+import { parseSettings } from '../settings.ts';
+import { HttpClient } from '../upstream/http-client.ts';
+import { importHistory } from './import-history.ts';
+
+const MOORE_ID = 'tornado-20130520-1956-ok';
+const XENIA_ID = 'tornado-19740403-1930-oh';
+const SPC_HEADER = 'om,yr,date,time,tz,st,mag,inj,fat,slat,slon,elat,elon,len,wid,ns,sg';
+const FIRST_ROW = '1,1980,1980-02-03,12:00:00,3,KS,3,0,0,38,-99,38,-98.9,5,100,1,1';
+const SECOND_ROW = '1,2024,2024-02-03,12:00:00,3,KS,4,0,0,38,-99,38,-98.9,5,100,1,1';
+
+const clock = createClockStartingAt(Date.parse('2026-05-12T22:06Z'));
+let backend;
+let context;
+
+beforeAll(async () => {
+  backend = await startBackend({ clock });
+  const settings = parseSettings(backend.environment);
+  const logger = pino({ level: 'silent' });
+  const httpClient = new HttpClient({ userAgent: 'test', idleTimeoutMs: 30_000 });
+  context = { settings, clock, logger, httpClient, database: connectDatabase(settings.DATABASE_URL, logger) };
+});
+afterAll(async () => {
+  await context.database.destroy();
+  await backend.stop();
+});
+beforeEach(async () => {
+  backend.weather.clearFaults();
+  backend.weather.requestUrls.length = 0;
+  for (const table of ['historySources', 'historyCatalogue', 'historyEvents', 'historyEventChecks']) {
+    await context.database.deleteFrom(table).execute();
+  }
+});
+
+function createFiles(editionYear, spcLines, stormEventsCsv = STORM_EVENT_COLUMNS.join()) {
+  return {
+    directories: {
+      spc: createSpcDirectory(editionYear, spcLines.join('\n')),
+      'storm-events': new Map([['StormEvents_details-ftp_v1.0_d2013_c20250520.csv.gz', gzipSync(stormEventsCsv)]]),
+      hurdat: new Map([['hurdat2-1851-2024-040425.txt', Buffer.from('AL011851, UNNAMED, 0,')]]),
+    },
+    damageLines: [],
+  };
+}
+
+function importEdition(editionYear, ...rows) {
+  backend.weather.setHistoryFiles(createFiles(editionYear, [SPC_HEADER, ...rows]));
+  return importHistory(context, []);
+}
+
+const fetchUpdate = async (revision = '') => (await (await fetch(`${backend.url}${CATALOGUE_PATH}?revision=${revision}`)).json()).update;
+const fetchEvents = async () => decodeEvents((await fetchUpdate()).tables);
+const requestDossier = (eventId, headers = {}) => fetch(backend.url + getDossierPath(eventId), { headers });
+const countRequests = (pattern) => backend.weather.requestUrls.filter((url) => pattern.test(url)).length;
+
+describe('dossiers', () => {
+  it.each(FEATURED_STORMS)('gives anyone the sourced summaries of $eventId', async ({ eventId }) => {
+    const { summary } = await (await requestDossier(eventId)).json();
+    const sourcedText = { text: expect.stringMatching(/\.$/), source: expect.stringMatching(/\w/) };
+    expect(summary).toEqual({ setup: sourcedText, survey: sourcedText });
+  });
+
+  it('refuses any other dossier to Free', async () => {
+    const response = await requestDossier(XENIA_ID, (await backend.createSession('free')).headers);
+    expect(await response.json()).toMatchObject({ code: 'tier-required', details: { requiredTier: 'plus' } });
+  });
+
+  it('gives it to Plus, and keeps it out of shared caches', async () => {
+    const response = await requestDossier(XENIA_ID, (await backend.createSession('plus')).headers);
+    expect([response.status, response.headers.get('cache-control')]).toEqual([200, 'private, max-age=60']);
+  });
+
+  it('answers 404 for an unknown event', async () => {
+    const response = await requestDossier('tornado-unknown', (await backend.createSession('plus')).headers);
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('importHistory', () => {
+  it('adds the tornadoes of a new edition', async () => {
+    await importEdition(2023, FIRST_ROW);
+    await importEdition(2024, FIRST_ROW, SECOND_ROW);
+    expect(await fetchEvents()).toMatchObject([{ rating: 'F3', isRadarEra: false }, { rating: 'EF4', isRadarEra: true }]);
+  });
+
+  it('sends no catalogue to a client that has the current revision', async () => {
+    await importEdition(2023, FIRST_ROW);
+    expect(await fetchUpdate((await fetchUpdate()).revision)).toBeNull();
+  });
+
+  it('keeps the id of a tornado whose time was revised', async () => {
+    await importEdition(2023, FIRST_ROW);
+    await importEdition(2024, FIRST_ROW.replace('12:00', '12:07'));
+    expect(await fetchEvents()).toMatchObject([{ id: 'tornado-19800203-1800-ks', timeMs: Date.parse('1980-02-03T18:07Z') }]);
+  });
+
+  it.each(['fail', 'truncate', 'corrupt'])('publishes nothing when a provider’s replies %s', async (mode) => {
+    await importEdition(2023, FIRST_ROW);
+    backend.weather.addFault(/storm-events/, mode);
+    await expect(importEdition(2024, FIRST_ROW, SECOND_ROW)).rejects.toThrow();
+    expect(await fetchEvents()).toHaveLength(1);
+  });
+
+  it('refuses an edition that has lost events', async () => {
+    await importEdition(2024, FIRST_ROW, SECOND_ROW);
+    await expect(importEdition(2025, SECOND_ROW)).rejects.toThrow(/would lose 1 events/);
+    expect(await fetchEvents()).toHaveLength(2);
+  });
+
+  it('resumes after a failure without downloading finished files again', async () => {
+    backend.weather.addFault(/damage-lines/, 'fail');
+    await expect(importEdition(2023, FIRST_ROW)).rejects.toThrow();
+    backend.weather.clearFaults();
+    await importEdition(2023, FIRST_ROW);
+    expect([/2023_torn/, /hurdat2-/, /StormEvents_/].map(countRequests)).toEqual([1, 1, 1]);
+  });
+
+  it('asks the warning archive about each tornado once', async () => {
+    await importEdition(2024, SECOND_ROW);
+    await importEdition(2024, SECOND_ROW);
+    expect(countRequests(/sbw_by_line/)).toBe(1);
+  });
+
+  it('does not take a failing radar bucket for an empty one', async () => {
+    backend.weather.addFault(/level2/, 'fail');
+    await importEdition(2024, SECOND_ROW);
+    expect(await fetchEvents()).toMatchObject([{ isRadarEra: true }]);
+  });
+});
+
+it('starts the first import by itself after start-up', async () => {
+  const environment = { ...backend.weather.environment, HISTORY_IMPORT_ENABLED: 'true', HISTORY_IMPORT_DELAY_SECONDS: '0' };
+  backend.weather.setHistoryFiles(createFiles(2025, [SPC_HEADER, FIRST_ROW]));
+  const importingBackend = await startBackend({ clock, environment });
+  onTestFinished(importingBackend.stop);
+  await vi.waitFor(() => expect(countRequests(/2025_torn/)).toBe(1), { timeout: 100_000 });
+}, 120_000);
+
+describe.skipIf(!hasRecordings)('with recordings', () => {
+  async function importMooreDay() {
+    const [header, ...rows] = readHistoryFile('spc/1950-2022_torn.csv.gz').toString().split(/\r?\n/);
+    const spcLines = [header, ...rows.filter((row) => row.includes(',2013-05-20,'))];
+    backend.weather.setHistoryFiles(createFiles(2023, spcLines, readHistoryFile('ncei/bulk_tornado_OK_May2013_transcribed.csv')));
+    await importHistory(context, []);
+    return (await requestDossier(MOORE_ID)).json();
+  }
+
+  it('imports Moore’s survey', async () => {
+    const { survey } = await importMooreDay();
+    expect(survey.narrative).toContain('Plaza Towers');
+  });
+
+  it('finds Moore’s 16 minutes of lead time', async () => {
+    const { warningTimeline } = await importMooreDay();
+    expect(warningTimeline.leadTimeMs).toBe(16 * 60_000);
+  });
+
+  it('clears isRadarEra where the bucket lists no scans', async () => {
+    // On a recorded day, the stand-in's bucket holds only the recorded site.
+    await importEdition(2023, '1,2013,2013-05-20,12:00:00,3,OH,3,0,0,40,-83,40,-82.9,5,100,1,1');
+    expect(await fetchEvents()).toMatchObject([{ isRadarEra: false }]);
+  });
+});

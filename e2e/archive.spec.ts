@@ -1,0 +1,62 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures.ts';
+import { getRadarPage } from './support/radar-page.ts';
+
+test.use({ clockStart: '2026-05-12T22:06Z', position: { lat: 35.34, lon: -97.49 } });
+
+const getRadarButton = (page: Page) => page.getByRole('button', { name: 'Take me to radar' });
+
+async function openApp(page: Page) {
+  await getRadarPage(page).limitScanCount(1);
+  await page.goto('/');
+}
+
+async function openFirstMatch(page: Page, query: string, expectedName: string) {
+  await page.getByRole('tab', { name: 'Archive' }).click();
+  await page.getByRole('searchbox', { name: 'Search storms' }).fill(query);
+  await page.getByTestId('event-row').filter({ hasText: expectedName }).click();
+}
+
+test.describe('on Plus', () => {
+  test.use({ tier: 'plus' });
+
+  test('check 7: the dossier of an event before the radar era has no radar button', async ({ page }) => {
+    await openApp(page);
+    await openFirstMatch(page, 'greensburg 2007', 'Greensburg, KS');
+    await expect(getRadarButton(page)).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await openFirstMatch(page, 'xenia 1974', 'Xenia, OH');
+    await expect(page.getByText('There is no warning timeline')).toBeVisible();
+    await expect(getRadarButton(page)).toHaveCount(0);
+  });
+});
+
+test('Free reads a featured dossier, and both screens pass the accessibility rules', async ({ page }) => {
+  const listViolations = async () => (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Archive' }).click();
+  const card = page.getByRole('button', { name: /^Featured: Bridge Creek/ });
+  await card.waitFor();
+  expect(await listViolations()).toEqual([]);
+
+  await card.click();
+  await expect(page.getByRole('heading', { name: 'Damage survey' })).toBeVisible();
+  await expect(page.getByText(/Will Rogers Airport, .* mi from the path/)).toBeVisible();
+  expect(await listViolations()).toEqual([]);
+});
+
+test('the catalogue is not downloaded until the Archive opens', async ({ page }) => {
+  const catalogueUrls: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().includes('catalogue')) catalogueUrls.push(request.url());
+  });
+  await openApp(page);
+  await getRadarPage(page).waitForPicture();
+  expect(catalogueUrls).toEqual([]);
+
+  await page.getByRole('tab', { name: 'Archive' }).click();
+  await expect.poll(() => catalogueUrls.join()).toContain('catalogue-bundle');
+});
