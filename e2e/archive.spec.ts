@@ -22,7 +22,9 @@ async function openFirstMatch(page: Page, query: string, expectedName: string) {
 test.describe('on Plus', () => {
   test.use({ tier: 'plus' });
 
-  test('check 7: the dossier of an event before the radar era has no radar button', async ({ page }) => {
+  test('check 7: the dossier of an event before the radar era has no radar button', async ({
+    page,
+  }) => {
     await openApp(page);
     await openFirstMatch(page, 'greensburg 2007', 'Greensburg, KS');
     await expect(getRadarButton(page)).toBeVisible();
@@ -34,8 +36,11 @@ test.describe('on Plus', () => {
   });
 });
 
-test('Free reads a featured dossier, and both screens pass the accessibility rules', async ({ page }) => {
-  const listViolations = async () => (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
+test('Free reads a featured dossier, and both screens pass the accessibility rules', async ({
+  page,
+}) => {
+  const listViolations = async () =>
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
   await openApp(page);
   await page.getByRole('tab', { name: 'Archive' }).click();
   const card = page.getByRole('button', { name: /^Featured: Bridge Creek/ });

@@ -47,10 +47,14 @@ export interface TornadoEvent extends EventFacts {
 
 export interface OutbreakEvent extends EventFacts {
   type: 'outbreak';
+  /** The local date of `endTimeMs`, which is the last touchdown. */
+  endDate: string;
   /** Every tornado between `timeMs` and `endTimeMs`, unrated ones included. */
   tornadoCount: number;
   /** Indexed by rating, 0 to 5. */
   countsByMagnitude: number[];
+  /** True until SPC has published its year. Tornadoes may be missing until then. */
+  isProvisional: boolean;
   /** When its worst tornado began. `path` is that tornado's. */
   peakTimeMs: number;
   deathCount: number;

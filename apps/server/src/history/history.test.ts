@@ -32,7 +32,13 @@ beforeAll(async () => {
   const settings = parseSettings(backend.environment);
   const logger = pino({ level: 'silent' });
   const httpClient = new HttpClient({ userAgent: 'test', idleTimeoutMs: 30_000 });
-  context = { settings, clock, logger, httpClient, database: connectDatabase(settings.DATABASE_URL, logger) };
+  context = {
+    settings,
+    clock,
+    logger,
+    httpClient,
+    database: connectDatabase(settings.DATABASE_URL, logger),
+  };
 });
 afterAll(async () => {
   await context.database.destroy();
@@ -41,7 +47,12 @@ afterAll(async () => {
 beforeEach(async () => {
   backend.weather.clearFaults();
   backend.weather.requestUrls.length = 0;
-  for (const table of ['historySources', 'historyCatalogue', 'historyEvents', 'historyEventChecks']) {
+  for (const table of [
+    'historySources',
+    'historyCatalogue',
+    'historyEvents',
+    'historyEventChecks',
+  ]) {
     await context.database.deleteFrom(table).execute();
   }
 });
@@ -50,7 +61,9 @@ function createFiles(editionYear, spcLines, stormEventsCsv = STORM_EVENT_COLUMNS
   return {
     directories: {
       spc: createSpcDirectory(editionYear, spcLines.join('\n')),
-      'storm-events': new Map([['StormEvents_details-ftp_v1.0_d2013_c20250520.csv.gz', gzipSync(stormEventsCsv)]]),
+      'storm-events': new Map([
+        ['StormEvents_details-ftp_v1.0_d2013_c20250520.csv.gz', gzipSync(stormEventsCsv)],
+      ]),
       hurdat: new Map([['hurdat2-1851-2024-040425.txt', Buffer.from('AL011851, UNNAMED, 0,')]]),
     },
     damageLines: [],
@@ -62,30 +75,48 @@ function importEdition(editionYear, ...rows) {
   return importHistory(context, []);
 }
 
-const fetchUpdate = async (revision = '') => (await (await fetch(`${backend.url}${CATALOGUE_PATH}?revision=${revision}`)).json()).update;
+const fetchUpdate = async (revision = '') =>
+  (await (await fetch(`${backend.url}${CATALOGUE_PATH}?revision=${revision}`)).json()).update;
 const fetchEvents = async () => decodeEvents((await fetchUpdate()).tables);
-const requestDossier = (eventId, headers = {}) => fetch(backend.url + getDossierPath(eventId), { headers });
-const countRequests = (pattern) => backend.weather.requestUrls.filter((url) => pattern.test(url)).length;
+const requestDossier = (eventId, headers = {}) =>
+  fetch(backend.url + getDossierPath(eventId), { headers });
+const countRequests = (pattern) =>
+  backend.weather.requestUrls.filter((url) => pattern.test(url)).length;
 
 describe('dossiers', () => {
-  it.each(FEATURED_STORMS)('gives anyone the sourced summaries of $eventId', async ({ eventId }) => {
-    const { summary } = await (await requestDossier(eventId)).json();
-    const sourcedText = { text: expect.stringMatching(/\.$/), source: expect.stringMatching(/\w/) };
-    expect(summary).toEqual({ setup: sourcedText, survey: sourcedText });
-  });
+  it.each(FEATURED_STORMS)(
+    'gives anyone the sourced summaries of $eventId',
+    async ({ eventId }) => {
+      const { summary } = await (await requestDossier(eventId)).json();
+      const sourcedText = {
+        text: expect.stringMatching(/\.$/),
+        source: expect.stringMatching(/\w/),
+      };
+      expect(summary).toEqual({ setup: sourcedText, survey: sourcedText });
+    },
+  );
 
   it('refuses any other dossier to Free', async () => {
     const response = await requestDossier(XENIA_ID, (await backend.createSession('free')).headers);
-    expect(await response.json()).toMatchObject({ code: 'tier-required', details: { requiredTier: 'plus' } });
+    expect(await response.json()).toMatchObject({
+      code: 'tier-required',
+      details: { requiredTier: 'plus' },
+    });
   });
 
   it('gives it to Plus, and keeps it out of shared caches', async () => {
     const response = await requestDossier(XENIA_ID, (await backend.createSession('plus')).headers);
-    expect([response.status, response.headers.get('cache-control')]).toEqual([200, 'private, max-age=60']);
+    expect([response.status, response.headers.get('cache-control')]).toEqual([
+      200,
+      'private, max-age=60',
+    ]);
   });
 
   it('answers 404 for an unknown event', async () => {
-    const response = await requestDossier('tornado-unknown', (await backend.createSession('plus')).headers);
+    const response = await requestDossier(
+      'tornado-unknown',
+      (await backend.createSession('plus')).headers,
+    );
     expect(response.status).toBe(404);
   });
 });
@@ -94,7 +125,10 @@ describe('importHistory', () => {
   it('adds the tornadoes of a new edition', async () => {
     await importEdition(2023, FIRST_ROW);
     await importEdition(2024, FIRST_ROW, SECOND_ROW);
-    expect(await fetchEvents()).toMatchObject([{ rating: 'F3', isRadarEra: false }, { rating: 'EF4', isRadarEra: true }]);
+    expect(await fetchEvents()).toMatchObject([
+      { rating: 'F3', isRadarEra: false },
+      { rating: 'EF4', isRadarEra: true },
+    ]);
   });
 
   it('sends no catalogue to a client that has the current revision', async () => {
@@ -105,15 +139,20 @@ describe('importHistory', () => {
   it('keeps the id of a tornado whose time was revised', async () => {
     await importEdition(2023, FIRST_ROW);
     await importEdition(2024, FIRST_ROW.replace('12:00', '12:07'));
-    expect(await fetchEvents()).toMatchObject([{ id: 'tornado-19800203-1800-ks', timeMs: Date.parse('1980-02-03T18:07Z') }]);
+    expect(await fetchEvents()).toMatchObject([
+      { id: 'tornado-19800203-1800-ks', timeMs: Date.parse('1980-02-03T18:07Z') },
+    ]);
   });
 
-  it.each(['fail', 'truncate', 'corrupt'])('publishes nothing when a provider’s replies %s', async (mode) => {
-    await importEdition(2023, FIRST_ROW);
-    backend.weather.addFault(/storm-events/, mode);
-    await expect(importEdition(2024, FIRST_ROW, SECOND_ROW)).rejects.toThrow();
-    expect(await fetchEvents()).toHaveLength(1);
-  });
+  it.each(['fail', 'truncate', 'corrupt'])(
+    'publishes nothing when a provider’s replies %s',
+    async (mode) => {
+      await importEdition(2023, FIRST_ROW);
+      backend.weather.addFault(/storm-events/, mode);
+      await expect(importEdition(2024, FIRST_ROW, SECOND_ROW)).rejects.toThrow();
+      expect(await fetchEvents()).toHaveLength(1);
+    },
+  );
 
   it('refuses an edition that has lost events', async () => {
     await importEdition(2024, FIRST_ROW, SECOND_ROW);
@@ -143,7 +182,11 @@ describe('importHistory', () => {
 });
 
 it('starts the first import by itself after start-up', async () => {
-  const environment = { ...backend.weather.environment, HISTORY_IMPORT_ENABLED: 'true', HISTORY_IMPORT_DELAY_SECONDS: '0' };
+  const environment = {
+    ...backend.weather.environment,
+    HISTORY_IMPORT_ENABLED: 'true',
+    HISTORY_IMPORT_DELAY_SECONDS: '0',
+  };
   backend.weather.setHistoryFiles(createFiles(2025, [SPC_HEADER, FIRST_ROW]));
   const importingBackend = await startBackend({ clock, environment });
   onTestFinished(importingBackend.stop);
@@ -152,9 +195,13 @@ it('starts the first import by itself after start-up', async () => {
 
 describe.skipIf(!hasRecordings)('with recordings', () => {
   async function importMooreDay() {
-    const [header, ...rows] = readHistoryFile('spc/1950-2022_torn.csv.gz').toString().split(/\r?\n/);
+    const [header, ...rows] = readHistoryFile('spc/1950-2022_torn.csv.gz')
+      .toString()
+      .split(/\r?\n/);
     const spcLines = [header, ...rows.filter((row) => row.includes(',2013-05-20,'))];
-    backend.weather.setHistoryFiles(createFiles(2023, spcLines, readHistoryFile('ncei/bulk_tornado_OK_May2013_transcribed.csv')));
+    backend.weather.setHistoryFiles(
+      createFiles(2023, spcLines, readHistoryFile('ncei/bulk_tornado_OK_May2013_transcribed.csv')),
+    );
     await importHistory(context, []);
     return (await requestDossier(MOORE_ID)).json();
   }

@@ -30,7 +30,11 @@ describe('parseSpcTornadoes', () => {
 
   it('reads an unrecorded end point, rating and width as missing', () => {
     const { items } = parseRows('1,2017,2017-06-03,19:30:00,3,NE,-9,0,0,41,-98,0.0,0.0,1,0,1,1');
-    expect(items[0]).toMatchObject({ path: [{ lat: 41, lon: -98 }], magnitude: null, widthM: null });
+    expect(items[0]).toMatchObject({
+      path: [{ lat: 41, lon: -98 }],
+      magnitude: null,
+      widthM: null,
+    });
   });
 
   it('reports a malformed row and keeps the others', () => {
@@ -42,19 +46,37 @@ describe('parseSpcTornadoes', () => {
   });
 
   it('names the columns that a changed format lacks', () => {
-    expect(() => parseSpcTornadoes(zipCsv(SPC_HEADER.replace('mag', 'rating')))).toThrow(/columns mag/);
+    expect(() => parseSpcTornadoes(zipCsv(SPC_HEADER.replace('mag', 'rating')))).toThrow(
+      /columns mag/,
+    );
   });
 });
 
 describe('parseStormEvents', () => {
   function parseRow(overrides) {
-    const row = { EVENT_TYPE: 'Tornado', BEGIN_YEARMONTH: '201106', BEGIN_DAY: '1', BEGIN_TIME: '5', CZ_TIMEZONE: 'CST-6', BEGIN_LAT: '42', BEGIN_LON: '-92', ...overrides };
+    const row = {
+      EVENT_TYPE: 'Tornado',
+      BEGIN_YEARMONTH: '201106',
+      BEGIN_DAY: '1',
+      BEGIN_TIME: '5',
+      CZ_TIMEZONE: 'CST-6',
+      BEGIN_LAT: '42',
+      BEGIN_LON: '-92',
+      ...overrides,
+    };
     const line = STORM_EVENT_COLUMNS.map((column) => row[column] ?? '').join();
     return parseStormEvents(Buffer.from(`${STORM_EVENT_COLUMNS.join()}\r\n${line}\r\n`)).items[0];
   }
 
-  it.each([['CST-6', '06:05'], ['EST-5', '05:05'], ['CDT', '05:05'], ['MST', '07:05']])('reads 00:05 %s as %s UTC', (zone, expectedTime) => {
-    expect(parseRow({ CZ_TIMEZONE: zone }).startTimeMs).toBe(Date.parse(`2011-06-01T${expectedTime}Z`));
+  it.each([
+    ['CST-6', '06:05'],
+    ['EST-5', '05:05'],
+    ['CDT', '05:05'],
+    ['MST', '07:05'],
+  ])('reads 00:05 %s as %s UTC', (zone, expectedTime) => {
+    expect(parseRow({ CZ_TIMEZONE: zone }).startTimeMs).toBe(
+      Date.parse(`2011-06-01T${expectedTime}Z`),
+    );
   });
 
   it('does not guess an unknown time zone', () => {
@@ -66,20 +88,27 @@ describe('parseStormEvents', () => {
   });
 
   it('restores line breaks and damaged apostrophes', () => {
-    const { eventNarrative } = parseRow({ EVENT_NARRATIVE: 'The townï¿½ï¿½ï¿½s|silo fell.||It lifted.' });
+    const { eventNarrative } = parseRow({
+      EVENT_NARRATIVE: 'The townï¿½ï¿½ï¿½s|silo fell.||It lifted.',
+    });
     expect(eventNarrative).toBe('The town’s silo fell.\n\nIt lifted.');
   });
 });
 
 describe('listings', () => {
   it('chooses the latest revision of a Storm Events year', () => {
-    const names = ['20250520', '20240101'].map((stamp) => `StormEvents_details-ftp_v1.0_d1999_c${stamp}.csv.gz`);
+    const names = ['20250520', '20240101'].map(
+      (stamp) => `StormEvents_details-ftp_v1.0_d1999_c${stamp}.csv.gz`,
+    );
     expect(parseStormEventsListing(names.join('\n'))).toEqual([{ year: 1999, fileName: names[0] }]);
   });
 
   it('chooses the latest HURDAT2 issue by year before month', () => {
-    const html = 'hurdat2-1851-2025-021026.txt hurdat2-1851-2025-112325.txt hurdat2-1851-2024-040425.txt';
-    expect(parseHurdatListing(html)).toEqual([{ basin: 'atlantic', fileName: 'hurdat2-1851-2025-021026.txt' }]);
+    const html =
+      'hurdat2-1851-2025-021026.txt hurdat2-1851-2025-112325.txt hurdat2-1851-2024-040425.txt';
+    expect(parseHurdatListing(html)).toEqual([
+      { basin: 'atlantic', fileName: 'hurdat2-1851-2025-021026.txt' },
+    ]);
   });
 });
 
@@ -91,7 +120,17 @@ describe('parseHurdat', () => {
     expect(cyclone).toEqual({
       id: 'AL011900',
       name: null,
-      fixes: [{ timeMs: Date.parse('1900-09-09T02:00Z'), lat: 29.1, lon: -95.1, status: 'HU', isLandfall: true, windKt: 120, pressureHpa: null }],
+      fixes: [
+        {
+          timeMs: Date.parse('1900-09-09T02:00Z'),
+          lat: 29.1,
+          lon: -95.1,
+          status: 'HU',
+          isLandfall: true,
+          windKt: 120,
+          pressureHpa: null,
+        },
+      ],
     });
   });
 
@@ -107,7 +146,10 @@ it('rejects the error body that the damage survey service sends with HTTP 200', 
 it.each([
   ['SPC archives', (text) => parseSpcTornadoes(Buffer.from(text))],
   ['SPC rows', (text) => parseSpcTornadoes(zipCsv(SPC_HEADER, text))],
-  ['Storm Events rows', (text) => parseStormEvents(Buffer.from(`${STORM_EVENT_COLUMNS.join()}\n${text}`))],
+  [
+    'Storm Events rows',
+    (text) => parseStormEvents(Buffer.from(`${STORM_EVENT_COLUMNS.join()}\n${text}`)),
+  ],
   ['HURDAT2 files', parseHurdat],
   ['damage lines', (text) => parseDamageLines({ features: [{ properties: text }] })],
 ])('arbitrary %s give no record, and no error but FormatError', (_, parseText) => {
@@ -119,5 +161,9 @@ it.each([
       throw error;
     }
   }
-  fc.assert(fc.property(fc.string({ unit: 'binary-ascii' }), (text) => { expect(listItems(text)).toEqual([]); }));
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary-ascii' }), (text) => {
+      expect(listItems(text)).toEqual([]);
+    }),
+  );
 });

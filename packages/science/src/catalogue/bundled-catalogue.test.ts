@@ -13,11 +13,17 @@ import { getRadarTarget } from './radar-target.ts';
 const events = decodeEvents(BUNDLED_CATALOGUE.tables);
 const eventsById = new Map(events.map((event) => [event.id, event]));
 const listEvents = (type) => events.filter((event) => event.type === type);
-const findEvent = (name, year) => events.find((event) => event.name === name && event.date.startsWith(String(year)));
-const countRated = (tornadoes, magnitude) => tornadoes.filter((event) => getMagnitude(event) === magnitude).length;
+const findEvent = (name, year) =>
+  events.find((event) => event.name === name && event.date.startsWith(String(year)));
+const countRated = (tornadoes, magnitude) =>
+  tornadoes.filter((event) => getMagnitude(event) === magnitude).length;
 
 it('gives every event its own id', () => {
   expect(eventsById.size).toBe(events.length);
+});
+
+it('places every event in a state', () => {
+  expect(events.filter(({ states }) => states.length === 0)).toEqual([]);
 });
 
 it('encodes to the text that it was decoded from', () => {
@@ -25,7 +31,9 @@ it('encodes to the text that it was decoded from', () => {
 });
 
 it('uses every known name', () => {
-  expect(Object.keys(KNOWN_NAMES).map((id) => eventsById.get(id)?.name)).toEqual(Object.values(KNOWN_NAMES));
+  expect(Object.keys(KNOWN_NAMES).map((id) => eventsById.get(id)?.name)).toEqual(
+    Object.values(KNOWN_NAMES),
+  );
 });
 
 it('starts the radar era in June 1991', () => {
@@ -49,17 +57,34 @@ describe('tornadoes', () => {
     ['Joplin', 2011, { deathCount: 158, timeMs: Date.parse('2011-05-22T22:34Z') }],
     ['Mayfield', 2021, { date: '2021-12-10', states: ['TN', 'KY'] }],
     ['Rolling Fork', 2023, { endTimeMs: Date.parse('2023-03-24T21:08-05:00') }],
-    ['Enderlin', 2025, { rating: 'EF5', date: '2025-06-20', timeMs: Date.parse('2025-06-21T04:04Z'), deathCount: 3, lengthM: expect.closeTo(12.1 * 1609.344, -2), widthM: Math.round(1850 * 0.9144) }],
+    [
+      'Enderlin',
+      2025,
+      {
+        rating: 'EF5',
+        date: '2025-06-20',
+        timeMs: Date.parse('2025-06-21T04:04Z'),
+        deathCount: 3,
+        lengthM: expect.closeTo(12.1 * 1609.344, -2),
+        widthM: Math.round(1850 * 0.9144),
+      },
+    ],
   ])('has the facts of %s %i', (name, year, expectedFacts) => {
     expect(findEvent(name, year)).toMatchObject(expectedFacts);
   });
 
-  it.each(FEATURED_STORMS)('keeps all of $eventId in its free hours, in range of its site', (storm) => {
-    const { track, siteIds } = getRadarTarget({ ...eventsById.get(storm.eventId), id: 'unfeatured' });
-    expect(siteIds).toContain(storm.siteId);
-    expect(track[0].timeMs).toBeGreaterThan(storm.startTimeMs);
-    expect(track.at(-1).timeMs).toBeLessThan(storm.endTimeMs);
-  });
+  it.each(FEATURED_STORMS)(
+    'keeps all of $eventId in its free hours, in range of its site',
+    (storm) => {
+      const { track, siteIds } = getRadarTarget({
+        ...eventsById.get(storm.eventId),
+        id: 'unfeatured',
+      });
+      expect(siteIds).toContain(storm.siteId);
+      expect(track[0].timeMs).toBeGreaterThan(storm.startTimeMs);
+      expect(track.at(-1).timeMs).toBeLessThan(storm.endTimeMs);
+    },
+  );
 });
 
 describe('the 1974 Super Outbreak', () => {
@@ -109,15 +134,21 @@ describe('hurricanes', () => {
   });
 
   it('has all 20 continental landfalls of 2018 to 2024', () => {
-    const names = 'Florence Michael Barry Dorian Hanna Isaias Laura Sally Delta Zeta Ida Nicholas Ian Nicole Idalia Beryl Debby Francine Helene Milton';
-    const recentNames = listEvents('hurricane').filter(({ date }) => date > '2018').map(({ name }) => name.replace('Hurricane ', ''));
+    const names =
+      'Florence Michael Barry Dorian Hanna Isaias Laura Sally Delta Zeta Ida Nicholas Ian Nicole Idalia Beryl Debby Francine Helene Milton';
+    const recentNames = listEvents('hurricane')
+      .filter(({ date }) => date > '2018')
+      .map(({ name }) => name.replace('Hurricane ', ''));
     expect(recentNames).toEqual(expect.arrayContaining(names.split(' ')));
   });
 
-  it.skipIf(!hasRecordings)('has each named storm of NOAA’s list but Cindy 1963, since downgraded', () => {
-    const missingRows = readHistoryCsv('hurricanes/hrd_us_hurricanes_1851-2017.csv').filter(
-      ({ year, name }) => year >= '1950' && !findEvent(`Hurricane ${name.trim()}`, year),
-    );
-    expect(missingRows).toMatchObject([{ name: 'Cindy', year: '1963' }]);
-  });
+  it.skipIf(!hasRecordings)(
+    'has each named storm of NOAA’s list but Cindy 1963, since downgraded',
+    () => {
+      const missingRows = readHistoryCsv('hurricanes/hrd_us_hurricanes_1851-2017.csv').filter(
+        ({ year, name }) => year >= '1950' && !findEvent(`Hurricane ${name.trim()}`, year),
+      );
+      expect(missingRows).toMatchObject([{ name: 'Cindy', year: '1963' }]);
+    },
+  );
 });

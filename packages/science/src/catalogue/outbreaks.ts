@@ -2,9 +2,10 @@ import type { OutbreakEvent } from '@tornado/model/historic-event';
 import type { TornadoRecord } from '@tornado/model/historic-records';
 import { MS_PER_HOUR } from '@tornado/model/units';
 
-import { formatIdTime, getEventTime } from './local-time.ts';
+import { formatIdTime, getEventTime, getLocalDate } from './local-time.ts';
 import { getPathEnds, roundPosition } from './path-geometry.ts';
 import { joinStateNames } from './place-names.ts';
+import type { SourcedTornado } from './tornado-list.ts';
 import { formatTornadoRating } from './tornadoes.ts';
 
 const MAX_GAP_MS = 6 * MS_PER_HOUR;
@@ -17,7 +18,7 @@ const MIN_SIGNIFICANT_COUNT = 10;
  * that includes at least ten (E)F2+. Its totals count every tornado in the country during that
  * time. `tornadoes` must be in time order.
  */
-export function findOutbreaks(tornadoes: readonly TornadoRecord[]): OutbreakEvent[] {
+export function findOutbreaks(tornadoes: readonly SourcedTornado[]): OutbreakEvent[] {
   const sequences: { startTimeMs: number; endTimeMs: number; significantCount: number }[] = [];
   for (const { startTimeMs, magnitude } of tornadoes) {
     if (magnitude === null || magnitude < MIN_SEQUENCE_MAGNITUDE) continue;
@@ -44,7 +45,7 @@ export function findOutbreaks(tornadoes: readonly TornadoRecord[]): OutbreakEven
 }
 
 function createOutbreakEvent(
-  members: TornadoRecord[],
+  members: SourcedTornado[],
   startTimeMs: number,
   endTimeMs: number,
 ): OutbreakEvent {
@@ -53,13 +54,16 @@ function createOutbreakEvent(
   );
   const maxMagnitude = Math.max(...members.map(({ magnitude }) => magnitude ?? 0));
   const states = rankStates(members);
+  const time = getEventTime(getPathEnds(worst.path).start, startTimeMs);
   return {
     type: 'outbreak',
     id: `outbreak-${formatIdTime(startTimeMs)}`,
     name: `${joinStateNames(states.slice(0, 2))} outbreak`,
     rating: formatTornadoRating(maxMagnitude, startTimeMs),
-    ...getEventTime(getPathEnds(worst.path).start, startTimeMs),
+    ...time,
     endTimeMs,
+    endDate: getLocalDate(endTimeMs, time.timeZone),
+    isProvisional: members.some(({ source }) => source !== 'spc'),
     peakTimeMs: worst.startTimeMs,
     states,
     path: worst.path.map(roundPosition),

@@ -25,13 +25,16 @@ describe('search', () => {
     ['May 3rd, 1999', 'Bridge Creek–Moore 1999'],
     ['EF-5 north dakota', 'Enderlin 2025'],
     ['super outbreak 1974', 'Super Outbreak 1974'],
+    ['april 27 2011 outbreak', 'Super Outbreak 2011'],
     ['dawson springs', 'Mayfield 2021'],
   ])('puts first for "%s": %s', (query, expectedTitle) => {
     expect(getTitle(searchEvents(query)[0])).toBe(expectedTitle);
   });
 
   it('finds exactly the events of a year', () => {
-    expect(searchEvents('1987')).toHaveLength(events.filter(({ date }) => date.startsWith('1987')).length);
+    expect(searchEvents('1987')).toHaveLength(
+      events.filter(({ date }) => date.startsWith('1987')).length,
+    );
   });
 
   it('does not treat a year as a typo of another', () => {
@@ -57,7 +60,9 @@ describe('filterEvents', () => {
 
 describe('sortEvents', () => {
   it('puts Joplin first among the deadliest tornadoes', () => {
-    expect(getTitle(sortEvents(filterEvents(events, { type: 'tornado' }), 'deadliest')[0])).toBe('Joplin 2011');
+    expect(getTitle(sortEvents(filterEvents(events, { type: 'tornado' }), 'deadliest')[0])).toBe(
+      'Joplin 2011',
+    );
   });
 
   it('measures nearness to the path and not to its start', () => {

@@ -2,6 +2,7 @@ import { findFeaturedStorm } from '@tornado/model/catalogue-featured';
 import { getMagnitude, type HistoricEvent } from '@tornado/model/historic-event';
 import { normalizeSearchText } from '@tornado/model/search-text';
 import { STATE_NAMES } from '@tornado/model/states';
+import { MS_PER_DAY } from '@tornado/model/units';
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { KNOWN_NAMES } from './known-names.ts';
@@ -110,15 +111,31 @@ function createIndex(events: readonly HistoricEvent[]): SearchableMap<Postings> 
   return SearchableMap.from(postingsByWord) as SearchableMap<Postings>;
 }
 
-function listDetails({ type, rating, date, states }: HistoricEvent): string[] {
+function listDetails(event: HistoricEvent): string[] {
+  const { type, rating, states } = event;
   return [
     type === 'tornado' ? 'tornadoes' : `${type}s`,
     rating,
-    date.slice(0, 4),
-    MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '',
-    String(Number(date.slice(8))),
+    ...listDates(event).flatMap((date) => [
+      date.slice(0, 4),
+      MONTH_NAMES[Number(date.slice(5, 7)) - 1] ?? '',
+      String(Number(date.slice(8))),
+    ]),
     ...states.map((state) => `${state} ${STATE_NAMES[state] ?? ''}`),
   ];
+}
+
+function listDates(event: HistoricEvent): string[] {
+  if (event.type !== 'outbreak') return [event.date];
+  const dates: string[] = [];
+  for (
+    let dayMs = Date.parse(event.date);
+    dayMs <= Date.parse(event.endDate);
+    dayMs += MS_PER_DAY
+  ) {
+    dates.push(new Date(dayMs).toISOString().slice(0, 10));
+  }
+  return dates;
 }
 
 /** Orders equal matches by how likely each is to be the one that was meant. */

@@ -6,7 +6,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@tornado/model/units';
 import { getDistanceM } from '../geodesy.ts';
 import { getPathEnds } from './path-geometry.ts';
 
-interface Tolerance {
+export interface Tolerance {
   distanceM: number;
   timeMs: number;
 }
@@ -14,7 +14,7 @@ interface Tolerance {
 /** Between two providers' records of one touchdown. */
 export const START_TOLERANCE: Tolerance = { distanceM: 6000, timeMs: 10 * MS_PER_MINUTE };
 /** Between the end of one segment and the start of the next. */
-const JOINT_TOLERANCE: Tolerance = { distanceM: 3000, timeMs: 6 * MS_PER_MINUTE };
+export const JOINT_TOLERANCE: Tolerance = { distanceM: 3000, timeMs: 6 * MS_PER_MINUTE };
 
 /** Positions given to two decimals are off by up to 700 m. */
 const END_TOLERANCE_M = 1500;
@@ -50,23 +50,24 @@ function findRecordStartingAt<Item extends Pick<TornadoRecord, 'startTimeMs' | '
     )[0]?.record;
 }
 
-/** `first` and the segments that join on to it, for as long as `hasNext` holds for the last one. */
+/** `first` and the segments that join on to it, until `getJointTolerance` gives null for one. */
 export function followSegments<Segment extends TornadoRecord>(
   first: Segment,
   segments: readonly Segment[],
-  hasNext: (segment: Segment) => boolean,
+  getJointTolerance: (segment: Segment) => Tolerance | null,
 ): Segment[] {
   const chain: Segment[] = [];
   let segment: Segment | undefined = first;
   while (segment) {
     chain.push(segment);
-    if (!hasNext(segment) || segment.endTimeMs === null) break;
+    const tolerance = getJointTolerance(segment);
+    if (!tolerance || segment.endTimeMs === null) break;
     const unused = segments.filter((candidate) => !chain.includes(candidate));
     segment = findRecordStartingAt(
       unused,
       getPathEnds(segment.path).end,
       segment.endTimeMs,
-      JOINT_TOLERANCE,
+      tolerance,
     );
   }
   return chain;
@@ -88,7 +89,9 @@ export function matchSegments<Segment extends TornadoRecord>(
   const reachesEnd = (segment: Segment) =>
     getDistanceM(getPathEnds(segment.path).end, end) <= END_TOLERANCE_M;
   const chain = first
-    ? followSegments(first, segments, (segment) => tornado.path.length > 1 && !reachesEnd(segment))
+    ? followSegments(first, segments, (segment) =>
+        tornado.path.length > 1 && !reachesEnd(segment) ? JOINT_TOLERANCE : null,
+      )
     : [];
   return { chain, isComplete: tornado.path.length > 1 && chain.some(reachesEnd) };
 }

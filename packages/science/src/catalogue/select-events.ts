@@ -38,7 +38,11 @@ export function filterEvents(
 }
 
 /** The `matches` that pass `filters`, in the order of `sortedEvents` if that is given. */
-export function selectEvents(matches: readonly HistoricEvent[], filters: EventFilters, sortedEvents?: readonly HistoricEvent[]): HistoricEvent[] {
+export function selectEvents(
+  matches: readonly HistoricEvent[],
+  filters: EventFilters,
+  sortedEvents?: readonly HistoricEvent[],
+): HistoricEvent[] {
   const results = filterEvents(matches, filters);
   if (!sortedEvents) return results;
   const resultSet = new Set(results);

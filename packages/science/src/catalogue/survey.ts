@@ -2,13 +2,16 @@ import type { Survey } from '@tornado/model/dossier';
 import type { LatLon } from '@tornado/model/geo';
 import type { TrackPoint } from '@tornado/model/historic-event';
 import type { CountySegment, SurveyLine, TornadoRecord } from '@tornado/model/historic-records';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import { simplify } from '@turf/simplify';
 
-import { createTimedTrack, roundPosition } from './path-geometry.ts';
+import { getDistanceM } from '../geodesy.ts';
+import { createTimedTrack, getPathEnds, roundPosition } from './path-geometry.ts';
 import { matchSegments } from './segments.ts';
 
 /** About 50 m. */
 const TRACK_TOLERANCE_DEG = 0.0005;
+const MAX_TORNADO_SPEED_MPS = 45;
 
 /** Null when neither NCEI nor the damage surveys add anything to `tornado`. */
 export function createSurvey(
@@ -45,18 +48,27 @@ export function createSurvey(
   return hasContent ? survey : null;
 }
 
-/** Empty unless every segment has an end time and the chain spans some time. */
+/** Empty unless the end times are credible. Older rows repeat the start time in their place. */
 function createTrack(chain: TornadoRecord[]): TrackPoint[] {
   const track: TrackPoint[] = [];
   for (const { path, startTimeMs, endTimeMs } of chain) {
-    if (endTimeMs === null) return [];
+    if (endTimeMs === null || path.length < 2) return [];
     const points = createTimedTrack(simplifyPath(path), startTimeMs, endTimeMs);
+    if (!hasCredibleSpeed(points)) return [];
     const lastTimeMs = track.at(-1)?.timeMs ?? -Infinity;
     track.push(
       ...points.slice(track.length > 0 ? 1 : 0).filter(({ timeMs }) => timeMs >= lastTimeMs),
     );
   }
   return track.some(({ timeMs }) => timeMs !== track[0]?.timeMs) ? track : [];
+}
+
+/** Times are recorded to the minute, so each end may be off by one. */
+function hasCredibleSpeed(points: TrackPoint[]): boolean {
+  const { start, end } = getPathEnds(points);
+  const toleranceMs = (end.timeMs > start.timeMs ? 2 : 1) * MS_PER_MINUTE;
+  const maxDurationSeconds = (end.timeMs - start.timeMs + toleranceMs) / MS_PER_SECOND;
+  return getDistanceM(start, end) <= MAX_TORNADO_SPEED_MPS * maxDurationSeconds;
 }
 
 function simplifyPath(path: LatLon[]): LatLon[] {

@@ -1,13 +1,24 @@
 import type { TornadoEvent } from '@tornado/model/historic-event';
 import type { HistorySources, TornadoRecord } from '@tornado/model/historic-records';
-import { MS_PER_HOUR } from '@tornado/model/units';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 
+import { getDistanceM } from '../geodesy.ts';
 import { getPathEnds, projectOntoPath } from './path-geometry.ts';
-import { followSegments, joinSegments, START_TOLERANCE } from './segments.ts';
+import {
+  followSegments,
+  joinSegments,
+  JOINT_TOLERANCE,
+  START_TOLERANCE,
+  type Tolerance,
+} from './segments.ts';
+import { listStatesAlong } from './state-shapes.ts';
 
 const SPC_UTC_OFFSET_MS = -6 * MS_PER_HOUR;
 /** A survey line this close to a known tornado's straight path, while it lasts, is that tornado. */
 const SAME_TORNADO_DISTANCE_M = 15_000;
+/** Some rows fail to name the next county, but end exactly where and when its row starts. */
+const EXACT_JOINT_TOLERANCE: Tolerance = { distanceM: 200, timeMs: MS_PER_MINUTE };
+const SAME_POSITION_DISTANCE_M = 2000;
 
 export interface SourcedTornado extends TornadoRecord {
   source: TornadoEvent['source'];
@@ -29,13 +40,15 @@ export function listTornadoes({
 
   const nceiTornadoes = assembleTornadoes(
     countySegments.filter(isAfterSpc),
-    ({ hasOtherSegment }) => hasOtherSegment,
+    ({ hasOtherSegment }) => (hasOtherSegment ? JOINT_TOLERANCE : EXACT_JOINT_TOLERANCE),
   );
   const unlistedLines = surveyLines.filter(
-    (line) => isAfterSpc(line) && !nceiTornadoes.some((tornado) => isPartOf(line, tornado)),
+    (line) =>
+      isAfterSpc(line) &&
+      !nceiTornadoes.some((tornado) => isPartOf(line, tornado) || isMistimedCopy(line, tornado)),
   );
   const surveyedTornadoes: TornadoRecord[] = [];
-  for (const tornado of assembleTornadoes(unlistedLines, () => true)) {
+  for (const tornado of assembleTornadoes(unlistedLines, () => JOINT_TOLERANCE)) {
     if (!surveyedTornadoes.some((earlier) => isPartOf(tornado, earlier)))
       surveyedTornadoes.push(tornado);
   }
@@ -44,17 +57,21 @@ export function listTornadoes({
     ...spcTornadoes.map((record) => ({ ...record, source: 'spc' as const })),
     ...nceiTornadoes.map((record) => ({ ...record, source: 'ncei' as const })),
     ...surveyedTornadoes.map((record) => ({ ...record, source: 'dat' as const })),
-  ].sort(compareStartTimes);
+  ]
+    .map((record) =>
+      record.states.length > 0 ? record : { ...record, states: listStatesAlong(record.path) },
+    )
+    .sort(compareStartTimes);
 }
 
 function assembleTornadoes<Segment extends TornadoRecord>(
   segments: Segment[],
-  hasNext: (segment: Segment) => boolean,
+  getJointTolerance: (segment: Segment) => Tolerance,
 ): TornadoRecord[] {
   const tornadoes: TornadoRecord[] = [];
   let unused = [...segments].sort(compareStartTimes);
   while (unused[0]) {
-    const chain = followSegments(unused[0], unused, hasNext);
+    const chain = followSegments(unused[0], unused, getJointTolerance);
     tornadoes.push(joinSegments(chain));
     unused = unused.filter((segment) => !chain.includes(segment));
   }
@@ -66,6 +83,18 @@ function isPartOf(part: TornadoRecord, tornado: TornadoRecord): boolean {
     part.startTimeMs >= tornado.startTimeMs - START_TOLERANCE.timeMs &&
     part.startTimeMs <= (tornado.endTimeMs ?? tornado.startTimeMs) + START_TOLERANCE.timeMs &&
     projectOntoPath(getPathEnds(part.path).start, tornado.path).distanceM <= SAME_TORNADO_DISTANCE_M
+  );
+}
+
+/** The same two ends, an hour apart: one provider used the wrong time zone. */
+function isMistimedCopy(line: TornadoRecord, tornado: TornadoRecord): boolean {
+  if (Math.abs(line.startTimeMs - tornado.startTimeMs) > MS_PER_HOUR + START_TOLERANCE.timeMs)
+    return false;
+  const lineEnds = getPathEnds(line.path);
+  const { start, end } = getPathEnds(tornado.path);
+  return (
+    Math.max(getDistanceM(lineEnds.start, start), getDistanceM(lineEnds.end, end)) <=
+    SAME_POSITION_DISTANCE_M
   );
 }
 

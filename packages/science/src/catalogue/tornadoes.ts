@@ -2,15 +2,16 @@ import type { Survey } from '@tornado/model/dossier';
 import type { TornadoEvent } from '@tornado/model/historic-event';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 
+import { getDistanceM } from '../geodesy.ts';
 import { formatIdTime, getEventTime } from './local-time.ts';
 import { getPathEnds, roundPosition } from './path-geometry.ts';
 import { findNearbyTowns, joinStateNames, listTownNames, type NearbyTown } from './place-names.ts';
-import { listStatesAlong } from './state-shapes.ts';
 import type { SourcedTornado } from './tornado-list.ts';
 
 const EF_SCALE_START_TIME_MS = Date.parse('2007-02-01T00:00-06:00');
 
 const TOWN_CORRIDOR_M = 6000;
+const MAX_END_ERROR_M = 20_000;
 const MAX_NEARBY_TOWNS = 5;
 /** A longer path is named after two towns. */
 const TWO_TOWN_LENGTH_M = 40_000;
@@ -21,29 +22,35 @@ export function formatTornadoRating(magnitude: number, timeMs: number): string {
 
 export function createTornadoEvent(tornado: SourcedTornado, survey: Survey | null): TornadoEvent {
   const track = survey?.track ?? [];
-  const nearbyTowns = findNearbyTowns(track.length > 0 ? track : tornado.path, TOWN_CORRIDOR_M);
+  const { states, lengthM } = tornado;
   const { start, end } = getPathEnds(tornado.path);
-  const states = tornado.states.length > 0 ? tornado.states : listStatesAlong([start, end]);
+  const isEndMisrecorded =
+    lengthM !== null && getDistanceM(start, end) > 2 * lengthM + MAX_END_ERROR_M;
+  const path = isEndMisrecorded ? [start] : tornado.path;
+  const nearbyTowns = findNearbyTowns(track.length > 0 ? track : path, TOWN_CORRIDOR_M);
+  // Lists show the name beside the tornado's states, so a town across a border would mislead.
+  const townsInStates = nearbyTowns.filter(({ town }) => states.includes(town.state));
   const endTimeMs = tornado.endTimeMs ?? track.at(-1)?.timeMs ?? null;
   return {
     type: 'tornado',
     id: ['tornado', formatIdTime(tornado.startTimeMs), ...states.slice(0, 1)]
       .join('-')
       .toLowerCase(),
-    name: createName(nearbyTowns, tornado.lengthM) ?? joinStateNames(states),
+    name:
+      createName(townsInStates.length > 0 ? townsInStates : nearbyTowns, lengthM) ??
+      joinStateNames(states),
     rating: formatTornadoRating(tornado.magnitude ?? 0, tornado.startTimeMs),
     ...getEventTime(start, tornado.startTimeMs),
-    // Older rows repeat the start time in place of an end time.
     endTimeMs:
       endTimeMs !== null && endTimeMs - tornado.startTimeMs >= MS_PER_MINUTE ? endTimeMs : null,
     states,
-    path: tornado.path.map(roundPosition),
+    path: path.map(roundPosition),
     nearbyTowns: listTownNames(nearbyTowns, MAX_NEARBY_TOWNS),
     isRadarEra: false,
     source: tornado.source,
     deathCount: tornado.deathCount,
     injuryCount: tornado.injuryCount,
-    lengthM: tornado.lengthM,
+    lengthM,
     widthM: tornado.widthM,
     outbreakId: null,
   };

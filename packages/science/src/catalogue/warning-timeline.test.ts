@@ -4,7 +4,10 @@ import { expect, it } from 'vitest';
 import { createWarningTimeline } from './warning-timeline.ts';
 
 const toMs = (minutes) => minutes * MS_PER_MINUTE;
-const TRACK = [{ lat: 35.5, lon: -97.9, timeMs: toMs(20) }, { lat: 35.5, lon: -97.1, timeMs: toMs(60) }];
+const TRACK = [
+  { lat: 35.5, lon: -97.9, timeMs: toMs(20) },
+  { lat: 35.5, lon: -97.1, timeMs: toMs(60) },
+];
 
 function createVersion(issueMinute, startMinute, endMinute, { west = -98, ...overrides } = {}) {
   return {
@@ -15,7 +18,17 @@ function createVersion(issueMinute, startMinute, endMinute, { west = -98, ...ove
     startTimeMs: toMs(startMinute),
     endTimeMs: toMs(endMinute),
     expiryTimeMs: toMs(endMinute),
-    polygons: [[[[west, 35], [-97, 35], [-97, 36], [west, 36], [west, 35]]]],
+    polygons: [
+      [
+        [
+          [west, 35],
+          [-97, 35],
+          [-97, 36],
+          [west, 36],
+          [west, 35],
+        ],
+      ],
+    ],
     ...overrides,
   };
 }
@@ -26,15 +39,34 @@ it('measures the lead time from the issue of the warning over the touchdown poin
 
 it('gives no lead time for a warning that covered only a later part of the path', () => {
   const timeline = createWarningTimeline(TRACK, [createVersion(4, 4, 60, { west: -97.5 })]);
-  expect(timeline).toMatchObject({ leadTimeMs: null, items: [{ kind: 'warning' }, { kind: 'expiry' }] });
+  expect(timeline).toMatchObject({
+    leadTimeMs: null,
+    items: [{ kind: 'warning' }, { kind: 'expiry' }],
+  });
 });
 
 it('ignores a warning that ended before touchdown, and a severe thunderstorm warning', () => {
-  const versions = [createVersion(0, 0, 19), createVersion(5, 5, 60, { event: 'severeThunderstormWarning' })];
+  const versions = [
+    createVersion(0, 0, 19),
+    createVersion(5, 5, 60, { event: 'severeThunderstormWarning' }),
+  ];
   expect(createWarningTimeline(TRACK, versions).items).toEqual([]);
 });
 
-it.each([[30, true], [25, false]])('after a version ending at minute %i, an upgrade at 30 has isTimeExact=%s', (endMinute, isTimeExact) => {
-  const versions = [createVersion(4, 4, endMinute), createVersion(4, 30, 60, { level: 'emergency' })];
-  expect(createWarningTimeline(TRACK, versions).items[1]).toEqual({ kind: 'emergency', timeMs: toMs(30), isTimeExact });
-});
+it.each([
+  [30, true],
+  [25, false],
+])(
+  'after a version ending at minute %i, an upgrade at 30 has isTimeExact=%s',
+  (endMinute, isTimeExact) => {
+    const versions = [
+      createVersion(4, 4, endMinute),
+      createVersion(4, 30, 60, { level: 'emergency' }),
+    ];
+    expect(createWarningTimeline(TRACK, versions).items[1]).toEqual({
+      kind: 'emergency',
+      timeMs: toMs(30),
+      isTimeExact,
+    });
+  },
+);

@@ -18,7 +18,10 @@ const PaywallScreen = ({ route }) => <Text>Paywall for {route.params.tier}</Text
 
 function renderScreens(options, eventId?) {
   return renderWithProviders(
-    <Stack.Navigator initialRouteName={eventId ? 'Dossier' : 'Archive'} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={eventId ? 'Dossier' : 'Archive'}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Archive" component={ArchiveScreen} />
       <Stack.Screen name="Dossier" component={DossierScreen} initialParams={{ eventId }} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
@@ -28,7 +31,8 @@ function renderScreens(options, eventId?) {
 }
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const typeQuery = async (query) => fireEvent.changeText(await screen.findByLabelText('Search storms'), query);
+const typeQuery = async (query) =>
+  fireEvent.changeText(await screen.findByLabelText('Search storms'), query);
 
 describe('Archive', () => {
   it('finds a storm offline, and opens the Paywall for it on Free', async () => {
@@ -39,9 +43,15 @@ describe('Archive', () => {
   });
 
   it('shows a newer catalogue from the server, and keeps it for the next launch', async () => {
-    const newEvent = { ...decodeEvents(BUNDLED_CATALOGUE.tables)[0], name: 'Added later', states: ['KS'] };
+    const newEvent = {
+      ...decodeEvents(BUNDLED_CATALOGUE.tables)[0],
+      name: 'Added later',
+      states: ['KS'],
+    };
     const update = { revision: 'abc', tables: encodeEvents([newEvent]) };
-    const services = await renderScreens({ handleRequest: (path) => (path === CATALOGUE_PATH ? { update } : undefined) });
+    const services = await renderScreens({
+      handleRequest: (path) => (path === CATALOGUE_PATH ? { update } : undefined),
+    });
     expect(await screen.findByText('Added later, KS')).toBeOnTheScreen();
     expect((await loadCatalogue(services)).revision).toBe('abc');
   });
@@ -50,7 +60,8 @@ describe('Archive', () => {
 describe('Dossier', () => {
   it('shows the day’s bundled observations offline', async () => {
     await renderScreens({ isOnline: false }, MOORE_ID);
-    for (const text of ['85 °F', '68 °F', '2.82 in']) expect(await screen.findByText(text)).toBeOnTheScreen();
+    for (const text of ['85 °F', '68 °F', '2.82 in'])
+      expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
   it('disables the radar button offline', async () => {
@@ -60,7 +71,10 @@ describe('Dossier', () => {
 
   it('does not present a failed request as a gap in the record', async () => {
     let dossier;
-    await renderScreens({ handleRequest: (path) => (path.endsWith('/dossier') ? dossier : undefined) }, MOORE_ID);
+    await renderScreens(
+      { handleRequest: (path) => (path.endsWith('/dossier') ? dossier : undefined) },
+      MOORE_ID,
+    );
     await screen.findByText('The survey and warnings didn’t load.');
     expect(screen.queryByText(/^We hold no/)).toBeNull();
 

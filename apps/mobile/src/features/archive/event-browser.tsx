@@ -38,7 +38,10 @@ export function EventBrowser({ catalogue }: { catalogue: Catalogue }) {
     () => (order === 'relevance' ? undefined : sortEvents(events, order, position)),
     [events, order, position],
   );
-  const results = useMemo(() => selectEvents(searchEvents(query), filters, sortedEvents), [searchEvents, query, filters, sortedEvents]);
+  const results = useMemo(
+    () => selectEvents(searchEvents(query), filters, sortedEvents),
+    [searchEvents, query, filters, sortedEvents],
+  );
 
   const listRef = useRef<FlashListRef<HistoricEvent>>(null);
   useScrollToTop(listRef);

@@ -7,10 +7,24 @@ export type UnitFormat = ReturnType<typeof createUnitFormat>;
 
 const MONTH_ABBREVIATIONS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
-/** "May 20, 2013": the date where it happened, whatever the device's time zone. */
-export function formatEventDate({ date }: Pick<HistoricEvent, 'date'>): string {
+/** "May 20, 2013" or "Apr 26–28, 2011": the dates where it happened, whatever the device's zone. */
+export function formatEventDate({
+  date,
+  endDate = date,
+}: {
+  date: string;
+  endDate?: string;
+}): string {
+  const start = splitDate(date);
+  const end = splitDate(endDate);
+  const startText = `${start.month} ${start.day}${start.year === end.year ? '' : `, ${start.year}`}`;
+  const endText = start.month === end.month ? end.day : `${end.month} ${end.day}`;
+  return `${startText}${date === endDate ? '' : `–${endText}`}, ${end.year}`;
+}
+
+function splitDate(date: string) {
   const [year, month = 1, day] = date.split('-').map(Number);
-  return `${MONTH_ABBREVIATIONS[month - 1]} ${day}, ${year}`;
+  return { year, month: MONTH_ABBREVIATIONS[month - 1], day };
 }
 
 /** Names for one or two states, codes for up to four, and otherwise their number. */

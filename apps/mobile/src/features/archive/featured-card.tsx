@@ -1,7 +1,5 @@
 import type { HistoricEvent } from '@tornado/model/historic-event';
-import { getTowns } from '@tornado/model/towns';
-import { getVisibleBounds, projectToScreen, type Point } from '@tornado/render/camera';
-import { isInsideBounds } from '@tornado/science/catalogue/path-geometry';
+import { projectToScreen, type Point } from '@tornado/render/camera';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, G, LinearGradient, Rect, Stop, Text as SvgText } from 'react-native-svg';
@@ -12,6 +10,7 @@ import { COLORS, FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SPACING } from '../../ui/t
 import { Touchable } from '../../ui/touchable';
 import type { Catalogue } from './catalogue-store';
 import { formatEventDate, formatStates } from './event-text';
+import { listEventTowns } from './event-towns';
 import { RatingBadge } from './rating-badge';
 import { TrackPicture, type PictureLayout, type PictureView } from './track-picture';
 
@@ -104,14 +103,10 @@ function TownLabels({ event, view }: { event: HistoricEvent; view: PictureView }
   );
 }
 
-/** The towns in the event's name come first. A label that would touch another or an edge is dropped. */
+/** A label that would touch another or an edge is dropped. */
 function placeTownLabels(event: HistoricEvent, { camera, size }: PictureView) {
-  const bounds = getVisibleBounds(camera, size);
-  const visibleTowns = getTowns().filter((town) => isInsideBounds(town, bounds));
   const labels: (Point & { name: string })[] = [];
-  for (const name of new Set([...event.name.split('–'), ...event.nearbyTowns])) {
-    const town = visibleTowns.find((candidate) => candidate.name === name);
-    if (!town) continue;
+  for (const town of listEventTowns(event)) {
     const { x, y } = projectToScreen(town, camera, size);
     const isInside =
       Math.abs(x - size.width / 2) < (size.width - LABEL_SIZE.width) / 2 &&
@@ -121,7 +116,7 @@ function placeTownLabels(event: HistoricEvent, { camera, size }: PictureView) {
       (label) =>
         Math.abs(label.x - x) > LABEL_SIZE.width || Math.abs(label.y - y) > LABEL_SIZE.height,
     );
-    if (isInside && isClear) labels.push({ name, x, y });
+    if (isInside && isClear) labels.push({ name: town.name, x, y });
   }
   return labels.slice(0, MAX_LABEL_COUNT);
 }

@@ -21,6 +21,7 @@ type FilterName = keyof EventFilters;
 
 interface FilterDefinition {
   title: string;
+  subtitle?: string;
   getValues: (event: HistoricEvent) => string[];
   formatValue: (value: string) => string;
   compareValues: (first: string, second: string) => number;
@@ -59,6 +60,7 @@ const FILTERS: Record<FilterName, FilterDefinition> = {
   },
   rating: {
     title: 'Rating',
+    subtitle: 'An outbreak counts under its strongest tornado',
     getValues: (event) => [getRatingGroup(event)],
     formatValue: (rating) => (/\d/.test(rating) ? rating : `${rating} derecho`),
     compareValues: (first, second) => RATING_ORDER.indexOf(first) - RATING_ORDER.indexOf(second),
@@ -123,7 +125,12 @@ export function FilterBar({ events, filters, onChange }: FilterBarProps) {
           );
         })}
       </ScrollView>
-      <Sheet title={FILTERS[sheet.name].title} isOpen={sheet.isOpen} onClose={closeSheet}>
+      <Sheet
+        title={FILTERS[sheet.name].title}
+        subtitle={FILTERS[sheet.name].subtitle}
+        isOpen={sheet.isOpen}
+        onClose={closeSheet}
+      >
         <FilterOptions
           name={sheet.name}
           events={events}

@@ -125,8 +125,9 @@ function describeOutbreak(event: OutbreakEvent, format: EventFormat): EventDescr
       { label: 'Deaths', value: formatNumber(event.deathCount) },
     ],
     text: joinSentences([
-      `From ${start} to ${end}, ${event.tornadoCount} tornadoes touched down in the United States.`,
+      `From ${start} to ${end}, ${event.tornadoCount} tornadoes were recorded in the United States.`,
       describeCasualties(event, format),
+      event.isProvisional && 'These totals are provisional, and some tornadoes may be missing.',
       'Other accounts may count a different span of time.',
     ]),
     source:
@@ -151,7 +152,7 @@ function describeDerecho(event: DerechoEvent, format: EventFormat): EventDescrip
       peakGustKt === null
         ? 'No gust reports are held for it.'
         : `The strongest gust reported along it was ${format.formatSpeed(peakGustKt * MPS_PER_KNOT)}, which may be an estimate.`,
-      'The derecho catalog does not record casualties.',
+      'The map’s line joins the two ends of the swath, which was far wider. The derecho catalog does not record casualties.',
     ]),
     source:
       'Derecho catalog of Squitieri, Wade and Jirak (Storm Prediction Center); NCEI wind reports',

@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { MARGIN, SIZE, SPACING } from '../../ui/tokens';
 import type { Catalogue } from '../archive/catalogue-store';
+import { FloatingControl, MapArea } from '../map/floating-controls';
 import { useFormat } from '../settings/use-format';
 import { DossierBody } from './dossier-body';
 import { createEventFormat } from './event-format';
@@ -19,7 +20,7 @@ import { EventMap } from './event-map';
 import { RadarButton } from './radar-button';
 import type { useDossier } from './use-dossier';
 
-const MAP_HEIGHT = 250;
+const MAP_HEIGHT = 260;
 const TOP_BAR_HEIGHT = SIZE.touchTarget + 2 * SPACING.sm;
 
 interface DossierViewProps {
@@ -48,7 +49,7 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
   );
 
   return (
-    <View style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <MapArea style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View
         style={[
           styles.topBar,
@@ -56,23 +57,27 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
           isMapScrolledAway && styles.solidBar,
         ]}
       >
-        <IconButton
-          icon={ChevronLeft}
-          label="Back"
-          variant="floating"
-          onPress={() => navigation.goBack()}
-        />
+        <FloatingControl>
+          <IconButton
+            icon={ChevronLeft}
+            label="Back"
+            variant="floating"
+            onPress={() => navigation.goBack()}
+          />
+        </FloatingControl>
         {isMapScrolledAway ? (
           <Text variant="heading" numberOfLines={1} style={styles.fill}>
             {event.name}
           </Text>
         ) : (
-          <IconButton
-            icon={isMapExpanded ? Minimize : Maximize}
-            label={isMapExpanded ? 'Close the full map' : 'Open the full map'}
-            variant="floating"
-            onPress={() => setIsMapExpanded(!isMapExpanded)}
-          />
+          <FloatingControl>
+            <IconButton
+              icon={isMapExpanded ? Minimize : Maximize}
+              label={isMapExpanded ? 'Close the full map' : 'Open the full map'}
+              variant="floating"
+              onPress={() => setIsMapExpanded(!isMapExpanded)}
+            />
+          </FloatingControl>
         )}
       </View>
 
@@ -114,7 +119,7 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
           )}
         </>
       )}
-    </View>
+    </MapArea>
   );
 }
 

@@ -13,6 +13,7 @@ import { createEventOverlay } from './event-overlay';
 
 const MAX_FIT_ZOOM = 10;
 const FIT_PADDING = 36;
+const SCALE_BAR_HEIGHT = 28;
 
 interface EventMapProps {
   event: HistoricEvent;
@@ -36,7 +37,7 @@ export function EventMap({ event, catalogue, format, isFullScreen = false }: Eve
     const padding = {
       top: insets.top + FIT_PADDING,
       right: FIT_PADDING,
-      bottom: FIT_PADDING,
+      bottom: FIT_PADDING + SCALE_BAR_HEIGHT,
       left: FIT_PADDING,
     };
     camera.fitBounds(bounds, { padding, maxZoom: MAX_FIT_ZOOM });

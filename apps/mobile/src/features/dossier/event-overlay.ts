@@ -8,11 +8,13 @@ import type { MapMarker, MapOverlay } from '@tornado/render/overlay';
 import { getPathEnds } from '@tornado/science/catalogue/path-geometry';
 
 import type { Theme } from '../../ui/theme';
+import { listEventTowns } from '../archive/event-towns';
 import { getIntensityColors } from '../archive/intensity-colors';
 import type { TrackLine } from '../archive/track-lines';
 import type { EventFormat } from './event-format';
 
 const END_RADIUS = 6;
+const MAX_TOWN_COUNT = 2;
 
 export function createEventOverlay(
   event: HistoricEvent,
@@ -61,13 +63,16 @@ export function createEventOverlay(
   }
 
   return {
-    shapes: lines.map(({ path, magnitude }) => ({
-      coordinates: [path.map(({ lat, lon }) => [lon, lat])],
-      strokes: [
-        { color: theme.colors.surface, width: width * 1.7 },
-        { color: getColor(magnitude), width },
-      ],
-    })),
+    shapes: [
+      {
+        coordinates: lines.map(getCoordinates),
+        strokes: [{ color: theme.colors.surface, width: width * 1.7 }],
+      },
+      ...lines.map((line) => ({
+        coordinates: [getCoordinates(line)],
+        strokes: [{ color: getColor(line.magnitude), width }],
+      })),
+    ],
     // A line of one point has no length to stroke.
     pointSets: lines
       .filter(({ path }) => path.length === 1)
@@ -76,6 +81,31 @@ export function createEventOverlay(
         color: getColor(magnitude),
         radius: width,
       })),
-    markers: createMarkers(),
+    markers: [
+      ...createMarkers(),
+      ...(event.type === 'tornado' ? createTownMarkers(event, theme) : []),
+    ],
   };
+}
+
+/** At the zoom of a long path, the base map would leave out the small town that it is known for. */
+function createTownMarkers(event: HistoricEvent, { colors }: Theme): MapMarker[] {
+  return listEventTowns(event)
+    .slice(0, MAX_TOWN_COUNT)
+    .map((town) => ({
+      position: town,
+      isOptional: true,
+      symbol: {
+        radius: 4,
+        draw(painter) {
+          painter.drawCircle(4, { color: colors.surface });
+          painter.drawCircle(2.5, { color: colors.text });
+        },
+      },
+      label: { lines: [{ text: town.name }], sides: ['above', 'below'] },
+    }));
+}
+
+function getCoordinates({ path }: TrackLine): number[][] {
+  return path.map(({ lat, lon }) => [lon, lat]);
 }

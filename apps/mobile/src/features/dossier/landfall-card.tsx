@@ -3,11 +3,15 @@ import {
   type HurricaneEvent,
   type Landfall,
 } from '@tornado/model/historic-event';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+import { getIntensityColors } from '../archive/intensity-colors';
 import { RatingBadge } from '../archive/rating-badge';
 import { formatHurricaneWind, formatLandfallPlace } from './describe-event';
 import { createEventFormat, type EventFormat } from './event-format';
@@ -41,7 +45,26 @@ export function LandfallCard({ event, format }: { event: HurricaneEvent; format:
           ))}
         </View>
       </Section>
+      <TrackLegend />
     </Card>
+  );
+}
+
+function TrackLegend() {
+  const theme = useTheme();
+  return (
+    <View aria-hidden style={styles.legend}>
+      {[0, 1, 2, 3, 4, 5].map((category) => (
+        <View
+          key={category}
+          style={[styles.legendItem, { borderTopColor: getIntensityColors(category)[theme.name] }]}
+        >
+          <Text variant="caption" color="muted">
+            {category === 0 ? 'Weaker' : `Cat ${category}`}
+          </Text>
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -58,3 +81,8 @@ function describeLandfall(
   const prefix = kind === 'recorded' ? '' : 'About ';
   return `${prefix}${format.formatTime(timeMs)}, ${format.formatDate(timeMs)}\n${prefix}${intensity.filter(Boolean).join(' · ')}`;
 }
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', gap: 2 },
+  legendItem: { flex: 1, alignItems: 'center', paddingTop: SPACING.xxs, borderTopWidth: 4 },
+});

@@ -31,7 +31,7 @@ export function TornadoSections({ event, dossier, format }: TornadoSectionsProps
       )}
       {!summary && survey?.episodeNarrative ? (
         <DossierSection title="Setup and overview">
-          <Passage text={survey.episodeNarrative} source={NARRATIVE_SOURCE} />
+          <Passage text={survey.episodeNarrative} source={NARRATIVE_SOURCE} isQuotation />
         </DossierSection>
       ) : null}
       {summary || narrative ? (
@@ -42,7 +42,7 @@ export function TornadoSections({ event, dossier, format }: TornadoSectionsProps
               source={`Summarized from: ${summary.survey.source}`}
             />
           )}
-          {narrative ? <Passage text={narrative} source={NARRATIVE_SOURCE} /> : null}
+          {narrative ? <Passage text={narrative} source={NARRATIVE_SOURCE} isQuotation /> : null}
         </DossierSection>
       ) : null}
     </>
@@ -68,7 +68,7 @@ export function TornadoNotes({ event, dossier }: { event: TornadoEvent; dossier?
 
 function describePath(event: TornadoEvent, survey: Survey | null | undefined): string {
   if (survey?.isTrackSurveyed)
-    return 'The path and peak wind are from the NWS Damage Assessment Toolkit.';
+    return 'The path, and any peak wind, are from the NWS Damage Assessment Toolkit.';
   if (event.path.length === 1)
     return 'Only the touchdown point is on record, so the map shows no path.';
   return 'The map joins the recorded points with straight lines. The true path may have curved.';
