@@ -2,7 +2,12 @@ import type { Clock } from '@tornado/model/clock';
 import { MS_PER_DAY, MS_PER_SECOND } from '@tornado/model/units';
 
 import type { Simulator } from '../simulation/simulator.ts';
-import { listRecordedChunkSets, listSimulatedChunkSets, type ChunkSet } from './chunk-sets.ts';
+import {
+  createManualChunkSet,
+  listRecordedChunkSets,
+  listSimulatedChunkSets,
+  type ChunkSet,
+} from './chunk-sets.ts';
 import type { Bucket, BucketObject } from './s3-bucket.ts';
 
 /** The faults that the real feed is known to have. Each applies to every volume of one site. */
@@ -71,7 +76,11 @@ export function createChunkBucket(clock: Clock, simulator: Simulator) {
     bucket: { name: 'unidata-nexrad-level2-chunks', listObjects } satisfies Bucket,
     /** Publishes the simulated storm and the recorded chunk sets. */
     startPublishing: () => void (isPublishing = true),
-    addChunkSet: (chunkSet: ChunkSet) => void addedChunkSets.push(chunkSet),
+    addChunkSet(options: Parameters<typeof createManualChunkSet>[1]) {
+      const chunkSet = createManualChunkSet(clock, options);
+      addedChunkSets.push(chunkSet);
+      return chunkSet;
+    },
     setFault: (siteId: string, fault: ChunkFault | null) => void faultsBySiteId.set(siteId, fault),
   };
 }

@@ -28,9 +28,28 @@ export interface ChunkSet {
 
 let recordedChunkSets: ChunkSet[] | undefined;
 
-export function getChunkType(chunkIndex: number, chunkCount: number): string {
+function getChunkType(chunkIndex: number, chunkCount: number): string {
   if (chunkIndex === 0) return 'S';
   return chunkIndex === chunkCount - 1 ? 'E' : 'I';
+}
+
+/** A set whose chunks are listed only once `publishChunks` has reached them. */
+export function createManualChunkSet(
+  clock: Clock,
+  options: { siteId: string; bodies: Uint8Array[]; startTimeMs?: number; volumeNumber?: number },
+) {
+  const { siteId, bodies, startTimeMs = clock.getTimeMs(), volumeNumber = 1 } = options;
+  const chunks = bodies.map((body, chunkIndex) => ({
+    type: getChunkType(chunkIndex, bodies.length),
+    offsetMs: Infinity,
+    readBody: () => Promise.resolve(body),
+  }));
+  function publishChunks(chunkCount = chunks.length): void {
+    for (const chunk of chunks.slice(0, chunkCount)) {
+      chunk.offsetMs = Math.min(chunk.offsetMs, clock.getTimeMs() - startTimeMs);
+    }
+  }
+  return { siteId, volumeNumber, startTimeMs, chunks, publishChunks };
 }
 
 /** The volume in progress at `nowMs`, and a few before it. */

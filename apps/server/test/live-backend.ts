@@ -1,5 +1,4 @@
 import { createSmallVolume } from '@tornado/dev/simulation/small-volume';
-import { getChunkType } from '@tornado/dev/weather/chunk-sets';
 import { formatLevel2Key } from '@tornado/dev/weather/level2-key';
 import { decodePatch } from '@tornado/model/patch';
 import { getPatchPath } from '@tornado/model/radar-api';
@@ -14,25 +13,8 @@ export const FAST_LIVE_SETTINGS = { LIVE_POLL_INTERVAL_MS: '30', LIVE_LEASE_INTE
 /** Longer than the server caches a listing of the archive, and than it waits for a late chunk. */
 export const TIMEOUT_STEP_MS = 11_000;
 
-/** Adds a small volume to the chunk bucket. A chunk is listed only after `publishChunks`. */
-export function addChunkSet(weather, clock, { source = smallVolume, ...chunkSet }) {
-  const [metadata, ...radialRecords] = source.compressedRecords;
-  const bodies = [Buffer.concat([source.header, metadata]), ...radialRecords];
-  const chunks = bodies.map((body, chunkIndex) => ({
-    type: getChunkType(chunkIndex, bodies.length),
-    offsetMs: Infinity,
-    readBody: () => Promise.resolve(body),
-  }));
-  const { startTimeMs = clock.getTimeMs(), volumeNumber = 500 } = chunkSet;
-  weather.chunks.addChunkSet({ ...chunkSet, startTimeMs, volumeNumber, chunks });
-  return {
-    startTimeMs,
-    publishChunks(chunkCount = chunks.length) {
-      for (const chunk of chunks.slice(0, chunkCount)) {
-        chunk.offsetMs = Math.min(chunk.offsetMs, clock.getTimeMs() - startTimeMs);
-      }
-    },
-  };
+export function listChunkBodies({ header, compressedRecords } = smallVolume) {
+  return compressedRecords.with(0, Buffer.concat([header, compressedRecords[0]]));
 }
 
 /** A backend with empty buckets and a stopped clock. Each test takes a site of its own. */
@@ -54,8 +36,8 @@ export async function startLiveBackend(environment = {}) {
       setFault: (fault) => weather.chunks.setFault(siteId, fault),
 
       async addVolume({ getMoments, ...options } = {}) {
-        const source = getMoments ? await createSmallVolume(getMoments) : options.source;
-        const volume = addChunkSet(weather, radar.clock, { siteId, ...options, source });
+        const bodies = listChunkBodies(getMoments && (await createSmallVolume(getMoments)));
+        const volume = weather.chunks.addChunkSet({ siteId, bodies, ...options });
         const archiveFile = () => {
           const key = formatLevel2Key(siteId, volume.startTimeMs, '_V06');
           radar.bucket.putObject(key, smallVolume.file);

@@ -6,7 +6,7 @@ import { startBackend } from '@tornado/dev/backend';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
-import { addChunkSet, CHUNK_COUNTS, FAST_LIVE_SETTINGS } from '../../test/live-backend.ts';
+import { CHUNK_COUNTS, FAST_LIVE_SETTINGS, listChunkBodies } from '../../test/live-backend.ts';
 import { connectViewer, WAIT_OPTIONS } from '../../test/live-viewer.ts';
 import { startServer } from '../server.ts';
 import { systemClock } from '../system-clock.ts';
@@ -19,6 +19,9 @@ beforeAll(async () => {
   followerEnvironment = { ...apiBackend.environment, SERVER_ROLE: 'all' };
 });
 afterAll(() => apiBackend.stop());
+
+const addVolume = (siteId) =>
+  apiBackend.weather.chunks.addChunkSet({ siteId, bodies: listChunkBodies() });
 
 async function spawnServer() {
   const child = spawn(process.execPath, [path.join(import.meta.dirname, '../main.ts')], {
@@ -39,7 +42,7 @@ async function startFollowerServer() {
 }
 
 test('another process takes over from one that is killed in mid-sweep, and loses nothing', async () => {
-  const volume = addChunkSet(apiBackend.weather, systemClock, { siteId: 'KTLX' });
+  const volume = addVolume('KTLX');
   volume.publishChunks(4);
   const firstServer = await spawnServer();
   await (await connectViewer(firstServer.url, 'KTLX')).waitForWedges(3);
@@ -63,7 +66,7 @@ test('a follower stops when its site has no viewers', async () => {
   const getFollowerId = async () =>
     (await client.query(`select * from live_sites where site_id = 'KINX'`)).rows[0].follower_id;
   await startFollowerServer();
-  addChunkSet(apiBackend.weather, systemClock, { siteId: 'KINX' }).publishChunks(2);
+  addVolume('KINX').publishChunks(2);
   const viewer = await connectViewer(apiBackend.url, 'KINX');
   await viewer.waitForWedges(1);
   expect(await getFollowerId()).not.toBeNull();

@@ -10,7 +10,7 @@ const QUEUE_NAME = 'follow-site';
 const JOB_BATCH_SIZE = 20;
 const JOB_RETENTION_SECONDS = 3600;
 /** The pause after a failed poll, in poll intervals. */
-const ERROR_DELAY_INTERVALS = 6;
+const ERROR_DELAY_INTERVALS = 8;
 
 /** Keeps one follower running, in some process, for each site that any process watches. */
 export class FollowerJobs {

@@ -7,7 +7,7 @@ export const liveSettings = {
     .url({ protocol: /^https?$/ })
     .default('https://unidata-nexrad-level2-chunks.s3.amazonaws.com'),
   /** The pause between two listings of a watched site's chunks. */
-  LIVE_POLL_INTERVAL_MS: positiveInteger.default(750),
+  LIVE_POLL_INTERVAL_MS: positiveInteger.default(500),
   /** How often watches and followers renew their leases, which last multiples of this. */
   LIVE_LEASE_INTERVAL_MS: positiveInteger.default(2000),
   LIVE_MAX_SOCKETS: positiveInteger.default(20_000),

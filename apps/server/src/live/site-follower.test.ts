@@ -2,8 +2,12 @@ import { CODE_NOT_SCANNED } from '@tornado/model/patch';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import { CHUNK_COUNTS, startLiveBackend, TIMEOUT_STEP_MS } from '../../test/live-backend.ts';
-import { smallVolume } from '../../test/radar-backend.ts';
+import {
+  CHUNK_COUNTS,
+  listChunkBodies,
+  startLiveBackend,
+  TIMEOUT_STEP_MS,
+} from '../../test/live-backend.ts';
 
 let live;
 beforeAll(async () => {
@@ -45,7 +49,7 @@ describe('the next volume is found', () => {
 
   test('among leftovers from the previous lap, none of which is downloaded', async () => {
     const { site, viewer } = await followVolume({ fault: 'leftovers' });
-    await waitForVolume(viewer, await publishNextVolume(site, 501));
+    await waitForVolume(viewer, await publishNextVolume(site, 2));
 
     expect(site.listChunkDownloads()).toHaveLength(2 * CHUNK_COUNTS.volume);
   });
@@ -61,7 +65,7 @@ describe('the next volume is found', () => {
     const { site, viewer } = await followVolume({ chunkCount: 3 });
     live.clock.advanceTime(5 * MS_PER_HOUR);
     await site.waitForPoll();
-    await waitForVolume(viewer, await publishNextVolume(site, 501));
+    await waitForVolume(viewer, await publishNextVolume(site, 2));
 
     expect(await site.listScans()).toHaveLength(1);
   });
@@ -69,7 +73,7 @@ describe('the next volume is found', () => {
   test('across 00Z', async () => {
     live.clock.advanceTime(MS_PER_DAY - (live.clock.getTimeMs() % MS_PER_DAY) - 5000);
     const { site, viewer } = await followVolume();
-    await waitForVolume(viewer, await publishNextVolume(site, 501));
+    await waitForVolume(viewer, await publishNextVolume(site, 2));
 
     const scanIds = (await site.listScans()).map(({ scanId }) => scanId);
     expect(scanIds).toEqual(['20240507_235955', '20240508_000006']);
@@ -112,14 +116,14 @@ test('a volume without its start chunk still has its cuts', async () => {
 
 test('a volume without its end chunk ends when the next one starts', async () => {
   const { site, viewer } = await followVolume({ fault: 'missing-end' });
-  await publishNextVolume(site, 501);
+  await publishNextVolume(site, 2);
 
   expect(listProblemCodes(await viewer.waitForVolumeEnd())).toEqual(['incomplete-volume']);
 });
 
 test('a volume that ends after its first cut has only that cut', async () => {
-  const compressedRecords = smallVolume.compressedRecords.slice(0, CHUNK_COUNTS.firstCut);
-  const { viewer } = await followVolume({ source: { ...smallVolume, compressedRecords } });
+  const bodies = listChunkBodies().slice(0, CHUNK_COUNTS.firstCut);
+  const { viewer } = await followVolume({ bodies });
 
   expect((await viewer.waitForVolumeEnd()).cuts).toHaveLength(1);
 });

@@ -12,6 +12,7 @@ import { SitePill } from './site-pill';
 
 const INDICATORS = {
   fresh: { color: 'fresh', description: 'Live' },
+  scanning: { color: 'fresh', description: 'Live, new sweep arriving' },
   delayed: { color: 'caution', description: 'Delayed' },
   disconnected: { color: 'caution', description: 'Not updating' },
   stale: { color: 'danger', description: 'Not live' },
@@ -49,8 +50,9 @@ function SweepAgePill({ onPress }: { onPress: () => void }) {
   const getIndicator = () => {
     if (!picture || !isFollowingLive) return INDICATORS.inactive;
     const freshness = getFreshness(timeMs - getLastSweepTimeMs(picture.frame.scan));
-    const isDisconnected = freshness === 'fresh' && scanListStatus !== 'loaded';
-    return isDisconnected ? INDICATORS.disconnected : INDICATORS[freshness];
+    if (freshness !== 'fresh') return INDICATORS[freshness];
+    if (scanListStatus !== 'loaded') return INDICATORS.disconnected;
+    return picture.leadingEdgeDeg === null ? INDICATORS.fresh : INDICATORS.scanning;
   };
   const indicator = getIndicator();
   const placeholder = isLoading ? 'Loading…' : 'No data';
