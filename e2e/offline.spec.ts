@@ -15,11 +15,11 @@ test('check 10: cached frames and the offline banner show after a relaunch', asy
   backend,
 }) => {
   const radar = getRadarPage(page);
-  const coupletSummary = page.getByText(/TVS/).first();
+  const coupletSummary = page.getByTestId('rotation-summary').filter({ hasText: 'TVS' });
   await radar.limitScanCount(1);
   await page.goto('/');
   await expect(radar.sweepTime).toContainText('5:02');
-  await page.getByLabel('Couplets').click();
+  await page.getByText('Couplets', { exact: true }).click();
   await expect(coupletSummary).toBeVisible();
 
   await test.step('the device is online, but the backend is unreachable', async () => {

@@ -2,6 +2,7 @@ import { globSync, readdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { Clock } from '@tornado/model/clock';
 import { getScanStartTimeMs } from '@tornado/model/radar-api';
 import { findSite } from '@tornado/model/sites';
 
