@@ -6,6 +6,7 @@ import { summarizeLoggedVolume, type LiveVolumes } from './live-volumes.ts';
 import { SocketHub } from './socket-hub.ts';
 import { registerSocketRoute } from './socket-route.ts';
 import { VOLUME_LOG_TOPIC } from './volume-log.ts';
+import { WedgeQueue } from './wedge-queue.ts';
 
 /** Connects the followers, the volume log and the sockets. */
 export async function startLiveRadar(
@@ -34,7 +35,8 @@ export async function startLiveRadar(
   cleanup.defer(() => followerJobs.stopFollowers());
   await followerJobs.startQueue();
 
-  const hub = new SocketHub({ liveVolumes, analysis, workerPool, logger }, followerJobs);
+  const wedgeQueue = new WedgeQueue(workerPool, settings.WORKER_THREADS);
+  const hub = new SocketHub({ liveVolumes, analysis, wedgeQueue, logger }, followerJobs);
   notifications.subscribe(VOLUME_LOG_TOPIC, (siteId) => hub.updateSite(siteId));
   cleanup.use(setInterval(() => hub.renewWatches(), settings.LIVE_LEASE_INTERVAL_MS));
   await registerSocketRoute(app, settings, hub);

@@ -9,10 +9,10 @@ import { findProductSweep } from '@tornado/science/patches/products';
 
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import type { PackedSweep } from '../radar/packed-sweep.ts';
-import { getScanPriority, type Scan } from '../radar/scan.ts';
+import type { Scan } from '../radar/scan.ts';
 import type { TaskInput, TaskName } from '../workers/tasks.ts';
-import type { WorkerPool } from '../workers/worker-pool.ts';
 import type { WedgeSource } from './live-volume.ts';
+import type { WedgeQueue } from './wedge-queue.ts';
 import { getWedgeSector, type RangeInterval } from './wedge-tasks.ts';
 
 const WHOLE_SWEEP: PatchWindow = {
@@ -30,7 +30,7 @@ export interface WedgeFilter {
 }
 
 export interface WedgeDependencies {
-  workerPool: WorkerPool;
+  wedgeQueue: WedgeQueue;
   analysis: VolumeAnalysis;
 }
 
@@ -103,8 +103,7 @@ export class WedgeMessages {
   }
 
   #runTask<Name extends TaskName>(name: Name, input: TaskInput<Name>) {
-    const priority = getScanPriority(this.#scan, 'response');
-    return this.#dependencies.workerPool.runTask(name, input, priority);
+    return this.#dependencies.wedgeQueue.runTask(this.#scan, name, input);
   }
 }
 

@@ -1,5 +1,5 @@
 // Worker tasks. A wedge is built once for each product, then reduced for each range interval.
-import { deflateRawSync } from 'node:zlib';
+import { constants, deflateRawSync } from 'node:zlib';
 
 import { encodeWedge, type WedgeHeader } from '@tornado/model/live-api';
 import { encodePatch, type Patch } from '@tornado/model/patch';
@@ -22,6 +22,8 @@ const COARSE_AZIMUTH_STEP_DEG = 1;
 const MARGIN_DEG = COARSE_AZIMUTH_STEP_DEG;
 /** ±126 m/s. An encoding fitted to the data would differ between the wedges of one sweep. */
 const VELOCITY_ENCODING = { scale: 1, offset: 128 };
+/** Gates are noise between runs of zeros, so a search for longer matches only costs time. */
+const DEFLATE_OPTIONS = { strategy: constants.Z_RLE };
 
 export type RangeInterval = Pick<PatchWindow, 'minRangeM' | 'maxRangeM'>;
 type Sector = Pick<PatchWindow, 'startAzimuthDeg' | 'azimuthSpanDeg'>;
@@ -70,7 +72,7 @@ export function renderWedge(input: {
     azimuthCount: reduced.azimuthCount - 2 * marginRowCount,
     codes: reduced.codes.subarray(marginCodeCount, -marginCodeCount),
   };
-  return encodeWedge(header, deflateRawSync(encodePatch(wedge)));
+  return encodeWedge(header, deflateRawSync(encodePatch(wedge), DEFLATE_OPTIONS));
 }
 
 function limitGateCount(patch: Patch, product: PatchProduct): Patch {
