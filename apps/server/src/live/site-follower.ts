@@ -100,9 +100,9 @@ export class SiteFollower {
 
   /** A search takes about 50 requests, so between searches only the likeliest directory is listed. */
   async #searchBucket(): Promise<Chunk | undefined> {
-    if (this.#lastSearch && this.#getAgeMs(this.#lastSearch.timeMs) < SEARCH_INTERVAL_MS) {
-      const { newestChunk } = this.#lastSearch;
-      return newestChunk && ((await this.#findSuccessor(newestChunk)) ?? newestChunk);
+    const search = this.#lastSearch;
+    if (search?.newestChunk && this.#getAgeMs(search.timeMs) < SEARCH_INTERVAL_MS) {
+      return (await this.#findSuccessor(search.newestChunk)) ?? search.newestChunk;
     }
     const timeMs = this.#context.clock.getTimeMs();
     this.#lastSearch = { timeMs, newestChunk: await this.#bucket.findNewestChunk() };
