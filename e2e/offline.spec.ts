@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
 import { getRadarPage } from './support/radar-page.ts';
+import { trackStorage } from './support/storage-tracker.ts';
 
 const MOORE = { lat: 35.34, lon: -97.49 };
 
@@ -17,14 +18,18 @@ test('check 10: cached frames and the offline banner show after a relaunch', asy
   const radar = getRadarPage(page);
   const coupletSummary = page.getByTestId('rotation-summary').filter({ hasText: 'TVS' });
   await radar.limitScanCount(1);
+  const storage = await trackStorage(page);
   await page.goto('/');
   await expect(radar.sweepTime).toContainText('5:02');
+  await radar.timeline.press('ArrowLeft');
+  await expect(radar.sweepTime).toContainText('5:00');
   await page.getByText('Couplets', { exact: true }).click();
   await expect(coupletSummary).toBeVisible();
 
   await test.step('the device is online, but the backend is unreachable', async () => {
+    await page.unrouteAll({ behavior: 'wait' });
     await backend.stop();
-    await page.unrouteAll();
+    await storage.waitUntilIdle();
     await page.reload();
     await expect(page.getByText('Offline – showing data from 5:02 PM')).toBeVisible();
     await expect(coupletSummary).toBeVisible();

@@ -38,10 +38,11 @@ interface CachedBlob {
   storedAtMs: number;
 }
 
-/** Neither method rejects: with a full or failing disk, the cache only misses. */
+/** No method rejects: with a full or failing disk, the cache only misses. */
 export interface BlobCache {
   getBlob(key: string): Promise<CachedBlob | undefined>;
   putBlob(key: string, bytes: Uint8Array): Promise<void>;
+  listKeys(): Promise<string[]>;
 }
 
 /** A persistent cache that evicts the least recently used blobs of `namespace` past `maxBytes`. */
@@ -95,7 +96,16 @@ export function createBlobCache(
     });
   }
 
+  async function readKeys(): Promise<string[]> {
+    const rows = await database.getRows<{ key: string }>(
+      'SELECT key FROM cache_entries WHERE namespace = ?',
+      [namespace],
+    );
+    return rows.map(({ key }) => key);
+  }
+
   return {
+    listKeys: () => readKeys().catch(() => []),
     getBlob: (key) => readBlob(key).catch(() => undefined),
     putBlob: (key, bytes) => writeBlob(key, bytes).catch(() => undefined),
   };

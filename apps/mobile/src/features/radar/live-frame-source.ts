@@ -47,12 +47,12 @@ export function createLiveFrameSource(api: ApiClient, cache: RadarCache): FrameS
     },
     async fetchPatch(address, signal) {
       const path = getPatchPath(address);
-      const cachedBlob = await cache.patches.getBlob(path);
-      if (cachedBlob) return decodePatch(cachedBlob.bytes);
+      const cachedBytes = await cache.getPatchBytes(path);
+      if (cachedBytes) return decodePatch(cachedBytes);
 
       const bytes = await api.requestBytes(path, getRequestOptions(signal));
       const patch = decodePatch(bytes);
-      void cache.patches.putBlob(path, bytes);
+      void cache.putPatchBytes(path, bytes);
       return patch;
     },
     // Official markers and storm motion can still change, so the cache is only a fallback.

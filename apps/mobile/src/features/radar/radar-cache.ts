@@ -17,6 +17,9 @@ export type RadarCache = ReturnType<typeof createRadarCache>;
 /** What live radar keeps on the device. No method rejects. */
 export function createRadarCache(services: Pick<Services, 'storage' | 'clock'>) {
   const documents = createBlobCache(services, 'radar-json', MAX_JSON_BYTES);
+  const patches = createBlobCache(services, 'radar-patches', MAX_PATCH_BYTES);
+  // A query waits for every earlier write, which must not delay the download of a new sweep.
+  const storedPaths = patches.listKeys().then((paths) => new Set(paths));
 
   async function getJson<Value>(key: string, schema: z.ZodType<Value>) {
     const blob = await documents.getBlob(key);
@@ -26,7 +29,13 @@ export function createRadarCache(services: Pick<Services, 'storage' | 'clock'>) 
     documents.putBlob(key, new TextEncoder().encode(JSON.stringify(value)));
 
   return {
-    patches: createBlobCache(services, 'radar-patches', MAX_PATCH_BYTES),
+    async getPatchBytes(path: string) {
+      return (await storedPaths).has(path) ? (await patches.getBlob(path))?.bytes : undefined;
+    },
+    async putPatchBytes(path: string, bytes: Uint8Array) {
+      (await storedPaths).add(path);
+      await patches.putBlob(path, bytes);
+    },
     getJson,
     putJson,
     getScans: (siteId: string) => getJson(siteId, scansSchema),
