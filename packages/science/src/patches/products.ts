@@ -2,7 +2,7 @@ import { patchProductSchema, type PatchProduct } from '@tornado/model/product';
 import type { CutSummary } from '@tornado/model/radar-api';
 import { pickMoments, type GateEncoding, type MomentName, type Sweep } from '@tornado/model/volume';
 
-import { findSweepWithMoment, type Cut } from '../cuts.ts';
+import type { Cut } from '../cuts.ts';
 import type { DownsamplingMethod } from './downsample.ts';
 
 interface ProductDefinition {

@@ -1,3 +1,4 @@
+import type { LatLon } from '@tornado/model/geo';
 import type { Circulation, PossibleDebris } from '@tornado/model/rotation';
 import { clamp } from '@tornado/render/camera';
 import type { MapMarker, MapOverlay, MapShape } from '@tornado/render/overlay';
@@ -14,7 +15,11 @@ const RING_MARGIN_M = 1200;
 const DEBRIS_MARGIN_M = 300;
 /** In screen points. */
 const MIN_RING_RADIUS = { tvs: 16, meso: 12 };
-const MAX_RING_RADIUS = 110;
+const MAX_RING_RADIUS = 80;
+/** Up to this size a ring grows to enclose the debris outline, so that the two do not cross. */
+const MAX_ENCLOSING_RADIUS = 70;
+/** Farther out, the outline's strokes would fill the area that they enclose. */
+const MAX_OUTLINE_METERS_PER_POINT = 160;
 const MIN_MESO_LABEL_ZOOM = 6.5;
 
 interface CoupletOverlayOptions {
@@ -41,9 +46,15 @@ export function createCoupletOverlay(
 
 function findOutlinedDebris(
   { possibleDebris }: Circulation,
-  { tiltDeg, outlinesDebris }: CoupletOverlayOptions,
+  { tiltDeg, outlinesDebris, metersPerPoint }: CoupletOverlayOptions,
 ): PossibleDebris | undefined {
-  return outlinesDebris ? possibleDebris.find((debris) => debris.tiltDeg === tiltDeg) : undefined;
+  if (!outlinesDebris || metersPerPoint > MAX_OUTLINE_METERS_PER_POINT) return undefined;
+  return possibleDebris.find((debris) => debris.tiltDeg === tiltDeg);
+}
+
+function getEnclosingRadiusM(center: LatLon, debris: PossibleDebris | undefined): number {
+  const corners = debris?.outline.flat() ?? [];
+  return Math.max(0, ...corners.map((corner) => getDistanceM(center, corner) + DEBRIS_MARGIN_M));
 }
 
 function createDebrisShape({ outline }: PossibleDebris): MapShape {
@@ -64,12 +75,14 @@ function createRingMarker(
   const { kind, sense, deltaVMps, possibleDebris, evidence } = feature;
   const ring = feature.rings.find((candidate) => candidate.tiltDeg === tiltDeg);
   const position = ring ?? feature;
-  const debrisCorners = findOutlinedDebris(feature, options)?.outline.flat() ?? [];
-  const radiusM = Math.max(
-    (ring?.radiusM ?? feature.widthM / 2) + RING_MARGIN_M,
-    ...debrisCorners.map((corner) => getDistanceM(position, corner) + DEBRIS_MARGIN_M),
+  const coupletRadius = ((ring?.radiusM ?? feature.widthM / 2) + RING_MARGIN_M) / metersPerPoint;
+  const debrisRadius =
+    getEnclosingRadiusM(position, findOutlinedDebris(feature, options)) / metersPerPoint;
+  const radius = clamp(
+    debrisRadius <= MAX_ENCLOSING_RADIUS ? Math.max(coupletRadius, debrisRadius) : coupletRadius,
+    MIN_RING_RADIUS[kind],
+    MAX_RING_RADIUS,
   );
-  const radius = clamp(radiusM / metersPerPoint, MIN_RING_RADIUS[kind], MAX_RING_RADIUS);
 
   const lines: { text: string; color?: string; size?: number }[] = [
     { text: `${ROTATION_KIND_LABELS[kind]} · ${format.formatVelocity(deltaVMps)}` },

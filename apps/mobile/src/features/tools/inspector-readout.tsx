@@ -4,18 +4,18 @@ import { getBeamHeightM, getSlantRangeM } from '@tornado/science/beam-geometry';
 import { formatAzimuth } from '@tornado/science/compass';
 import { getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
 import { getStormRelativeVelocityMps } from '@tornado/science/storm-motion/storm-relative';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../ui/text';
-import { MARGIN, SPACING } from '../../ui/tokens';
+import { MARGIN, MAX_FONT_SCALE, SPACING } from '../../ui/tokens';
 import { useStormMotion } from '../storm-motion/use-storm-motion';
 import { useFrameState, useViewerFormat, useViewerState } from '../viewer/viewer-context';
 import { formatReading, type ReadingText } from './reading-text';
 import { useCrosshair } from './use-crosshair';
 import { useGateReading, type InspectedPoint } from './use-gate-reading';
 
-/** Larger text would run into the next column. */
-const MAX_FONT_MULTIPLIER = 1.2;
+/** What the columns need at the default text size. With less room they scroll sideways. */
+const MIN_WIDTH = 390;
 
 /** Every product's value under the crosshair, with the range and the height of the beam. */
 export function InspectorReadout() {
@@ -24,6 +24,7 @@ export function InspectorReadout() {
   const isDealiased = useViewerState((state) => state.view.isDealiased);
   const elevationDeg = useFrameState((state) => state.picture?.patchesByPane[0]?.[0]?.elevationDeg);
   const { position, isMoving } = useCrosshair();
+  const minWidth = MIN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.control);
 
   const groundRangeM = getDistanceM(site, position);
   const point = { azimuthDeg: getBearingDeg(site, position), groundRangeM, isMoving };
@@ -34,7 +35,14 @@ export function InspectorReadout() {
   const range = formatQuantityParts('distance', groundRangeM);
 
   return (
-    <View role="group" aria-label="Inspector readings" style={styles.readout}>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Inspector readings"
+      alwaysBounceHorizontal={false}
+      style={styles.scroller}
+      contentContainerStyle={[styles.readout, { minWidth }]}
+    >
       <View style={styles.narrowColumn}>
         <ProductCell label={isDealiased ? 'Velocity' : 'Raw vel.'} product="VEL" point={point} />
         <ProductCell label="Width" product="SW" point={point} />
@@ -58,7 +66,7 @@ export function InspectorReadout() {
           text={{ ...range, unit: `${range.unit} at ${formatAzimuth(point.azimuthDeg)}` }}
         />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -102,7 +110,7 @@ function Cell({
         variant="caption"
         color="muted"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
       >
         {label}
       </Text>
@@ -111,13 +119,12 @@ function Cell({
         color={reason ? 'muted' : 'text'}
         isTabular
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
         style={styles.value}
       >
         {value}
         {unit ? (
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
             {` ${unit}`}
           </Text>
         ) : null}
@@ -128,7 +135,8 @@ function Cell({
 
 /** A column's flex is the width of its longest text on a 390-point phone. */
 const styles = StyleSheet.create({
-  readout: { flexDirection: 'row', paddingLeft: MARGIN.map, paddingTop: SPACING.xs },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  readout: { flexGrow: 1, paddingLeft: MARGIN.map, paddingTop: SPACING.xs },
   narrowColumn: { flex: 63, gap: SPACING.xxs },
   column: { flex: 80, gap: SPACING.xxs },
   wideColumn: { flex: 109, gap: SPACING.xxs },
