@@ -42,7 +42,6 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
     FEATURED_ANALYSIS_DELAY_SECONDS: 'never',
-    RAP_PREFETCH_ENABLED: String(hasLiveWeather),
     ...(hasLiveWeather ? {} : weather.environment),
     ...accounts.environment,
     ...push.environment,

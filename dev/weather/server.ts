@@ -60,6 +60,8 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
       LEVEL2_CHUNK_BUCKET_URL: `${url}/chunks`,
       LEVEL3_BUCKET_URL: `${url}/level3`,
       RAP_BUCKET_URL: `${url}/rap`,
+      // A simulated hour is quick to build, so it is built only when a sounding asks for it.
+      RAP_PREFETCH_ENABLED: 'false',
       NWS_FILE_SERVER_URL: `${url}${NWS_FILE_SERVER_PATH}`,
       NWS_API_URL: `${url}${NWS_API_PATH}`,
       IEM_URL: `${url}${IEM_PATH}`,

@@ -76,3 +76,16 @@ export function getSoundingPath({ lat, lon, timeMs }: SoundingRequest): string {
   const path = `${SOUNDING_PATH}?lat=${lat.toFixed(2)}&lon=${lon.toFixed(2)}`;
   return timeMs === undefined ? path : `${path}&timeMs=${Math.round(timeMs)}`;
 }
+
+/** The balloon nearest to `focus`, the central position and time of a historic event. */
+export const eventBalloonSchema = soundingSchema
+  .omit({ levels: true })
+  .extend({ focus: latLonSchema.extend({ timeMs: z.number() }) });
+export type EventBalloon = z.infer<typeof eventBalloonSchema>;
+
+/** Null when the event has no balloon, or the import has not reached it yet. */
+export const eventBalloonResponseSchema = z.object({ balloon: eventBalloonSchema.nullable() });
+
+export function getEventBalloonPath(eventId: string): string {
+  return `/history/events/${eventId}/balloon`;
+}

@@ -10,6 +10,7 @@ import { lifeChartMigrations } from '../life-chart/migrations.ts';
 import { purchaseMigrations } from '../purchases/migrations.ts';
 import { pushMigrations } from '../push/migrations.ts';
 import { rateLimitMigrations } from '../rate-limit/migrations.ts';
+import { soundingMigrations } from '../soundings/migrations.ts';
 import { warningMigrations } from '../warnings/migrations.ts';
 import type { Database } from './connection.ts';
 
@@ -25,6 +26,7 @@ const migrations: Record<string, Migration> = {
   ...purchaseMigrations,
   ...pushMigrations,
   ...rateLimitMigrations,
+  ...soundingMigrations,
   ...warningMigrations,
 };
 

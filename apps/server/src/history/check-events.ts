@@ -1,10 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { WARNING_ARCHIVE_START_MS } from '@tornado/model/archive-api';
-import { findFeaturedStorm } from '@tornado/model/catalogue-featured';
 import type { WarningTimeline } from '@tornado/model/dossier';
 import type { HistoricEvent } from '@tornado/model/historic-event';
-import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
+import { MS_PER_HOUR } from '@tornado/model/units';
 import type { BuiltCatalogue } from '@tornado/science/catalogue/build-catalogue';
 import { getRadarTarget, type RadarTarget } from '@tornado/science/catalogue/radar-target';
 import { createWarningTimeline } from '@tornado/science/catalogue/warning-timeline';
@@ -13,10 +12,8 @@ import { fetchWarningsAlongPath } from '../archive/iem-warning-client.ts';
 import type { ServerContext } from '../context.ts';
 import { ScanCatalog } from '../radar/scan-catalog.ts';
 import { S3Bucket } from '../upstream/s3-bucket.ts';
+import { processEvents } from './event-queue.ts';
 import { getHistoryDatabase } from './tables.ts';
-
-/** This many failures in a row mean that a provider is down, and not that one request is bad. */
-const MAX_CONSECUTIVE_FAILURES = 10;
 
 export type ImportContext = Pick<
   ServerContext,
@@ -34,35 +31,21 @@ export async function checkEvents(
   const tables = getHistoryDatabase(context.database);
   const rows = await tables.selectFrom('historyEventChecks').select('eventId').execute();
   const checkedIds = new Set(rows.map(({ eventId }) => eventId));
-  const getPriority = (event: HistoricEvent) =>
-    findFeaturedStorm(event.id) ? Number.MAX_SAFE_INTEGER : event.timeMs;
-  const pendingEvents = events
-    .filter(
-      ({ id, isRadarEra, timeMs }) =>
-        isRadarEra && !checkedIds.has(id) && timeMs < context.clock.getTimeMs() - MS_PER_DAY,
-    )
-    .sort((first, second) => getPriority(second) - getPriority(first));
+  const pendingEvents = events.filter(({ id, isRadarEra }) => isRadarEra && !checkedIds.has(id));
 
   const scanCatalog = new ScanCatalog(
     new S3Bucket(context.httpClient, context.settings.LEVEL2_BUCKET_URL),
     context.clock,
   );
-  let failureCount = 0;
-  for (const event of pendingEvents) {
+  await processEvents(context, pendingEvents, async (event) => {
     const target = getRadarTarget(event, surveysByEventId.get(event.id)?.track);
-    try {
-      const hasScans = await checkForScans(context, scanCatalog, target);
-      const warningTimeline = await fetchWarningTimeline(context, event, target);
-      await tables
-        .insertInto('historyEventChecks')
-        .values({ eventId: event.id, hasScans, warningTimeline })
-        .execute();
-      failureCount = 0;
-    } catch (error) {
-      context.logger.warn({ err: error }, `Could not check event ${event.id}`);
-      if (++failureCount === MAX_CONSECUTIVE_FAILURES) return;
-    }
-  }
+    const hasScans = await checkForScans(context, scanCatalog, target);
+    const warningTimeline = await fetchWarningTimeline(context, event, target);
+    await tables
+      .insertInto('historyEventChecks')
+      .values({ eventId: event.id, hasScans, warningTimeline })
+      .execute();
+  });
 }
 
 async function checkForScans(

@@ -6,6 +6,7 @@ import { pino } from 'pino';
 
 import { connectDatabase } from '../database/connection.ts';
 import type { Settings } from '../settings.ts';
+import { importEventBalloons } from '../soundings/import-event-balloons.ts';
 import { HttpClient } from '../upstream/http-client.ts';
 import { loadBundledEvents } from './event-record.ts';
 import { importHistory } from './import-history.ts';
@@ -34,6 +35,7 @@ const context = {
 
 try {
   await importHistory(context, await loadBundledEvents());
+  await importEventBalloons(context);
   process.exit(0);
 } catch (error) {
   logger.error({ err: error }, 'History import failed');

@@ -6,25 +6,31 @@ import {
 } from '@tornado/formats/soundings/iem-balloons';
 import type { ReportedLevel } from '@tornado/model/sounding';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@tornado/model/units';
-import PQueue from 'p-queue';
+import type PQueue from 'p-queue';
 
 import type { ServerContext } from '../context.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
 import { UpstreamError } from '../upstream/upstream-error.ts';
 
-const MAX_CONCURRENT_REQUESTS = 3;
 /** Launches reach the archive late, so answers about the last day are kept only this long. */
 const RECENT_MAX_AGE_MS = 10 * MS_PER_MINUTE;
 /** Every usable flight reports this level, so asking for it alone lists a time's launches. */
 const LISTING_PRESSURE_HPA = 500;
 
+export type BalloonContext = Pick<
+  ServerContext,
+  'settings' | 'clock' | 'logger' | 'httpClient' | 'responseCache'
+>;
+
 /** Reads the Iowa Environmental Mesonet's archive of balloon soundings, through the cache. */
 export class BalloonClient {
-  readonly #context: ServerContext;
-  readonly #requestQueue = new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS });
+  readonly #context: BalloonContext;
+  readonly #requestQueue: PQueue;
 
-  constructor(context: ServerContext) {
+  /** `requestQueue` limits the rate of requests to the archive. */
+  constructor(context: BalloonContext, requestQueue: PQueue) {
     this.#context = context;
+    this.#requestQueue = requestQueue;
   }
 
   listStations(): Promise<BalloonStation[]> {

@@ -6,9 +6,9 @@ import { MS_PER_HOUR } from '@tornado/model/units';
 import { getDistanceM } from '@tornado/science/geodesy';
 import { UnusableProfileError } from '@tornado/science/sounding/clean-profile';
 import { createSounding } from '@tornado/science/sounding/create-sounding';
+import type PQueue from 'p-queue';
 
-import type { ServerContext } from '../context.ts';
-import { BalloonClient } from './balloon-client.ts';
+import { BalloonClient, type BalloonContext } from './balloon-client.ts';
 
 const ARCHIVE_START_TIME_MS = Date.parse('1946-01-01T00:00Z');
 /** The synoptic hours of every era, and the extra launches of severe-weather afternoons. */
@@ -45,12 +45,12 @@ function getStationPlaceName(station: BalloonStation): string {
 
 /** Soundings from the weather balloon nearest in distance and time. */
 export class BalloonSoundings {
-  readonly #context: ServerContext;
+  readonly #context: BalloonContext;
   readonly #client: BalloonClient;
 
-  constructor(context: ServerContext) {
+  constructor(context: BalloonContext, requestQueue: PQueue) {
     this.#context = context;
-    this.#client = new BalloonClient(context);
+    this.#client = new BalloonClient(context, requestQueue);
   }
 
   /** Null when no usable balloon is near. Throws UpstreamError when the archive fails. */

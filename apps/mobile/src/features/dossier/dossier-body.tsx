@@ -12,6 +12,7 @@ import type { Catalogue } from '../archive/catalogue-store';
 import { EventRow } from '../archive/event-row';
 import { formatEventDate, formatStates } from '../archive/event-text';
 import { RatingBadge } from '../archive/rating-badge';
+import { EventBalloonSection } from '../sounding/event-balloon-section';
 import { describeEvent } from './describe-event';
 import { DossierSection } from './dossier-section';
 import type { EventFormat } from './event-format';
@@ -66,6 +67,7 @@ export function DossierBody({ event, catalogue, dossierQuery, format }: DossierB
       <DossierSection title="On record">
         <Passage text={description.text} source={description.source} />
       </DossierSection>
+      {event.type !== 'tornado' && <EventBalloonSection eventId={event.id} />}
       {event.type === 'outbreak' && <OutbreakTornadoes event={event} catalogue={catalogue} />}
       <ObservationsSection event={event} format={format} />
       {outbreak && (

@@ -3,6 +3,7 @@ import type { Dossier, Survey } from '@tornado/model/dossier';
 import type { TornadoEvent } from '@tornado/model/historic-event';
 
 import { Text } from '../../ui/text';
+import { EventBalloonSection } from '../sounding/event-balloon-section';
 import { DossierSection } from './dossier-section';
 import type { EventFormat } from './event-format';
 import { Passage } from './passage';
@@ -34,6 +35,7 @@ export function TornadoSections({ event, dossier, format }: TornadoSectionsProps
           <Passage text={survey.episodeNarrative} source={NARRATIVE_SOURCE} isQuotation />
         </DossierSection>
       ) : null}
+      <EventBalloonSection eventId={event.id} />
       {summary || narrative ? (
         <DossierSection title="Damage survey">
           {summary && (

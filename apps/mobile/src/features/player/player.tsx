@@ -8,6 +8,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
+import { useSoundingAction } from '../sounding/use-sounding-action';
 import { Viewer } from '../viewer/viewer';
 import { useViewerSession } from '../viewer/viewer-context';
 import { ViewerProvider } from '../viewer/viewer-provider';
@@ -62,6 +63,7 @@ function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
   const warnings = useWarningFeatures(useArchiveWarningSource(span));
   const trackLayer = useTrackLayer(replay?.track);
   const layers = useMemo(() => [...warnings.layers, trackLayer], [warnings.layers, trackLayer]);
+  const soundingAction = useSoundingAction();
   const hasWarningArchive = span.endTimeMs >= WARNING_ARCHIVE_START_MS;
 
   return (
@@ -70,6 +72,7 @@ function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
       banner={hasWarningArchive ? warnings.banner : <NoWarningArchiveBadge />}
       layers={layers}
       layerOptions={hasWarningArchive && warnings.layerOptions}
+      actions={[soundingAction]}
       hasTallDock
       playback={
         <>

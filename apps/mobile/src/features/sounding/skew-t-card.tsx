@@ -59,7 +59,12 @@ function SkewT({ levels, size }: { levels: SoundingLevel[]; size: Size }) {
       onActivate: moveCursor,
       onUpdate: moveCursor,
     }),
-    useTapGesture({ runOnJS: true, maxDistance: TOUCH_SLOP, onActivate: moveCursor }),
+    useTapGesture({
+      testID: 'skew-t-tap',
+      runOnJS: true,
+      maxDistance: TOUCH_SLOP,
+      onActivate: moveCursor,
+    }),
   );
 
   return (

@@ -1,0 +1,100 @@
+import { useQuery } from '@tanstack/react-query';
+import { getDossierFeature } from '@tornado/model/dossier';
+import {
+  eventBalloonResponseSchema,
+  getEventBalloonPath,
+  type EventBalloon,
+} from '@tornado/model/sounding';
+import { MS_PER_MINUTE } from '@tornado/model/units';
+import { formatStp } from '@tornado/science/sounding/stp';
+import Wind from 'lucide-react-native/icons/wind';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../services/services';
+import { Chip } from '../../ui/chip';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { DossierSection } from '../dossier/dossier-section';
+import { LockBadge } from '../paywall/lock-badge';
+import { useFormat } from '../settings/use-format';
+import { formatIngredients } from './ingredients';
+import { describeSource } from './source-text';
+import { useOpenSounding } from './use-open-sounding';
+
+/** The measured part of a dossier's setup. */
+export function EventBalloonSection({ eventId }: { eventId: string }) {
+  const { api } = useServices();
+  const { data, status } = useQuery({
+    queryKey: ['event-balloon', eventId],
+    queryFn: ({ signal }) =>
+      api.requestJson(getEventBalloonPath(eventId), eventBalloonResponseSchema, {
+        signal,
+        isAnonymous: getDossierFeature(eventId) === 'featuredStorms',
+      }),
+    staleTime: MS_PER_MINUTE,
+  });
+  const absenceText = {
+    pending: 'Looking for a weather balloon…',
+    error: 'The weather balloon’s figures couldn’t be loaded.',
+    success: 'We hold no weather balloon flight from near this place and time.',
+  }[status];
+
+  return (
+    <DossierSection title="Ingredients">
+      {data?.balloon ? (
+        <BalloonFigures balloon={data.balloon} />
+      ) : (
+        <Text variant="detail" color="muted">
+          {absenceText}
+        </Text>
+      )}
+    </DossierSection>
+  );
+}
+
+function BalloonFigures({ balloon }: { balloon: EventBalloon }) {
+  const format = useFormat();
+  const openSounding = useOpenSounding();
+  const { focus } = balloon;
+  const figures = [
+    { label: 'STP', value: formatStp(balloon.stp), unit: '' },
+    ...Object.values(formatIngredients(balloon, format)),
+  ];
+  return (
+    <>
+      <View style={styles.grid}>
+        {figures.map(({ label, value, unit }) => (
+          <View key={label} accessible style={styles.figure}>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+            <Text variant="bodyStrong">
+              {value}{' '}
+              <Text variant="caption" color="muted">
+                {unit}
+              </Text>
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text variant="detail" color="muted">
+        {describeSource(balloon, focus.timeMs, format)} The air at the storm may have differed.
+        Source: Iowa Environmental Mesonet.
+      </Text>
+      <Chip
+        label="Open the sounding"
+        icon={Wind}
+        trailing={<LockBadge feature="soundings" />}
+        disabled={!openSounding}
+        style={styles.chip}
+        onPress={() => openSounding?.(focus, focus.timeMs)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  figure: { minWidth: '25%', paddingRight: SPACING.xxs },
+  chip: { alignSelf: 'flex-start' },
+});
