@@ -41,9 +41,7 @@ const stationSchema = z.object({
 
 /** An impossible value reads as missing. Throws FormatError. */
 export function parseBalloonProfiles(text: string): BalloonProfile[] {
-  // Older responses write a bare NaN, which is not JSON.
-  const json = text.replaceAll(/\bNaN\b/g, 'null');
-  return parseJson(json, responseSchema, 'balloon response').profiles.map(
+  return parseJson(text, responseSchema, 'balloon response').profiles.map(
     ({ station, profile }) => ({ stationId: station, levels: profile.map(convertRow) }),
   );
 }

@@ -1,3 +1,4 @@
+import { FormatError } from '@tornado/model/problem';
 import type { LevelField, ReportedLevel } from '@tornado/model/sounding';
 import { z } from 'zod';
 
@@ -7,10 +8,15 @@ import { parseJson } from './parse-json.ts';
 /** What SPC's and IGRA's files write for a missing value. */
 const MISSING_VALUE = -9999;
 
+/** A list converted from CSV holds its numbers as text. */
+const numberSchema = z.preprocess(
+  (value) => (typeof value === 'string' && z.regexes.number.test(value) ? Number(value) : value),
+  z.number(),
+);
+
 function createValueSchema(field: LevelField) {
   const { min, max, unit } = LEVEL_RANGES[field];
-  return z
-    .number()
+  return numberSchema
     .refine((value) => value === MISSING_VALUE || isInRange(field, value), {
       error: ({ input }) => `${String(input)} is outside ${min} to ${max} ${unit}`,
     })
@@ -32,7 +38,23 @@ const levelListSchema = z
   )
   .max(MAX_LEVEL_COUNT);
 
-/** Reads a JSON array of levels, in which null or -9999 is a missing value. Throws FormatError. */
+/** Reads a JSON array of levels, in which null, NaN and -9999 are missing. Throws FormatError. */
 export function parseLevelList(text: string): ReportedLevel[] {
-  return parseJson(text, levelListSchema, 'sounding levels');
+  const levels = parseJson(text, levelListSchema, 'sounding levels');
+  assertSurfaceIsComplete(levels);
+  return levels;
+}
+
+/** Without this check the next level would pass for the ground, and every index would be wrong. */
+function assertSurfaceIsComplete(levels: ReportedLevel[]): void {
+  // A standard level under the ground has only a pressure and a height.
+  const measuredLevels = levels.filter(({ tC, uKt }) => tC !== null || uKt !== null);
+  const surfaceHpa = Math.max(...measuredLevels.map(({ pHpa }) => pHpa ?? 0));
+  const surfaceM = Math.min(...measuredLevels.map(({ hM }) => hM ?? Infinity));
+  const [missingField] =
+    measuredLevels
+      .filter(({ pHpa, hM }) => pHpa === surfaceHpa || hM === surfaceM)
+      .flatMap((level) => Object.entries(level))
+      .find(([, value]) => value === null) ?? [];
+  if (missingField) throw new FormatError(`The sounding's lowest level has no ${missingField}`);
 }

@@ -3,8 +3,8 @@ import { line } from 'd3-shape';
 import type { Point, Size } from '../camera.ts';
 import {
   measureTextWidth,
+  Painter,
   recordPicture,
-  type Painter,
   type PaintOptions,
   type RenderContext,
 } from '../painter.ts';
@@ -12,6 +12,7 @@ import type { SkPicture } from '../skia.ts';
 import type { ChartTheme } from './chart-theme.ts';
 
 const LABEL_SIZE = 11;
+const BADGE_RADIUS = 7.5;
 /** From the middle of a digit to its baseline. */
 const BASELINE_OFFSET = 4;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
@@ -20,6 +21,10 @@ const createSvgPath = line<Point>(
   ({ x }) => x,
   ({ y }) => y,
 );
+
+function replaceHalo(context: RenderContext, halo: string): RenderContext {
+  return { ...context, theme: { ...context.theme, halo } };
+}
 
 /** The marks that the skew-T and the hodograph share. */
 export class ChartPainter {
@@ -48,6 +53,18 @@ export class ChartPainter {
     canvas.restore();
   }
 
+  /** A disc of `color` with a short text cut out of it. */
+  drawBadge(text: string, center: Point, color: string): void {
+    const { context, canvas } = this.painter;
+    this.drawCircle(center, BADGE_RADIUS + 1, { color: this.theme.background });
+    this.drawCircle(center, BADGE_RADIUS, { color });
+    const badgePainter = new ChartPainter(
+      new Painter(replaceHalo(context, color), canvas),
+      this.theme,
+    );
+    badgePainter.drawLabel(text, center, 'center', this.theme.background);
+  }
+
   /** The text is centred vertically on `anchor`. */
   drawLabel(
     text: string,
@@ -71,7 +88,7 @@ export function recordChart(
   { width, height }: Size,
   drawChart: (chart: ChartPainter) => void,
 ): SkPicture {
-  const chartContext = { ...context, theme: { ...context.theme, halo: theme.background } };
+  const chartContext = replaceHalo(context, theme.background);
   const bounds = { minX: 0, minY: 0, maxX: width, maxY: height };
   return recordPicture(chartContext, bounds, (painter) =>
     drawChart(new ChartPainter(painter, theme)),

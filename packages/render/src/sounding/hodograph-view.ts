@@ -13,9 +13,10 @@ export const CALM_WIND: WindKt = { uKt: 0, vKt: 0 };
 /** Keeps light winds from filling the chart as strong ones do. */
 const MIN_RADIUS_KT = 25;
 /** This height is drawn as tall as the hodograph's radius. */
-export const HEIGHT_PER_RADIUS_M = 9000;
-const CENTER_HEIGHT_M = 4000;
+export const HEIGHT_PER_RADIUS_M = 6500;
 const PADDING = 12;
+/** Kept free at the bottom for the key and the compass. */
+const KEY_HEIGHT = 30;
 const ORBIT_DEGREES_PER_POINT = 0.7;
 const MIN_PITCH_DEG = 10;
 
@@ -57,11 +58,8 @@ export function createHodographView(
   size: Size,
 ): HodographView {
   const stormMotion = getRightMoverMotion(levels);
-  const winds = [
-    CALM_WIND,
-    stormMotion,
-    ...getHeightLayers(levels).flatMap((layer) => layer.levels),
-  ];
+  const drawnLevels = getHeightLayers(levels).flatMap((layer) => layer.levels);
+  const winds = [CALM_WIND, stormMotion, ...drawnLevels];
   const center = {
     uKt: getMidrange(winds.map(({ uKt }) => uKt)),
     vKt: getMidrange(winds.map(({ vKt }) => vKt)),
@@ -70,20 +68,37 @@ export function createHodographView(
     MIN_RADIUS_KT,
     ...winds.map((wind) => getWindSpeedKt(subtractWinds(wind, center))),
   );
-  const pointsPerKt = (Math.min(size.width, size.height) / 2 - PADDING) / radiusKt;
   const headingRad = camera.headingDeg * RADIANS_PER_DEGREE;
   const pitchRad = camera.pitchDeg * RADIANS_PER_DEGREE;
 
-  function projectWind(wind: WindKt, heightAglM = 0): Point {
+  function rotateWind(wind: WindKt, heightAglM = 0) {
     const { uKt, vKt } = subtractWinds(wind, center);
-    const rightKt = uKt * Math.cos(headingRad) - vKt * Math.sin(headingRad);
     const forwardKt = uKt * Math.sin(headingRad) + vKt * Math.cos(headingRad);
-    const upwardKt = ((heightAglM - CENTER_HEIGHT_M) / HEIGHT_PER_RADIUS_M) * radiusKt;
+    const heightKt = (heightAglM / HEIGHT_PER_RADIUS_M) * radiusKt;
+    return {
+      rightKt: uKt * Math.cos(headingRad) - vKt * Math.sin(headingRad),
+      upKt: forwardKt * Math.sin(pitchRad) + heightKt * Math.cos(pitchRad),
+    };
+  }
+
+  const verticalOffsetsKt = [
+    rotateWind(CALM_WIND),
+    rotateWind(stormMotion),
+    ...drawnLevels.map((level) => rotateWind(level, level.hM - levels[0]!.hM)),
+  ].map(({ upKt }) => upKt);
+  const centerY = (size.height - KEY_HEIGHT) / 2;
+  const middleKt = getMidrange(verticalOffsetsKt);
+  const halfHeightKt = Math.max(...verticalOffsetsKt) - middleKt;
+  const pointsPerKt = Math.min(
+    (size.width / 2 - PADDING) / radiusKt,
+    (centerY - PADDING) / halfHeightKt,
+  );
+
+  function projectWind(wind: WindKt, heightAglM?: number): Point {
+    const { rightKt, upKt } = rotateWind(wind, heightAglM);
     return {
       x: size.width / 2 + rightKt * pointsPerKt,
-      y:
-        size.height / 2 -
-        (forwardKt * Math.sin(pitchRad) + upwardKt * Math.cos(pitchRad)) * pointsPerKt,
+      y: centerY - (upKt - middleKt) * pointsPerKt,
     };
   }
   return { size, levels, stormMotion, radiusKt, projectWind };

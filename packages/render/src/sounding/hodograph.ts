@@ -10,7 +10,6 @@ import type { TubeSection } from './inflow.ts';
 
 const RING_HEADINGS_DEG = Array.from({ length: 61 }, (_, index) => index * 6);
 const RING_COUNT = 6;
-const MARKER_RADIUS = 8;
 /** Half the size of the inflow's label. */
 const LABEL_EXTENT = { x: 20, y: 8 };
 const COMPASS_RADIUS = 9;
@@ -59,10 +58,7 @@ export function drawHodographLabels(
 ): void {
   const { theme } = chart;
   for (const { topKm, color, curve } of projectLayers(chart, view)) {
-    const top = curve.at(-1)!;
-    chart.drawCircle(top, MARKER_RADIUS, { color: theme.background });
-    chart.drawLabel(String(topKm), top, 'center', color);
-    chart.drawCircle(top, MARKER_RADIUS, { color, width: 1.5 });
+    chart.drawBadge(String(topKm), curve.at(-1)!, color);
   }
 
   const intake = inflowTube[0]!.center;

@@ -17,7 +17,7 @@ import { drawAxisLabels, drawGridLines, traceIsobar } from './skew-t-grid.ts';
 import { drawWindBarb } from './wind-barb.ts';
 
 const BARB_SPACING = 19;
-const LABEL_GAP = 7;
+const LABEL_GAP = 5;
 const LABEL_HEIGHT = 15;
 /** An area thinner than this is too small to see, and gets no label. */
 const MIN_LABELED_EXCESS_C = 1;
@@ -80,6 +80,11 @@ function drawTraces(
   { path }: Parcel,
 ): void {
   const styles = getTraceStyles(chart.theme);
+  // The virtual temperature, against which the parcel's buoyancy is measured.
+  chart.drawShape(
+    path.map(({ environmentC, pHpa }) => getPoint(environmentC, pHpa)),
+    { color: chart.theme.temperature, width: 0.75 },
+  );
   chart.drawShape(
     levels.map(({ tdC, pHpa }) => getPoint(tdC, pHpa)),
     styles.dewpoint,
