@@ -74,9 +74,14 @@ async function expectDiscAt(page: Page, expectedX: number, expectedY: number) {
   await expect.poll(measureError).toBeLessThan(2);
 }
 
+async function openAr(page: Page) {
+  await pressButton(page, 'AR');
+  await expect(page.getByText('Aim at a table or the floor')).toBeVisible();
+}
+
 /** Leaves the device straight above the storm. */
 async function placeStorm(page: Page) {
-  await pressButton(page, 'AR');
+  await openAr(page);
   await moveXrDevice(page, AIMING_POSE);
   await expect(page.getByText('Tap to place the storm')).toBeVisible();
   await page.touchscreen.tap(SCREEN_CENTER.x, SCREEN_CENTER.y);
@@ -123,9 +128,19 @@ test('the storm follows two fingers that spread and twist', async ({ page }) => 
   expect(((await measureCellAngleDeg(page)) - initialAngleDeg + 360) % 360).toBeCloseTo(90, -1);
 });
 
+test('a tab that was opened earlier does not cover the camera', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('tab', { name: 'Radar' }).click();
+
+  await openAr(page);
+
+  const clip = { ...SCREEN_CENTER, width: 1, height: 1 };
+  const { data: rgba } = PNG.sync.read(await page.screenshot({ omitBackground: true, clip }));
+  expect([...rgba]).toEqual([0, 0, 0, 0]);
+});
+
 test('closing AR ends the XR session', async ({ page }) => {
-  await pressButton(page, 'AR');
-  await expect(page.getByText('Aim at a table or the floor')).toBeVisible();
+  await openAr(page);
 
   await pressButton(page, 'Close AR');
 
@@ -134,8 +149,7 @@ test('closing AR ends the XR session', async ({ page }) => {
 });
 
 test('the map returns when the browser ends the XR session', async ({ page }) => {
-  await pressButton(page, 'AR');
-  await expect(page.getByText('Aim at a table or the floor')).toBeVisible();
+  await openAr(page);
 
   await page.evaluate(() => window.xrDevice.activeSession.end());
 

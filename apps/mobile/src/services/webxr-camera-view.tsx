@@ -7,7 +7,7 @@ import type { WebXrTracker } from './webxr-tracker';
 // ancestors, and hide the inactive tabs that those backgrounds covered.
 const TRANSPARENT_PAGE_CSS = `
 :has(#webxr-camera-view) { background: transparent !important; }
-:has(#webxr-camera-view) > [aria-hidden='true']:not(:has(#webxr-camera-view)) { opacity: 0; }
+:has(#webxr-camera-view) > :not(:has(#webxr-camera-view)) > [aria-hidden='true'] { opacity: 0; }
 `;
 
 export function WebXrCameraView({

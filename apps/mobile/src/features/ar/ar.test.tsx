@@ -52,7 +52,9 @@ beforeEach(() => {
 });
 
 function renderArViewer({ tier = 'pro', isLive = true } = {}) {
-  return renderViewer({ isLive, serviceOptions: { tier, ar: createArService() } });
+  // No grid is requested before the storm motion arrives, and these tests need none.
+  const responders = { 'storm-motion': () => Promise.withResolvers().promise };
+  return renderViewer({ isLive, responders, serviceOptions: { tier, ar: createArService() } });
 }
 
 async function openAr(options?) {

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createRadarView } from '@tornado/model/radar-view';
 import { findSite } from '@tornado/model/sites';
@@ -11,6 +12,7 @@ import { Viewer } from '../../viewer/viewer';
 import { ViewerProvider } from '../../viewer/viewer-provider';
 
 export const SITE = findSite('KTLX');
+const Stack = createNativeStackNavigator();
 const NOT_AVAILABLE = { status: 'notAvailable', markers: [] };
 
 export function createOfficialMarkers(layers = {}) {
@@ -57,10 +59,15 @@ export async function renderViewer({
     },
   };
   const initialView = { ...createRadarView(SITE, getDestination(SITE, 240.2, 30_000)), ...view };
-  const services = await renderWithProviders(
+  const ViewerScreen = () => (
     <ViewerProvider source={source} initialView={initialView}>
       <Viewer title={null} />
-    </ViewerProvider>,
+    </ViewerProvider>
+  );
+  const services = await renderWithProviders(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Viewer" component={ViewerScreen} />
+    </Stack.Navigator>,
     { timeMs, ...serviceOptions },
   );
   await screen.findByTestId('sweep-time');
