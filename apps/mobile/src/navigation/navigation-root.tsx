@@ -1,17 +1,10 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { useTheme } from '../ui/theme';
+import { LINKING } from './linking';
 
 const DOCUMENT_TITLE = { formatter: () => 'Tornado Radar Weather' };
-/** Gives each screen an entry in a browser's history. The address stays, so any host can serve it. */
-const LINKING = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  getPathFromState: () => window.location.pathname,
-  getStateFromPath: () => undefined,
-};
 
 export function NavigationRoot({ children }: { children: ReactNode }) {
   const { name, colors } = useTheme();

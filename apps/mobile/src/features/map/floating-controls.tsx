@@ -56,6 +56,11 @@ function measureControls(mapRef: ViewRef, controlRefs: ViewRef[]): Box[] {
 export function useControlBoxes(mapRef: ViewRef, viewport: Size | undefined): Box[] {
   const controlRefs = use(ControlRefsContext);
   const [boxes, setBoxes] = useState<Box[]>([]);
-  useEffect(() => setBoxes(measureControls(mapRef, controlRefs)), [mapRef, controlRefs, viewport]);
+  useEffect(() => {
+    if (!viewport) return;
+    // One measurement serves all the controls that are laid out in a frame.
+    const request = requestAnimationFrame(() => setBoxes(measureControls(mapRef, controlRefs)));
+    return () => cancelAnimationFrame(request);
+  }, [mapRef, controlRefs, viewport]);
   return boxes;
 }
