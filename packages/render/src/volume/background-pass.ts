@@ -1,6 +1,6 @@
 import { getGroundTexture, getPaletteTexture, getTexelValue } from './grid-textures.ts';
 import { RAY_VERTEX_SHADER, type PassContext, type PassFrame } from './render-pass.ts';
-import type { ColoredGrid } from './volume-scene.ts';
+import type { VolumeScene } from './volume-scene.ts';
 
 const SWEEP_BAND_DBZ = 5;
 
@@ -8,6 +8,7 @@ const FRAGMENT_SHADER = /* glsl */ `
 const vec3 HORIZON_COLOR = vec3(0.035, 0.055, 0.086);
 const vec3 ZENITH_COLOR = vec3(0.075, 0.125, 0.2);
 const vec3 GROUND_COLOR = vec3(0.071, 0.102, 0.145);
+const vec3 GREY_PER_BAND = vec3(0.033, 0.038, 0.046);
 const float SWEEP_ALPHA = 0.6;
 
 uniform sampler2D groundTexture;
@@ -16,6 +17,8 @@ uniform vec3 eyePosition;
 // The width of a colour band, as a texel value.
 uniform float bandWidth;
 uniform float skyAlpha;
+// 0 turns the sweep grey, so that its colours are not read as those of another product.
+uniform float saturation;
 in vec3 rayDirection;
 in vec2 viewportPosition;
 out vec4 fragmentColor;
@@ -28,8 +31,9 @@ float getPixelNoise() {
 // The lowest sweep in flat bands. The position is east and north in model space.
 vec4 getSweepColor(vec2 position) {
   float value = textureLod(groundTexture, position * 0.5 + 0.5, 0.0).r;
-  float bandValue = (floor(value / bandWidth) + 0.5) * bandWidth;
-  vec4 color = textureLod(paletteTexture, vec2(bandValue, 0.5), 0.0);
+  float band = floor(value / bandWidth) + 0.5;
+  vec4 color = textureLod(paletteTexture, vec2(band * bandWidth, 0.5), 0.0);
+  color.rgb = mix(GREY_PER_BAND * band, color.rgb, saturation);
   return vec4(color.rgb, color.a * SWEEP_ALPHA * (1.0 - smoothstep(0.7, 0.98, length(position))));
 }
 
@@ -55,7 +59,8 @@ void main() {
 const SHADERS = { vertex: RAY_VERTEX_SHADER, fragment: FRAGMENT_SHADER };
 
 /** Draws the sky, and the ground with the lowest sweep. */
-export function drawBackground(context: PassContext, reflectivity: ColoredGrid, frame: PassFrame) {
+export function drawBackground(context: PassContext, scene: VolumeScene, frame: PassFrame): void {
+  const { reflectivity } = scene;
   const program = context.bindProgram(SHADERS);
   program.setTextures({
     groundTexture: getGroundTexture(context, reflectivity.grid),
@@ -64,6 +69,7 @@ export function drawBackground(context: PassContext, reflectivity: ColoredGrid, 
   program.setMatrix('clipToDirection', frame.clipToDirection);
   program.setVector3('eyePosition', frame.eyePosition);
   program.setFloat('bandWidth', getTexelValue(reflectivity.grid, SWEEP_BAND_DBZ));
+  program.setFloat('saturation', scene.colorField ? 0 : 1);
   program.setFloat('skyAlpha', frame.background === 'sky' ? 1 : 0);
   context.gl.drawArrays(context.gl.TRIANGLES, 0, 3);
 }

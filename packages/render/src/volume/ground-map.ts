@@ -39,10 +39,10 @@ const ROAD_STROKES = {
 };
 const STATE_LINE_STROKES = [{ color: '#B4C2D2B3', width: 1.4 }];
 
-const MAX_TOWN_COUNT = 12;
+const MAX_TOWN_COUNT = 16;
 /** As fractions of the box's width. */
 const MAX_TOWN_DISTANCE = 0.42;
-const MIN_TOWN_SPACING = 0.14;
+const MIN_TOWN_SPACING = 0.11;
 
 export function projectToGround(site: LatLon, position: LatLon): ScenePoint {
   const { eastM, northM } = projectToPlane(site, position);

@@ -48,8 +48,7 @@ export function addHeightRuler(
   return {
     ...scene,
     lines: [...scene.lines, { paths, strokes: STROKES, isUnfaded: true }],
-    // The top label has the unit, so it takes priority.
-    labels: [...labels.reverse(), ...scene.labels],
+    labels: [...labels, ...scene.labels],
   };
 }
 

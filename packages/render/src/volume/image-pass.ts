@@ -49,7 +49,12 @@ export function drawLabels(context: PassContext, labels: readonly SceneLabel[], 
     (2 * snapToPixel(maxX)) / width - 1,
     1 - (2 * snapToPixel(maxY)) / height,
   ];
-  const placedLabels = layOutLabels(labels, frame.planeToClip, { width, height });
+  const placedLabels = layOutLabels(
+    labels,
+    frame.planeToClip,
+    { width, height },
+    frame.labelInsets,
+  );
   for (const { image, box } of placedLabels.reverse()) {
     const texture = context.cache.getOrCreate(`label/${getObjectId(image)}`, () =>
       createColorTexture(context.gl, image, image.pixels),

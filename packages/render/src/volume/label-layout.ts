@@ -1,6 +1,6 @@
 import type { ReadonlyMat4 } from 'gl-matrix';
 
-import { doBoxesIntersect, type Box, type Size } from '../camera.ts';
+import { doBoxesIntersect, NO_INSETS, type Box, type Size } from '../camera.ts';
 import { projectScenePoint } from './scene-space.ts';
 import type { LabelImage, SceneLabel } from './volume-scene.ts';
 
@@ -14,10 +14,14 @@ export function layOutLabels(
   labels: readonly SceneLabel[],
   planeToClip: ReadonlyMat4,
   viewport: Size,
+  insets = NO_INSETS,
 ): PlacedLabel[] {
   const placedLabels: PlacedLabel[] = [];
   const hasRoom = (box: Box) =>
-    Math.min(box.minX, box.minY, viewport.width - box.maxX, viewport.height - box.maxY) >= 0 &&
+    box.minX >= insets.left &&
+    box.minY >= insets.top &&
+    box.maxX <= viewport.width - insets.right &&
+    box.maxY <= viewport.height - insets.bottom &&
     !placedLabels.some((placed) => doBoxesIntersect(placed.box, box));
 
   for (const { position, image, clearanceM = 0, isOptional } of labels) {

@@ -177,7 +177,7 @@ Surface shadeShell(vec3 position, vec3 outward, vec3 direction, vec3 color, vec2
   alpha *= smoothstep(-0.02, 0.1, abs(facing));
 
   float light = getLightTransmission(position);
-  float brightness = 0.5 + 0.75 * max(dot(normal, lightDirection), 0.0) * light;
+  float brightness = 0.6 + 0.7 * max(dot(normal, lightDirection), 0.0) * light;
   float highlight = pow(max(dot(normal, normalize(lightDirection - direction)), 0.0), 40.0);
   return Surface(color * (brightness + 0.5 * rim) + 0.45 * highlight * light, alpha, brightness);
 }
@@ -189,7 +189,7 @@ float addShell(inout Layers layers, Ray ray, int shellIndex) {
   bool isCore = style.w > 0.5;
   vec3 position = findCrossing(shellTexture, ray.segment, level.w);
   // Weak echo has shallow gradients, in which the 8-bit steps would show at a close spacing.
-  vec3 outward = -style.z * getGradientDirection(shellTexture, position, isCore ? 0.45 : 1.1);
+  vec3 outward = -style.z * getGradientDirection(shellTexture, position, isCore ? 0.5 : 1.7);
   Surface surface = shadeShell(position, outward, ray.direction, level.rgb, style.xy);
 #ifdef HAS_COLOR_FIELD
   surface.alpha *= smoothstep(minShellDbz - 3.0, minShellDbz + 3.0, sampleDbz(position));
@@ -212,23 +212,23 @@ void addOutline(inout Layers layers, Ray ray, float outlineDbz) {
 // Per kilometre: a thin haze up to 48 dBZ, and dense from 52.
 float getFogDensity(float dbz) {
   float hazeDensity = 0.03 * clamp((dbz - thresholdDbz + 4.0) / 12.0, 0.0, 1.0);
-  float coreDensity = mix(0.015, 0.33, clamp((dbz - 48.0) / 4.0, 0.0, 1.0));
+  float coreDensity = mix(0.012, 0.3, clamp((dbz - 48.0) / 4.0, 0.0, 1.0));
   return dbz < CORE_DBZ ? hazeDensity : coreDensity * clamp(dbz - thresholdDbz + 1.0, 0.0, 1.0);
 }
 
-// Haze is deep blue near the ground and pale in the anvil. Core fog looks 4 dBZ stronger than it is.
+// Haze is deep blue near the ground and pale in the anvil. Core fog looks 3 dBZ stronger than it is.
 void addFog(inout Layers layers, Fog fog, bool isCore, float brightness) {
   const vec3 LOW_COLOR = vec3(0.07, 0.20, 0.42);
   const vec3 HIGH_COLOR = vec3(0.66, 0.81, 0.97);
   float depth = max(fog.depth, 1e-6);
   vec3 hazeColor = mix(LOW_COLOR, HIGH_COLOR, smoothstep(2.0, 21.0, fog.weightedHeight / depth));
-  vec2 palettePosition = vec2((fog.weightedDbz / depth + 4.0) / fullScaleDbz, 0.5);
+  vec2 palettePosition = vec2((fog.weightedDbz / depth + 3.0) / fullScaleDbz, 0.5);
   vec3 coreColor = textureLod(paletteTexture, palettePosition, 0.0).rgb * brightness;
   addColor(layers, isCore ? coreColor : hazeColor, 1.0 - exp(-fog.depth), isCore);
 }
 
 vec4 combineLayers(Layers layers) {
-  vec4 envelope = layers.envelope * (1.0 - 0.85 * layers.core.a);
+  vec4 envelope = layers.envelope * (1.0 - 0.93 * layers.core.a);
   return envelope + layers.core * (1.0 - envelope.a);
 }
 `;

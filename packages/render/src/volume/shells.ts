@@ -30,7 +30,7 @@ export interface Shell extends ShellStyle {
 
 const SHELL_STYLES: Record<GridProduct, ShellStyle[]> = {
   REF: [
-    { value: 10, faceAlpha: 0.05, rimAlpha: 0.42, color: '#76A9E0FF' },
+    { value: 10, faceAlpha: 0.05, rimAlpha: 0.34, color: '#76A9E0FF' },
     { value: 15, faceAlpha: 0.05, rimAlpha: 0.46, color: '#82B8F0FF', isOptional: true },
     { value: 20, faceAlpha: 0.04, rimAlpha: 0.5, color: '#8FC7FFFF' },
     { value: 25, faceAlpha: 0.04, rimAlpha: 0.55, color: '#61D0E3FF', isOptional: true },
@@ -38,17 +38,17 @@ const SHELL_STYLES: Record<GridProduct, ShellStyle[]> = {
     { value: 35, faceAlpha: 0.04, rimAlpha: 0.65, isOptional: true },
     { value: 40, faceAlpha: 0.025, rimAlpha: 0.7 },
     { value: 45, faceAlpha: 0.05, rimAlpha: 0.7 },
-    { value: 50, faceAlpha: 0.26, rimAlpha: 1 },
+    { value: 50, faceAlpha: 0.3, rimAlpha: 1 },
     { value: 55, faceAlpha: 0.95, rimAlpha: 1 },
     { value: 60, faceAlpha: 0.95, rimAlpha: 1, isOptional: true },
   ],
   SRV: [
-    { value: -60 * MPS_PER_KNOT, faceAlpha: 0.9, rimAlpha: 1, isInverted: true },
-    { value: -45 * MPS_PER_KNOT, faceAlpha: 0.3, rimAlpha: 1, isInverted: true },
-    { value: -30 * MPS_PER_KNOT, faceAlpha: 0.08, rimAlpha: 0.6, isInverted: true },
-    { value: 30 * MPS_PER_KNOT, faceAlpha: 0.08, rimAlpha: 0.6 },
-    { value: 45 * MPS_PER_KNOT, faceAlpha: 0.3, rimAlpha: 1 },
-    { value: 60 * MPS_PER_KNOT, faceAlpha: 0.9, rimAlpha: 1 },
+    { value: -55 * MPS_PER_KNOT, faceAlpha: 0.9, rimAlpha: 1, isInverted: true },
+    { value: -40 * MPS_PER_KNOT, faceAlpha: 0.3, rimAlpha: 1, isInverted: true },
+    { value: -25 * MPS_PER_KNOT, faceAlpha: 0.1, rimAlpha: 0.7, isInverted: true },
+    { value: 25 * MPS_PER_KNOT, faceAlpha: 0.1, rimAlpha: 0.7 },
+    { value: 40 * MPS_PER_KNOT, faceAlpha: 0.3, rimAlpha: 1 },
+    { value: 55 * MPS_PER_KNOT, faceAlpha: 0.9, rimAlpha: 1 },
   ],
   CC: [
     { value: 0.6, faceAlpha: 0.95, rimAlpha: 1, isInverted: true },
@@ -57,11 +57,15 @@ const SHELL_STYLES: Record<GridProduct, ShellStyle[]> = {
   ],
 };
 
+/** Velocity tables are dark near zero, so these shells take the colours of higher speeds. */
+const VELOCITY_COLOR_GAIN = 1.5;
+
 /** Every shell that `product` can have, ascending by value. */
 export function getShells(product: GridProduct, colorTable: ColorTable): Shell[] {
+  const gain = product === 'SRV' ? VELOCITY_COLOR_GAIN : 1;
   return SHELL_STYLES[product].map((style) => ({
     ...style,
-    rgba: style.color ? parseColor(style.color) : sampleColorTable(colorTable, style.value),
+    rgba: style.color ? parseColor(style.color) : sampleColorTable(colorTable, gain * style.value),
   }));
 }
 

@@ -5,6 +5,7 @@ import { Program } from './gl-program.ts';
 import { createRenderTarget } from './gl-texture.ts';
 import type { Gl } from './gl.ts';
 import { drawLabels, drawViewportImage } from './image-pass.ts';
+import { selectUnoccludedLabels } from './label-occlusion.ts';
 import { drawLines } from './line-pass.ts';
 import { marchStorm } from './march-pass.ts';
 import { createPassFrame, type PassContext, type ShaderSources } from './render-pass.ts';
@@ -46,14 +47,14 @@ export class VolumeRenderer {
     gl.viewport(frame.viewport.x, frame.viewport.y, frame.viewport.width, frame.viewport.height);
     gl.clearColor(0, 0, 0, 0);
     gl.clear(gl.COLOR_BUFFER_BIT);
-    drawBackground(context, scene.reflectivity, frame);
+    drawBackground(context, scene, frame);
 
     gl.enable(gl.BLEND);
     gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
     drawLines(context, scene.groundLines, frame);
     drawViewportImage(context, stormTexture);
     drawLines(context, scene.lines, frame);
-    drawLabels(context, scene.labels, frame);
+    drawLabels(context, selectUnoccludedLabels(scene, frame), frame);
     context.cache.endFrame();
   }
 

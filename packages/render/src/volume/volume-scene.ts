@@ -4,7 +4,7 @@ import type { ColorTable } from '@tornado/model/color-table';
 import type { Grid } from '@tornado/model/grid';
 import type { ReadonlyMat4 } from 'gl-matrix';
 
-import type { Box, Point, Size } from '../camera.ts';
+import type { Box, Insets, Point, Size } from '../camera.ts';
 import type { ScenePoint } from './scene-space.ts';
 
 export interface ColoredGrid {
@@ -43,6 +43,8 @@ export interface SceneLabel {
   clearanceM?: number;
   /** Drops the label when it would overlap an earlier one or the edge of the viewport. */
   isOptional?: boolean;
+  /** Drops the label when it is behind the storm, where it would seem to float inside it. */
+  isOccludable?: boolean;
 }
 
 /** Premultiplied RGBA, top row first. `width` and `height` are in pixels. */
@@ -67,6 +69,8 @@ export interface VolumeFrame {
   viewport: Point & Size;
   /** Pixels per screen point. */
   pixelRatio: number;
+  /** The edges that controls cover, where optional labels are dropped. */
+  labelInsets?: Insets;
   /** `transparent` gives premultiplied alpha, with the storm on a dark disc. */
   background: 'sky' | 'transparent';
   /** `moving` marches a quarter of the rays, in longer steps. */

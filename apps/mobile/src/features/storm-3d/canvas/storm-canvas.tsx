@@ -1,9 +1,10 @@
-import type { Size } from '@tornado/render/camera';
+import { NO_INSETS, type Size } from '@tornado/render/camera';
 import { VolumeRenderer } from '@tornado/render/volume/volume-renderer';
 import type { VolumeFrame } from '@tornado/render/volume/volume-scene';
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../../services/services';
 import { StateView } from '../../../ui/state-view';
@@ -11,6 +12,10 @@ import { useViewerSession, useViewerState } from '../../viewer/viewer-context';
 import { composeOrbitFrame, type StormScene } from '../scene/storm-scene';
 import { useStorm3dSession } from '../storm-3d-context';
 import { FrameScheduler } from './frame-scheduler';
+
+/** The parts of the view that the floating controls cover. */
+const TOP_CONTROLS_HEIGHT = 108;
+const READOUT_HEIGHT = 60;
 
 interface Surface {
   gl: ExpoWebGLRenderingContext;
@@ -26,6 +31,7 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
   const { isVisible } = useViewerSession();
   const { diagnostics } = useServices();
   const { width, height, scale } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
   const isLooping = useViewerState((state) => state.isPlaying || state.isScrubbing);
   const [surface, setSurface] = useState<Surface>();
   const [failedSurface, setFailedSurface] = useState<Surface>();
@@ -54,6 +60,7 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
           height: pixelHeight,
         },
         pixelRatio,
+        labelInsets: { ...NO_INSETS, top: top + TOP_CONTROLS_HEIGHT, bottom: READOUT_HEIGHT },
         background: 'sky',
         quality,
       });

@@ -7,11 +7,11 @@ const HEIGHT_SCALES = {
   metric: { unit: 'km', unitM: 1000, values: [3, 6, 9, 12, 15] },
 };
 
-/** Lowest first. Only the top label has the unit. */
+/** Lowest first. */
 export function getHeightTicks(unitSystem: UnitSystem): { heightM: number; label: string }[] {
   const { unit, unitM, values } = HEIGHT_SCALES[unitSystem];
   return values.map((value) => ({
     heightM: value * unitM,
-    label: value === values.at(-1) ? `${value} ${unit}` : String(value),
+    label: `${value} ${unit}`,
   }));
 }

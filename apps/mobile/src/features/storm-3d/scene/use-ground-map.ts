@@ -46,12 +46,14 @@ export function useGroundMap(box: GridBox | undefined, layers: MapLayer[], image
         position: projectToGround(site, site),
         image: images.getPlaceImage(site.id, COLORS.dark.accent),
         isOptional: true,
+        isOccludable: true,
       },
     ].filter(({ position }) => getPlaneDistanceM(box, position) < box.widthM / 2);
     const towns = selectTowns(site, box).map(({ name, position }) => ({
       position,
       image: images.getPlaceImage(name),
       isOptional: true,
+      isOccludable: true,
     }));
     return [...markers, ...towns];
   }, [site, box, ownPosition, images]);

@@ -1,0 +1,28 @@
+import { encodeBinaryMessage } from '@tornado/model/binary-message';
+import { getScanStartTimeMs } from '@tornado/model/radar-api';
+
+/** The body of a tiny grid of uniform echo, with the box and motion that `path` asks for. */
+export function createGridBytes(path: string, elevationsDeg = [0.5, 19.5]) {
+  const [, , , , scanId, , , product, resolutionAndQuery] = path.split('/');
+  const query = Object.fromEntries(
+    [...resolutionAndQuery.matchAll(/(\w+)=([^&]+)/g)].map(([, name, value]) => [
+      name,
+      Number(value),
+    ]),
+  );
+  const sideCount = resolutionAndQuery.startsWith('full') ? 4 : 2;
+  return encodeBinaryMessage({
+    product,
+    box: query,
+    motion: query,
+    timeMs: getScanStartTimeMs(scanId),
+    elevationsDeg,
+    sideCount,
+    levelCount: 1,
+    groundSideCount: 1,
+    topHeightM: 18_000,
+    scale: 3,
+    offset: 0,
+    codes: new Uint8Array(sideCount ** 2 + 1).fill(150),
+  });
+}
