@@ -1,8 +1,8 @@
 import { createElement } from 'react';
 
 import type { ArService } from './ar-service';
-import { WebXrCameraView } from './webxr-camera-view';
-import { createWebXrTracker } from './webxr-tracker';
+import { WebXrCameraView } from './webxr-camera-view.web';
+import { createWebXrTracker } from './webxr-tracker.web';
 
 /** Browsers differ in which of these reports a refused permission. */
 const PERMISSION_ERROR_NAMES = ['NotAllowedError', 'SecurityError', 'NotSupportedError'];

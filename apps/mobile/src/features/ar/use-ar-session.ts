@@ -17,7 +17,7 @@ export function useArSession() {
   }, [state]);
 
   const failSession = (error: unknown) => {
-    diagnostics.recordError(error);
+    void diagnostics.recordError(error);
     setState((current) => current && { status: 'failed' });
   };
 

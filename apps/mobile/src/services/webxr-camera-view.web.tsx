@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { ArCameraViewProps } from './ar-service';
-import type { WebXrTracker } from './webxr-tracker';
+import type { WebXrTracker } from './webxr-tracker.web';
 
 // The browser draws the camera behind the page. These rules clear the backgrounds of the view's
 // ancestors, and hide the inactive tabs that those backgrounds covered.
