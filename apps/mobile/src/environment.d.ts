@@ -1,3 +1,5 @@
+/// <reference types="webxr" />
+
 declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_SERVER_URL?: string;
