@@ -58,7 +58,7 @@ export class BalloonClient {
     const nowMs = clock.getTimeMs();
     const version = nowMs - launchTimeMs < MS_PER_DAY ? Math.floor(nowMs / RECENT_MAX_AGE_MS) : 0;
     const query = new URLSearchParams({ ts: new Date(launchTimeMs).toISOString(), ...filter });
-    return this.#fetchCached(`/json/raob.py?${query}`, version, async (url) => {
+    return this.#fetchCached(`/json/raob.py?${query.toString()}`, version, async (url) => {
       const body = await httpClient.getBytes(url);
       return parseBalloonProfiles(body.toString());
     });

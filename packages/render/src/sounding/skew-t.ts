@@ -19,6 +19,10 @@ import { drawWindBarb } from './wind-barb.ts';
 const BARB_SPACING = 19;
 const LABEL_GAP = 5;
 const LABEL_HEIGHT = 15;
+/** A leader to the left is longer, because it crosses the traces. */
+const LEADER_LENGTH = { right: 10, left: 28 };
+/** The width that a parcel label needs on its right to clear the height strip's labels. */
+const LABEL_CLEARANCE = 68;
 /** An area thinner than this is too small to see, and gets no label. */
 const MIN_LABELED_EXCESS_C = 1;
 
@@ -125,9 +129,13 @@ function drawParcelLabels(chart: ChartPainter, axes: SkewTAxes, parcel: Parcel):
     if (!point) continue;
     const { x, y } = axes.getPoint(Math.max(point.parcelC, point.environmentC), point.pHpa);
     labelY = Math.min(y, labelY - LABEL_HEIGHT);
-    const leaderEnd = { x: x + 2 * LABEL_GAP, y: labelY };
+    const fitsOnRight = x + LABEL_CLEARANCE <= axes.plot.maxX;
+    const leaderEnd = {
+      x: x + (fitsOnRight ? LEADER_LENGTH.right : -LEADER_LENGTH.left),
+      y: labelY,
+    };
     chart.drawShape([{ x, y }, leaderEnd], { color, width: 1 });
-    chart.drawLabel(text, { ...leaderEnd, x: leaderEnd.x + 3 }, 'left', color);
+    chart.drawLabel(` ${text} `, leaderEnd, fitsOnRight ? 'left' : 'right', color);
   }
 }
 

@@ -34,6 +34,7 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     right: 0,
     margin: SPACING.xxs,
+    paddingVertical: SPACING.md,
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.field,
     backgroundColor: colors.control,

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { renderWithProviders } from '../../../test/render-app';
 import { ApiError } from '../../services/api-client';
+import { EventBalloonSection } from './event-balloon-section';
 import { SoundingScreen } from './sounding-screen';
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 300 } } };
@@ -63,7 +64,7 @@ test('a balloon is labelled with its distance, its age and its early end', async
     isTruncated: true,
   });
   expect(
-    await screen.findByText(/100 mi away and 10 h earlier\. Its data ends early/),
+    await screen.findByText(/100 mi away and about 10 h earlier\. Its readings stop below/),
   ).toBeVisible();
 });
 
@@ -102,4 +103,25 @@ test('a failed source can be tried again', async () => {
   handleRequest.mockResolvedValue(SOUNDING);
   await userEvent.press(retryButton);
   expect(await screen.findByText('Supportive')).toBeVisible();
+});
+
+describe('a dossier’s ingredients', () => {
+  const renderSection = (balloon) =>
+    renderWithProviders(<EventBalloonSection eventId="tornado-19990503-2326-ok" />, {
+      handleRequest: (path) => (path.endsWith('/balloon') ? { balloon } : undefined),
+    });
+
+  test('show the figures of the nearest balloon', async () => {
+    await renderSection({
+      ...SOUNDING,
+      source: { kind: 'balloon', stationId: 'KOUN', distanceM: 16_100 },
+      focus: { lat: 35.3, lon: -97.5, timeMs: SOUNDING.validTimeMs },
+    });
+    expect(await screen.findByText('3,000 J/kg')).toBeVisible();
+  });
+
+  test('say so when there is no balloon', async () => {
+    await renderSection(null);
+    expect(await screen.findByText(/We hold no weather balloon flight/)).toBeVisible();
+  });
 });

@@ -1,5 +1,6 @@
 import type { LatLon } from '@tornado/model/geo';
 import type { Sounding } from '@tornado/model/sounding';
+import { MS_PER_HOUR } from '@tornado/model/units';
 
 import type { Format } from '../settings/use-format';
 
@@ -20,11 +21,12 @@ export function describeSource(
     const product = source.forecastHour === 0 ? 'analysis' : `${source.forecastHour}-hour step`;
     return `A model estimate, not a measurement: the ${product} of NOAA’s ${format.formatTimeWithZone(source.runTimeMs)} Rapid Refresh run, at the nearest point of its grid.`;
   }
-  const duration = format.formatDuration(Math.abs(validTimeMs - requestedTimeMs));
-  const offset = `${duration} ${validTimeMs > requestedTimeMs ? 'later' : 'earlier'}`;
-  const timing = validTimeMs === requestedTimeMs ? 'at the same time' : offset;
+  // A launch is filed under its nominal hour, so minutes would be false precision.
+  const offsetHours = Math.round((validTimeMs - requestedTimeMs) / MS_PER_HOUR);
+  const offset = `about ${Math.abs(offsetHours)} h ${offsetHours > 0 ? 'later' : 'earlier'}`;
+  const timing = offsetHours === 0 ? 'at about the same time' : offset;
   const description = `The nearest weather balloon: ${placeName ?? source.stationId}, ${format.formatDistance(source.distanceM)} away and ${timing}.`;
   return isTruncated
-    ? `${description} Its data ends early, so CAPE and STP may read too low.`
+    ? `${description} Its readings stop below storm tops, so CAPE and STP may be too low.`
     : description;
 }

@@ -8,7 +8,7 @@ import { useTheme } from '../../ui/theme';
 import { useRenderContext } from '../map/use-render-context';
 
 /** Skia draws on another thread, which may still hold a picture just after React replaced it. */
-const DISPOSAL_DELAY_MS = 1000;
+const DISPOSAL_DELAY_MS = 250;
 
 export function useChartTheme(): ChartTheme {
   return CHART_THEMES[useTheme().name];
