@@ -2,21 +2,21 @@ import type { Page } from '@playwright/test';
 
 /**
  * Lets a test wait for the app's background writes before it reloads the page. SQLite runs in the
- * page's only worker, which answers each message once. Call this before the first navigation.
+ * page's only worker, which answers each request by its id. Call this before the first navigation.
  */
 export async function trackStorage(page: Page) {
   await page.addInitScript(`
-    window.pendingStatementCount = 0;
+    window.pendingRequestIds = new Set();
     window.Worker = class extends Worker {
       constructor(...parameters) {
         super(...parameters);
-        this.addEventListener('message', () => window.pendingStatementCount--);
+        this.addEventListener('message', ({ data }) => window.pendingRequestIds.delete(data.id));
       }
       postMessage(...parameters) {
-        window.pendingStatementCount++;
+        if (parameters[0].id !== undefined) window.pendingRequestIds.add(parameters[0].id);
         super.postMessage(...parameters);
       }
     };
   `);
-  return { waitUntilIdle: () => page.waitForFunction('window.pendingStatementCount === 0') };
+  return { waitUntilIdle: () => page.waitForFunction('window.pendingRequestIds.size === 0') };
 }

@@ -9,7 +9,6 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { CHUNK_COUNTS, FAST_LIVE_SETTINGS, listChunkBodies } from '../../test/live-backend.ts';
 import { connectViewer, WAIT_OPTIONS } from '../../test/live-viewer.ts';
 import { startServer } from '../server.ts';
-import { systemClock } from '../system-clock.ts';
 
 let apiBackend;
 let followerEnvironment;

@@ -73,7 +73,7 @@ export class SiteFollower {
       const records = await this.#reader.takeRecords(chunk);
       if (records) volume = await this.#log.appendChunk(volume, chunk, records);
       // Two failures in a row suggest an outage, which skipping more chunks would not get past.
-      else if (!isNext) throw new Error(`Chunk ${chunk.object.key} is unreadable after a gap`);
+      else if (!isNext) break;
     }
     return volume;
   }
