@@ -4,10 +4,8 @@ import { createClockStartingAt, type AdjustableClock } from '@tornado/dev/clock'
 import type { Tier } from '@tornado/model/tiers';
 
 import { watchForProblems } from './page-problems.ts';
+import { createStorageState } from './stored-session.ts';
 import { startWebServer } from './web-server.ts';
-
-/** Where the dev entry's secure storage keeps the session in a browser. */
-const SESSION_STORAGE_KEY = 'dev-stand-in.session';
 
 interface Options {
   /** The ISO 8601 time at which the backend's clock starts. */
@@ -55,12 +53,8 @@ export const test = baseTest.extend<Options & Fixtures>({
     await use(webServer.url);
     await webServer.stop();
   },
-  storageState: async ({ tier, backend, baseURL }, use) => {
-    if (tier === 'free') return use(undefined);
-    const session = { ...(await backend.createSession(tier)), ageMs: 0, deviceTimeMs: Date.now() };
-    const localStorage = [{ name: SESSION_STORAGE_KEY, value: JSON.stringify(session) }];
-    await use({ cookies: [], origins: [{ origin: baseURL, localStorage }] });
-  },
+  storageState: async ({ tier, backend, baseURL }, use) =>
+    use(await createStorageState(backend, baseURL, tier)),
   context: async ({ context, backend, expectedProblems }, use) => {
     const problems: string[] = [];
     watchForProblems(context, backend.url, (problem) => problems.push(problem));

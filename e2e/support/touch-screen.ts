@@ -8,7 +8,10 @@ const MOVE_COUNT = 8;
 export async function createTouchScreen(page: Page) {
   const session = await page.context().newCDPSession(page);
   let timestamp = Date.now() / 1000;
-  const sendTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) => {
+  const sendTouch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    points: Point[],
+  ) => {
     timestamp += FRAME_SECONDS;
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
@@ -21,6 +24,8 @@ export async function createTouchScreen(page: Page) {
         await sendTouch('touchMove', getPoints(index / MOVE_COUNT));
       }
     },
+    /** Ends a drag without a fling. */
+    cancelTouch: () => sendTouch('touchCancel', []),
     liftFingers: () => sendTouch('touchEnd', []),
   };
 }

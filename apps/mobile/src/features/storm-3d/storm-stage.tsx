@@ -69,7 +69,13 @@ export function StormStage({ title, banner, notices, layers, actions }: StormSta
           </View>
           {actions.length > 0 && <ActionStack actions={actions} isHorizontal />}
         </View>
-        <Text color="muted" allowFontScaling={false} numberOfLines={1} style={styles.attribution}>
+        <Text
+          testID="road-attribution"
+          color="muted"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.attribution}
+        >
           {scene?.attribution}
         </Text>
       </View>

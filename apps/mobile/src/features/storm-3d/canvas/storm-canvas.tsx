@@ -66,7 +66,7 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
       });
       gl.endFrameEXP();
     } catch (error) {
-      diagnostics.recordError(error);
+      void diagnostics.recordError(error);
       setFailedSurface(surface);
     }
   });

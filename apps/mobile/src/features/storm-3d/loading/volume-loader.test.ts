@@ -101,9 +101,9 @@ it('draws the storm when its motion and rotation fail, and reports both', async 
 });
 
 it('completes a scan in progress with the previous scan', async () => {
-  const details = [createScanDetail(0), { ...createScanDetail(1), completeCutCount: 2 }];
+  const details = [createScanDetail(0), { ...createScanDetail(1), completeCutCount: 3 }];
   const { server } = await startLoader({ details });
-  expect(server.paths[0]).toContain(`cutCount=2&earlierScanId=${details[0].scanId}`);
+  expect(server.paths[0]).toContain(`cutCount=3&earlierScanId=${details[0].scanId}`);
 });
 
 it('restores a saved view instead of framing the map', async () => {

@@ -15,7 +15,7 @@ import {
   type FrameStatus,
 } from '../../viewer/frames/frame-state';
 import { reuseIfEqual } from '../../viewer/frames/picture';
-import { findFrameIndex, type Frame } from '../../viewer/frames/timeline';
+import { findFrameIndex, getTiltsDeg, type Frame } from '../../viewer/frames/timeline';
 import type { ViewerSession } from '../../viewer/viewer-session';
 import type { ViewerState } from '../../viewer/viewer-store';
 import { bringIntoView, createGridView } from '../grid-view';
@@ -135,7 +135,7 @@ export class VolumeLoader {
     return this.context.hasFailed(resource) ? 'failed' : 'loading';
   }
 
-  private getStatus({ scan, grids }: VolumePlan): FrameStatus {
+  private getStatus({ scan, grids, rotation }: VolumePlan): FrameStatus {
     if (!scan.detail) {
       const { frames, statuses } = this.session.frameStore.getState();
       const mapStatus = statuses[frames.findIndex((frame) => frame.scan === scan)];
@@ -143,6 +143,7 @@ export class VolumeLoader {
     }
     const statuses = grids.coarse.map((grid) => this.getResourceStatus(grid));
     if (statuses.includes('failed')) return 'failed';
+    if (rotation && this.getResourceStatus(rotation) === 'loading') return 'loading';
     return statuses.length === 0 || statuses.includes('loading') ? 'loading' : 'loaded';
   }
 
@@ -173,6 +174,12 @@ export class VolumeLoader {
     const [reflectivity, colorGrid] = loadedGrids;
     if (!address || !reflectivity || loadedGrids.includes(undefined)) return;
 
+    // When a volume grows, its sharp picture stays until the next sharp one has loaded.
+    const shownAddress = this.pictureStore.getState().picture?.address;
+    const hasGrown =
+      shownAddress?.scanId === scan.scanId && shownAddress.cutCount < address.cutCount;
+    if (hasGrown && grids.full.some((grid) => this.getResourceStatus(grid) === 'loading')) return;
+
     const rotationStatus = rotation ? this.getResourceStatus(rotation) : 'unavailable';
     const inputs = [
       reflectivity,
@@ -183,14 +190,13 @@ export class VolumeLoader {
     ];
     if (shallow(inputs, this.pictureInputs)) return;
 
-    const tiltsDeg = scan.detail?.cuts.slice(0, address.cutCount).map((cut) => cut.tiltDeg) ?? [];
     const columns = buildColumns(
       this.session.viewerStore.getState().site,
       reflectivity,
       rotation?.value?.frames[0]?.circulations ?? [],
       {
         circulations: earlierRotation?.value?.frames[0]?.circulations ?? [],
-        topTiltDeg: Math.max(...tiltsDeg),
+        topTiltDeg: Math.max(...getTiltsDeg(scan, 'VEL')),
       },
     );
     const isMotionKnown = !motion || Boolean(motion.value?.motion);

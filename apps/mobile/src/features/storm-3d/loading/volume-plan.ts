@@ -3,7 +3,7 @@ import { getScanFeature } from '@tornado/model/archive-access';
 import type { Grid, GridProduct, GridResolution } from '@tornado/model/grid';
 import { getGridPath, MAX_EARLIER_SCAN_AGE_MS, type VolumeAddress } from '@tornado/model/grid-api';
 import { getPatchProduct } from '@tornado/model/product';
-import { getCompleteCutCount } from '@tornado/model/radar-api';
+import type { ScanDetail } from '@tornado/model/radar-api';
 import type { RadarView } from '@tornado/model/radar-view';
 import type { RotationFrame } from '@tornado/model/rotation';
 import type { StormMotion } from '@tornado/model/storm-motion';
@@ -15,6 +15,9 @@ import { createRotationQuery, createStormMotionQuery } from '../../viewer/frames
 import { getTiltsDeg } from '../../viewer/frames/timeline';
 import { applyDrift, STATIONARY_MOTION } from '../grid-view';
 import type { Resource, VolumeResources } from './volume-resources';
+
+/** A volume in progress is downloaded again at these counts, instead of after each of its cuts. */
+const CUT_COUNT_STEPS = [1, 3, 6, 10];
 
 export interface PlanContext {
   api: ApiClient;
@@ -48,6 +51,11 @@ export function fetchVolumeBytes(
 ): Promise<Uint8Array> {
   const feature = getScanFeature({ ...scan, isLive: source.isLive }, '3d');
   return api.requestBytes(path, { signal, isAnonymous: FEATURE_TIERS[feature] === 'free' });
+}
+
+function chooseCutCount({ cuts, completeCutCount }: ScanDetail): number {
+  if (completeCutCount === undefined) return cuts.length;
+  return CUT_COUNT_STEPS.findLast((count) => count <= completeCutCount) ?? completeCutCount;
 }
 
 function findEarlierScan(scan: Scan, scans: Scan[]): Scan | undefined {
@@ -87,7 +95,7 @@ export function planVolume(
     scanId: scan.scanId,
     revision: scan.revision,
     motion: { headingDeg, speedMps },
-    cutCount: getCompleteCutCount(scan.detail),
+    cutCount: chooseCutCount(scan.detail),
     earlierScanId: earlierScan?.scanId,
   };
   if (!gridView) return { ...plan, address };

@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { NetworkError } from '../../services/api-client';
+import { pressButton, renderViewer } from '../rotation/test/render-viewer';
+import { createScanDetails } from '../viewer/test/manual-frame-source';
+import { createGridBytes } from './test/grid-responses';
+
+const mockGl = { drawingBufferWidth: 390, drawingBufferHeight: 844, isContextLost: () => false };
+
+jest.mock('expo-gl', () => {
+  const { useEffect, useEffectEvent } = jest.requireActual('react');
+  // Any other call succeeds and draws nothing.
+  const gl = new Proxy({}, { get: (_, name) => mockGl[name] ?? (() => true) });
+  return {
+    GLView({ onContextCreate }) {
+      const createContext = useEffectEvent(() => onContextCreate(gl));
+      useEffect(() => createContext(), []);
+      return null;
+    },
+  };
+});
+
+beforeEach(() => {
+  mockGl.getProgramParameter = () => true;
+});
+
+function renderProViewer({ tier = 'pro', respondWithGrid = createGridBytes, ...options } = {}) {
+  const handleRequest = (path) => (path.includes('/grids/') ? respondWithGrid(path) : undefined);
+  return renderViewer({ ...options, serviceOptions: { tier, handleRequest } });
+}
+
+async function open3d(options?) {
+  await renderProViewer(options);
+  await fireEvent.press(screen.getByRole('button', { name: '3D' }));
+  await screen.findByRole('button', { name: 'Back to map' });
+}
+
+test('labels the vertical exaggeration, and returns to the map', async () => {
+  await open3d();
+  expect(await screen.findByText('Heights ×1.5')).toBeOnTheScreen();
+  await pressButton('Back to map');
+  expect(await screen.findByTestId('radar-map')).toBeOnTheScreen();
+});
+
+test('shows a saved 3D view in 2D after the subscription has lapsed', async () => {
+  await renderProViewer({ tier: 'free', view: { siteId: 'KFDR', mode: '3d' } });
+  expect(screen.getByTestId('radar-map')).toBeOnTheScreen();
+});
+
+test('says how high a partial volume was scanned', async () => {
+  await open3d({ respondWithGrid: (path) => createGridBytes(path, [0.5, 1.3]) });
+  expect(await screen.findByText('Not scanned above the 1.3° tilt')).toBeOnTheScreen();
+});
+
+test('does not present a failed rotation request as no rotation', async () => {
+  await open3d({ responders: { rotation: () => Promise.reject(new Error('Request failed')) } });
+  expect(await screen.findByText('Rotation didn’t load')).toBeOnTheScreen();
+});
+
+test('disables colouring by correlation for a scan without dual polarization', async () => {
+  await open3d({ details: createScanDetails(1, { isDualPol: false }) });
+  await pressButton(/^Color by/);
+  expect(await screen.findByRole('radio', { name: /^Correlation/ })).toBeDisabled();
+});
+
+test('loads a failed grid again on request', async () => {
+  const respondWithGrid = jest.fn().mockRejectedValue(new NetworkError('Connection lost'));
+  await open3d({ respondWithGrid });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+  respondWithGrid.mockImplementation(createGridBytes);
+  await fireEvent.press(retryButton);
+
+  expect(await screen.findByLabelText('The storm in 3D')).toBeOnTheScreen();
+});
+
+test('reports a cross-section that did not load', async () => {
+  await open3d();
+  await screen.findByLabelText('The storm in 3D');
+  await pressButton('Cross-section');
+  expect(await screen.findByText('Didn’t load. Tap to try again.')).toBeOnTheScreen();
+});
+
+test('explains a graphics driver that cannot link the shaders', async () => {
+  mockGl.getProgramParameter = () => false;
+  await open3d();
+  const layout = { width: 390, height: 600 };
+  await fireEvent(await screen.findByTestId('storm-3d'), 'layout', { nativeEvent: { layout } });
+  expect(await screen.findByText('3D couldn’t start')).toBeOnTheScreen();
+});
