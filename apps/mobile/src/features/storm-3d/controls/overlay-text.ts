@@ -4,5 +4,5 @@ import { COLORS, MAX_FONT_SCALE } from '../../../ui/tokens';
 export const OVERLAY_TEXT_PROPS = {
   variant: 'caption',
   maxFontSizeMultiplier: MAX_FONT_SCALE.control,
-  style: { paddingHorizontal: 3, borderRadius: 4, backgroundColor: `${COLORS.dark.surface}B3` },
+  style: { paddingHorizontal: 3, borderRadius: 4, backgroundColor: `${COLORS.dark.surface}E6` },
 } as const;
