@@ -47,6 +47,10 @@ export function isWithinSpan(timeMs: number, { startTimeMs, endTimeMs }: TimeSpa
   return startTimeMs <= timeMs && timeMs <= endTimeMs;
 }
 
+export function hasWarningArchive({ endTimeMs }: TimeSpan): boolean {
+  return endTimeMs >= WARNING_ARCHIVE_START_MS;
+}
+
 export function getEventReplayPath(eventId: string): string {
   return `/archive/events/${eventId}/replay`;
 }

@@ -1,5 +1,6 @@
 import { FormatError } from '@tornado/model/problem';
-import { afterAll, expect, test } from 'vitest';
+import { Piscina } from 'piscina';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { BusyError } from '../http/busy-error.ts';
 import { WorkerPool } from './worker-pool.ts';
@@ -35,6 +36,19 @@ test('runs the most urgent level first', async () => {
 test('runs the newest data first within a level, and ties in arrival order', async () => {
   const priorities = [1000, 3000, 2000, 3000].map((dataTimeMs) => ['live-decode', dataTimeMs]);
   expect(await getCompletionOrder(priorities)).toEqual([1, 3, 2, 0]);
+});
+
+test('background tasks leave one thread for a live task', async () => {
+  const twoThreadPool = new WorkerPool(2, console);
+  const runSpy = vi.spyOn(Piscina.prototype, 'run').mockReturnValue(new Promise(() => undefined));
+  onTestFinished(() => runSpy.mockRestore());
+  onTestFinished(() => twoThreadPool.destroy());
+
+  for (const level of ['background', 'background', 'live-response']) {
+    void twoThreadPool.runTask('renderPatch', level, { level, dataTimeMs: 0 });
+    await new Promise((resolve) => setImmediate(resolve));
+  }
+  expect(runSpy.mock.calls.map(([task]) => task.input)).toEqual(['background', 'live-response']);
 });
 
 test('refuses a flooded level but not the others', async () => {

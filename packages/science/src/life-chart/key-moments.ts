@@ -1,4 +1,4 @@
-import { isWithinSpan, WARNING_ARCHIVE_START_MS, type Track } from '@tornado/model/archive-api';
+import { hasWarningArchive, isWithinSpan, type Track } from '@tornado/model/archive-api';
 import type { ChartSample, KeyMoment, WarningPeriod } from '@tornado/model/life-chart';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 
@@ -43,7 +43,7 @@ export function findWarningMoment(
   scanTimesMs: readonly number[],
   track: Track,
 ): KeyMoment {
-  if (getTornadoSpan(track).endTimeMs < WARNING_ARCHIVE_START_MS) {
+  if (!hasWarningArchive(getTornadoSpan(track))) {
     return { absenceReason: 'before-warning-archive' };
   }
   if (periods.length === 0) return { absenceReason: 'no-warning' };

@@ -2,7 +2,7 @@ import type { TimeSpan } from '@tornado/model/archive-api';
 import type { ChartSample, WarningPeriod } from '@tornado/model/life-chart';
 import { listDetections } from '@tornado/science/life-chart/follow-rotation';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -10,6 +10,7 @@ import { MARGIN, MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '../../ui/to
 import type { Format } from '../settings/use-format';
 import { FrameScrubber } from '../viewer/controls/frame-scrubber';
 import { findNearestFrameIndex } from '../viewer/frames/timeline';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { useViewerFormat } from '../viewer/viewer-context';
 import { createTimeAxis, DELTA_V_RANGE_MPS, getAxisTimeMs, TOP_HEIGHT_M } from './chart-geometry';
 import { ChartPlot } from './chart-plot';
@@ -17,7 +18,6 @@ import { STRENGTH_COLORS } from './chart-style';
 import { TimeCursor, TimeTicks } from './time-axis';
 
 const GRID_HEIGHT = { regular: 72, short: 40 };
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface LifeChartProps {
   title: string;
@@ -31,8 +31,10 @@ interface LifeChartProps {
 /** A circulation's strength by height and time. Tapping or dragging it selects a frame. */
 export function LifeChart({ title, span, samples, warningPeriods, trailing }: LifeChartProps) {
   const format = useViewerFormat();
-  const isShort = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const { isShort } = useViewerLayout();
   const gridHeight = isShort ? GRID_HEIGHT.short : GRID_HEIGHT.regular;
+  const isDebrisUnknown =
+    samples.length > 0 && !samples.some((sample) => sample.hasCorrelationData);
   const { startTimeMs, endTimeMs } = span;
   const axis = useMemo(() => createTimeAxis({ startTimeMs, endTimeMs }), [startTimeMs, endTimeMs]);
 
@@ -53,7 +55,7 @@ export function LifeChart({ title, span, samples, warningPeriods, trailing }: Li
       <View style={styles.row}>
         <View aria-hidden>
           <HeightLabels gridHeight={gridHeight} />
-          <AxisLabel>Possible debris</AxisLabel>
+          <AxisLabel>{isDebrisUnknown ? 'Debris unknown' : 'Possible debris'}</AxisLabel>
           {warningPeriods && <AxisLabel>Warning</AxisLabel>}
         </View>
         <FrameScrubber

@@ -44,6 +44,7 @@ function PickerRow(props: DateTimeFieldProps & { mode: 'date' | 'time' }) {
     const picker = (
       <DateTimePicker
         {...pickerProps}
+        testID={`${mode}-picker`}
         display="compact"
         themeVariant={themeName}
         accentColor={colors.accent}

@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { EventReplay } from '@tornado/model/archive-api';
+import { hasWarningArchive, type EventReplay } from '@tornado/model/archive-api';
 import type { LifeChart as LifeChartData } from '@tornado/model/life-chart';
 import { getTrackPosition } from '@tornado/science/life-chart/track';
+import { StyleSheet, View } from 'react-native';
 
+import { MARGIN } from '../../ui/tokens';
 import { KeyMomentChips } from '../life-chart/key-moment-chips';
 import { LifeChart } from '../life-chart/life-chart';
+import { TimelineSlider } from '../viewer/controls/timeline-slider';
 import { useScanListStatus } from '../viewer/status/scan-list-status';
 import { useFrameState, useViewerSession, useViewerState } from '../viewer/viewer-context';
 import { useLifeChart } from './archive-queries';
@@ -15,9 +18,9 @@ const EMPTY_CHART: Pick<LifeChartData, 'samples' | 'warningPeriods'> = {
   warningPeriods: [],
 };
 
-/** A tornado's life chart, which is the scrubber, and its key moments. */
+/** A tornado's life chart, which is the scrubber, and its key moments. 3D has no room for the chart. */
 export function EventTimeline({ replay }: { replay: EventReplay }) {
-  const { viewerStore } = useViewerSession();
+  const { viewerStore, is3d } = useViewerSession();
   const isFocused = useIsFocused();
   const hasNoScans = useScanListStatus().status === 'empty';
   const isOtherSite = useViewerState((state) => state.site.id !== replay.siteId);
@@ -38,12 +41,17 @@ export function EventTimeline({ replay }: { replay: EventReplay }) {
   const title = isOtherSite ? `Rotation by height, from ${replay.siteId}` : 'Rotation by height';
   return (
     <>
-      {!isCoupletCharted && (
+      {is3d && (
+        <View style={styles.slider}>
+          <TimelineSlider />
+        </View>
+      )}
+      {!is3d && !isCoupletCharted && (
         <LifeChart
           title={describeProgress(chart, isError) ?? title}
           span={replay}
           samples={samples}
-          warningPeriods={warningPeriods}
+          warningPeriods={hasWarningArchive(replay) ? warningPeriods : undefined}
         />
       )}
       <KeyMomentChips keyMoments={chart?.keyMoments} onSelect={jumpToMoment} />
@@ -55,6 +63,10 @@ export function EventTimeline({ replay }: { replay: EventReplay }) {
 function describeProgress(chart: LifeChartData | undefined, isError: boolean): string | null {
   if (chart?.status === 'complete') return null;
   if (isError || chart?.status === 'interrupted') return 'Analysis interrupted. Retrying…';
-  if (!chart) return 'Analyzing…';
+  if (!chart) return 'Loading…';
   return `Analyzing… ${chart.analyzedVolumeCount} of ${chart.volumeCount} scans`;
 }
+
+const styles = StyleSheet.create({
+  slider: { flexDirection: 'row', paddingHorizontal: MARGIN.map },
+});

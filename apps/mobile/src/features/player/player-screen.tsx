@@ -18,8 +18,8 @@ import { Player } from './player';
 import { OfflineState, PlayerPage } from './player-page';
 import { getSpanAround } from './player-span';
 
-/** About 60 km across a phone, which holds a supercell. */
-const TORNADO_ZOOM = 8.7;
+/** About 45 km across a phone, which holds a supercell. */
+const TORNADO_ZOOM = 9.1;
 /** About 400 km, for a hurricane, a derecho or an outbreak. */
 const REGION_ZOOM = 6;
 
@@ -106,5 +106,8 @@ function createEventView({ siteId, focus, hasLifeChart }: EventReplay): RadarVie
     frameTimeMs: timeMs,
     camera: { lat, lon, zoom: hasLifeChart ? TORNADO_ZOOM : REGION_ZOOM },
     showsCouplets: hasLifeChart,
+    // These would cover the debris ball and be mistaken for the recorded path.
+    showsOfficialMarkers: false,
+    showsStormTracks: false,
   };
 }

@@ -22,7 +22,7 @@ export function PlayerTitle({ eventTitle }: { eventTitle: string | undefined }) 
   const { formatDate } = useViewerFormat();
   const { runIfUnlocked } = useFeatureGate('archivedRadar');
   const site = useViewerState((state) => state.site);
-  const { viewerStore } = useViewerSession();
+  const { viewerStore, is3d } = useViewerSession();
   const date = useViewerState(({ view }) =>
     view.frameTimeMs === 'live' ? '' : formatDate(view.frameTimeMs),
   );
@@ -30,11 +30,11 @@ export function PlayerTitle({ eventTitle }: { eventTitle: string | undefined }) 
 
   return (
     <View style={[styles.pill, styles.title]}>
-      <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+      {!is3d && <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />}
       <Touchable
         testID="player-title"
         accessibilityHint="Changes the radar site"
-        style={styles.text}
+        style={[styles.text, is3d && styles.textAlone]}
         onPress={() => runIfUnlocked(() => setIsPickerOpen(true))}
       >
         <Text variant="bodyStrong" {...TEXT_PROPS}>
@@ -82,5 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flexShrink: 1 },
   text: { flexShrink: 1, paddingRight: SPACING.md },
+  textAlone: { paddingHorizontal: SPACING.lg },
   badge: { paddingHorizontal: SPACING.lg },
 }));

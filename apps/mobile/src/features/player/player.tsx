@@ -1,8 +1,4 @@
-import {
-  WARNING_ARCHIVE_START_MS,
-  type EventReplay,
-  type SiteSpan,
-} from '@tornado/model/archive-api';
+import { hasWarningArchive, type EventReplay, type SiteSpan } from '@tornado/model/archive-api';
 import type { RadarView } from '@tornado/model/radar-view';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -64,15 +60,15 @@ function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
   const trackLayer = useTrackLayer(replay?.track);
   const layers = useMemo(() => [...warnings.layers, trackLayer], [warnings.layers, trackLayer]);
   const soundingAction = useSoundingAction();
-  const hasWarningArchive = span.endTimeMs >= WARNING_ARCHIVE_START_MS;
+  const hasWarnings = hasWarningArchive(span);
 
   return (
     <Viewer
       title={<PlayerTitle eventTitle={replay?.title} />}
-      banner={hasWarningArchive ? warnings.banner : <NoWarningArchiveBadge />}
+      banner={hasWarnings ? warnings.banner : <NoWarningArchiveBadge />}
       layers={layers}
-      layerOptions={hasWarningArchive && warnings.layerOptions}
       actions={[soundingAction]}
+      layerOptions={hasWarnings && warnings.layerOptions}
       hasTallDock
       playback={
         <>

@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
@@ -12,35 +12,48 @@ import { IconButton } from '../../ui/icon-button';
 import { Sheet } from '../../ui/sheet';
 import { Slider } from '../../ui/slider';
 import { createThemedStyles } from '../../ui/theme';
+import { ToggleRow } from '../../ui/toggle-row';
 import { MARGIN, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { stepFrame, togglePlayback } from '../viewer/playback';
 import { useFrameState, useViewerSession, useViewerState } from '../viewer/viewer-context';
 import { FrameReadout } from './frame-readout';
 
 const FRAMES_PER_SECOND = { min: 1, max: 10 };
+/** In a narrower bar the loop switch is only in the speed sheet. */
+const MIN_FULL_BAR_WIDTH = 370;
 
 /** The time on the map, frame step, play, loop and speed. */
 export function TransportBar() {
   const styles = useStyles();
-  const { viewerStore } = useViewerSession();
-  const isLooping = useViewerState((state) => state.isLooping);
+  const { hasSidePanel } = useViewerLayout();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_BAR_WIDTH || hasSidePanel;
   return (
     <View style={styles.bar}>
       <FrameReadout />
       <StepButton stepCount={-1} />
       <PlayButton />
       <StepButton stepCount={1} />
-      <IconButton
-        icon={Repeat}
-        label="Loop"
-        variant="control"
-        isOn={isLooping}
-        style={styles.loop}
-        onPress={() => viewerStore.setState({ isLooping: !isLooping })}
-      />
+      {!isNarrow && <LoopButton />}
       <SpeedChip />
     </View>
+  );
+}
+
+function LoopButton() {
+  const styles = useStyles();
+  const { viewerStore } = useViewerSession();
+  const isLooping = useViewerState((state) => state.isLooping);
+  return (
+    <IconButton
+      icon={Repeat}
+      label="Loop"
+      variant="control"
+      isOn={isLooping}
+      style={styles.loop}
+      onPress={() => viewerStore.setState({ isLooping: !isLooping })}
+    />
   );
 }
 
@@ -79,6 +92,7 @@ function PlayButton() {
 function SpeedChip() {
   const { viewerStore } = useViewerSession();
   const framesPerSecond = useViewerState((state) => state.framesPerSecond);
+  const isLooping = useViewerState((state) => state.isLooping);
   const [isOpen, setIsOpen] = useState(false);
   const speedText = `${framesPerSecond} fps`;
   return (
@@ -93,6 +107,11 @@ function SpeedChip() {
           maximum={FRAMES_PER_SECOND.max}
           step={1}
           onChange={(value) => viewerStore.setState({ framesPerSecond: value })}
+        />
+        <ToggleRow
+          title="Loop"
+          isOn={isLooping}
+          onChange={(isOn) => viewerStore.setState({ isLooping: isOn })}
         />
       </Sheet>
     </>

@@ -4,12 +4,11 @@ import { useMemo } from 'react';
 
 import type { MapLayer } from '../viewer/map-layer';
 
-const DOT_PATTERN = [0.1, 6] as const;
 /** White dots in a dark casing show over any echo, in both themes. */
 const STROKES = [
-  { color: '#0A0F16', width: 5, dash: DOT_PATTERN },
-  { color: '#FFFFFF', width: 2.6, dash: DOT_PATTERN },
-];
+  { color: '#0A0F16B3', width: 4.5 },
+  { color: '#FFFFFF', width: 2, dash: [2, 3] },
+] as const;
 
 /** The recorded path as a dotted line. A track of one point is not drawn. */
 export function useTrackLayer(track: Track | undefined): MapLayer {

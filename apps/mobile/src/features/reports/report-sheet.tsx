@@ -5,7 +5,7 @@ import { FactList } from '../../ui/fact-list';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { useViewerFormat } from '../viewer/viewer-context';
+import { useViewerFormat, useViewerSession } from '../viewer/viewer-context';
 import { getReportTitle } from './report-title';
 
 interface ReportSheetProps {
@@ -15,6 +15,7 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ report, onClose }: ReportSheetProps) {
+  const { isLive } = useViewerSession().source;
   const format = useViewerFormat();
   return (
     <Sheet
@@ -35,6 +36,7 @@ export function ReportSheet({ report, onClose }: ReportSheetProps) {
           {report.remark ? <Text selectable>{report.remark}</Text> : null}
           <Text variant="detail" color="muted">
             Storm reports are preliminary. The time and place can be approximate.
+            {!isLive && ' This one may have been received, or its remark written, days later.'}
           </Text>
         </View>
       )}

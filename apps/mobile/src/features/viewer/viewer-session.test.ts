@@ -2,7 +2,7 @@ import { createRadarView } from '@tornado/model/radar-view';
 import { findSite } from '@tornado/model/sites';
 import { describe, expect, it } from 'vitest';
 
-import { advanceLoop, selectFrame } from './playback';
+import { advanceLoop, selectFrame, togglePlayback } from './playback';
 import {
   createManualFrameSource,
   createScanDetail,
@@ -182,6 +182,15 @@ describe('loop', () => {
       requestNames.push(...(await source.settleAll()));
     }
     expect(requestNames).toEqual([]);
+  });
+
+  it('plays once from the first frame and stops when looping is off', async () => {
+    const { session, source } = startSession(createScanDetails(2));
+    await source.settleAll();
+    session.viewerStore.setState({ isLooping: false });
+    togglePlayback(session);
+    expect(listVisitedIndexes(session, 4)).toEqual([1, 2, 3, 3]);
+    expect(session.viewerStore.getState().isPlaying).toBe(false);
   });
 
   it('waits for a frame that is still loading', () => {

@@ -92,9 +92,10 @@ function MapViewer({
   hasTallDock = false,
 }: ViewerProps) {
   const styles = useStyles();
-  const { hasSidePanel, mapInsets } = useViewerLayout();
+  const { hasSidePanel, isShort, mapInsets } = useViewerLayout();
   const Panel = hasSidePanel ? SidePanel : Dock;
   const chartedCouplet = useViewerState((state) => state.chartedCouplet);
+  const isMapShortened = !hasSidePanel && (hasTallDock || chartedCouplet !== null);
   const isSplit = useViewerState(hasTwoPanes);
   const isStormRelative = useViewerState(({ view }) => getPaneProducts(view).includes('SRV'));
   const session = useViewerSession();
@@ -127,8 +128,8 @@ function MapViewer({
             </>
           }
           actions={actions}
-          isCompact={isSplit}
-          isFlat={hasTallDock || chartedCouplet !== null}
+          isCompact={isSplit || (isMapShortened && isShort)}
+          isFlat={isMapShortened}
         />
       </MapArea>
       <Panel

@@ -10,7 +10,7 @@ import { useTheme } from '../../ui/theme';
 import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../ui/tokens';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
 import type { FeedState } from '../feeds/use-feed';
-import { useViewerFormat } from '../viewer/viewer-context';
+import { useViewerFormat, useViewerSession } from '../viewer/viewer-context';
 import { WarningIcon } from './warning-icon';
 import { getWarningStyle } from './warning-style';
 
@@ -29,17 +29,21 @@ interface WarningPillProps {
 
 /** Names the worst warning in view. */
 export function WarningPill({ warning, isStale, onPress }: WarningPillProps) {
-  const { formatTime } = useViewerFormat();
+  const { isLive } = useViewerSession().source;
+  const { formatTime, formatTimeParts } = useViewerFormat();
   const { fillColor, onFillColor } = getWarningStyle(warning);
   const levelLabel = LEVEL_LABELS[warning.level];
   const title = levelLabel ? WARNING_EVENT_NAMES[warning.event] : getWarningTitle(warning);
   const prefix = isStale ? 'Stale' : levelLabel;
   const expiryTime = formatTime(warning.expiryTimeMs);
+  const liveSubtitle = prefix ? `${prefix} · until ${expiryTime}` : `Until ${expiryTime}`;
+  // A replayed warning must never pass for one in force.
+  const replaySubtitle = `Archive · ${levelLabel ?? `until ${formatTimeParts(warning.expiryTimeMs).clock}`}`;
   return (
     <Pill
       icon={<WarningIcon event={warning.event} color={onFillColor} />}
       title={title.replace('Thunderstorm', 'T-storm')}
-      subtitle={prefix ? `${prefix} · until ${expiryTime}` : `Until ${expiryTime}`}
+      subtitle={isLive ? liveSubtitle : replaySubtitle}
       textColor={onFillColor}
       style={{ backgroundColor: fillColor, borderColor: fillColor }}
       onPress={onPress}

@@ -7,10 +7,13 @@ import { MARGIN, SIZE } from '../../../ui/tokens';
 
 const MIN_TABLET_WIDTH = 740;
 const MIN_LANDSCAPE_WIDTH = 560;
+const MIN_REGULAR_HEIGHT = 700;
 
 interface ViewerLayout {
   /** Tablets and landscape phones get a side panel in place of the dock. */
   hasSidePanel: boolean;
+  /** A small phone, or any phone in landscape. */
+  isShort: boolean;
   /** The edges of the map that floating controls cover. */
   mapInsets: Insets;
 }
@@ -23,5 +26,5 @@ export function useViewerLayout(): ViewerLayout {
     return { top: top + controlSize, right: 0, bottom: 0, left: left + controlSize };
   }, [top, left]);
   const hasSidePanel = width >= (width > height ? MIN_LANDSCAPE_WIDTH : MIN_TABLET_WIDTH);
-  return { hasSidePanel, mapInsets };
+  return { hasSidePanel, isShort: height < MIN_REGULAR_HEIGHT, mapInsets };
 }
