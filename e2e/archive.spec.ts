@@ -13,10 +13,10 @@ async function openApp(page: Page) {
   await page.goto('/');
 }
 
-async function openFirstMatch(page: Page, query: string, expectedName: string) {
+async function openDossier(page: Page, query: string, rowName: RegExp) {
   await page.getByRole('tab', { name: 'Archive' }).click();
   await page.getByRole('searchbox', { name: 'Search storms' }).fill(query);
-  await page.getByTestId('event-row').filter({ hasText: expectedName }).click();
+  await page.getByRole('button', { name: rowName }).click();
 }
 
 test.describe('on Plus', () => {
@@ -26,11 +26,11 @@ test.describe('on Plus', () => {
     page,
   }) => {
     await openApp(page);
-    await openFirstMatch(page, 'greensburg 2007', 'Greensburg, KS');
+    await openDossier(page, 'greensburg', /^Greensburg, KS, EF5/);
     await expect(getRadarButton(page)).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
 
-    await openFirstMatch(page, 'xenia 1974', 'Xenia, OH');
+    await openDossier(page, 'xenia', /^Xenia, OH, F5/);
     await expect(page.getByText('There is no warning timeline')).toBeVisible();
     await expect(getRadarButton(page)).toHaveCount(0);
   });

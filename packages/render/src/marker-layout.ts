@@ -96,7 +96,12 @@ export function layOutMarkers(
   for (const placed of placedMarkers) placed.labelPlacement = placeLabel(placed);
 
   const placedTowns: PlacedMarker[] = [];
+  const labelledPositions = new Set(
+    placedMarkers.flatMap(({ marker }) => (marker.label ? marker.position : [])),
+  );
   for (const marker of towns) {
+    // A labelled marker whose position is the Town object itself replaces the town's own label.
+    if (labelledPositions.has(marker.position)) continue;
     const anchor = projectToWorld(marker.position);
     const labelPlacement =
       placeLabel({ marker, anchor }) ?? placeLabel({ marker, anchor }, COVERED_TOWN_RADIUS);

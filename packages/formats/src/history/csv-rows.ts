@@ -37,7 +37,13 @@ export function parseCsvRows<Column extends string, Item>(
   }
 
   try {
-    parse(bytes, { bom: true, skip_empty_lines: true, columns: readHeader, on_record: collectRow });
+    parse(bytes, {
+      bom: true,
+      relax_quotes: true,
+      skip_empty_lines: true,
+      columns: readHeader,
+      on_record: collectRow,
+    });
   } catch (error) {
     if (error instanceof CsvError) throw new FormatError(`Malformed CSV: ${error.message}`);
     throw error;

@@ -1,3 +1,5 @@
+import { hasRecordings } from '@tornado/dev/recordings';
+import { readHistoryFile } from '@tornado/dev/weather/history/recorded-files';
 import { FormatError } from '@tornado/model/problem';
 import * as fc from 'fast-check';
 import { zipSync } from 'fflate';
@@ -43,6 +45,19 @@ describe('parseSpcTornadoes', () => {
       '2,1980,1980-06-03,19:30:00,3,NE,3,0,0,41,-98,0,0,7,50,1,1',
     );
     expect([items.length, problems.length]).toEqual([1, 1]);
+  });
+
+  it.skipIf(!hasRecordings).each([
+    [147, /,1974-04-0[34],/],
+    [349, /,2011-04-2[5-8],/],
+  ])('finds %i tornadoes in the real rows that match %s', (expectedCount, datePattern) => {
+    const [header, ...rows] = readHistoryFile('spc/1950-2022_torn.csv.gz')
+      .toString()
+      .split(/\r?\n/);
+    const { items } = parseSpcTornadoes(
+      zipCsv(header, ...rows.filter((row) => datePattern.test(row))),
+    );
+    expect(items).toHaveLength(expectedCount);
   });
 
   it('names the columns that a changed format lacks', () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '../../ui/chip';
 import { Page } from '../../ui/page';
@@ -9,8 +10,12 @@ import { useFeatureGate } from '../paywall/use-feature-gate';
 import { EventBrowser } from './event-browser';
 import { useCatalogue } from './use-catalogue';
 
+/** On a narrower screen the chip drops its icon, so that the title fits on one line. */
+const MIN_ICON_SCREEN_WIDTH = 375;
+
 export function ArchiveScreen() {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const catalogue = useCatalogue();
   const { runIfUnlocked } = useFeatureGate('archivedRadar');
   return (
@@ -20,7 +25,8 @@ export function ArchiveScreen() {
       trailing={
         <Chip
           label="Date & site"
-          icon={CalendarClock}
+          icon={width / fontScale >= MIN_ICON_SCREEN_WIDTH ? CalendarClock : undefined}
+          style={styles.chip}
           trailing={<LockBadge feature="archivedRadar" />}
           onPress={() => runIfUnlocked(() => navigation.navigate('DateAndSite'))}
         />
@@ -34,3 +40,5 @@ export function ArchiveScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ chip: { maxWidth: '52%' } });

@@ -1,3 +1,6 @@
+// Gives rows a height. Without one, FlashList keeps rendering rows to fill the screen.
+import '@shopify/flash-list/jestSetup';
+
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BUNDLED_CATALOGUE } from '@tornado/model/catalogue-bundle';
@@ -70,15 +73,15 @@ describe('Dossier', () => {
   });
 
   it('does not present a failed request as a gap in the record', async () => {
-    let dossier;
+    const getDossier = jest.fn();
     await renderScreens(
-      { handleRequest: (path) => (path.endsWith('/dossier') ? dossier : undefined) },
+      { handleRequest: (path) => (path.endsWith('/dossier') ? getDossier() : undefined) },
       MOORE_ID,
     );
     await screen.findByText('The survey and warnings didn’t load.');
     expect(screen.queryByText(/^We hold no/)).toBeNull();
 
-    dossier = EMPTY_DOSSIER;
+    getDossier.mockReturnValue(EMPTY_DOSSIER);
     await pressButton('Try again');
     expect(await screen.findByText('We hold no written damage survey.')).toBeOnTheScreen();
   });

@@ -89,7 +89,9 @@ function describeTornado(
       `The worst damage was rated ${rating} on the ${scaleName} scale.`,
       describeCasualties(event, format),
     ]),
-    source: TORNADO_SOURCES[event.source],
+    source:
+      TORNADO_SOURCES[event.source] +
+      (event.source === 'spc' && endTimeMs !== null ? '; end time from NWS survey records' : ''),
   };
 }
 

@@ -20,7 +20,7 @@ import { EventMap } from './event-map';
 import { RadarButton } from './radar-button';
 import type { useDossier } from './use-dossier';
 
-const MAP_HEIGHT = 260;
+const MAP_HEIGHT = 270;
 const TOP_BAR_HEIGHT = SIZE.touchTarget + 2 * SPACING.sm;
 
 interface DossierViewProps {

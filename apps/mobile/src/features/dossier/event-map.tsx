@@ -13,6 +13,7 @@ import { createEventOverlay } from './event-overlay';
 
 const MAX_FIT_ZOOM = 10;
 const FIT_PADDING = 36;
+const BUTTON_ROW_HEIGHT = 64;
 const SCALE_BAR_HEIGHT = 28;
 
 interface EventMapProps {
@@ -35,7 +36,7 @@ export function EventMap({ event, catalogue, format, isFullScreen = false }: Eve
   const camera = useMapCamera({ ...getPathEnds(event.path).start, zoom: MAX_FIT_ZOOM });
   useEffect(() => {
     const padding = {
-      top: insets.top + FIT_PADDING,
+      top: insets.top + BUTTON_ROW_HEIGHT,
       right: FIT_PADDING,
       bottom: FIT_PADDING + SCALE_BAR_HEIGHT,
       left: FIT_PADDING,
