@@ -11,7 +11,9 @@ import { getHistoryEnvironment, registerHistoryProviders } from './history/provi
 import { createLevel2Bucket } from './level2-bucket.ts';
 import { createLevel3Bucket } from './level3-bucket.ts';
 import { createLevel3FileLister } from './level3-files.ts';
+import { GOES_BUCKET_PATH, registerGoesBuckets } from './lightning/goes-buckets.ts';
 import { NWS_FILE_SERVER_PATH, registerNwsFileServer } from './nws-file-server.ts';
+import { registerOutlookProviders, SPC_OUTLOOK_PATH } from './outlooks/outlook-providers.ts';
 import { registerBucket } from './s3-bucket.ts';
 import { registerIemBalloons } from './soundings/iem-balloons.ts';
 import { createRapBucket } from './soundings/rap-bucket.ts';
@@ -49,6 +51,8 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   const { setHistoryFiles } = registerHistoryProviders(app);
   registerBucket(app, '/rap', createRapBucket(clock));
   registerIemBalloons(app, clock);
+  registerOutlookProviders(app, { clock, watchedSites });
+  registerGoesBuckets(app, { clock, simulator, watchedSites });
   await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -62,6 +66,9 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
       RAP_BUCKET_URL: `${url}/rap`,
       // A simulated hour is quick to build, so it is built only when a sounding asks for it.
       RAP_PREFETCH_ENABLED: 'false',
+      SPC_OUTLOOK_URL: `${url}${SPC_OUTLOOK_PATH}`,
+      OUTLOOK_PREFETCH_ENABLED: 'false',
+      GOES_BUCKET_URL_TEMPLATE: `${url}${GOES_BUCKET_PATH}{satellite}`,
       NWS_FILE_SERVER_URL: `${url}${NWS_FILE_SERVER_PATH}`,
       NWS_API_URL: `${url}${NWS_API_PATH}`,
       IEM_URL: `${url}${IEM_PATH}`,

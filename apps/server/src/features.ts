@@ -11,11 +11,13 @@ import { registerHealthRoutes } from './health/routes.ts';
 import { scheduleHistoryImport } from './history/import-job.ts';
 import { registerHistoryRoutes } from './history/routes.ts';
 import type { App } from './http/app.ts';
+import { registerLightningRoutes } from './lightning/routes.ts';
 import { startLiveRadar } from './live/live-radar.ts';
 import { broadcastWarningChanges } from './live/warning-changes.ts';
 import { registerMapRoutes } from './map/routes.ts';
 import { OfficialMarkerStore } from './official-markers/official-marker-store.ts';
 import { registerOfficialMarkerRoutes } from './official-markers/routes.ts';
+import { registerOutlookRoutes } from './outlooks/routes.ts';
 import { createPurchases } from './purchases/purchases.ts';
 import { addReconciliationJob } from './purchases/reconciliation-job.ts';
 import { registerPurchaseRoutes } from './purchases/routes.ts';
@@ -51,6 +53,8 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   await scheduleHistoryImport(context);
 
   registerSoundings(app, context);
+  registerOutlookRoutes(app, context);
+  registerLightningRoutes(app, context);
 
   const radar = createRadar(context);
   const analysis = new VolumeAnalysis(context, radar);

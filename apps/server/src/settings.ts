@@ -5,8 +5,10 @@ import { cacheSettings } from './cache/settings.ts';
 import { historySettings } from './history/settings.ts';
 import { liveSettings } from './live/settings.ts';
 import { lifeChartSettings } from './life-chart/settings.ts';
+import { lightningSettings } from './lightning/settings.ts';
 import { mapSettings } from './map/settings.ts';
 import { officialMarkerSettings } from './official-markers/settings.ts';
+import { outlookSettings } from './outlooks/settings.ts';
 import { purchaseSettings } from './purchases/settings.ts';
 import { pushSettings } from './push/settings.ts';
 import { radarSettings } from './radar/settings.ts';
@@ -32,8 +34,10 @@ const settingsSchema = z.object({
   ...historySettings,
   ...liveSettings,
   ...lifeChartSettings,
+  ...lightningSettings,
   ...mapSettings,
   ...officialMarkerSettings,
+  ...outlookSettings,
   ...purchaseSettings,
   ...pushSettings,
   ...radarSettings,

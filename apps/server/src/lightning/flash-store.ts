@@ -1,0 +1,74 @@
+import type { Flash } from '@tornado/model/lightning';
+import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
+
+import { ObjectCache } from '../cache/object-cache.ts';
+import { SingleFlight } from '../cache/single-flight.ts';
+import type { ServerContext } from '../context.ts';
+import { GlmBucket, type GlmFileAddress } from './glm-bucket.ts';
+
+/** About 16 MB. */
+const MAX_CACHED_FLASHES = 150_000;
+const MAX_CONCURRENT_DOWNLOADS = 8;
+
+function getCacheKey({ satelliteNumber, startTimeMs }: GlmFileAddress): string {
+  return `lightning/${satelliteNumber}/${startTimeMs}`;
+}
+
+/** Downloads and decodes each GLM file once, for all sites and all processes. */
+export class FlashStore {
+  readonly #context: ServerContext;
+  readonly #bucket: GlmBucket;
+  readonly #cache: ObjectCache<Flash[]>;
+  readonly #loads = new SingleFlight<Flash[] | undefined>();
+  readonly #downloads = new PQueue({ concurrency: MAX_CONCURRENT_DOWNLOADS });
+
+  constructor(context: ServerContext) {
+    this.#context = context;
+    this.#bucket = new GlmBucket(context);
+    this.#cache = new ObjectCache(
+      context.cacheTable,
+      new LRUCache<string, Flash[]>({
+        maxSize: MAX_CACHED_FLASHES,
+        sizeCalculation: (flashes) => flashes.length + 1,
+      }),
+    );
+  }
+
+  async hasFile(address: GlmFileAddress): Promise<boolean> {
+    return (await this.#cache.get(getCacheKey(address))) !== undefined;
+  }
+
+  /** Undefined when the file is absent or unreadable, which is not cached. Never rejects. */
+  getFlashes(address: GlmFileAddress): Promise<Flash[] | undefined> {
+    const key = getCacheKey(address);
+    return this.#loads.run(key, async () => {
+      try {
+        return (await this.#cache.get(key)) ?? (await this.#fetchFlashes(address));
+      } catch (error) {
+        this.#context.logger.warn({ err: error, ...address }, 'GLM file is unavailable');
+        return undefined;
+      }
+    });
+  }
+
+  async #fetchFlashes(address: GlmFileAddress): Promise<Flash[] | undefined> {
+    const object = await this.#bucket.findObject(address);
+    if (!object) return undefined;
+
+    // Newest first, so that a replay never delays live lightning. Live radar precedes both.
+    const dataTimeMs = address.startTimeMs;
+    const flashes = await this.#downloads.add(
+      async () => {
+        const bytes = await this.#bucket.downloadObject(address, object);
+        return this.#context.workerPool.runTask('decodeGlmFile', bytes, {
+          level: 'archive-decode',
+          dataTimeMs,
+        });
+      },
+      { priority: dataTimeMs },
+    );
+    await this.#cache.set(getCacheKey(address), flashes);
+    return flashes;
+  }
+}

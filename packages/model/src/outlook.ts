@@ -1,0 +1,91 @@
+// The Storm Prediction Center's convective outlooks and mesoscale discussions.
+import { z } from 'zod';
+
+import type { FeedEndpoint } from './feed.ts';
+import { polygonsSchema } from './polygons.ts';
+import { MS_PER_DAY } from './units.ts';
+
+export const outlookProductSchema = z.object({
+  day: z.literal([1, 2, 3]),
+  kind: z.enum(['tornado', 'categorical']),
+});
+export type OutlookProduct = z.infer<typeof outlookProductSchema>;
+
+/** Day 3 has no tornado probabilities. */
+export const OUTLOOK_PRODUCTS: readonly OutlookProduct[] = [
+  { day: 1, kind: 'tornado' },
+  { day: 1, kind: 'categorical' },
+  { day: 2, kind: 'tornado' },
+  { day: 2, kind: 'categorical' },
+  { day: 3, kind: 'categorical' },
+];
+
+const outlookAreaSchema = z.object({
+  /** As issued, and not a closed set: `SLGT`, `0.05`, `CIG1`. */
+  label: z.string(),
+  /** As issued: "Slight Risk". */
+  name: z.string(),
+  polygons: polygonsSchema,
+});
+export type OutlookArea = z.infer<typeof outlookAreaSchema>;
+
+const outlookSchema = outlookProductSchema.extend({
+  issueTimeMs: z.number(),
+  startTimeMs: z.number(),
+  expiryTimeMs: z.number(),
+  /** Empty when the risk is below the lowest level everywhere. */
+  areas: z.array(outlookAreaSchema),
+  /** True when the intensity areas of a tornado outlook could not be read. */
+  isIntensityMissing: z.boolean(),
+  /** True when the latest poll failed for this product, so a newer issue may exist. */
+  isStale: z.boolean(),
+});
+export type Outlook = z.infer<typeof outlookSchema>;
+
+const discussionSchema = z.object({
+  /** Identifies the issued text: `202611191841-KWNS-ACUS11-SWOMCD`. */
+  productId: z.string(),
+  number: z.number(),
+  issueTimeMs: z.number(),
+  expiryTimeMs: z.number(),
+  /** As issued: "SEVERE POTENTIAL...WATCH UNLIKELY". */
+  subject: z.string(),
+  watchProbabilityPercent: z.number().nullable(),
+  polygons: polygonsSchema,
+});
+export type Discussion = z.infer<typeof discussionSchema>;
+
+/** In the order of OUTLOOK_PRODUCTS. A product that has never been read is absent. */
+export const OUTLOOKS_ENDPOINT: FeedEndpoint<Outlook[]> = {
+  path: '/outlooks',
+  valueSchema: z.array(outlookSchema),
+};
+
+export const DISCUSSIONS_ENDPOINT: FeedEndpoint<Discussion[]> = {
+  path: '/discussions',
+  valueSchema: z.array(discussionSchema),
+};
+
+export function getOutlookTextPath({ day, issueTimeMs }: Outlook): string {
+  return `/outlooks/${day}/texts/${issueTimeMs}`;
+}
+
+export function getDiscussionTextPath({ productId }: Discussion): string {
+  return `/archive/warning-texts/${productId}`;
+}
+
+export function isSameProduct(first: OutlookProduct, second: OutlookProduct): boolean {
+  return first.day === second.day && first.kind === second.kind;
+}
+
+/** Never an expired outlook. A stored day 2 outlook counts as day 1 once its period has begun. */
+export function selectOutlook(
+  outlooks: readonly Outlook[],
+  product: OutlookProduct,
+  nowMs: number,
+): Outlook | undefined {
+  return outlooks.find(({ kind, day, expiryTimeMs }) => {
+    const remainingDayCount = Math.ceil((expiryTimeMs - nowMs) / MS_PER_DAY);
+    return kind === product.kind && Math.min(day, remainingDayCount) === product.day;
+  });
+}
