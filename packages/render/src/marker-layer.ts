@@ -1,12 +1,13 @@
 import type { LatLon } from '@tornado/model/geo';
 
-import { getWorldSize, isPointInBox, projectToWorld, type Size } from './camera.ts';
+import { getWorldSize, isPointInBox, projectToWorld, type Box, type Size } from './camera.ts';
 import { getSquareBox, type PlacedMarker } from './marker-layout.ts';
 import { getObjectId } from './object-id.ts';
 import type { MarkerLabel } from './overlay.ts';
 import { measureTextWidth, recordPicture, type Painter, type RenderContext } from './painter.ts';
 import type { PictureCache } from './picture-cache.ts';
 import type { AnchoredPicture } from './scene.ts';
+import { createPath } from './world-path.ts';
 
 const DEFAULT_TEXT_SIZE = 13;
 /** Both as multiples of the text size. */
@@ -16,6 +17,8 @@ const BASELINE_OFFSET = 0.96;
 const ALIGNMENT_BY_SIDE = { right: 0, above: 0.5, below: 0.5, left: 1 };
 /** Room around a symbol's radius and its label for halos and casings. */
 const PICTURE_PADDING = 16;
+const BADGE_PADDING = { x: 9, y: 4 };
+const BADGE_BORDER_WIDTH = 1;
 /** Half of a 44-point touch target. */
 const MIN_PRESS_RADIUS = 22;
 
@@ -30,19 +33,49 @@ export function measureLabel(context: RenderContext, label: MarkerLabel): Size {
     labelSize.width = Math.max(labelSize.width, measureTextWidth(context, text, size));
     labelSize.height += size * LINE_HEIGHT;
   }
+  if (label.badge) {
+    labelSize.width += 2 * BADGE_PADDING.x;
+    labelSize.height += 2 * BADGE_PADDING.y;
+  }
   if (context.typeface) labelSizes.set(label, labelSize);
   return labelSize;
+}
+
+/** A pill is a thick line with round caps. */
+function drawBadge(
+  painter: Painter,
+  box: Box,
+  { fillColor, borderColor }: NonNullable<MarkerLabel['badge']>,
+): void {
+  const radius = (box.maxY - box.minY) / 2;
+  const y = box.minY + radius;
+  const path = createPath(painter.context.skia, [
+    [
+      { x: box.minX + radius, y },
+      { x: box.maxX - radius, y },
+    ],
+  ]);
+  painter.drawPath(path, { color: borderColor, width: 2 * radius });
+  painter.drawPath(path, { color: fillColor, width: 2 * (radius - BADGE_BORDER_WIDTH) });
+  path.dispose();
 }
 
 function drawLabel(painter: Painter, { marker, labelPlacement }: PlacedMarker): void {
   if (!marker.label || !labelPlacement) return;
   const { context } = painter;
   const { side, box } = labelPlacement;
-  let top = box.minY;
+  const { badge } = marker.label;
+  if (badge) drawBadge(painter, box, badge);
+  const alignment = badge ? 0.5 : ALIGNMENT_BY_SIDE[side];
+  let top = box.minY + (badge ? BADGE_PADDING.y : 0);
   for (const { text, color = context.theme.text, size = DEFAULT_TEXT_SIZE } of marker.label.lines) {
     const spareWidth = box.maxX - box.minX - measureTextWidth(context, text, size);
-    const x = box.minX + spareWidth * ALIGNMENT_BY_SIDE[side];
-    painter.drawText(text, { x, y: top + size * BASELINE_OFFSET }, { color, size });
+    const x = box.minX + spareWidth * alignment;
+    painter.drawText(
+      text,
+      { x, y: top + size * BASELINE_OFFSET },
+      { color, size, haloColor: badge?.fillColor },
+    );
     top += size * LINE_HEIGHT;
   }
 }

@@ -2,7 +2,7 @@
 // each one and never mutate it. All sizes are in screen points.
 import type { LatLon } from '@tornado/model/geo';
 
-import type { Painter } from './painter.ts';
+import type { Hatch, Painter } from './painter.ts';
 
 export interface MapOverlay {
   shapes?: readonly MapShape[];
@@ -22,6 +22,7 @@ export interface MapShape {
    */
   coordinates: readonly (readonly (readonly number[])[])[];
   fillColor?: string;
+  hatchFills?: readonly { color: string; hatch: Hatch }[];
   /** Bottom to top, so a casing comes first. */
   strokes?: readonly { color: string; width: number; dash?: readonly [on: number, off: number] }[];
 }
@@ -31,6 +32,10 @@ export interface MapPointSet {
   positions: readonly LatLon[];
   color: string;
   radius: number;
+  /** Colours the outer third of the radius. */
+  rimColor?: string;
+  /** The height of the dots in the 3D view, which leaves out a set without one. */
+  heightM?: number;
 }
 
 export interface MapMarker {
@@ -57,6 +62,8 @@ export type LabelSide = 'right' | 'left' | 'above' | 'below';
 export interface MarkerLabel {
   /** Top to bottom. `color` defaults to the theme's text colour, and `size` to 13. */
   lines: readonly { text: string; color?: string; size?: number }[];
+  /** Draws the text on a pill. */
+  badge?: { fillColor: string; borderColor: string };
   /** The sides to try, in order. Defaults to all four. */
   sides?: readonly LabelSide[];
   /** Takes its first side when none is free. For a label that must never be dropped. */

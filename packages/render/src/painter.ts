@@ -7,6 +7,7 @@ import {
   PAINT_STYLE_STROKE,
   STROKE_CAP_ROUND,
   STROKE_JOIN_ROUND,
+  TILE_MODE_REPEAT,
   type SkCanvas,
   type SkFont,
   type SkiaApi,
@@ -14,6 +15,7 @@ import {
   type SkPath,
   type SkPicture,
   type SkRect,
+  type SkShader,
   type SkTypeface,
 } from './skia.ts';
 
@@ -29,16 +31,25 @@ export interface RenderContext {
   typeface: SkTypeface | null;
 }
 
+/** Thin diagonal lines, `spacing` screen points apart. A `slope` of 1 rises to the right. */
+export interface Hatch {
+  spacing: number;
+  slope: 1 | -1;
+}
+
 /** A fill, or a stroke when `width` is set. Lengths are in screen points. */
 export interface PaintOptions {
   color: string;
   width?: number;
   dash?: readonly [on: number, off: number];
+  hatch?: Hatch;
 }
 
 export interface TextStyle {
   color: string;
   size: number;
+  /** Defaults to the theme's. */
+  haloColor?: string;
 }
 
 export function convertBoxToRect({ minX, minY, maxX, maxY }: Box): SkRect {
@@ -61,6 +72,25 @@ export function measureTextWidth(context: RenderContext, text: string, size: num
   const font = getFont(context, size);
   if (!font) return 0;
   return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+}
+
+/** A repeating gradient whose colour peaks for one screen point either side of each line. */
+function createHatchShader(
+  skia: SkiaApi,
+  color: string,
+  { spacing, slope }: Hatch,
+  scale: number,
+): SkShader {
+  const lineColor = skia.Color(color);
+  const clearColor = Float32Array.of(...lineColor.subarray(0, 3), 0);
+  const step = (spacing * Math.SQRT1_2) / scale;
+  return skia.Shader.MakeLinearGradient(
+    { x: 0, y: 0 },
+    { x: step, y: slope * step },
+    [clearColor, lineColor, clearColor],
+    [0.5 - 1 / spacing, 0.5, 0.5 + 1 / spacing],
+    TILE_MODE_REPEAT,
+  );
 }
 
 /** Draws on a canvas, and disposes the paints that it needs to do so. */
@@ -88,20 +118,30 @@ export class Painter {
   }
 
   /** Draws text with a halo. `start` is the left end of its baseline. */
-  drawText(text: string, start: Point, { color, size }: TextStyle): void {
+  drawText(
+    text: string,
+    start: Point,
+    { color, size, haloColor = this.context.theme.halo }: TextStyle,
+  ): void {
     const font = getFont(this.context, size);
     if (!font) return;
-    for (const options of [{ color: this.context.theme.halo, width: HALO_WIDTH }, { color }]) {
+    for (const options of [{ color: haloColor, width: HALO_WIDTH }, { color }]) {
       const paint = this.createPaint(options);
       this.canvas.drawText(text, start.x, start.y, paint, font);
       paint.dispose();
     }
   }
 
-  private createPaint({ color, width, dash }: PaintOptions, scale = 1): SkPaint {
+  private createPaint({ color, width, dash, hatch }: PaintOptions, scale = 1): SkPaint {
     const { skia } = this.context;
     const paint = skia.Paint();
-    paint.setColor(skia.Color(color));
+    if (hatch) {
+      const shader = createHatchShader(skia, color, hatch, scale);
+      paint.setShader(shader);
+      shader.dispose();
+    } else {
+      paint.setColor(skia.Color(color));
+    }
     if (width === undefined) return paint;
 
     paint.setStyle(PAINT_STYLE_STROKE);

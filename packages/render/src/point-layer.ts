@@ -19,6 +19,8 @@ const TRIANGLE: Point[] = [
 ];
 /** The width in screen points over which a dot's edge fades out. */
 const EDGE_WIDTH = 0.6;
+/** The fractions of a dot's radius between which its colour changes to that of its rim. */
+const RIM_STOPS = [0.6, 0.75];
 
 const worldPositions = new WeakMap<MapPointSet['positions'], Point[]>();
 
@@ -38,15 +40,20 @@ function selectDistinctDots({ positions, radius }: MapPointSet, region: LayoutRe
   return Array.from(dotsByCell.values(), (point) => projectToRegion(point, region));
 }
 
-function createDiscShader(skia: SkiaApi, { color, radius }: MapPointSet): SkShader {
+function createDiscShader(
+  skia: SkiaApi,
+  { color, rimColor = color, radius }: MapPointSet,
+): SkShader {
   const innerColor = skia.Color(color);
-  const outerColor = Float32Array.of(...innerColor.subarray(0, 3), 0);
-  const stops = [Math.max(0, 1 - EDGE_WIDTH / radius), 1];
+  const outerColor = skia.Color(rimColor);
+  const clearColor = Float32Array.of(...outerColor.subarray(0, 3), 0);
+  const edgeStop = Math.max(0, 1 - EDGE_WIDTH / radius);
+  const stops = [...RIM_STOPS.map((stop) => stop * edgeStop), edgeStop, 1];
   const center = { x: 0, y: 0 };
   return skia.Shader.MakeRadialGradient(
     center,
     1,
-    [innerColor, outerColor],
+    [innerColor, outerColor, outerColor, clearColor],
     stops,
     TILE_MODE_CLAMP,
   );

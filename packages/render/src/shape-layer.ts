@@ -61,5 +61,6 @@ export function drawShape(painter: Painter, region: LayoutRegion, shape: MapShap
     () => createShapePath(skia, projected),
   );
   if (shape.fillColor) drawWorldPath(painter, region, { path, box }, { color: shape.fillColor });
+  shape.hatchFills?.forEach((fill) => drawWorldPath(painter, region, { path, box }, fill));
   shape.strokes?.forEach((stroke) => drawWorldPath(painter, region, { path, box }, stroke));
 }

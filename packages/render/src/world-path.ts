@@ -40,7 +40,7 @@ export function drawWorldPath(
   painter: Painter,
   region: LayoutRegion,
   { path, box, clipBox }: WorldPath,
-  { color, width, dash }: PaintOptions,
+  { dash, ...options }: PaintOptions,
 ): void {
   const { canvas } = painter;
   const { minX, minY, maxX } = projectBoxToRegion(box, region);
@@ -54,6 +54,6 @@ export function drawWorldPath(
   canvas.translate(minX, minY);
   canvas.scale(scale, scale);
   const scaledDash = dash && ([dash[0] * dashScale, dash[1] * dashScale] as const);
-  painter.drawPath(path, { color, width, dash: scaledDash }, scale);
+  painter.drawPath(path, { ...options, dash: scaledDash }, scale);
   canvas.restore();
 }

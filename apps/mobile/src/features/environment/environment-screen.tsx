@@ -1,68 +1,120 @@
-import { NO_INSETS } from '@tornado/render/camera';
+import type { LatLon } from '@tornado/model/geo';
+import type { OutlookProduct } from '@tornado/model/outlook';
+import List from 'lucide-react-native/icons/list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../services/services';
-import { useLocation } from '../../services/use-location';
-import { MARGIN, SIZE, SPACING } from '../../ui/tokens';
-import { FloatingControl, MapArea } from '../map/floating-controls';
-import { MapView } from '../map/map-view';
-import { useMapCamera } from '../map/use-map-camera';
-import { STORED_LIVE_VIEW } from '../radar/stored-live-view';
-import { MyLocationButton } from '../sites/my-location-button';
-import { useOpenSounding } from '../sounding/use-open-sounding';
-import { SoundingHint } from './sounding-hint';
+import { useStoredValue } from '../../services/use-stored-value';
+import { IconButton } from '../../ui/icon-button';
+import { SPACING } from '../../ui/tokens';
+import { FloatingControl } from '../map/floating-controls';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
+import { AreaListSheet } from './area-list-sheet';
+import { DiscussionSheet } from './discussion-sheet';
+import { EnvironmentDock } from './environment-dock';
+import { EnvironmentMap } from './environment-map';
+import { FeedProblemBanner } from './feed-problem-banner';
+import { ENVIRONMENT_LAYERS_PREFERENCE, OUTLOOK_KIND_PREFERENCE } from './layer-preferences';
+import { OutlookPicker } from './outlook-picker';
+import { OutlookSheet } from './outlook-sheet';
+import { getOutlookTitle } from './outlook-text';
+import { useDiscussions, useOutlook, useWatches } from './use-environment-feeds';
+import { WatchSheet } from './watch-sheet';
 
-const GREAT_PLAINS_CENTER = { lat: 38, lon: -96 };
-const REGION_ZOOM = 4.2;
-const LOCAL_ZOOM = 5.5;
-const MAP_INSETS = { ...NO_INSETS, bottom: SIZE.touchTarget + MARGIN.map };
+interface OpenSheet {
+  type: 'outlook' | 'list' | 'area';
+  position?: LatLon;
+  areaId?: string;
+}
 
 export function EnvironmentScreen() {
-  const { keyValueStore } = useServices();
-  const { left, right } = useSafeAreaInsets();
-  const { position: ownPosition } = useLocation();
-  const initialCenter = keyValueStore.getValue(STORED_LIVE_VIEW)?.camera ?? GREAT_PLAINS_CENTER;
-  const camera = useMapCamera({ ...initialCenter, zoom: REGION_ZOOM });
-  const openSounding = useOpenSounding();
+  const { hasSidePanel } = useViewerLayout();
+  const [layers] = useStoredValue(ENVIRONMENT_LAYERS_PREFERENCE);
+  const [kind, setKind] = useStoredValue(OUTLOOK_KIND_PREFERENCE);
+  const [day, setDay] = useState<OutlookProduct['day']>(1);
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const product = { kind, day };
+  const outlook = useOutlook(product);
+  const watches = useWatches();
+  const discussions = useDiscussions();
+
+  const openList = () => setSheet({ type: 'list' });
+  const openArea = (areaId: string) => setSheet({ type: 'area', areaId });
+  const closeSheet = () => setSheet(undefined);
+
+  function selectProduct(selectedProduct: OutlookProduct) {
+    setDay(selectedProduct.day);
+    // After a failed write the choice still lasts until the app exits.
+    setKind(selectedProduct.kind).catch(() => undefined);
+  }
 
   return (
-    <MapArea style={styles.fill}>
-      <MapView
-        testID="environment-map"
-        accessibilityLabel="Environment map"
-        camera={camera}
-        ownPosition={ownPosition}
-        insets={MAP_INSETS}
-        onLongPress={({ position }) => openSounding?.(position)}
+    <View style={[styles.screen, hasSidePanel && styles.row]}>
+      <EnvironmentMap
+        outlook={layers.outlook ? outlook.value : undefined}
+        watches={layers.watches ? watches.items : undefined}
+        discussions={layers.discussions ? discussions.items : undefined}
+        onSelectArea={openArea}
+        onSelectOutlook={(position) => setSheet({ type: 'outlook', position })}
+      >
+        <View style={styles.topRow}>
+          <FloatingControl style={styles.picker}>
+            <OutlookPicker product={product} outlook={outlook} onChange={selectProduct} />
+          </FloatingControl>
+          <FloatingControl>
+            <IconButton
+              icon={List}
+              label="All watches and discussions"
+              variant="floating"
+              onPress={openList}
+            />
+          </FloatingControl>
+        </View>
+        <FeedProblemBanner feeds={{ watches, discussions }} />
+      </EnvironmentMap>
+      <EnvironmentDock
+        product={product}
+        outlook={outlook}
+        watches={watches}
+        discussions={discussions}
+        isSidePanel={hasSidePanel}
+        onOpenOutlook={() => setSheet({ type: 'outlook' })}
       />
-      <View style={[styles.bottomRow, { left, right }]}>
-        <FloatingControl style={styles.hint}>
-          <SoundingHint camera={camera} />
-        </FloatingControl>
-        <FloatingControl>
-          <MyLocationButton
-            onLocate={(position) =>
-              camera.animateTo({ ...position, zoom: Math.max(camera.get().zoom, LOCAL_ZOOM) })
-            }
-          />
-        </FloatingControl>
-      </View>
-    </MapArea>
+      <OutlookSheet
+        title={getOutlookTitle(product)}
+        outlook={outlook}
+        position={sheet?.position}
+        isOpen={sheet?.type === 'outlook'}
+        onClose={closeSheet}
+      />
+      <AreaListSheet
+        watches={watches}
+        discussions={discussions}
+        isOpen={sheet?.type === 'list'}
+        onSelect={openArea}
+        onClose={closeSheet}
+      />
+      <WatchSheet
+        watch={watches.items.find(({ id }) => id === sheet?.areaId)}
+        onOpenList={openList}
+        onClose={closeSheet}
+      />
+      <DiscussionSheet
+        discussion={discussions.items.find(({ productId }) => productId === sheet?.areaId)}
+        onClose={closeSheet}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  bottomRow: {
-    position: 'absolute',
-    bottom: 0,
-    margin: MARGIN.map,
+  screen: { flex: 1 },
+  row: { flexDirection: 'row' },
+  topRow: {
     flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  hint: { flexShrink: 1 },
+  picker: { flexShrink: 1 },
 });

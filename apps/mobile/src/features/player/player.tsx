@@ -1,9 +1,11 @@
 import { hasWarningArchive, type EventReplay, type SiteSpan } from '@tornado/model/archive-api';
 import type { RadarView } from '@tornado/model/radar-view';
 import { useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
+import { useLightningFeatures } from '../lightning/use-lightning-features';
 import { useSoundingAction } from '../sounding/use-sounding-action';
 import { Viewer } from '../viewer/viewer';
 import { useViewerSession } from '../viewer/viewer-context';
@@ -58,7 +60,11 @@ interface PlayerViewerProps extends Pick<PlayerProps, 'replay'> {
 function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
   const warnings = useWarningFeatures(useArchiveWarningSource(span));
   const trackLayer = useTrackLayer(replay?.track);
-  const layers = useMemo(() => [...warnings.layers, trackLayer], [warnings.layers, trackLayer]);
+  const lightning = useLightningFeatures();
+  const layers = useMemo(
+    () => [lightning.layer, ...warnings.layers, trackLayer],
+    [lightning.layer, warnings.layers, trackLayer],
+  );
   const soundingAction = useSoundingAction();
   const hasWarnings = hasWarningArchive(span);
 
@@ -68,7 +74,13 @@ function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
       banner={hasWarnings ? warnings.banner : <NoWarningArchiveBadge />}
       layers={layers}
       actions={[soundingAction]}
-      layerOptions={hasWarnings && warnings.layerOptions}
+      notices={lightning.notices}
+      layerOptions={
+        <View>
+          {hasWarnings && warnings.layerOptions}
+          {lightning.layerOptions}
+        </View>
+      }
       hasTallDock
       playback={
         <>

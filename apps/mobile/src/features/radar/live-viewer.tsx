@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 
+import { useOutlookFeatures } from '../environment/use-outlook-features';
+import { useLightningFeatures } from '../lightning/use-lightning-features';
 import { useBeamLayer } from '../live/use-beam-layer';
 import { useLiveConnection } from '../live/use-live-connection';
 import { Viewer } from '../viewer/viewer';
@@ -22,9 +25,11 @@ export function LiveViewer({ cache }: { cache: RadarCache }) {
   const siteLayer = useSiteLayer();
   const warningSource = useLiveWarningSource();
   const warnings = useWarningFeatures(warningSource);
+  const outlooks = useOutlookFeatures();
+  const lightning = useLightningFeatures();
   const layers = useMemo(
-    () => [beamLayer, ...warnings.layers, siteLayer],
-    [beamLayer, warnings.layers, siteLayer],
+    () => [beamLayer, ...outlooks.layers, lightning.layer, ...warnings.layers, siteLayer],
+    [beamLayer, outlooks.layers, lightning.layer, warnings.layers, siteLayer],
   );
   return (
     <>
@@ -32,7 +37,19 @@ export function LiveViewer({ cache }: { cache: RadarCache }) {
         title={<LiveSitePill />}
         banner={warnings.banner}
         layers={layers}
-        layerOptions={warnings.layerOptions}
+        notices={
+          <>
+            {lightning.notices}
+            {outlooks.notices}
+          </>
+        }
+        layerOptions={
+          <View>
+            {warnings.layerOptions}
+            {lightning.layerOptions}
+            {outlooks.layerOptions}
+          </View>
+        }
         mapButtons={<LocateButton />}
       />
       <WarningLinkHandler feed={warningSource.warnings} selection={warnings.selection} />

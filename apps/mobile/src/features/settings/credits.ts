@@ -15,6 +15,11 @@ export const CREDITS = [
       'NOAA’s Storm Prediction Center, National Centers for Environmental Information, National Hurricane Center and NWS damage surveys. Derechos by Squitieri, Wade and Jirak. Daily observations compiled by Lai and Dzombak (2019).',
   },
   {
+    subject: 'Outlooks and discussions',
+    source: 'NOAA’s Storm Prediction Center, directly and through the Iowa Environmental Mesonet.',
+  },
+  { subject: 'Lightning', source: 'The Geostationary Lightning Mapper on NOAA’s GOES satellites.' },
+  {
     subject: 'Soundings',
     source:
       'NOAA’s Rapid Refresh model, and weather balloons through the Iowa Environmental Mesonet.',

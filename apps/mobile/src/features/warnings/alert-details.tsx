@@ -92,7 +92,7 @@ export function AlertDetails({
   );
 }
 
-function Advice({ warning, noun }: { warning: Warning; noun: string }) {
+export function Advice({ warning, noun }: { warning: Warning; noun: string }) {
   const { position } = useLocation();
   const { action, detail } = WARNING_ADVICE[warning.event];
   const isUserInside = position && isInsidePolygons(position, warning.polygons);
@@ -104,7 +104,7 @@ function Advice({ warning, noun }: { warning: Warning; noun: string }) {
   );
 }
 
-function formatPdsStatus(isPds: boolean | null): string {
+export function formatPdsStatus(isPds: boolean | null): string {
   if (isPds === null) return 'Unknown';
   return isPds ? 'Particularly dangerous' : 'Not set';
 }

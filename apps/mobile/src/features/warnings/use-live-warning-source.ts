@@ -16,7 +16,7 @@ import type { WarningSource } from './warning-source';
 /** An unchanged response is about 80 bytes. */
 const WARNING_POLL_INTERVAL_MS = 10 * MS_PER_SECOND;
 
-function getTextPath({ textIds }: Warning): string {
+export function getTextPath({ textIds }: Warning): string {
   return `${WARNING_TEXT_PATH}?ids=${textIds.join()}`;
 }
 

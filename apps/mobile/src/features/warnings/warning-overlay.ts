@@ -9,7 +9,7 @@ import { getWarningStyle } from './warning-style';
 
 const CASING_WIDTH = 2.5;
 const DOUBLE_LINE_GAP = 1.3;
-const WATCH_DASH = [9, 5] as const;
+export const WATCH_DASH = [9, 5] as const;
 
 /** `warnings` are worst first, and the worst is drawn on top. */
 export function createWarningOverlay(

@@ -1,3 +1,4 @@
+import { buildElevatedPoints } from '@tornado/render/volume/elevated-points';
 import { LabelImages } from '@tornado/render/volume/label-images';
 import { buildColumnLines } from '@tornado/render/volume/rotation-column';
 import { RADAR_ORIGIN } from '@tornado/science/gridding/radar-plane';
@@ -28,7 +29,13 @@ export function useStormScene(layers: MapLayer[], selection?: RingSelection): St
   const format = useViewerFormat();
   const renderContext = useRenderContext();
   const images = useMemo(() => new LabelImages(renderContext, PixelRatio.get()), [renderContext]);
-  const ground = useGroundMap(picture?.reflectivity.box, layers, images);
+  const site = useViewerState((state) => state.site);
+  const box = picture?.reflectivity.box;
+  const ground = useGroundMap(box, layers, images);
+  const elevatedPoints = useMemo(
+    () => (box ? layers.flatMap(({ overlay }) => buildElevatedPoints(site, box, overlay)) : []),
+    [site, box, layers],
+  );
   const reflectivityTable = useColorTable('REF');
   const colorTable = useColorTable(picture?.colorGrid?.product ?? 'REF');
 
@@ -46,6 +53,7 @@ export function useStormScene(layers: MapLayer[], selection?: RingSelection): St
       thresholdDbz: gridView.thresholdDbz,
       groundLines: ground.lines,
       lines: [
+        ...elevatedPoints,
         ...(sectionLine ? [buildSectionDashes(sectionLine)] : []),
         ...columns.flatMap((column) => buildColumnLines(column, selectedRing)),
       ],
@@ -64,5 +72,15 @@ export function useStormScene(layers: MapLayer[], selection?: RingSelection): St
       })),
       attribution: ground.attribution,
     };
-  }, [picture, gridView, reflectivityTable, colorTable, ground, selection, images, format]);
+  }, [
+    picture,
+    gridView,
+    reflectivityTable,
+    colorTable,
+    ground,
+    elevatedPoints,
+    selection,
+    images,
+    format,
+  ]);
 }

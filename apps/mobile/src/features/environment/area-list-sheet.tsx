@@ -1,0 +1,79 @@
+import type { Discussion } from '@tornado/model/outlook';
+import type { Warning } from '@tornado/model/warning';
+
+import { ListRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
+import { useTheme } from '../../ui/theme';
+import { useFormat } from '../settings/use-format';
+import { WATCH_DASH } from '../warnings/warning-overlay';
+import { getWarningStyle } from '../warnings/warning-style';
+import { AreaKey } from './area-key';
+import { getDiscussionStroke } from './discussion-overlay';
+import { formatSubject } from './discussion-sheet';
+import { FeedProblemBanner } from './feed-problem-banner';
+import type { ItemFeed } from './use-environment-feeds';
+import { getWatchName } from './watch-overlay';
+
+interface AreaListSheetProps {
+  watches: ItemFeed<Warning>;
+  discussions: ItemFeed<Discussion>;
+  isOpen: boolean;
+  /** Receives a watch's `id` or a discussion's `productId`. */
+  onSelect: (id: string) => void;
+  onClose: () => void;
+}
+
+export function AreaListSheet({
+  watches,
+  discussions,
+  isOpen,
+  onSelect,
+  onClose,
+}: AreaListSheetProps) {
+  const themeName = useTheme().name;
+  const { formatTime } = useFormat();
+  return (
+    <Sheet
+      title="Watches and discussions"
+      subtitle="In force across the country"
+      isOpen={isOpen}
+      onClose={onClose}
+    >
+      <FeedProblemBanner feeds={{ watches, discussions }} />
+      {watches.items.map((watch) => (
+        <ListRow
+          key={watch.id}
+          leading={
+            <AreaKey
+              stroke={{
+                color: getWarningStyle(watch).lineColors[themeName],
+                width: 2,
+                dash: WATCH_DASH,
+              }}
+            />
+          }
+          title={getWatchName(watch)}
+          subtitle={`${watch.areaName} · Until ${formatTime(watch.expiryTimeMs)}`}
+          onPress={() => onSelect(watch.id)}
+        />
+      ))}
+      <EmptyRow feed={watches} subject="watches" />
+      {discussions.items.map((discussion) => (
+        <ListRow
+          key={discussion.productId}
+          leading={<AreaKey stroke={getDiscussionStroke(themeName)} />}
+          title={`Discussion ${discussion.number}`}
+          subtitle={`${formatSubject(discussion)} · Until ${formatTime(discussion.expiryTimeMs)}`}
+          onPress={() => onSelect(discussion.productId)}
+        />
+      ))}
+      <EmptyRow feed={discussions} subject="discussions" />
+    </Sheet>
+  );
+}
+
+function EmptyRow({ feed, subject }: { feed: ItemFeed<unknown>; subject: string }) {
+  if (feed.items.length > 0) return null;
+  if (feed.freshness === 'loading') return <ListRow title={`Loading ${subject}`} />;
+  return feed.freshness === 'fresh' && <ListRow title={`No ${subject} right now`} />;
+}

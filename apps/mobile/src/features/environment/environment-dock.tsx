@@ -1,0 +1,153 @@
+import type { Discussion, Outlook, OutlookProduct } from '@tornado/model/outlook';
+import type { Warning } from '@tornado/model/warning';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStoredValue } from '../../services/use-stored-value';
+import { Chip } from '../../ui/chip';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createThemedStyles, useTheme } from '../../ui/theme';
+import { MARGIN, MAX_FONT_SCALE, SIZE, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import type { FeedState } from '../feeds/use-feed';
+import { ENVIRONMENT_LAYERS_PREFERENCE } from './layer-preferences';
+import { RISK_LEVELS } from './outlook-levels';
+import { explainOutlook, getOutlookHeadline } from './outlook-text';
+import type { ItemFeed } from './use-environment-feeds';
+
+const SIDE_PANEL_WIDTH = 360;
+
+interface EnvironmentDockProps {
+  product: OutlookProduct;
+  outlook: FeedState<Outlook>;
+  watches: ItemFeed<Warning>;
+  discussions: ItemFeed<Discussion>;
+  isSidePanel: boolean;
+  onOpenOutlook: () => void;
+}
+
+export function EnvironmentDock(props: EnvironmentDockProps) {
+  const styles = useStyles();
+  const { top, right } = useSafeAreaInsets();
+  const [layers, setLayers] = useStoredValue(ENVIRONMENT_LAYERS_PREFERENCE);
+  const chips = [
+    { key: 'outlook', label: 'Outlook' },
+    { key: 'watches', label: appendCount('Watches', props.watches) },
+    { key: 'discussions', label: appendCount('Discussions', props.discussions) },
+  ] as const;
+  const sidePanelStyle = { width: SIDE_PANEL_WIDTH + right, paddingTop: top, paddingRight: right };
+
+  return (
+    <View style={[styles.dock, props.isSidePanel && sidePanelStyle]}>
+      <RiskScale kind={props.product.kind} />
+      <OutlookSummary outlook={props.outlook} onOpenOutlook={props.onOpenOutlook} />
+      <View style={styles.chips}>
+        {chips.map(({ key, label }) => (
+          <Chip
+            key={key}
+            label={label}
+            icon={layers[key] ? Check : undefined}
+            isOn={layers[key]}
+            style={styles.chip}
+            // After a failed write the choice still lasts until the app exits.
+            onPress={() =>
+              void setLayers({ ...layers, [key]: !layers[key] }).catch(() => undefined)
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Only a fresh feed can show that there are none. */
+function appendCount(name: string, { items, freshness }: ItemFeed<unknown>): string {
+  return items.length > 0 || freshness === 'fresh' ? `${name} ${items.length}` : name;
+}
+
+function RiskScale({ kind }: Pick<OutlookProduct, 'kind'>) {
+  const styles = useStyles();
+  const themeName = useTheme().name;
+  return (
+    <View aria-hidden style={styles.scale}>
+      {RISK_LEVELS[kind].map(({ name, colors }) => (
+        <View key={name} style={styles.level}>
+          <View style={[styles.bar, { backgroundColor: colors[themeName] }]} />
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          >
+            {name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function OutlookSummary({
+  outlook,
+  onOpenOutlook,
+}: Pick<EnvironmentDockProps, 'outlook' | 'onOpenOutlook'>) {
+  const styles = useStyles();
+  const { headline, detail } = summarizeOutlook(outlook);
+  return (
+    <Touchable
+      testID="outlook-summary"
+      style={styles.summary}
+      onPress={outlook.value ? onOpenOutlook : () => void outlook.refetchValue()}
+    >
+      <View style={styles.summaryText}>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+          {headline}
+        </Text>
+        <Text variant="detail" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+          {detail}
+        </Text>
+      </View>
+      <Icon icon={outlook.value ? ChevronRight : RotateCw} color="muted" size={SIZE.smallIcon} />
+    </Touchable>
+  );
+}
+
+function summarizeOutlook({ value, freshness }: FeedState<Outlook>) {
+  if (value) return { headline: getOutlookHeadline(value), detail: explainOutlook(value) };
+  if (freshness === 'loading')
+    return { headline: 'Loading the outlook', detail: 'From the Storm Prediction Center.' };
+  return {
+    headline: 'Can’t load this outlook',
+    detail: 'An empty map does not mean there is no risk. Tap to try again.',
+  };
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dock: { backgroundColor: colors.surface },
+  scale: { flexDirection: 'row', gap: 1 },
+  level: { flex: 1, alignItems: 'center', gap: 3 },
+  bar: { height: 5, alignSelf: 'stretch' },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    paddingTop: SPACING.sm,
+    paddingLeft: MARGIN.page,
+    paddingRight: MARGIN.map,
+  },
+  // Room for two lines of detail, so that the map keeps its size between outlooks.
+  summaryText: { flex: 1, minHeight: 60, gap: 2 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+    paddingHorizontal: MARGIN.map,
+    paddingVertical: SPACING.xs,
+  },
+  chip: { flexGrow: 1 },
+}));
