@@ -10,3 +10,8 @@ declare module '*.wasm' {
   const url: string;
   export default url;
 }
+
+declare module '*.jpg' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}

@@ -18,8 +18,11 @@ const QUALITY_SETTINGS = {
 };
 /** The storm has no detail that a third pixel per point would show. */
 const MAX_RAYS_PER_POINT = 2;
-/** CC is noise in weaker echo. The grid's blur lowers the 35 dBZ of the debris rule to about this. */
-const MIN_CORRELATION_DBZ = 30;
+/**
+ * In weaker echo CC is noise, and the anvil's outflow would hide the velocities of the core. The
+ * grid's blur lowers the 35 dBZ of the debris rule to about this.
+ */
+const MIN_COLOR_FIELD_DBZ = 32;
 const UNREACHABLE_TEXEL_VALUE = 2;
 
 /** Draws the storm into an off-screen texture, and leaves that texture's framebuffer bound. */
@@ -39,9 +42,8 @@ export function marchStorm(context: PassContext, scene: VolumeScene, frame: Pass
   const reflectivityTexture = getVoxelTexture(context, reflectivity.grid);
   if (colorField) {
     const shellTexture = getVoxelTexture(context, colorField.grid);
-    const minProductDbz = colorField.grid.product === 'CC' ? MIN_CORRELATION_DBZ : 0;
     program.setTextures({ reflectivityTexture, shellTexture });
-    program.setFloat('minShellDbz', Math.max(thresholdDbz, minProductDbz));
+    program.setFloat('minShellDbz', Math.max(thresholdDbz, MIN_COLOR_FIELD_DBZ));
   } else {
     const paletteTexture = getPaletteTexture(context, reflectivity);
     program.setTextures({ reflectivityTexture, paletteTexture });

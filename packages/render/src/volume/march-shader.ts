@@ -192,6 +192,8 @@ float addShell(inout Layers layers, Ray ray, int shellIndex) {
   vec3 outward = -style.z * getGradientDirection(shellTexture, position, isCore ? 0.5 : 1.7);
   Surface surface = shadeShell(position, outward, ray.direction, level.rgb, style.xy);
 #ifdef HAS_COLOR_FIELD
+  // These tables have pale colours, which full light would bleach.
+  surface.color *= 0.85;
   surface.alpha *= smoothstep(minShellDbz - 3.0, minShellDbz + 3.0, sampleDbz(position));
 #endif
   addColor(layers, surface.color, surface.alpha, isCore);

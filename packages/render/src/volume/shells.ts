@@ -43,12 +43,12 @@ const SHELL_STYLES: Record<GridProduct, ShellStyle[]> = {
     { value: 60, faceAlpha: 0.95, rimAlpha: 1, isOptional: true },
   ],
   SRV: [
-    { value: -55 * MPS_PER_KNOT, faceAlpha: 0.9, rimAlpha: 1, isInverted: true },
-    { value: -40 * MPS_PER_KNOT, faceAlpha: 0.3, rimAlpha: 1, isInverted: true },
+    { value: -55 * MPS_PER_KNOT, faceAlpha: 0.6, rimAlpha: 1, isInverted: true },
+    { value: -40 * MPS_PER_KNOT, faceAlpha: 0.22, rimAlpha: 1, isInverted: true },
     { value: -25 * MPS_PER_KNOT, faceAlpha: 0.1, rimAlpha: 0.7, isInverted: true },
     { value: 25 * MPS_PER_KNOT, faceAlpha: 0.1, rimAlpha: 0.7 },
-    { value: 40 * MPS_PER_KNOT, faceAlpha: 0.3, rimAlpha: 1 },
-    { value: 55 * MPS_PER_KNOT, faceAlpha: 0.9, rimAlpha: 1 },
+    { value: 40 * MPS_PER_KNOT, faceAlpha: 0.22, rimAlpha: 1 },
+    { value: 55 * MPS_PER_KNOT, faceAlpha: 0.6, rimAlpha: 1 },
   ],
   CC: [
     { value: 0.6, faceAlpha: 0.95, rimAlpha: 1, isInverted: true },
@@ -58,7 +58,7 @@ const SHELL_STYLES: Record<GridProduct, ShellStyle[]> = {
 };
 
 /** Velocity tables are dark near zero, so these shells take the colours of higher speeds. */
-const VELOCITY_COLOR_GAIN = 1.5;
+const VELOCITY_COLOR_GAIN = 1.3;
 
 /** Every shell that `product` can have, ascending by value. */
 export function getShells(product: GridProduct, colorTable: ColorTable): Shell[] {

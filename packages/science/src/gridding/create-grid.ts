@@ -4,6 +4,7 @@ import {
   type GridBox,
   type GridProduct,
   type GridResolution,
+  type GridWidthM,
 } from '@tornado/model/grid';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
@@ -18,6 +19,9 @@ const GRID_SIZES = {
   coarse: { sideCount: 112, levelCount: 28, groundSideCount: 160 },
   full: { sideCount: 256, levelCount: 64, groundSideCount: 512 },
 };
+
+/** The cells of a wide grid are as large as small cores, which the full blur would erase. */
+const BLUR_FACTORS: Record<GridWidthM, number> = { 88_000: 1, 176_000: 0.7, 352_000: 0.55 };
 
 /** The horizontal blur spans at least this angle, which hides the radials of a distant storm. */
 const MIN_SIGMA_RAD = 0.3 * RADIANS_PER_DEGREE;
@@ -73,7 +77,7 @@ function createSmoothLayer(
   const { values, heightsM } = resampleTilt(sampler, box, sideCount, field.clearValue);
   const blurValues = (sigmaCells: number) => {
     const sigmaM = Math.max(
-      (sigmaCells * box.widthM) / GRID_SIZES.full.sideCount,
+      (sigmaCells * BLUR_FACTORS[box.widthM] * box.widthM) / GRID_SIZES.full.sideCount,
       MIN_SIGMA_RAD * getPlaneDistanceM(RADAR_ORIGIN, box),
     );
     return blurImage(values, sideCount, (sigmaM * sideCount) / box.widthM);

@@ -1,54 +1,31 @@
-import { StyleSheet, View } from 'react-native';
-import { Defs, Ellipse, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
+import { StatusBar } from 'expo-status-bar';
+import { Image, StyleSheet, View } from 'react-native';
 
+import heroImage from '../../../assets/paywall-hero.jpg';
 import { useTheme } from '../../ui/theme';
-import { HERO_SIZE, RINGS, SHELLS } from './hero-shapes';
+import { COLORS, RADIUS, SPACING } from '../../ui/tokens';
 
-const SKY_COLORS = { dark: '#15233A', light: '#D3E4F3' };
-const RANGE_RING_RADII = [70, 130, 190];
-
-/** A decorative storm that fills its parent and fades into the page. */
+/** The 1999 Bridge Creek storm as the 3D view draws it. It fills its parent. */
 export function PaywallHero() {
-  const { name, colors } = useTheme();
+  const isDark = useTheme().name === 'dark';
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id="paywall-sky" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={SKY_COLORS[name]} />
-            <Stop offset="1" stopColor={colors.page} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#paywall-sky)" />
-      </Svg>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${HERO_SIZE.width} ${HERO_SIZE.height}`}
-        preserveAspectRatio="xMidYMax meet"
-        style={StyleSheet.absoluteFill}
-      >
-        <G fill="none" stroke={colors.line}>
-          {RANGE_RING_RADII.map((radius) => (
-            <Ellipse key={radius} cx={HERO_SIZE.width / 2} cy={226} rx={radius} ry={radius / 7} />
-          ))}
-        </G>
-        {SHELLS.map(({ color, path, opacity }) => (
-          <Path
-            key={color}
-            d={path}
-            fill={color}
-            fillOpacity={opacity}
-            stroke={color}
-            strokeOpacity={0.55}
-          />
-        ))}
-        <G fill="none" stroke="#EAFDFF" strokeWidth={1.3}>
-          {RINGS.map((ring) => (
-            <Ellipse key={ring.cy} {...ring} />
-          ))}
-        </G>
-      </Svg>
+    <View aria-hidden style={[StyleSheet.absoluteFill, !isDark && styles.card]}>
+      <StatusBar style="light" />
+      <Image source={heroImage} resizeMode="cover" style={styles.image} />
+      {isDark && <View style={[StyleSheet.absoluteFill, styles.fade]} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    bottom: SPACING.md,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  image: { width: '100%', height: '100%' },
+  fade: {
+    backgroundImage: `linear-gradient(to bottom, ${COLORS.dark.page}00 75%, ${COLORS.dark.page})`,
+  },
+});

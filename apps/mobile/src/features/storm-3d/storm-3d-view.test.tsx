@@ -24,9 +24,16 @@ beforeEach(() => {
   mockGl.getProgramParameter = () => true;
 });
 
+/** Like a real response, this one arrives in a later task than its request. */
+async function respondWithMotion() {
+  await new Promise((resolve) => setImmediate(resolve));
+  return { motion: { headingDeg: 60, speedMps: 15, source: 'official' } };
+}
+
 function renderProViewer({ tier = 'pro', respondWithGrid = createGridBytes, ...options } = {}) {
   const handleRequest = (path) => (path.includes('/grids/') ? respondWithGrid(path) : undefined);
-  return renderViewer({ ...options, serviceOptions: { tier, handleRequest } });
+  const responders = { 'storm-motion': respondWithMotion, ...options.responders };
+  return renderViewer({ ...options, responders, serviceOptions: { tier, handleRequest } });
 }
 
 async function open3d(options?) {
