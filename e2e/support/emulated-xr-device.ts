@@ -48,6 +48,7 @@ export async function installXrDevice(page: Page) {
   await page.addInitScript(createDevice, VERTICAL_FIELD_OF_VIEW_RAD);
 }
 
+/** Tilt the device only after the session has started: IWER does not level its `local` space. */
 export function moveXrDevice(page: Page, pose: DevicePose) {
   return page.evaluate(({ position, pitchDeg }) => {
     const halfPitchRad = (pitchDeg * Math.PI) / 360;
