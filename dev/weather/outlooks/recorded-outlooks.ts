@@ -12,20 +12,29 @@ function readJson(...segments: string[]): unknown {
   return JSON.parse(readFileSync(getRecordingPath('feeds', ...segments), 'utf8'));
 }
 
+let recordedLayers: ReturnType<typeof readRecordedLayers> | undefined;
+
+function readRecordedLayers() {
+  const fileNames = hasRecordings ? readdirSync(getRecordingPath('feeds/spc')) : [];
+  return fileNames
+    .filter((fileName) => fileName.startsWith('day'))
+    .map((fileName) => {
+      const json = readJson('spc', fileName);
+      return { ...parseOutlookLayer(json), name: fileName.replace(/_\d{8}.*/, ''), json };
+    });
+}
+
 /**
  * The recorded layers between their issue and expiry, by name, such as `day1otlk_cat`. Empty unless
  * one of them is for day 1.
  */
 export function getRecordedLayers(timeMs: number): Map<string, unknown> {
-  const fileNames = hasRecordings ? readdirSync(getRecordingPath('feeds/spc')) : [];
-  const layers = fileNames
-    .filter((fileName) => fileName.startsWith('day'))
-    .map((fileName) => [fileName.replace(/_\d{8}.*/, ''), readJson('spc', fileName)] as const)
-    .filter(([, json]) => {
-      const { issueTimeMs, expiryTimeMs } = parseOutlookLayer(json);
-      return issueTimeMs <= timeMs && timeMs < expiryTimeMs;
-    });
-  return new Map(layers.some(([name]) => name.startsWith('day1')) ? layers : []);
+  recordedLayers ??= readRecordedLayers();
+  const layers = recordedLayers.filter(
+    ({ issueTimeMs, expiryTimeMs }) => issueTimeMs <= timeMs && timeMs < expiryTimeMs,
+  );
+  const hasFirstDay = layers.some(({ name }) => name.startsWith('day1'));
+  return new Map(hasFirstDay ? layers.map(({ name, json }) => [name, json]) : []);
 }
 
 export function listRecordedDiscussions(timeMs: number): DiscussionFeature[] {

@@ -22,22 +22,30 @@ const EDGE_WIDTH = 0.6;
 /** The fractions of a dot's radius between which its colour changes to that of its rim. */
 const RIM_STOPS = [0.6, 0.75];
 
-const worldPositions = new WeakMap<MapPointSet['positions'], Point[]>();
-
-/** The dots in the region, keeping one per cell of the dot's radius: the rest would be hidden. */
-function selectDistinctDots({ positions, radius }: MapPointSet, region: LayoutRegion): Point[] {
-  const points = worldPositions.get(positions) ?? positions.map(projectToWorld);
-  worldPositions.set(positions, points);
-
+/**
+ * Each set's dots in the region, in its coordinates. Only the topmost dot in each cell of the
+ * smallest diameter is kept, since it hides most of the others.
+ */
+function selectVisibleDots(pointSets: readonly MapPointSet[], region: LayoutRegion): Point[][] {
   const { minX, minY, maxX, maxY } = region.box;
-  const columnCount = Math.ceil(region.worldSize / radius);
-  const dotsByCell = new Map<number, Point>();
-  for (const point of points) {
-    const { x, y } = point;
-    if (x < minX || x > maxX || y < minY || y > maxY) continue;
-    dotsByCell.set(Math.floor(y * columnCount) * columnCount + Math.floor(x * columnCount), point);
-  }
-  return Array.from(dotsByCell.values(), (point) => projectToRegion(point, region));
+  const cellSize = (2 * Math.min(...pointSets.map(({ radius }) => radius))) / region.worldSize;
+  const columnCount = Math.ceil((maxX - minX) / cellSize);
+  const occupiedCells = new Uint8Array(columnCount * Math.ceil((maxY - minY) / cellSize));
+
+  const selectDots = ({ positions }: MapPointSet) => {
+    const dots: Point[] = [];
+    for (const position of positions) {
+      const point = projectToWorld(position);
+      const { x, y } = point;
+      if (x < minX || x >= maxX || y < minY || y >= maxY) continue;
+      const cellIndex = (((y - minY) / cellSize) | 0) * columnCount + (((x - minX) / cellSize) | 0);
+      if (occupiedCells[cellIndex]) continue;
+      occupiedCells[cellIndex] = 1;
+      dots.push(projectToRegion(point, region));
+    }
+    return dots;
+  };
+  return [...pointSets].reverse().map(selectDots).reverse();
 }
 
 function createDiscShader(
@@ -59,12 +67,12 @@ function createDiscShader(
   );
 }
 
-export function drawPointSet(painter: Painter, region: LayoutRegion, pointSet: MapPointSet): void {
+function drawDots(painter: Painter, dots: Point[], pointSet: MapPointSet): void {
   const { skia } = painter.context;
   const outerRadius = pointSet.radius + EDGE_WIDTH / 2;
   const corners: Point[] = [];
   const textureCorners: Point[] = [];
-  for (const { x, y } of selectDistinctDots(pointSet, region)) {
+  for (const { x, y } of dots) {
     for (const corner of TRIANGLE) {
       corners.push({ x: x + corner.x * outerRadius, y: y + corner.y * outerRadius });
       textureCorners.push(corner);
@@ -78,4 +86,15 @@ export function drawPointSet(painter: Painter, region: LayoutRegion, pointSet: M
   paint.setShader(shader);
   painter.canvas.drawVertices(vertices, BLEND_MODE_MODULATE, paint);
   [paint, shader, vertices].forEach((resource) => resource.dispose());
+}
+
+/** `pointSets` are bottom to top. */
+export function drawPointSets(
+  painter: Painter,
+  region: LayoutRegion,
+  pointSets: readonly MapPointSet[],
+): void {
+  if (pointSets.length === 0) return;
+  const dotsBySet = selectVisibleDots(pointSets, region);
+  pointSets.forEach((pointSet, index) => drawDots(painter, dotsBySet[index]!, pointSet));
 }

@@ -10,7 +10,7 @@ import { getObjectId } from './object-id.ts';
 import type { MapMarker, MapOverlay, OverlayLevel } from './overlay.ts';
 import { recordPicture, type Painter, type RenderContext } from './painter.ts';
 import { PictureCache } from './picture-cache.ts';
-import { drawPointSet } from './point-layer.ts';
+import { drawPointSets } from './point-layer.ts';
 import { buildRadarPicture, type RadarLayer } from './radar-layer.ts';
 import { buildScaleBar, getScaleBarBoxes, type ScaleBarOptions } from './scale-bar.ts';
 import type { AnchoredPicture, MapScene } from './scene.ts';
@@ -69,7 +69,7 @@ export class SceneBuilder {
         .map((overlay) =>
           buildLayer(`overlay/${getObjectId(overlay)}`, (painter) => {
             overlay.shapes?.forEach((shape) => drawShape(painter, region, shape));
-            overlay.pointSets?.forEach((pointSet) => drawPointSet(painter, region, pointSet));
+            drawPointSets(painter, region, overlay.pointSets ?? []);
           }),
         );
 

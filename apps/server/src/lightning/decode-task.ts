@@ -1,3 +1,4 @@
+// The entry point of the lightning thread.
 import { parseGlmFile } from '@tornado/formats/lightning/glm';
 import type { Flash } from '@tornado/model/lightning';
 
@@ -5,7 +6,7 @@ import type { Flash } from '@tornado/model/lightning';
 const MIN_LAT = 13;
 
 /** A file covers the whole disc. Only the flashes that can be near a radar are kept. */
-export async function decodeGlmFile(bytes: Uint8Array): Promise<Flash[]> {
+export default async function decodeGlmFile(bytes: Uint8Array): Promise<Flash[]> {
   const flashes = await parseGlmFile(bytes);
   return flashes
     .filter(({ lat }) => lat >= MIN_LAT)

@@ -1,6 +1,8 @@
 import type { Flash } from '@tornado/model/lightning';
+import { MS_PER_MINUTE } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
+import { Piscina } from 'piscina';
 
 import { ObjectCache } from '../cache/object-cache.ts';
 import { SingleFlight } from '../cache/single-flight.ts';
@@ -10,6 +12,7 @@ import { GlmBucket, type GlmFileAddress } from './glm-bucket.ts';
 /** About 16 MB. */
 const MAX_CACHED_FLASHES = 150_000;
 const MAX_CONCURRENT_DOWNLOADS = 8;
+const DECODER_IDLE_TIMEOUT_MS = 2 * MS_PER_MINUTE;
 
 function getCacheKey({ satelliteNumber, startTimeMs }: GlmFileAddress): string {
   return `lightning/${satelliteNumber}/${startTimeMs}`;
@@ -22,10 +25,22 @@ export class FlashStore {
   readonly #cache: ObjectCache<Flash[]>;
   readonly #loads = new SingleFlight<Flash[] | undefined>();
   readonly #downloads = new PQueue({ concurrency: MAX_CONCURRENT_DOWNLOADS });
+  readonly #stopController = new AbortController();
+  /** h5wasm keeps about 50 MB in each thread that loads it, so it gets one that ends when idle. */
+  readonly #decoder = new Piscina<Uint8Array, Flash[]>({
+    filename: new URL('./decode-task.ts', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: DECODER_IDLE_TIMEOUT_MS,
+    atomics: 'disabled',
+  });
 
   constructor(context: ServerContext) {
     this.#context = context;
     this.#bucket = new GlmBucket(context);
+    this.#decoder.on('error', (error: Error) =>
+      context.logger.error({ err: error }, 'GLM decoder failed'),
+    );
     this.#cache = new ObjectCache(
       context.cacheTable,
       new LRUCache<string, Flash[]>({
@@ -33,6 +48,11 @@ export class FlashStore {
         sizeCalculation: (flashes) => flashes.length + 1,
       }),
     );
+  }
+
+  close(): Promise<void> {
+    this.#stopController.abort();
+    return this.#decoder.destroy();
   }
 
   async hasFile(address: GlmFileAddress): Promise<boolean> {
@@ -56,17 +76,15 @@ export class FlashStore {
     const object = await this.#bucket.findObject(address);
     if (!object) return undefined;
 
-    // Newest first, so that a replay never delays live lightning. Live radar precedes both.
-    const dataTimeMs = address.startTimeMs;
+    const { signal } = this.#stopController;
     const flashes = await this.#downloads.add(
       async () => {
+        signal.throwIfAborted();
         const bytes = await this.#bucket.downloadObject(address, object);
-        return this.#context.workerPool.runTask('decodeGlmFile', bytes, {
-          level: 'archive-decode',
-          dataTimeMs,
-        });
+        return this.#decoder.run(bytes, { signal });
       },
-      { priority: dataTimeMs },
+      // Newest first, so that a replay never delays live lightning.
+      { priority: address.startTimeMs },
     );
     await this.#cache.set(getCacheKey(address), flashes);
     return flashes;

@@ -41,6 +41,7 @@ export function registerLightningRoutes(app: App, context: ServerContext): void 
   const { access, clock, rateLimiter } = context;
   const store = new FlashStore(context);
   const poller = createLivePoller(store, clock);
+  context.cleanup.defer(() => store.close());
   context.cleanup.defer(poller.stopPolling);
 
   app.get(

@@ -2,23 +2,22 @@ import { startBackend } from '@tornado/dev/backend';
 import { createClockStartingAt } from '@tornado/dev/clock';
 import { getDiscussionTextPath, getOutlookTextPath } from '@tornado/model/outlook';
 import { MS_PER_MINUTE } from '@tornado/model/units';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 
 const clock = createClockStartingAt(Date.parse('2026-05-12T18:00Z'));
 let backend: Awaited<ReturnType<typeof startBackend>>;
 
 const getJson = async (path: string) => (await fetch(backend.url + path)).json();
 
-async function pollAfterMinutes(minuteCount: number) {
+function pollAfterMinutes(minuteCount: number) {
   clock.advanceTime(minuteCount * MS_PER_MINUTE);
-  await backend.feeds.pollDueFeeds();
   return getJson('/outlooks');
 }
 
 beforeAll(async () => {
   backend = await startBackend({
     clock,
-    environment: { WORKER_THREADS: '1', OUTLOOK_PREFETCH_ENABLED: 'true' },
+    environment: { WORKER_THREADS: '1' },
   });
 });
 beforeEach(async () => {
@@ -36,6 +35,13 @@ test('outlooks are fetched every five minutes', async () => {
   const { lastSuccessTimeMs } = await getJson('/outlooks');
   expect((await pollAfterMinutes(4)).lastSuccessTimeMs).toBe(lastSuccessTimeMs);
   expect((await pollAfterMinutes(1)).lastSuccessTimeMs).toBeGreaterThan(lastSuccessTimeMs);
+});
+
+test('with prefetching, outlooks are fetched before any request', async () => {
+  const environment = { WORKER_THREADS: '1', OUTLOOK_PREFETCH_ENABLED: 'true' };
+  const { weather, stop } = await startBackend({ clock, environment });
+  onTestFinished(stop);
+  await expect.poll(() => weather.requestUrls.join(), { timeout: 60_000 }).toMatch(/day1otlk_torn/);
 });
 
 test('a product that fails is marked stale and delays no other', async () => {

@@ -10,7 +10,6 @@ import { trackCells } from '../analysis/tracking-task.ts';
 import { findRotation, runDealiasStep } from '../analysis/velocity-tasks.ts';
 import { createWedgePatch, renderWedge } from '../live/wedge-tasks.ts';
 import { renderCrossSection, renderGrid } from '../grids/grid-tasks.ts';
-import { decodeGlmFile } from '../lightning/decode-task.ts';
 import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
 import { renderPatch } from '../radar/render-patch.ts';
 import { decodeRapMessage } from '../soundings/decode-task.ts';
@@ -30,7 +29,6 @@ const tasks = {
   computeClassSweep,
   trackCells,
   decodeRapMessage,
-  decodeGlmFile,
 };
 
 export type TaskName = keyof typeof tasks;

@@ -9,7 +9,7 @@ import { WATCH_DASH } from '../warnings/warning-overlay';
 import { getWarningStyle } from '../warnings/warning-style';
 import { AreaKey } from './area-key';
 import { getDiscussionStroke } from './discussion-overlay';
-import { formatSubject } from './discussion-sheet';
+import { formatSubject } from './discussion-text';
 import { FeedProblemBanner } from './feed-problem-banner';
 import type { ItemFeed } from './use-environment-feeds';
 import { getWatchName } from './watch-overlay';

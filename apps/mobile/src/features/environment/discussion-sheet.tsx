@@ -6,16 +6,12 @@ import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/tokens';
 import { useFormat } from '../settings/use-format';
 import { WarningText } from '../warnings/warning-text';
+import { extractDiscussionBody, formatSubject } from './discussion-text';
 
 interface DiscussionSheetProps {
   /** The sheet is closed while this is undefined. */
   discussion: Discussion | undefined;
   onClose: () => void;
-}
-
-/** "SEVERE POTENTIAL...WATCH LIKELY" becomes "Severe potential, watch likely". */
-export function formatSubject({ subject }: Discussion): string {
-  return subject.charAt(0) + subject.slice(1).toLowerCase().replaceAll('...', ', ');
 }
 
 export function DiscussionSheet({ discussion, onClose }: DiscussionSheetProps) {
@@ -37,7 +33,10 @@ export function DiscussionSheet({ discussion, onClose }: DiscussionSheetProps) {
               'Chance of a watch': watchPercent === null ? null : `${watchPercent}%`,
             }}
           />
-          <WarningText textPath={getDiscussionTextPath(discussion)} />
+          <WarningText
+            textPath={getDiscussionTextPath(discussion)}
+            extractBody={extractDiscussionBody}
+          />
         </View>
       )}
     </Sheet>

@@ -47,7 +47,10 @@ export function useLightningFeatures() {
   function getStatus(mapTimeMs: number): LightningStatus {
     if (limitation) return limitation;
     const coverage = getCoverage(blocks, mapTimeMs, nowMs);
-    return coverage !== 'complete' && isLoading ? 'loading' : coverage;
+    if (coverage === 'complete') return coverage;
+    if (isLoading) return 'loading';
+    // While one satellite is down every period is a gap, but the other still supplies flashes.
+    return flashCount > 0 ? 'partial' : coverage;
   }
 
   return {

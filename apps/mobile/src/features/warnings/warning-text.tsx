@@ -4,9 +4,14 @@ import { Text } from '../../ui/text';
 import { unwrapProductText } from './product-text';
 import { useWarningText } from './use-warning-text';
 
-export function WarningText({ textPath }: { textPath: string }) {
+interface WarningTextProps {
+  textPath: string;
+  extractBody?: (text: string) => string;
+}
+
+export function WarningText({ textPath, extractBody = (text) => text }: WarningTextProps) {
   const { data: text, error, refetch } = useWarningText(textPath);
-  if (text !== undefined) return <Text selectable>{unwrapProductText(text)}</Text>;
+  if (text !== undefined) return <Text selectable>{unwrapProductText(extractBody(text))}</Text>;
   if (!error) return <StateView state="loading" title="Loading the text" />;
   return (
     <StateView

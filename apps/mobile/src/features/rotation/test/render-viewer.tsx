@@ -42,6 +42,7 @@ export async function renderViewer({
   responders = {},
   isLive = true,
   serviceOptions = {},
+  viewer = <Viewer title={null} />,
 } = {}) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   const timeMs = details.at(-1).startTimeMs;
@@ -61,7 +62,7 @@ export async function renderViewer({
   const initialView = { ...createRadarView(SITE, getDestination(SITE, 240.2, 30_000)), ...view };
   const ViewerScreen = () => (
     <ViewerProvider source={source} initialView={initialView}>
-      <Viewer title={null} />
+      {viewer}
     </ViewerProvider>
   );
   const services = await renderWithProviders(
