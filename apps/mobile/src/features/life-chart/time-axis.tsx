@@ -13,7 +13,7 @@ import { AXIS_HEIGHT } from './chart-style';
 
 const LABEL_WIDTH = 46;
 /** As fractions of the axis. A tick closer than this would be half covered or cut off. */
-const MIN_CURSOR_DISTANCE = 0.14;
+const MIN_CURSOR_DISTANCE = 0.17;
 const MIN_EDGE_DISTANCE = 0.04;
 
 function getSelectedTimeMs({ frames, selectedIndex }: FrameState): number | undefined {

@@ -16,7 +16,9 @@ export function useTrackFollowing(track: Track): void {
     () =>
       frameStore.subscribe(({ picture }, { picture: previousPicture }) => {
         if (!picture || !previousPicture || picture.timeMs === previousPicture.timeMs) return;
-        const { view, viewport, updateView } = viewerStore.getState();
+        const { view, viewport, isPlaying, updateView } = viewerStore.getState();
+        // A loop needs a fixed map: moving it would jolt the view and reload its windows every lap.
+        if (isPlaying) return;
         const bounds = getVisibleBounds(view.camera, {
           width: CLEAR_FRACTION * viewport.width,
           height: CLEAR_FRACTION * viewport.height,
