@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from './e2e/support/chromium.ts';
+import './test/enable-compile-cache.ts';
 
 export default defineConfig({
   testDir: 'e2e',

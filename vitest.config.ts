@@ -1,15 +1,36 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
+
+import './test/enable-compile-cache.ts';
 
 // A non-UTC zone exposes code that confuses local time with UTC.
 process.env.TZ = 'America/Chicago';
 
+const projectOptions = {
+  setupFiles: ['test/seed-property-tests.ts'],
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { requireAssertions: true },
+};
+
 export default defineConfig({
   test: {
-    include: ['{packages,apps,dev,test}/**/*.test.ts'],
     globalSetup: ['test/report-recordings.ts'],
-    setupFiles: ['test/seed-property-tests.ts'],
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
-    expect: { requireAssertions: true },
+    // Server tests often wait on PostgreSQL, so the default of one fewer worker leaves a core idle.
+    // More than four workers would exhaust PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    projects: [
+      {
+        test: {
+          ...projectOptions,
+          name: 'node',
+          include: ['{packages,apps/server,dev,test}/**/*.test.ts'],
+          // These tests mock no module, so one import of the server serves every file.
+          isolate: false,
+        },
+      },
+      { test: { ...projectOptions, name: 'app', include: ['apps/mobile/**/*.test.ts'] } },
+    ],
   },
 });
