@@ -1,3 +1,4 @@
+import { createSmallVolume } from '@tornado/dev/simulation/small-volume';
 import { formatLevel2Key } from '@tornado/dev/weather/level2-key';
 import { startMemoryBucket } from '@tornado/dev/weather/memory-bucket';
 import {
@@ -15,7 +16,7 @@ import { getPatchPath, getScanStartTimeMs } from '@tornado/model/radar-api';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { startArchiveBackend } from '../../test/archive-backend.ts';
-import { readError, smallVolume } from '../../test/radar-backend.ts';
+import { readError } from '../../test/radar-backend.ts';
 
 const JOPLIN = findFeaturedStorm('tornado-20110522-2234-mo');
 const UNFEATURED_EVENT_ID = 'tornado-20190520-2223-tx';
@@ -24,9 +25,18 @@ const EARLIER_SCAN = { siteId: 'KSGF', scanId: '20110522_180000' };
 const OTHER_SITE_SCAN = { siteId: 'KINX', scanId: '20110522_224348' };
 const REFUSAL = { status: 403, code: 'tier-required' };
 
+/** Has every moment, so that every route has an answer. */
+const dualPolVolume = await createSmallVolume(() =>
+  ['REF', 'VEL', 'ZDR', 'PHI', 'RHO'].map((name) => ({
+    name,
+    scale: 2,
+    offset: 66,
+    codes: Uint8Array.of(0, 1, 68, 68),
+  })),
+);
 const bucket = await startMemoryBucket();
 for (const { siteId, scanId } of [FEATURED_SCAN, EARLIER_SCAN, OTHER_SITE_SCAN]) {
-  bucket.putObject(formatLevel2Key(siteId, getScanStartTimeMs(scanId), '_V06'), smallVolume.file);
+  bucket.putObject(formatLevel2Key(siteId, getScanStartTimeMs(scanId), '_V06'), dualPolVolume.file);
 }
 const backend = await startArchiveBackend({ LEVEL2_BUCKET_URL: bucket.url });
 const headersByTier = { free: {}, plus: (await backend.createSession('plus')).headers };
