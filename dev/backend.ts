@@ -1,3 +1,7 @@
+import { mkdtempDisposable } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import type { Tier } from '@tornado/model/tiers';
 import { startServer, type ServerOptions } from '@tornado/server/server';
 import { systemClock } from '@tornado/server/system-clock';
@@ -37,10 +41,13 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
   const push = await startPushService(clock, options);
   cleanup.defer(push.stop);
 
+  const mediaDirectory = cleanup.use(await mkdtempDisposable(path.join(tmpdir(), 'shares-')));
+
   const environment = {
     PORT: '0',
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
+    SHARE_MEDIA_DIRECTORY: mediaDirectory.path,
     FEATURED_ANALYSIS_DELAY_SECONDS: 'never',
     ...(hasLiveWeather ? {} : weather.environment),
     ...accounts.environment,

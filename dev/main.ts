@@ -28,11 +28,17 @@ async function runUntilStopped(options: DevOptions): Promise<number> {
     HISTORY_IMPORT_ENABLED: String(hasRecordings || weatherSource.kind === 'live'),
     // After the app's first bundle and first radar loop, which need the CPU more.
     FEATURED_ANALYSIS_DELAY_SECONDS: '300',
+    WEB_APP_URL: `http://localhost:${ports.app}`,
     ...process.env,
     HOST: ALL_INTERFACES,
     PORT: String(ports.api),
     DATABASE_URL: databaseUrl,
   };
+
+  // Share media lasts as long as the database that lists it.
+  if (weatherSource.kind !== 'replay') {
+    environment.SHARE_MEDIA_DIRECTORY ??= `.data/shares-dev-${weatherSource.kind}`;
+  }
 
   // The weather server stays on loopback, but a phone fetches tiles itself.
   if (weatherSource.kind !== 'live') {

@@ -27,6 +27,7 @@ import { registerPatchRoutes } from './radar/patch-routes.ts';
 import { createRadar } from './radar/radar.ts';
 import { registerScanRoutes } from './radar/scan-routes.ts';
 import { registerReportFeed } from './reports/report-feed.ts';
+import { registerShares } from './shares/shares.ts';
 import { registerSoundings } from './soundings/soundings.ts';
 import { registerWarningRoutes } from './warnings/routes.ts';
 import { addWarningFeeds } from './warnings/warning-feeds.ts';
@@ -41,6 +42,7 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   registerPurchaseRoutes(app, context, purchases);
   addReconciliationJob(context, purchases);
   registerDiagnosticRoutes(app, context);
+  await registerShares(app, context);
   await scheduleRetentionJob(context);
 
   const warningFeed = addWarningFeeds(context);

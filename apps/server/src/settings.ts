@@ -13,6 +13,7 @@ import { purchaseSettings } from './purchases/settings.ts';
 import { pushSettings } from './push/settings.ts';
 import { radarSettings } from './radar/settings.ts';
 import { rateLimitSettings } from './rate-limit/settings.ts';
+import { shareSettings } from './shares/settings.ts';
 import { soundingSettings } from './soundings/settings.ts';
 import { upstreamSettings } from './upstream/settings.ts';
 import { warningSettings } from './warnings/settings.ts';
@@ -42,6 +43,7 @@ const settingsSchema = z.object({
   ...pushSettings,
   ...radarSettings,
   ...rateLimitSettings,
+  ...shareSettings,
   ...soundingSettings,
   ...upstreamSettings,
   ...warningSettings,

@@ -69,7 +69,7 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
       },
       {
         heading: 'Your library and shares',
-        text: 'Saved moments stay on your device. What you share is kept on our server under the random install ID, and anyone with its link can see it. Deleting the moment removes it.',
+        text: 'Saved moments and notes stay on your device. What you share is kept on our server under the random install ID, and anyone with its link can see its title and the area in view, but not your position or places. Delete the moment, or the share in your Library, to remove it. Do that before you uninstall: afterwards the app can no longer prove that it is yours.',
       },
       {
         heading: 'Diagnostics',

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context.ts';
 import { deleteOldDiagnostics } from '../diagnostics/diagnostic-store.ts';
+import { ShareStore } from '../shares/share-store.ts';
 import { SessionStore } from './session-store.ts';
 import { deleteExpiredSignInCodes } from './sign-in-codes.ts';
 
@@ -11,6 +12,7 @@ export async function deleteExpiredData(context: ServerContext): Promise<void> {
   await context.rateLimiter.deleteExpiredCounters();
   await deleteOldDiagnostics(context);
   await new SessionStore(context).deleteIdleSessions();
+  await new ShareStore(context).deleteExpiredData();
 }
 
 export async function scheduleRetentionJob(context: ServerContext): Promise<void> {

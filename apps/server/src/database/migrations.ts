@@ -10,6 +10,7 @@ import { lifeChartMigrations } from '../life-chart/migrations.ts';
 import { purchaseMigrations } from '../purchases/migrations.ts';
 import { pushMigrations } from '../push/migrations.ts';
 import { rateLimitMigrations } from '../rate-limit/migrations.ts';
+import { shareMigrations } from '../shares/migrations.ts';
 import { soundingMigrations } from '../soundings/migrations.ts';
 import { warningMigrations } from '../warnings/migrations.ts';
 import type { Database } from './connection.ts';
@@ -26,6 +27,7 @@ const migrations: Record<string, Migration> = {
   ...purchaseMigrations,
   ...pushMigrations,
   ...rateLimitMigrations,
+  ...shareMigrations,
   ...soundingMigrations,
   ...warningMigrations,
 };

@@ -1,0 +1,57 @@
+import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+import { shareIdSchema } from '@tornado/model/share-api';
+import { MS_PER_HOUR } from '@tornado/model/units';
+
+const UPLOAD_PREFIX = 'upload-';
+/** Longer than any upload may take. */
+const MIN_ORPHAN_AGE_MS = MS_PER_HOUR;
+
+export function deleteDirectory(directoryPath: string): Promise<void> {
+  return rm(directoryPath, { recursive: true, force: true });
+}
+
+/** One subdirectory for each share, named by its id, and one for each upload in progress. */
+export class MediaDirectory {
+  readonly #rootPath: string;
+
+  constructor(rootPath: string) {
+    this.#rootPath = path.resolve(rootPath);
+  }
+
+  /** Throws unless `shareId` is a UUID, so the result is always inside the root. */
+  getSharePath(shareId: string): string {
+    return path.join(this.#rootPath, shareIdSchema.parse(shareId));
+  }
+
+  async createRoot(): Promise<void> {
+    await mkdir(this.#rootPath, { recursive: true });
+  }
+
+  createUploadDirectory(): Promise<string> {
+    return mkdtemp(path.join(this.#rootPath, UPLOAD_PREFIX));
+  }
+
+  async publishUpload(uploadPath: string, shareId: string): Promise<void> {
+    // An earlier attempt may have crashed between its rename and its commit.
+    await this.deleteShareFiles(shareId);
+    await rename(uploadPath, this.getSharePath(shareId));
+  }
+
+  deleteShareFiles(shareId: string): Promise<void> {
+    return deleteDirectory(this.getSharePath(shareId));
+  }
+
+  /** Deletes what a killed process left: old uploads, and old shares that are not in `shareIds`. */
+  async deleteOrphans(shareIds: Set<string>): Promise<void> {
+    for (const name of await readdir(this.#rootPath)) {
+      const isOwnEntry = name.startsWith(UPLOAD_PREFIX) || shareIdSchema.safeParse(name).success;
+      if (!isOwnEntry || shareIds.has(name)) continue;
+      const entryPath = path.join(this.#rootPath, name);
+      const stats = await stat(entryPath).catch(() => undefined);
+      // File times follow the system's clock, not the injected one.
+      if (stats && Date.now() - stats.mtimeMs > MIN_ORPHAN_AGE_MS) await deleteDirectory(entryPath);
+    }
+  }
+}

@@ -1,0 +1,105 @@
+// Everything needed to draw one moment without a server, as a ZIP archive: `moment.json`, and the
+// patch of each entry in its `patchProducts` as `<index>.patch`. The library and links both hold it.
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { z } from 'zod';
+
+import { decodePatch, encodePatch, type Patch } from './patch.ts';
+import { FormatError } from './problem.ts';
+import { patchProductSchema, type PatchProduct } from './product.ts';
+import { scanDetailSchema } from './radar-api.ts';
+import { radarViewSchema } from './radar-view.ts';
+import { findSite } from './sites.ts';
+import { BYTES_PER_MB } from './units.ts';
+
+/** Four full sweeps take about 5 MB. */
+const MAX_UNCOMPRESSED_BYTES = 16 * BYTES_PER_MB;
+const MAX_PATCH_COUNT = 8;
+const MANIFEST_NAME = 'moment.json';
+/** Higher levels save little on radar data and take several times longer on a phone. */
+const COMPRESSION_LEVEL = 1;
+
+const colorSchema = z.string().max(32);
+const lengthSchema = z.number().min(0).max(100);
+
+/** A warning outline or a storm's track, as the map drew it. */
+const outlineSchema = z.object({
+  coordinates: z.array(z.array(z.array(z.number()).min(2).readonly()).readonly()).readonly(),
+  fillColor: colorSchema.optional(),
+  strokes: z
+    .array(
+      z.object({
+        color: colorSchema,
+        width: lengthSchema,
+        dash: z
+          .tuple([lengthSchema, lengthSchema.min(1)])
+          .readonly()
+          .optional(),
+      }),
+    )
+    .readonly()
+    .optional(),
+});
+
+export const momentViewSchema = radarViewSchema
+  .extend({ frameTimeMs: z.number().min(0).max(Date.UTC(2200, 0)) })
+  .refine(({ siteId }) => findSite(siteId) !== undefined, 'Unknown siteId');
+
+const manifestSchema = z.object({
+  view: momentViewSchema,
+  /** Lists only the cut and the products that the bundle holds. */
+  scan: scanDetailSchema,
+  /** Responses of the scan's analysis routes, by the last segment of their path. */
+  analyses: z.record(z.string(), z.unknown()),
+  outlines: z.array(outlineSchema),
+  patchProducts: z.array(patchProductSchema).min(1).max(MAX_PATCH_COUNT),
+});
+
+export interface MomentBundle extends Omit<z.infer<typeof manifestSchema>, 'patchProducts'> {
+  /** Bottom to top for each product: its full sweep, or an overview and a window. */
+  patches: { product: PatchProduct; patch: Patch }[];
+}
+
+export function encodeMomentBundle({ patches, ...manifest }: MomentBundle): Uint8Array {
+  const patchProducts = patches.map(({ product }) => product);
+  return zipSync(
+    {
+      [MANIFEST_NAME]: strToU8(JSON.stringify({ ...manifest, patchProducts })),
+      ...Object.fromEntries(
+        patches.map(({ patch }, index) => [`${index}.patch`, encodePatch(patch)]),
+      ),
+    },
+    { level: COMPRESSION_LEVEL },
+  );
+}
+
+/** Throws FormatError on invalid input. */
+export function decodeMomentBundle(bytes: Uint8Array): MomentBundle {
+  try {
+    const entries = extractEntries(bytes);
+    const getEntry = (name: string) => entries[name] ?? new Uint8Array();
+    const json: unknown = JSON.parse(strFromU8(getEntry(MANIFEST_NAME)));
+    const { patchProducts, ...manifest } = manifestSchema.parse(json);
+    const patches = patchProducts.map((product, index) => ({
+      product,
+      patch: decodePatch(getEntry(`${index}.patch`)),
+    }));
+    return { ...manifest, patches };
+  } catch (cause) {
+    throw new FormatError(`Invalid moment bundle of ${bytes.length} bytes`, { cause });
+  }
+}
+
+function extractEntries(bytes: Uint8Array): Unzipped {
+  let entryCount = 0;
+  let totalBytes = 0;
+  return unzipSync(bytes, {
+    filter: ({ size, originalSize }) => {
+      entryCount += 1;
+      totalBytes += Math.max(size, originalSize);
+      if (entryCount > MAX_PATCH_COUNT + 1 || totalBytes > MAX_UNCOMPRESSED_BYTES) {
+        throw new RangeError(`Archive too large: ${entryCount} entries of ${totalBytes} bytes`);
+      }
+      return true;
+    },
+  });
+}
