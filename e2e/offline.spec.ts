@@ -10,17 +10,19 @@ test.use({
   expectedProblems: /ERR_(CONNECTION_REFUSED|INTERNET_DISCONNECTED)/,
 });
 
-test('check 10: cached frames and the offline banner show after a relaunch', async ({
+test('check 10: cached frames and the offline banner show after a relaunch, and Share is disabled', async ({
   page,
   context,
   backend,
 }) => {
   const radar = getRadarPage(page);
   const coupletSummary = page.getByTestId('rotation-summary').filter({ hasText: 'TVS' });
+  const shareButton = page.getByRole('button', { name: 'Share', exact: true });
   await radar.limitScanCount(1);
   const storage = await trackStorage(page);
   await page.goto('/');
   await expect(radar.sweepTime).toContainText('5:02');
+  await expect(shareButton).toBeEnabled();
   await radar.timeline.press('ArrowLeft');
   await expect(radar.sweepTime).toContainText('5:00');
   await page.getByText('Couplets', { exact: true }).click();
@@ -32,6 +34,7 @@ test('check 10: cached frames and the offline banner show after a relaunch', asy
     await storage.waitUntilIdle();
     await page.reload();
     await expect(page.getByText('Offline – showing data from 5:02 PM')).toBeVisible();
+    await expect(shareButton).toBeDisabled();
     await expect(coupletSummary).toBeVisible();
   });
 
@@ -39,5 +42,6 @@ test('check 10: cached frames and the offline banner show after a relaunch', asy
     await context.setOffline(true);
     await radar.timeline.press('ArrowLeft');
     await expect(page.getByText('Offline – showing data from 5:00 PM')).toBeVisible();
+    await expect(shareButton).toBeDisabled();
   });
 });

@@ -6,6 +6,7 @@ import { useDiagnostics } from './features/diagnostics/use-diagnostics';
 import { usePaywallOnRefusal } from './features/paywall/use-open-paywall';
 import { usePurchaseSynchronization } from './features/paywall/use-purchase-synchronization';
 import { usePushSubscription } from './features/places/use-push-subscription';
+import { useShareDeletionRetry } from './features/share/use-shares';
 import { RootStack } from './navigation/root-stack';
 import { createQueryClient } from './services/query-client';
 import type { Services } from './services/services';
@@ -19,6 +20,7 @@ function AppEffects() {
   usePurchaseSynchronization();
   useDiagnostics();
   usePushSubscription();
+  useShareDeletionRetry();
   return null;
 }
 

@@ -10,7 +10,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 // A feature that needs a permission adds it here, with the reason.
 const ANDROID_PERMISSIONS = {
-  'android.permission.INTERNET': 'weather data',
+  'android.permission.INTERNET': 'weather data and shares',
   'android.permission.ACCESS_NETWORK_STATE': 'the offline banner',
   'android.permission.ACCESS_COARSE_LOCATION': 'the nearest radar',
   'android.permission.ACCESS_FINE_LOCATION': 'the position on the map',
@@ -22,10 +22,12 @@ const ANDROID_PERMISSIONS = {
 const IOS_USAGE_DESCRIPTIONS = {
   NSLocationWhenInUseUsageDescription: 'the nearest radar and the position on the map',
   NSCameraUsageDescription: 'the AR view',
+  NSPhotoLibraryAddUsageDescription: 'Save Image and Save Video in the system share sheet',
   NSLocalNetworkUsageDescription: 'expo-dev-client, whose build phase removes it from releases',
 };
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
+const SERVER_HOST = 'radar.invalid';
 const APP_PATH = 'apps/mobile';
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
 
@@ -34,7 +36,13 @@ let copyDirectory: string;
 let projectDirectory: string;
 
 async function runCommand(command: string, args: string[]) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    CI: '1',
+    EXPO_PUBLIC_SERVER_URL: `https://${SERVER_HOST}`,
+  };
   const commandPath = path.join(ROOT_DIRECTORY, 'node_modules/.bin', command);
   return (await promisify(execFile)(commandPath, args, { cwd: projectDirectory, env })).stdout;
 }
@@ -132,6 +140,22 @@ test('iOS asks for exactly the permissions that the app uses', async () => {
     key.endsWith('UsageDescription'),
   );
   expect(keys.sort()).toEqual(Object.keys(IOS_USAGE_DESCRIPTIONS).sort());
+});
+
+test('Android opens the server’s share links', async () => {
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readAppManifest());
+  const filter = activity['intent-filter'].find((entry) => entry.$?.['android:autoVerify']);
+  expect(filter.data[0].$).toMatchObject({
+    'android:scheme': 'https',
+    'android:host': SERVER_HOST,
+  });
+});
+
+test('iOS opens the server’s share links', async () => {
+  const entitlements = await readPlist('TornadoRadar.entitlements');
+  expect(entitlements['com.apple.developer.associated-domains']).toEqual([
+    `applinks:${SERVER_HOST}`,
+  ]);
 });
 
 test('the iOS privacy manifest declares no tracking', async () => {

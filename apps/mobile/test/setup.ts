@@ -8,6 +8,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+// jest-expo has no mock of the native player.
+jest.mock('expo-video', () => ({}));
 // Jest has no UI runtime for Gesture Handler to install its bindings in.
 jest.mock(
   'react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
 
 import type { LatLon } from '@tornado/model/geo';
 import type { Feature, Tier } from '@tornado/model/tiers';
@@ -13,6 +14,7 @@ import type { LocationService } from '../src/services/location';
 import type { Services } from '../src/services/services';
 import { observeTierRefusals } from '../src/services/tier-refusal';
 import { openMemoryConnection } from './node-sqlite-connection';
+import { createLocalShareStore } from './local-share-store';
 import { createManualSockets } from './manual-sockets';
 import { createStandInSession } from './stand-in-session';
 
@@ -102,6 +104,11 @@ export function createTestServices({
     session: createStandInSession(tier),
     install,
     diagnostics: createDiagnostics(api, keyValueStore, install),
+    createUuid: randomUUID,
+    createTemporaryFile: async ({ fileName }) => ({ uri: `file:///${fileName}`, deleteFile() {} }),
+    shareStore: createLocalShareStore(tmpdir()),
+    systemShare: { shareLink: async () => {}, shareFile: async () => {}, copyText: async () => {} },
+    videoEncoder: { isSupported: async () => false },
     tierRefusals,
     ...overrides,
   } satisfies Services;

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { MomentScreen } from '../features/library/moment-screen';
 import { ErrorBoundary } from '../ui/error-boundary';
 import { createLazyScreen } from './lazy-screen';
 import type { RootStackParamList } from './routes';
@@ -39,6 +40,10 @@ const DateAndSiteScreen = createLazyScreen(
   'DateAndSiteScreen',
   () => import('../features/player/date-and-site-screen'),
 );
+const SharedMomentScreen = createLazyScreen(
+  'SharedMomentScreen',
+  () => import('../features/share/shared-moment-screen'),
+);
 
 export function RootStack() {
   return (
@@ -57,12 +62,12 @@ export function RootStack() {
       />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
-      {/* A swipe on the map or the scrubber must not close the player; one from the edge does. */}
-      <Stack.Screen
-        name="Player"
-        component={PlayerScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
+      {/* A swipe on the map or the scrubber must not close a viewer; one from the edge does. */}
+      <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Moment" component={MomentScreen} />
+        <Stack.Screen name="SharedMoment" component={SharedMomentScreen} />
+      </Stack.Group>
       <Stack.Screen name="DateAndSite" component={DateAndSiteScreen} />
     </Stack.Navigator>
   );

@@ -7,6 +7,7 @@ export type TabParamList = {
   Radar: { warningLink?: WarningLink } | undefined;
   Environment: undefined;
   Archive: undefined;
+  Library: undefined;
   Settings: undefined;
 };
 
@@ -16,6 +17,8 @@ export type RootStackParamList = {
   Player: { eventId: string } | { view: RadarView };
   Dossier: { eventId: string };
   DateAndSite: undefined;
+  Moment: { momentId: string };
+  SharedMoment: { shareId: string };
   /** Without `timeMs`, the sounding is the current one. */
   Sounding: { lat: number; lon: number; timeMs?: number };
   Credits: undefined;

@@ -4,11 +4,14 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
 import Wind from 'lucide-react-native/icons/wind';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+// Not lazy, because a browser that has gone offline could not download it.
+import { LibraryScreen } from '../features/library/library-screen';
 import { useNotificationTaps } from '../features/places/use-notification-taps';
 import { RadarScreen } from '../features/radar/radar-screen';
 import { ErrorBoundary } from '../ui/error-boundary';
@@ -68,6 +71,7 @@ export function Tabs() {
     >
       <Tab.Screen name="Radar" component={RadarScreen} options={createTabOptions(Radar)} />
       <Tab.Screen name="Archive" component={ArchiveScreen} options={createTabOptions(Archive)} />
+      <Tab.Screen name="Library" component={LibraryScreen} options={createTabOptions(Bookmark)} />
       <Tab.Screen
         name="Environment"
         component={EnvironmentScreen}

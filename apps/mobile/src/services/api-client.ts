@@ -53,12 +53,15 @@ export interface ApiClient {
   setTokenProvider(provider: TokenProvider | undefined): void;
 }
 
-interface RawResponse {
+export interface RawResponse {
   status: number;
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-function parseJsonBody<Value>({ status, bytes }: RawResponse, schema: z.ZodType<Value>): Value {
+export function parseJsonBody<Value>(
+  { status, bytes }: RawResponse,
+  schema: z.ZodType<Value>,
+): Value {
   try {
     return schema.parse(bytes.length > 0 ? JSON.parse(new TextDecoder().decode(bytes)) : undefined);
   } catch (cause) {

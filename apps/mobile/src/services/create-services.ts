@@ -17,10 +17,14 @@ import { createNotificationService } from './notifications';
 import { createPlatformStore } from './platform-store';
 import { createSecureStorage } from './secure-storage';
 import { createServerSession } from './server-session';
+import { createServerShareStore } from './server-share-store';
 import type { Services } from './services';
 import { openSocket } from './socket';
 import { openSqliteConnection } from './sqlite-connection';
+import { createSystemShare } from './system-share';
+import { openTemporaryDirectory } from './temporary-file';
 import { observeTierRefusals } from './tier-refusal';
+import { videoEncoder } from './video-encoder';
 
 interface ServiceSettings {
   serverUrl: string;
@@ -35,6 +39,10 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
   const tierRefusals = createEmitter<Feature>();
   const api = observeTierRefusals(createApiClient(serverUrl), tierRefusals.emitEvent);
   const install = createInstallIdentity(keyValueStore, randomUUID);
+  const session = createServerSession(api, createSecureStorage(storageName), {
+    getTimeMs: Date.now,
+  });
+  const createTemporaryFile = openTemporaryDirectory();
   return {
     api,
     openSocket: (path, listener) => openSocket(serverUrl, path, listener),
@@ -44,9 +52,14 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
     foreground,
     storage,
     keyValueStore,
-    session: createServerSession(api, createSecureStorage(storageName), { getTimeMs: Date.now }),
+    session,
     install,
     diagnostics: createDiagnostics(api, keyValueStore, install),
+    createUuid: randomUUID,
+    createTemporaryFile,
+    shareStore: createServerShareStore({ api, session, install, createTemporaryFile }),
+    systemShare: createSystemShare(createTemporaryFile),
+    videoEncoder,
     store: createPlatformStore(),
     tierRefusals,
     haptics,

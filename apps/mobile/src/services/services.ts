@@ -7,15 +7,19 @@ import type { ServerClock } from './clock';
 import type { Storage } from './database';
 import type { Diagnostics } from './diagnostics';
 import type { Emitter } from './emitter';
+import type { CreateTemporaryFile } from './file-types';
 import type { Haptics } from './haptics';
 import type { InstallIdentity } from './install';
 import type { KeyValueStore } from './key-value-store';
 import type { LocationService } from './location';
 import type { NotificationService } from './notification-service';
 import type { SessionService } from './session';
+import type { ShareStore } from './share-store';
 import type { OpenSocket } from './socket';
 import type { StatusSource } from './status-source';
 import type { Store } from './store';
+import type { SystemShare } from './system-share-service';
+import type { VideoEncoderService } from './video-encoder-service';
 
 /** Everything outside the app. An entry point builds it and passes it to the root component. */
 export interface Services {
@@ -32,6 +36,11 @@ export interface Services {
   session: SessionService;
   install: InstallIdentity;
   diagnostics: Diagnostics;
+  createUuid: () => string;
+  createTemporaryFile: CreateTemporaryFile;
+  shareStore: ShareStore;
+  systemShare: SystemShare;
+  videoEncoder: VideoEncoderService;
   /** Absent in browsers. */
   store?: Store;
   /** Emits each feature that the server refuses to the user's tier. */

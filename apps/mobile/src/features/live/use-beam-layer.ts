@@ -31,6 +31,6 @@ export function useBeamLayer(): MapLayer {
       { color: colors.accent, width: 1.25 },
     ];
     const coordinates = [getBeamCoordinates(site, azimuthDeg)];
-    return { overlay: { shapes: [{ coordinates, strokes }] } };
+    return { overlay: { shapes: [{ coordinates, strokes }] }, isScreenOnly: true };
   }, [site, azimuthDeg, colors]);
 }

@@ -15,8 +15,14 @@ import { useViewerFormat, useViewerSession, useViewerState } from '../viewer/vie
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.control };
 
+interface PlayerTitleProps {
+  eventTitle: string | undefined;
+  /** Makes the text a plain label. */
+  isSiteFixed?: boolean;
+}
+
 /** The back button, and what is being replayed. Tapping the text changes the radar. */
-export function PlayerTitle({ eventTitle }: { eventTitle: string | undefined }) {
+export function PlayerTitle({ eventTitle, isSiteFixed }: PlayerTitleProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDate } = useViewerFormat();
@@ -27,23 +33,32 @@ export function PlayerTitle({ eventTitle }: { eventTitle: string | undefined }) 
     view.frameTimeMs === 'live' ? '' : formatDate(view.frameTimeMs),
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const text = (
+    <>
+      <Text variant="bodyStrong" {...TEXT_PROPS}>
+        {eventTitle ?? 'Archive'}
+      </Text>
+      <Text variant="caption" color="muted" {...TEXT_PROPS}>
+        {`${date} · ${site.id}`}
+      </Text>
+    </>
+  );
 
   return (
     <View style={[styles.pill, styles.title]}>
       {!is3d && <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />}
-      <Touchable
-        testID="player-title"
-        accessibilityHint="Changes the radar site"
-        style={[styles.text, is3d && styles.textAlone]}
-        onPress={() => runIfUnlocked(() => setIsPickerOpen(true))}
-      >
-        <Text variant="bodyStrong" {...TEXT_PROPS}>
-          {eventTitle ?? 'Archive'}
-        </Text>
-        <Text variant="caption" color="muted" {...TEXT_PROPS}>
-          {`${date} · ${site.id}`}
-        </Text>
-      </Touchable>
+      {isSiteFixed ? (
+        <View style={styles.text}>{text}</View>
+      ) : (
+        <Touchable
+          testID="player-title"
+          accessibilityHint="Changes the radar site"
+          style={[styles.text, is3d && styles.textAlone]}
+          onPress={() => runIfUnlocked(() => setIsPickerOpen(true))}
+        >
+          {text}
+        </Touchable>
+      )}
       <SitePicker
         isOpen={isPickerOpen}
         selectedSite={site}

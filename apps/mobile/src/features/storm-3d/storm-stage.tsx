@@ -1,6 +1,6 @@
 import type { ColumnRing } from '@tornado/render/volume/rotation-column';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,12 +31,13 @@ export interface StormStageProps {
 
 /** The storm and the controls that float over it. */
 export function StormStage({ title, banner, notices, layers, actions }: StormStageProps) {
-  const { isVisible } = useViewerSession();
+  const { isVisible, drawnContent } = useViewerSession();
   const updateView = useViewerState((state) => state.updateView);
   const { top, left, bottom } = useSafeAreaInsets();
   const { hasSidePanel } = useViewerLayout();
   const [selection, setSelection] = useState<RingSelection>();
   const scene = useStormScene(layers, selection);
+  useEffect(() => drawnContent.setStormScene(scene), [drawnContent, scene]);
 
   const leave3d = () => updateView({ mode: '2d', gridView: null });
   useDismissKey(isVisible, leave3d);

@@ -1,7 +1,7 @@
 import { getPatchProduct, type Product } from '@tornado/model/product';
 
 import type { Format } from '../settings/use-format';
-import type { Scan } from './frames/frame-source';
+import { BUNDLE_REVISION, type Scan } from './frames/frame-source';
 import { getTiltsDeg } from './frames/timeline';
 
 interface ProductInfo {
@@ -96,6 +96,7 @@ export function getDisplayUnit(
 export function getUnavailableReason(product: Product, scan: Scan | undefined): string | null {
   if (!scan?.detail || scan.detail.completeCutCount !== undefined) return null;
   if (getTiltsDeg(scan, getPatchProduct(product)).length > 0) return null;
+  if (scan.revision === BUNDLE_REVISION) return 'Not saved with this moment';
   return PRODUCT_INFO[product].isDualPol
     ? 'Needs dual polarization, which this scan lacks'
     : 'Not recorded in this scan';

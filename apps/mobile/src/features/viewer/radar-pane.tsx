@@ -1,7 +1,7 @@
 import type { LatLon } from '@tornado/model/geo';
 import { isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import { NO_INSETS, type Insets } from '@tornado/render/camera';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,7 +31,7 @@ interface RadarPaneProps {
 }
 
 export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: RadarPaneProps) {
-  const { camera, draggedMotion, viewerStore } = useViewerSession();
+  const { camera, draggedMotion, viewerStore, drawnContent } = useViewerSession();
   const site = useViewerState((state) => state.site);
   const isSplit = useViewerState(hasTwoPanes);
   const paneHeight = useViewerState((state) => state.viewport.height);
@@ -62,6 +62,10 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
   const rotationLayers = useRotationLayers(product);
   const allLayers = useMemo(() => [...layers, ...rotationLayers], [layers, rotationLayers]);
   const overlays = useMemo(() => allLayers.map((layer) => layer.overlay), [allLayers]);
+  useEffect(
+    () => drawnContent.setPane(paneIndex, { product, colorTable, radar, layers: allLayers }),
+    [drawnContent, paneIndex, product, colorTable, radar, allLayers],
+  );
   // Two panes share one scale bar. It sits at the top of the lower one, clear of the chips.
   const splitInsets = {
     ...NO_INSETS,

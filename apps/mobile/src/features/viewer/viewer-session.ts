@@ -2,6 +2,7 @@ import type { RadarView } from '@tornado/model/radar-view';
 import type { Size } from '@tornado/render/camera';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { DrawnContent } from './drawn-content';
 import { FrameLoader } from './frames/frame-loader';
 import type { FrameSource } from './frames/frame-source';
 import type { FrameState } from './frames/frame-state';
@@ -13,6 +14,7 @@ export interface ViewerSession {
   viewerStore: ViewerStore;
   frameStore: StoreApi<FrameState>;
   loader: FrameLoader;
+  drawnContent: DrawnContent;
 }
 
 /** `viewport` is an estimate that lets loading start before the map is laid out. */
@@ -23,5 +25,11 @@ export function createViewerSession(
 ): ViewerSession {
   const viewerStore = createViewerStore(initialView, viewport, source.isLive);
   const loader = new FrameLoader(viewerStore, source);
-  return { source, viewerStore, frameStore: loader.frameStore, loader };
+  return {
+    source,
+    viewerStore,
+    frameStore: loader.frameStore,
+    loader,
+    drawnContent: new DrawnContent(),
+  };
 }

@@ -6,6 +6,7 @@ import { createLazyScreen } from '../../navigation/lazy-screen';
 import { createThemedStyles } from '../../ui/theme';
 import type { ArViewProps } from '../ar/ar-view';
 import { useArMode } from '../ar/use-ar-mode';
+import { useMomentActions } from '../library/use-moment-actions';
 import { CoupletChart } from '../life-chart/couplet-chart';
 import { MapArea } from '../map/floating-controls';
 import { MarkerSheet } from '../rotation/marker-sheet';
@@ -56,6 +57,10 @@ interface ViewerProps {
   playback?: ReactNode;
   /** Set when `playback` has several rows. The actions then lie flat. */
   hasTallDock?: boolean;
+  /** Removes 3D and AR, for a source that holds one sweep. */
+  is2dOnly?: boolean;
+  /** The saved moment on screen. Its shares are deleted with it. */
+  momentId?: string;
 }
 
 const Storm3dView = createLazyScreen<'Storm3dView', Storm3dViewProps>(
@@ -67,15 +72,31 @@ const NO_LAYERS: MapLayer[] = [];
 
 /** The radar in 2D, 3D or AR, with its controls. It must be inside a `ViewerProvider`. */
 export function Viewer(props: ViewerProps) {
-  const { title, banner, notices, layers = NO_LAYERS } = props;
+  const { title, banner, layers = NO_LAYERS, is2dOnly } = props;
   const { playback = <PlaybackBar /> } = props;
   const storm3d = useStorm3dMode();
   const ar = useArMode();
-  const actions = [...ar.actions, ...(props.actions ?? [])];
+  const moment = useMomentActions(layers, props.momentId);
+  const actions = [...(is2dOnly ? [] : ar.actions), ...(props.actions ?? []), ...moment.actions];
+  const mapActions = is2dOnly ? actions : [storm3d.action, ...actions];
+  const notices = (
+    <>
+      {props.notices}
+      {moment.notice}
+    </>
+  );
+
   if (ar.mode) return <ArView {...ar.mode} {...{ title, banner, notices, layers }} />;
-  if (storm3d.is3d)
-    return <Storm3dView {...{ title, banner, notices, layers, actions, playback }} />;
-  return <MapViewer {...props} actions={[storm3d.action, ...actions]} playback={playback} />;
+  return (
+    <>
+      {storm3d.is3d ? (
+        <Storm3dView {...{ title, banner, notices, layers, actions, playback }} />
+      ) : (
+        <MapViewer {...props} notices={notices} actions={mapActions} playback={playback} />
+      )}
+      {moment.sheets}
+    </>
+  );
 }
 
 function MapViewer({

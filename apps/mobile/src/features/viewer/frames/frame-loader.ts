@@ -95,6 +95,11 @@ export class FrameLoader {
     this.updateFrames();
   }
 
+  /** Bottom to top. */
+  getLoadedPatches(sweep: SweepAddress): Patch[] {
+    return this.cache.getPatches(sweep);
+  }
+
   /** A loaded patch that has every gate of `window`. */
   findWindowPatch(sweep: SweepAddress, window: PatchWindow): Patch | undefined {
     return this.cache.hasRegion(sweep, window) ? this.cache.getPatches(sweep).at(-1) : undefined;

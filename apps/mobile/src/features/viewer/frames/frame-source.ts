@@ -5,6 +5,9 @@ import type { z } from 'zod';
 /** A volume scan. Its cuts are unknown until `detail` has loaded. */
 export type Scan = ScanSummary;
 
+/** The revision of a saved or shared moment's scan, which holds only some products of one cut. */
+export const BUNDLE_REVISION = 'bundle';
+
 /** Where a viewer's radar data comes from. Scan details and patches must be immutable. */
 export interface FrameSource {
   /** Identifies this source's scan lists in the query cache. */

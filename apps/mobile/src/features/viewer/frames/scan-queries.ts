@@ -30,7 +30,8 @@ function createQuery<Value>(
   schema: z.ZodType<Value>,
 ) {
   return queryOptions<Value>({
-    queryKey: ['scan-analysis', path],
+    // Keyed by source, so that what a share link carries can never appear on live radar.
+    queryKey: ['scan-analysis', source.key, path],
     queryFn: path ? ({ signal }) => source.fetchAnalysis(path, schema, signal) : skipToken,
     staleTime: Infinity,
   });

@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { decodeMomentBundle } from '@tornado/model/saved-moment-bundle';
+
+import { pressButton, renderViewer } from '../rotation/test/render-viewer';
+import { createMomentStore } from './moment-store';
+import { createLibraryStorage, renderLibraryTab } from './test/library-fixture';
+
+async function submitForm(fields: Record<string, string>) {
+  for (const [label, text] of Object.entries(fields)) {
+    await fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+  await fireEvent.press(screen.getByTestId('submit-moment'));
+}
+
+test('check 11: a note of 501 characters gets an inline error and is not saved', async () => {
+  const { storage } = await renderViewer();
+  await pressButton('Save');
+  await submitForm({ Note: 'n'.repeat(501) });
+  expect(screen.getByText('Keep the note to 500 characters or fewer.')).toBeOnTheScreen();
+  expect(await createMomentStore(storage).listMoments()).toEqual([]);
+});
+
+test('a saved moment holds both panes, the reflectivity mask and the storm motion', async () => {
+  const { storage } = await renderViewer({ view: { product: 'SRV', secondProduct: 'CC' } });
+  await screen.findByText(/toward 060°/);
+  await pressButton('More controls');
+  await pressButton('Save');
+  await submitForm({ Title: 'Debris' });
+  await screen.findByText('Saved to your Library');
+
+  const store = createMomentStore(storage);
+  const [moment] = await store.listMoments();
+  const { patches, analyses } = decodeMomentBundle(await store.getBundle(moment.id));
+  expect(patches.map(({ product }) => product)).toEqual(['VEL', 'CC', 'REF']);
+  expect(analyses['storm-motion'].motion.headingDeg).toBe(60);
+});
+
+test('a full library says so, and keeps the text while the user makes room', async () => {
+  await renderViewer({ serviceOptions: { storage: await createLibraryStorage(500) } });
+  await pressButton('Save');
+  await submitForm({ Title: 'One more' });
+  await screen.findByText(/Your library is full at 500 moments/);
+  await pressButton('Close');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Save' })[0]);
+  expect(await screen.findByDisplayValue('One more')).toBeOnTheScreen();
+});
+
+test('the list shows an edited title and note', async () => {
+  await renderLibraryTab({ storage: await createLibraryStorage(1) });
+  await pressButton('Edit or delete Moment 0');
+  await submitForm({ Title: 'Moore', Note: 'Debris ball' });
+  expect(await screen.findByRole('button', { name: /^Moore.*Debris ball/ })).toBeOnTheScreen();
+});
+
+test('a 3D moment of a paid scan opens in 2D on Free while offline', async () => {
+  const storage = await createLibraryStorage(1, { siteId: 'KINX', mode: '3d' });
+  await renderLibraryTab({ storage, isOnline: false, tier: 'free' });
+  await fireEvent.press(await screen.findByTestId('moment-row'));
+  expect(await screen.findByText('May 20, 2013 · 3:16 PM CDT · Not live')).toBeOnTheScreen();
+});

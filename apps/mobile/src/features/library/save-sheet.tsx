@@ -1,0 +1,56 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { MomentText } from '@tornado/model/saved-moment';
+import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
+
+import { useServices } from '../../services/services';
+import { useViewExporter } from '../share/export/use-view-exporter';
+import type { MapLayer } from '../viewer/map-layer';
+import { useViewerSession, useViewerState } from '../viewer/viewer-context';
+import { collectBundle } from './collect-bundle';
+import { MomentFormSheet } from './moment-form-sheet';
+import { getDefaultTitle } from './moment-text';
+import { useMomentStore, useRefreshLibrary } from './use-moments';
+import { useViewSummary } from './use-view-summary';
+
+const EMPTY_TEXT = { title: '', note: '' };
+
+interface SaveSheetProps {
+  isOpen: boolean;
+  layers: MapLayer[];
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+/** Saves what the surrounding viewer shows. */
+export function SaveSheet({ isOpen, layers, onSaved, onClose }: SaveSheetProps) {
+  const { clock, createUuid } = useServices();
+  const queryClient = useQueryClient();
+  const session = useViewerSession();
+  const exporter = useViewExporter();
+  const store = useMomentStore();
+  const refreshLibrary = useRefreshLibrary();
+  const defaultTitle = useViewerState(({ view }) => getDefaultTitle(view));
+
+  async function saveMoment(text: MomentText) {
+    const thumbnailUri = await exporter.exportThumbnail();
+    const bundle = await collectBundle(session, layers, queryClient);
+    await store.addMoment(
+      { ...text, id: createUuid(), view: bundle.view, createdAtMs: clock.getTimeMs() },
+      { thumbnailUri, bundle: encodeMomentBundle(bundle) },
+    );
+    await refreshLibrary();
+    onSaved();
+  }
+
+  return (
+    <MomentFormSheet
+      isOpen={isOpen}
+      title="Save to Library"
+      subtitle={useViewSummary()}
+      initialText={EMPTY_TEXT}
+      defaultTitle={defaultTitle}
+      onSubmit={saveMoment}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
+import type { ShareFiles, ShareKind } from '@tornado/model/share-api';
+import { useEffect, useRef, useState } from 'react';
+
+import { useServices } from '../../services/services';
+import { collectBundle } from '../library/collect-bundle';
+import { getDefaultTitle } from '../library/moment-text';
+import { useMomentStore } from '../library/use-moments';
+import type { MapLayer } from '../viewer/map-layer';
+import { useViewerSession } from '../viewer/viewer-context';
+import { useViewExporter } from './export/use-view-exporter';
+import { getPublicView } from './public-view';
+import { useShareQueue, useShares } from './use-shares';
+
+export interface ShareDraftOptions {
+  isOpen: boolean;
+  layers: MapLayer[];
+  /** The saved moment on screen, if any. */
+  momentId: string | undefined;
+}
+
+/** The steps of one share from the surrounding viewer: picture, optional video, upload. */
+export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
+  const { clock, createUuid, systemShare, diagnostics } = useServices();
+  const queryClient = useQueryClient();
+  const session = useViewerSession();
+  const exporter = useViewExporter();
+  const momentStore = useMomentStore();
+  const queue = useShareQueue();
+  const { shares } = useShares();
+  const [videoProgress, setVideoProgress] = useState(0);
+  const controllerRef = useRef<AbortController>(undefined);
+
+  const onError = (error: Error) => {
+    if (!controllerRef.current?.signal.aborted) void diagnostics.recordError(error);
+  };
+  const createSignal = () => (controllerRef.current = new AbortController()).signal;
+
+  const image = useMutation({ mutationFn: () => exporter.exportImage(), onError, gcTime: 0 });
+  const video = useMutation({
+    mutationFn: (durationSeconds: number) =>
+      exporter.exportVideo({
+        durationSeconds,
+        signal: createSignal(),
+        onProgress: setVideoProgress,
+      }),
+    onMutate: () => setVideoProgress(0),
+    onError,
+    gcTime: 0,
+  });
+  const submission = useMutation({
+    async mutationFn({ kind, ...media }: Omit<ShareFiles, 'bundle'> & { kind: ShareKind }) {
+      const signal = createSignal();
+      const bundle = await collectBundle(session, layers, queryClient);
+      const moment = (await momentStore.listMoments()).find(({ id }) => id === momentId);
+      const record = {
+        id: createUuid(),
+        savedMomentId: moment?.id ?? null,
+        kind,
+        // A title is published only from the screen that shows it.
+        title: moment?.title ?? getDefaultTitle(bundle.view),
+        remoteUrl: null,
+        createdAtMs: clock.getTimeMs(),
+      };
+      const publicBundle = encodeMomentBundle({ ...bundle, view: getPublicView(bundle.view) });
+      await queue.addShare(record, bundle.view, { ...media, bundle: publicBundle });
+
+      void queue.uploadShare(record).then(async (url) => {
+        // A browser refuses this when the tap is too long ago. The "Send link" button remains.
+        if (url && !signal.aborted)
+          await systemShare.shareLink?.(url, record.title).catch(() => undefined);
+      });
+      return record.id;
+    },
+    onError,
+    gcTime: 0,
+  });
+
+  const { mutate: exportImage } = image;
+  useEffect(() => {
+    if (!isOpen || !exporter.hasTypeface) return;
+    exportImage();
+    return () => controllerRef.current?.abort();
+  }, [isOpen, exporter.hasTypeface, exportImage]);
+
+  const discardVideo = () => {
+    controllerRef.current?.abort();
+    video.reset();
+  };
+  const discardDraft = () => {
+    discardVideo();
+    image.reset();
+    submission.reset();
+  };
+  const share = shares?.find(({ id }) => id === submission.data);
+  return { image, video, videoProgress, submission, share, discardVideo, discardDraft };
+}
