@@ -21,8 +21,7 @@ const COMPRESSION_LEVEL = 1;
 const colorSchema = z.string().max(32);
 const lengthSchema = z.number().min(0).max(100);
 
-/** A warning outline or a storm's track, as the map drew it. */
-const outlineSchema = z.object({
+const shapeSchema = z.object({
   coordinates: z.array(z.array(z.array(z.number()).min(2).readonly()).readonly()).readonly(),
   fillColor: colorSchema.optional(),
   strokes: z
@@ -50,7 +49,13 @@ const manifestSchema = z.object({
   scan: scanDetailSchema,
   /** Responses of the scan's analysis routes, by the last segment of their path. */
   analyses: z.record(z.string(), z.unknown()),
-  outlines: z.array(outlineSchema),
+  /** Warning outlines, outlook areas and the storm's track, as the map drew them. */
+  overlays: z.array(
+    z.object({
+      level: z.enum(['belowRadar', 'belowLabels', 'aboveLabels']).optional(),
+      shapes: z.array(shapeSchema),
+    }),
+  ),
   patchProducts: z.array(patchProductSchema).min(1).max(MAX_PATCH_COUNT),
 });
 

@@ -34,6 +34,8 @@ export type ExportLegend = ScaleLegend | ClassLegend;
 export interface ExportPane {
   /** Names the product. */
   label: string;
+  /** What a reader must know to interpret the picture. */
+  notes: string[];
   legend: ExportLegend;
   /** Fills `size` points from the origin. It may leave the canvas transformed. */
   draw: (canvas: SkCanvas, size: Size, pixelRatio: number) => void;
@@ -67,7 +69,7 @@ export function drawExportCard(
   );
 
   const sectionHeight = (height - HEADER_HEIGHT - FOOTER_HEIGHT) / card.panes.length;
-  card.panes.forEach(({ label, legend, draw }, paneIndex) => {
+  card.panes.forEach(({ label, notes, legend, draw }, paneIndex) => {
     const size = { width, height: sectionHeight - getLegendHeight(legend) };
     canvas.save();
     canvas.translate(0, HEADER_HEIGHT + paneIndex * sectionHeight);
@@ -78,6 +80,13 @@ export function drawExportCard(
     canvas.restore();
 
     drawBadge(painter, label, 8, { background: theme.page, text: theme.text });
+    notes.forEach((note, index) =>
+      painter.drawText(
+        note,
+        { x: MARGIN, y: 38 + index * LEGEND_ROW_HEIGHT },
+        { color: theme.text, size: LEGEND_TEXT_SIZE },
+      ),
+    );
     // On the radar itself, so that cropping the heading does not remove it.
     if (card.dataLabel) {
       drawBadge(painter, card.dataLabel, size.height - 26, {

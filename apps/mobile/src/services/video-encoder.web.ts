@@ -10,11 +10,14 @@ export const videoEncoder: VideoEncoderService = {
   },
 
   async encodeVideo({ frames, width, height, framesPerSecond, bitsPerSecond }) {
-    const { BufferTarget, Mp4OutputFormat, Output, VideoSample, VideoSampleSource } =
+    const { BufferTarget, Mp4OutputFormat, Output, Quality, VideoSample, VideoSampleSource } =
       await import('mediabunny');
     const target = new BufferTarget();
     const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target });
-    const source = new VideoSampleSource({ codec: 'avc', bitrate: bitsPerSecond });
+    const source = new VideoSampleSource({
+      codec: 'avc',
+      quality: new Quality({ bitrate: bitsPerSecond }),
+    });
     output.addVideoTrack(source, { frameRate: framesPerSecond });
     await output.start();
 

@@ -30,7 +30,7 @@ export function createMomentBundle(): MomentBundle {
       problems: [],
     },
     analyses: {},
-    outlines: [],
+    overlays: [],
     patches: [{ product: 'REF', patch }],
   };
 }

@@ -29,7 +29,7 @@ export function BundleViewer({ id, isSaved, title, bundle }: BundleViewerProps) 
   const isOnline = useIsOnline();
   const { runIfUnlocked } = useFeatureGate(getArchiveFeature(view));
   const source = useMemo(() => createBundleFrameSource(id, bundle), [id, bundle]);
-  const layers = useMemo(() => [{ overlay: { shapes: bundle.outlines } }], [bundle]);
+  const layers = useMemo(() => bundle.overlays.map((overlay) => ({ overlay })), [bundle]);
   const replayAction = {
     label: 'Replay',
     icon: Film,

@@ -63,9 +63,12 @@ export async function collectBundle(
       completeCutCount: undefined,
     },
     analyses: getLoadedAnalyses(session, picture.frame, queryClient),
-    outlines: layers
-      .flatMap((layer) => (layer.isScreenOnly ? [] : (layer.overlay.shapes ?? [])))
-      .filter((shape) => isNearSite(shape, site)),
+    overlays: layers
+      .filter((layer) => !layer.isScreenOnly)
+      .map(({ overlay: { level, shapes = [] } }) => ({
+        level,
+        shapes: shapes.filter((shape) => isNearSite(shape, site)),
+      })),
     patches,
   };
 }

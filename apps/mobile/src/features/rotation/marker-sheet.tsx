@@ -10,6 +10,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useTheme } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { BUNDLE_REVISION } from '../viewer/frames/frame-source';
 import { ViewerSheet } from '../viewer/layout/viewer-sheet';
 import { getPictureScan } from '../viewer/use-scan-query';
 import {
@@ -52,6 +53,7 @@ export function MarkerSheet() {
 function MarkerDetail({ marker }: { marker: RotationMarker }) {
   const styles = useStyles();
   const { viewerStore } = useViewerSession();
+  const hasOtherScans = useFrameState(({ scans }) => scans[0]?.revision !== BUNDLE_REVISION);
   const format = useViewerFormat();
   const debrisColor = DEBRIS_TEXT_COLORS[useTheme().name];
   const positionFacts = usePositionFacts(marker);
@@ -100,7 +102,7 @@ function MarkerDetail({ marker }: { marker: RotationMarker }) {
         isCompact
         onPress={zoomToMarker}
       />
-      {marker.type === 'couplet' && (
+      {marker.type === 'couplet' && hasOtherScans && (
         <Button
           label="Show life chart"
           icon={ChartColumn}

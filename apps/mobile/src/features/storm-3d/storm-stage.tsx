@@ -37,7 +37,7 @@ export function StormStage({ title, banner, notices, layers, actions }: StormSta
   const { hasSidePanel } = useViewerLayout();
   const [selection, setSelection] = useState<RingSelection>();
   const scene = useStormScene(layers, selection);
-  useEffect(() => drawnContent.setStormScene(scene), [drawnContent, scene]);
+  useEffect(() => drawnContent.setStorm(scene, layers), [drawnContent, scene, layers]);
 
   const leave3d = () => updateView({ mode: '2d', gridView: null });
   useDismissKey(isVisible, leave3d);

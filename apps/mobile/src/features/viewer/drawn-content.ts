@@ -15,7 +15,7 @@ interface DrawnPane {
 /** What a viewer has on screen, for exports to draw again. Each setter returns an effect's cleanup. */
 export class DrawnContent {
   readonly panes: (DrawnPane | undefined)[] = [];
-  stormScene: StormScene | null = null;
+  storm: { scene: StormScene; layers: MapLayer[] } | null = null;
 
   setPane(paneIndex: number, pane: DrawnPane): () => void {
     this.panes[paneIndex] = pane;
@@ -24,10 +24,10 @@ export class DrawnContent {
     };
   }
 
-  setStormScene(scene: StormScene | null): () => void {
-    this.stormScene = scene;
+  setStorm(scene: StormScene | null, layers: MapLayer[]): () => void {
+    this.storm = scene && { scene, layers };
     return () => {
-      this.stormScene = null;
+      this.storm = null;
     };
   }
 }

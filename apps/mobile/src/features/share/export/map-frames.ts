@@ -1,5 +1,9 @@
+import type { Product } from '@tornado/model/product';
+import type { StormMotion } from '@tornado/model/storm-motion';
 import { drawMapSnapshot } from '@tornado/render/snapshot';
 
+import type { Format } from '../../settings/use-format';
+import { formatMotion } from '../../storm-motion/motion-text';
 import { getSweepAddress } from '../../viewer/frames/picture';
 import { getVisibleWindow } from '../../viewer/frames/visible-window';
 import { PRODUCT_INFO } from '../../viewer/products';
@@ -29,6 +33,7 @@ export function captureMapFrame(context: ExportContext): ExportFrame {
       .filter((pane) => pane !== undefined)
       .map(({ product, colorTable, radar, layers }) => ({
         label: `${PRODUCT_INFO[product].name} · ${picture.tiltDeg.toFixed(1)}°`,
+        notes: listPaneNotes(product, radar?.stormMotion, format),
         legend: createExportLegend(product, colorTable, format),
         draw(canvas, size) {
           // Crops the screen's area and never exceeds it, since nothing outside it has loaded.
@@ -40,6 +45,19 @@ export function captureMapFrame(context: ExportContext): ExportFrame {
         },
       })),
   };
+}
+
+function listPaneNotes(
+  product: Product,
+  motion: StormMotion | undefined,
+  format: Format,
+): string[] {
+  const signNote = 'Negative is toward the radar';
+  if (product !== 'SRV') return product === 'VEL' ? [signNote] : [];
+  return [
+    signNote,
+    `Storm motion ${motion ? formatMotion(motion, format) : 'unknown, not removed'}`,
+  ];
 }
 
 /** The frames of a video that plays the time loop a whole number of times. */

@@ -1,4 +1,5 @@
 import { MAP_THEMES } from '@tornado/render/map-theme';
+import { HEIGHT_EXAGGERATION } from '@tornado/render/volume/scene-space';
 import { VolumeRenderer } from '@tornado/render/volume/volume-renderer';
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 
@@ -28,14 +29,22 @@ export async function captureOrbit(
   frameCount: number,
 ): Promise<ExportFrame[]> {
   const { drawnContent, viewerStore } = context.session;
-  await waitUntil(() => drawnContent.stormScene !== null, GRID_TIMEOUT_MS);
-  const scene = drawnContent.stormScene;
+  await waitUntil(() => drawnContent.storm !== null, GRID_TIMEOUT_MS);
+  const { scene, layers = [] } = drawnContent.storm ?? {};
   const { gridView } = viewerStore.getState().view;
   if (!scene || !gridView) throw new Error('The 3D view has no loaded grid');
 
   const renderer = await getOffscreenRenderer();
   const { grid, colorTable } = scene.colorField ?? scene.reflectivity;
   const label = `${PRODUCT_INFO[grid.product].name} · 3D, ${scene.thresholdDbz} dBZ and up`;
+  const notes = [`Heights ×${HEIGHT_EXAGGERATION[grid.box.widthM]}`];
+  if (
+    layers.some(({ overlay }) =>
+      overlay.pointSets?.some(({ heightM, positions }) => heightM && positions.length > 0),
+    )
+  ) {
+    notes.push('Lightning height is illustrative');
+  }
   const legend = createExportLegend(grid.product, colorTable, context.format);
   const renderContext = { ...context.renderContext, theme: MAP_THEMES.dark };
   const quality = frameCount === 1 ? 'still' : 'moving';
@@ -47,6 +56,7 @@ export async function captureOrbit(
     panes: [
       {
         label,
+        notes,
         legend,
         draw(canvas, size, pixelRatio) {
           const bearingDeg = gridView.camera.bearingDeg + (360 * frameIndex) / frameCount;
