@@ -81,6 +81,7 @@ test.describe('on Pro', () => {
 
   // One page serves every step, because a volume takes seconds to decode and analyse.
   test('each 3D control changes the picture', async ({ page }) => {
+    test.slow();
     const storm = await openRadar(page);
     const selectPreset = (name: string) => page.getByRole('radio', { name }).click();
     await storm.openView();

@@ -1,6 +1,5 @@
 import { GRID_HEIGHT_M } from '@tornado/model/grid';
 
-import { createRenderTarget, type Texture } from './gl-texture.ts';
 import type { Program } from './gl-program.ts';
 import { getPaletteTexture, getTexelValue, getVoxelTexture, MAX_BYTE } from './grid-textures.ts';
 import { CORE_DBZ, getMarchShader } from './march-shader.ts';
@@ -13,11 +12,9 @@ const REFLECTIVITY_SHADERS = { vertex: RAY_VERTEX_SHADER, fragment: getMarchShad
 const COLOR_FIELD_SHADERS = { vertex: RAY_VERTEX_SHADER, fragment: getMarchShader(true) };
 
 const QUALITY_SETTINGS = {
-  still: { resolutionScale: 1, stepCount: 192 },
-  moving: { resolutionScale: 0.5, stepCount: 72 },
+  still: { stepCount: 192, refinementCount: 2 },
+  moving: { stepCount: 60, refinementCount: 1 },
 };
-/** The storm has no detail that a third pixel per point would show. */
-const MAX_RAYS_PER_POINT = 2;
 /**
  * In weaker echo CC is noise, and the anvil's outflow would hide the velocities of the core. The
  * grid's blur lowers the 35 dBZ of the debris rule to about this.
@@ -25,19 +22,10 @@ const MAX_RAYS_PER_POINT = 2;
 const MIN_COLOR_FIELD_DBZ = 32;
 const UNREACHABLE_TEXEL_VALUE = 2;
 
-/** Draws the storm into an off-screen texture, and leaves that texture's framebuffer bound. */
-export function marchStorm(context: PassContext, scene: VolumeScene, frame: PassFrame): Texture {
-  const { gl, cache } = context;
+export function drawStorm(context: PassContext, scene: VolumeScene, frame: PassFrame): void {
   const { reflectivity, colorField, thresholdDbz } = scene;
   const { box, topHeightM, levelCount, scale } = reflectivity.grid;
-  const { resolutionScale, stepCount } = QUALITY_SETTINGS[frame.quality];
-  const raysPerPixel = resolutionScale * Math.min(1, MAX_RAYS_PER_POINT / frame.pixelRatio);
-  const width = Math.ceil(frame.viewport.width * raysPerPixel);
-  const height = Math.ceil(frame.viewport.height * raysPerPixel);
-  const target = cache.getOrCreate(`storm/${width}x${height}`, () =>
-    createRenderTarget(gl, { width, height }),
-  );
-
+  const { stepCount, refinementCount } = QUALITY_SETTINGS[frame.quality];
   const program = context.bindProgram(colorField ? COLOR_FIELD_SHADERS : REFLECTIVITY_SHADERS);
   const reflectivityTexture = getVoxelTexture(context, reflectivity.grid);
   if (colorField) {
@@ -55,15 +43,12 @@ export function marchStorm(context: PassContext, scene: VolumeScene, frame: Pass
   program.setFloat('fullScaleDbz', MAX_BYTE / scale);
   program.setFloat('thresholdDbz', thresholdDbz);
   program.setFloat('stepCount', stepCount);
+  program.setFloat('refinementCount', refinementCount);
   program.setMatrix('clipToDirection', frame.clipToDirection);
   program.setVector3('eyePosition', frame.eyePosition);
   program.setVector3('lightDirection', frame.lightDirection);
   setShellUniforms(program, scene);
-
-  gl.bindFramebuffer(gl.FRAMEBUFFER, target.framebuffer);
-  gl.viewport(0, 0, width, height);
-  gl.drawArrays(gl.TRIANGLES, 0, 3);
-  return target;
+  context.gl.drawArrays(context.gl.TRIANGLES, 0, 3);
 }
 
 function setShellUniforms(program: Program, scene: VolumeScene): void {

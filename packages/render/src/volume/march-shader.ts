@@ -30,6 +30,7 @@ uniform float gridHeight;
 uniform float echoTopHeight;
 uniform vec3 lightDirection;
 uniform float stepCount;
+uniform float refinementCount;
 // Colour, then the texel value. Ascending, and padded with values that no texel reaches.
 uniform vec4 shellLevels[MAX_SHELL_COUNT + 1];
 // Face alpha, rim alpha, 1 if higher values are inside and else -1, and 1 for a core shell.
@@ -106,9 +107,9 @@ vec3 interpolateCrossing(Segment segment, float level) {
   return mix(segment.start, segment.end, fraction);
 }
 
-// Where the segment reaches the level, refined by two secant steps so that no step pattern shows.
+// Where the segment reaches the level, refined by secant steps so that no step pattern shows.
 vec3 findCrossing(sampler3D grid, Segment segment, float level) {
-  for (int iteration = 0; iteration < 2; iteration++) {
+  for (float iteration = 0.0; iteration < refinementCount; iteration++) {
     vec3 position = interpolateCrossing(segment, level);
     float value = sampleGrid(grid, position);
     if ((value < level) == (segment.startValue < level)) {

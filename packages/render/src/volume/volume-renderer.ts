@@ -2,16 +2,24 @@ import type { Size } from '../camera.ts';
 import { drawBackground } from './background-pass.ts';
 import { FrameCache } from './frame-cache.ts';
 import { Program } from './gl-program.ts';
-import { createRenderTarget } from './gl-texture.ts';
+import { createRenderTarget, type Texture } from './gl-texture.ts';
 import type { Gl } from './gl.ts';
 import { drawLabels, drawViewportImage } from './image-pass.ts';
 import { selectUnoccludedLabels } from './label-occlusion.ts';
 import { drawLines } from './line-pass.ts';
-import { marchStorm } from './march-pass.ts';
-import { createPassFrame, type PassContext, type ShaderSources } from './render-pass.ts';
+import { drawStorm } from './march-pass.ts';
+import {
+  createPassFrame,
+  type PassContext,
+  type PassFrame,
+  type ShaderSources,
+} from './render-pass.ts';
 import type { Bitmap, VolumeFrame, VolumeScene } from './volume-scene.ts';
 
 const RGBA_BYTES = 4;
+const RESOLUTION_SCALES = { still: 1, moving: 0.5 };
+/** The storm has no detail that a third pixel per point would show. */
+const MAX_RAYS_PER_POINT = 2;
 
 export type OffscreenFrame = Omit<VolumeFrame, 'framebuffer' | 'viewport'>;
 
@@ -40,19 +48,16 @@ export class VolumeRenderer {
     const { gl } = context;
     const frame = createPassFrame(scene, volumeFrame);
     gl.disable(gl.DEPTH_TEST);
-    gl.disable(gl.BLEND);
-    const stormTexture = marchStorm(context, scene, frame);
+    gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
+    const stormTexture = this.drawStormOffscreen(scene, frame);
 
     gl.bindFramebuffer(gl.FRAMEBUFFER, frame.framebuffer);
     gl.viewport(frame.viewport.x, frame.viewport.y, frame.viewport.width, frame.viewport.height);
     gl.clearColor(0, 0, 0, 0);
     gl.clear(gl.COLOR_BUFFER_BIT);
-    drawBackground(context, scene, frame);
-
-    gl.enable(gl.BLEND);
-    gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
-    drawLines(context, scene.groundLines, frame);
+    gl.disable(gl.BLEND);
     drawViewportImage(context, stormTexture);
+    gl.enable(gl.BLEND);
     drawLines(context, scene.lines, frame);
     drawLabels(context, selectUnoccludedLabels(scene, frame), frame);
     context.cache.endFrame();
@@ -79,6 +84,30 @@ export class VolumeRenderer {
     this.context.cache.dispose();
     this.programs.forEach((program) => program.dispose());
     this.programs.clear();
+  }
+
+  /** Draws the ground and the storm at the resolution that the frame's quality allows. */
+  private drawStormOffscreen(scene: VolumeScene, frame: PassFrame): Texture {
+    const { context } = this;
+    const { gl, cache } = context;
+    const scale =
+      RESOLUTION_SCALES[frame.quality] * Math.min(1, MAX_RAYS_PER_POINT / frame.pixelRatio);
+    const width = Math.ceil(frame.viewport.width * scale);
+    const height = Math.ceil(frame.viewport.height * scale);
+    const viewport = { x: 0, y: 0, width, height };
+    const scaledFrame = { ...frame, viewport, pixelRatio: frame.pixelRatio * scale };
+    const target = cache.getOrCreate(`storm/${width}x${height}`, () =>
+      createRenderTarget(gl, viewport),
+    );
+
+    gl.bindFramebuffer(gl.FRAMEBUFFER, target.framebuffer);
+    gl.viewport(0, 0, width, height);
+    gl.disable(gl.BLEND);
+    drawBackground(context, scene, scaledFrame);
+    gl.enable(gl.BLEND);
+    drawLines(context, scene.groundLines, scaledFrame);
+    drawStorm(context, scene, scaledFrame);
+    return target;
   }
 }
 

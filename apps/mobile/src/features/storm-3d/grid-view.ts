@@ -30,6 +30,9 @@ const PRESETS = {
   column: { bearingDeg: 89, pitchDeg: 19, distance: 0.56, lead: 0.02, heightM: 5600 },
   top: { bearingDeg: null, pitchDeg: 90, distance: 1.35, lead: 0.07, heightM: 0 },
 };
+/** In a wide box, near cells would hide the far ones from the usual oblique pitch. */
+const WIDE_OBLIQUE_PITCH_DEG = 30;
+
 export type PresetName = keyof typeof PRESETS;
 
 /** What the presets frame: the main circulation, or else the centre of the box. */
@@ -46,13 +49,14 @@ export function getPresetCamera(name: PresetName, focus: Focus, { widthM }: Grid
     heightM,
     // From the south, north is up.
     bearingDeg: bearingDeg === null ? 180 : (focus.headingDeg + bearingDeg) % 360,
-    pitchDeg,
+    pitchDeg: name === 'oblique' && widthM > STORM_WIDTH_M ? WIDE_OBLIQUE_PITCH_DEG : pitchDeg,
     distanceM: distance * widthM,
   };
 }
 
 /** A preset stays selected through zooming and auto-orbit, until a drag changes the pitch. */
 export function findPreset(camera: OrbitCamera): PresetName | undefined {
+  if (camera.pitchDeg === WIDE_OBLIQUE_PITCH_DEG) return 'oblique';
   const names = Object.keys(PRESETS) as PresetName[];
   return names.find((name) => PRESETS[name].pitchDeg === camera.pitchDeg);
 }

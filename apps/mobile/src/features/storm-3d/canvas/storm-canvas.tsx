@@ -17,6 +17,12 @@ import { FrameScheduler } from './frame-scheduler';
 const TOP_CONTROLS_HEIGHT = 108;
 const READOUT_HEIGHT = 60;
 
+/** The renderer smooths its own lines. The first prop is for iOS and the second for the web. */
+const NO_MULTISAMPLING_PROPS = {
+  msaaSamples: 0,
+  webglContextAttributes: { antialias: false, depth: false },
+};
+
 interface Surface {
   gl: ExpoWebGLRenderingContext;
   renderer: VolumeRenderer;
@@ -89,7 +95,7 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
     <>
       <GLView
         key={[width, height, scale, retryCount].join()}
-        msaaSamples={0}
+        {...NO_MULTISAMPLING_PROPS}
         style={[styles.surface, { width, height }]}
         onContextCreate={(gl) => setSurface({ gl, renderer: new VolumeRenderer(gl) })}
       />
