@@ -41,7 +41,6 @@ export function OfficialMarkerOptions() {
         title="Storm tracks"
         subtitle={`Official tracks: ${describeOfficialLayer(layers.stormTracks, format)}`}
         isOn={layers.stormTracks.status !== 'off'}
-        hasDivider
         onChange={(isOn) => updateView({ showsStormTracks: isOn })}
       />
     </View>
