@@ -7,6 +7,7 @@ import { getMomentField } from '../polar-field.ts';
 import {
   addFields,
   createDisc,
+  createLocalField,
   createNoise,
   createRankineFlow,
   createSweep,
@@ -39,6 +40,21 @@ describe('a single sweep', () => {
   it('unfolds both sides of a hurricane twice', () => {
     const hurricane = createRankineFlow({ azimuthDeg: 170, rangeM: 70_000 }, 330, 40_000);
     expect(countErrors(createFullSweep(hurricane, { echoRadiusM: 120_000 }))).toBe(0);
+  });
+
+  it('keeps a jump of a whole Nyquist interval on its turbulent shear line', () => {
+    const center = { azimuthDeg: 180, rangeM: 120_000 };
+    const noise = createNoise(1);
+    // The velocity changes by 52 m/s: abruptly along 8 km of the line, and over 20 km elsewhere.
+    const velocity = createLocalField(center, (acrossM, alongM) => {
+      const isAbrupt = Math.abs(alongM) < 4000;
+      const shearMps = NYQUIST_MPS * (isAbrupt ? Math.sign(acrossM) : Math.tanh(acrossM / 10_000));
+      const turbulenceMps = isAbrupt && Math.abs(acrossM) < 1000 ? 8 : 1;
+      const backgroundMps = 2 + acrossM / 2000;
+      return backgroundMps + shearMps + turbulenceMps * noise();
+    });
+    const sweep = createSweep({ center, velocity, azimuthSpacingDeg: 0.5, echoRadiusM: 40_000 });
+    expect(countErrors(sweep)).toBe(0);
   });
 
   it('unfolds a half sweep in which most gates are folded', () => {

@@ -7,9 +7,11 @@ import { anchorEchoes } from './anchor-echoes.ts';
 import { createBlockGrid, type BlockGrid } from './block-grid.ts';
 import { measureBoundaries } from './boundaries.ts';
 import { listEchoes } from './echoes.ts';
+import { findJumps } from './jumps.ts';
 import { mergeRegions } from './merge-regions.ts';
 import { removeNoiseSegments } from './noise-segments.ts';
 import { labelRegions } from './regions.ts';
+import { moveSeams } from './seams.ts';
 import { resolveShearZones } from './shear-zones.ts';
 import { createVelocitySweep, type VelocitySweep } from './velocity-sweep.ts';
 
@@ -52,7 +54,9 @@ export function dealiasSweep(
     (foldCount, label) => foldCount + (echoFoldCounts.get(merged.roots[label]!) ?? 0),
   );
   unfoldRegions(velocity, regions.labels, regionFoldCounts);
-  resolveShearZones(velocity, sweep.moments.SW);
+  let jumpIndices = findJumps(velocity);
+  if (moveSeams(velocity, jumpIndices) > 0) jumpIndices = findJumps(velocity);
+  resolveShearZones(velocity, jumpIndices, sweep.moments.SW);
   for (const segment of noiseSegments) velocity.values.set(segment.values, segment.startIndex);
 
   const { azimuthsDeg, gateCount, firstGateM, gateSpacingM, values } = velocity;

@@ -1,5 +1,3 @@
-/** Larger than any tornado core. It bounds the work that one search spends in noise. */
-const MAX_GROUP_SIZE = 300;
 /** Costs below this are rounding error. */
 const COST_TOLERANCE = 1e-4;
 
@@ -11,64 +9,90 @@ export interface NodeCosts {
   links: { neighborId: number; cost: number }[];
 }
 
-interface FlowNode extends NodeCosts {
+interface FlowNode {
   id: number;
+  selectionCost: number;
+  /** `neighbor` caches the node of `neighborId`. */
+  links: { neighborId: number; cost: number; neighbor: FlowNode | null }[];
   isSelected: boolean;
+  /** The latest search that reached this node, and the node that it came from. */
+  search: FlowNode[] | null;
+  parent: FlowNode | null;
+}
+
+interface FlowGraph {
+  getNode: (id: number) => FlowNode;
+  maxGroupSize: number;
 }
 
 /**
  * Returns the ids of the set of nodes with the lowest total cost, by maximum flow along shortest
  * augmenting paths: each gain flows through links to the nearest costs, and nodes whose gain cannot
- * be absorbed are selected. The graph is built on demand, outward from `seedIds`, and
- * the links that `getCosts` returns are modified.
+ * be absorbed are selected. The graph is built on demand, outward from `seedIds`. A search that
+ * reaches more than `maxGroupSize` nodes is abandoned.
  */
-export function findMinimumCut(seedIds: number[], getCosts: (id: number) => NodeCosts): number[] {
+export function findMinimumCut(
+  seedIds: number[],
+  getCosts: (id: number) => NodeCosts,
+  maxGroupSize = Infinity,
+): number[] {
   const nodes = new Map<number, FlowNode>();
   const getNode = (id: number) => {
     let node = nodes.get(id);
     if (!node) {
-      const { selectionCost, links } = getCosts(id);
-      node = { id, isSelected: false, selectionCost, links };
+      node = createNode(id, getCosts(id));
       nodes.set(id, node);
     }
     return node;
   };
+  const graph = { getNode, maxGroupSize };
 
   seedIds.forEach(getNode);
   // The iterator also visits the nodes that the searches add.
-  for (const node of nodes.values()) drainGain(node, getNode);
+  for (const node of nodes.values()) drainGain(node, graph);
   return [...nodes.values()].filter((node) => node.isSelected).map((node) => node.id);
 }
 
-function drainGain(source: FlowNode, getNode: (id: number) => FlowNode): void {
+function createNode(id: number, costs: NodeCosts): FlowNode {
+  const { selectionCost } = costs;
+  const links = costs.links.map(({ neighborId, cost }) => ({ neighborId, cost, neighbor: null }));
+  return { id, selectionCost, links, isSelected: false, search: null, parent: null };
+}
+
+function drainGain(source: FlowNode, graph: FlowGraph): void {
   while (source.selectionCost < -COST_TOLERANCE && !source.isSelected) {
-    const { sink, parents } = findNearestSink(source, getNode);
+    const { sink, reached } = findNearestSink(source, graph);
     if (sink) {
       const path = [sink];
-      for (let node = parents.get(sink); node; node = parents.get(node)) path.push(node);
+      for (let node = sink.parent; node; node = node.parent) path.push(node);
       pushFlow(path.reverse());
-    } else if (parents.size > MAX_GROUP_SIZE) {
+    } else if (reached.length > graph.maxGroupSize) {
       return;
     } else {
-      for (const node of parents.keys()) node.isSelected = true;
+      for (const node of reached) node.isSelected = true;
     }
   }
 }
 
-/** Breadth-first search over unsaturated links. `parents` has every node that was reached. */
-function findNearestSink(source: FlowNode, getNode: (id: number) => FlowNode) {
-  const parents = new Map<FlowNode, FlowNode | null>().set(source, null);
-  for (const node of parents.keys()) {
-    if (parents.size > MAX_GROUP_SIZE) break;
+/** Breadth-first search over unsaturated links. Sets the `parent` of every node that it reaches. */
+function findNearestSink(source: FlowNode, { getNode, maxGroupSize }: FlowGraph) {
+  const reached = [source];
+  source.search = reached;
+  source.parent = null;
+  for (const node of reached) {
+    if (reached.length > maxGroupSize) break;
     for (const link of node.links) {
       if (link.cost <= COST_TOLERANCE) continue;
-      const neighbor = getNode(link.neighborId);
-      if (neighbor.isSelected || parents.has(neighbor)) continue;
-      parents.set(neighbor, node);
-      if (neighbor.selectionCost > COST_TOLERANCE) return { sink: neighbor, parents };
+      link.neighbor ??= getNode(link.neighborId);
+      const { neighbor } = link;
+      if (neighbor.isSelected || neighbor.search === reached) continue;
+      neighbor.search = reached;
+      neighbor.parent = node;
+      reached.push(neighbor);
+      if (neighbor.selectionCost > COST_TOLERANCE) return { sink: neighbor, reached };
     }
   }
-  return { sink: null, parents };
+  return { sink: null, reached };
 }
 
 function getLink(from: FlowNode, to: FlowNode) {

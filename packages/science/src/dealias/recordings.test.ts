@@ -29,7 +29,12 @@ describe.skipIf(!hasRecordings)('official velocity, folded again', () => {
     }));
   });
 
-  it.each([0, 1, 2, 3, 4, 5])('has fewer wrong gates than Py-ART in case %i', (caseIndex) => {
+  it.each([3, 4, 5])("has at most half of Py-ART's wrong gates in case %i", (caseIndex) => {
+    expect(scores[caseIndex].wrongGateCount).toBeLessThanOrEqual(scores[caseIndex].pyartWrong / 2);
+  });
+
+  // Moore's lowest three tilts miss that target: see docs/dealiasing.md.
+  it.each([0, 1, 2])('has fewer wrong gates than Py-ART in case %i', (caseIndex) => {
     expect(scores[caseIndex].wrongGateCount).toBeLessThan(scores[caseIndex].pyartWrong);
   });
 
@@ -76,6 +81,11 @@ describe.skipIf(!hasRecordings)('Level II recordings', () => {
     const field = await dealiasLowestTilt('KDMX20220305_232324_V06.partial');
     expect(getVelocityMps(field, 128.7, 28_875)).toBeLessThan(-20);
     expect(getVelocityMps(field, 130.2, 28_875)).toBeGreaterThan(30);
+  });
+
+  it("unfolds Winterset's outbound peak, where +26 m/s adjoins a stored -27 m/s", async () => {
+    const field = await dealiasLowestTilt('KDMX20220305_232324_V06.partial');
+    expect(getVelocityMps(field, 131.2, 28_375)).toBeCloseTo(28.9, 1);
   });
 
   it.each([

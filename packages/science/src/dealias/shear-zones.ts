@@ -4,11 +4,17 @@
 // is least. The second term stops one side of a couplet from growing into the other.
 import { MIN_VALUE_CODE, type Moment } from '@tornado/model/volume';
 
-import { findMinimumCut, type NodeCosts } from './minimum-cut.ts';
-import { getArcLengthM, NO_RADIAL, type VelocitySweep } from './velocity-sweep.ts';
+import { shiftGates, type GateTerms } from './shift-gates.ts';
+import {
+  getArcLengthM,
+  getNyquistMps,
+  listAzimuthNeighbors,
+  listRangeNeighbors,
+  NO_RADIAL,
+  wrapVelocityMps,
+  type VelocitySweep,
+} from './velocity-sweep.ts';
 
-/** A jump of this fraction of the Nyquist velocity is nearly as likely in the other direction. */
-const AMBIGUOUS_JUMP_FRACTION = 0.8;
 /** Relative to a pair along the beam. Rotation puts its sharpest shear across the beam. */
 const AZIMUTH_WEIGHT = 0.25;
 /** Along the beam even a tornado is sampled finely enough that a moderate step is real. */
@@ -24,14 +30,24 @@ const MAX_BACKGROUND_RADIALS_PER_SIDE = 4;
 const ORDINARY_SPECTRUM_WIDTH_MPS = 4;
 /** A round moves a gate by one fold at most. */
 const MAX_ROUND_COUNT = 3;
+/** Larger than any tornado core. It bounds the work that one search spends in noise. */
+const MAX_GROUP_SIZE = 300;
 
-/** Corrects `sweep.values` in place, around the large jumps that remain in it. */
-export function resolveShearZones(sweep: VelocitySweep, spectrumWidth: Moment | undefined): void {
+/** Corrects `sweep.values` in place, around the gates of `jumpIndices`. */
+export function resolveShearZones(
+  sweep: VelocitySweep,
+  jumpIndices: number[],
+  spectrumWidth: Moment | undefined,
+): void {
   const widths = spectrumWidth?.gateCount === sweep.gateCount ? spectrumWidth : undefined;
-  let seedIndices = sweep.radialOrder.flatMap((radial) => findJumps(sweep, radial));
+  const objective = {
+    getTerms: (index: number) => getGateTerms(sweep, widths, index),
+    maxGroupSize: MAX_GROUP_SIZE,
+  };
+  let seedIndices = jumpIndices;
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
-    const raisedIndices = shiftGates(sweep, widths, seedIndices, 1);
-    const loweredIndices = shiftGates(sweep, widths, seedIndices, -1);
+    const raisedIndices = shiftGates(sweep, objective, seedIndices, 1);
+    const loweredIndices = shiftGates(sweep, objective, seedIndices, -1);
     seedIndices = [...raisedIndices, ...loweredIndices].flatMap((index) => [
       index,
       ...listNeighbors(sweep, index).map((neighbor) => neighbor.index),
@@ -39,71 +55,17 @@ export function resolveShearZones(sweep: VelocitySweep, spectrumWidth: Moment | 
   }
 }
 
-/** The indices of both gates of each ambiguous pair along `radial`, or between it and the next. */
-function findJumps(sweep: VelocitySweep, radial: number): number[] {
-  const { values, gateCount } = sweep;
-  const minJumpMps = AMBIGUOUS_JUMP_FRACTION * sweep.nyquistMps[radial]!;
-  const nextRadial = sweep.nextRadials[radial]!;
-  const nextOffset = nextRadial === NO_RADIAL ? 0 : (nextRadial - radial) * gateCount;
-  const end = (radial + 1) * gateCount;
-  const indices = [];
-  let nearerMps = NaN;
-  for (let index = radial * gateCount; index < end; index++) {
-    const velocityMps = values[index]!;
-    if (Math.abs(velocityMps - nearerMps) > minJumpMps) indices.push(index, index - 1);
-    if (Math.abs(velocityMps - values[index + nextOffset]!) > minJumpMps) {
-      indices.push(index, index + nextOffset);
-    }
-    nearerMps = velocityMps;
-  }
-  return indices;
-}
-
-/** Adds `foldCount` Nyquist intervals to the set of gates that gains most, and returns that set. */
-function shiftGates(
-  sweep: VelocitySweep,
-  widths: Moment | undefined,
-  seedIndices: number[],
-  foldCount: number,
-): number[] {
-  const getShiftMps = (index: number) =>
-    2 * foldCount * sweep.nyquistMps[Math.floor(index / sweep.gateCount)]!;
-  const indices = findMinimumCut(seedIndices, (index) =>
-    getShiftCosts(sweep, widths, index, getShiftMps(index)),
-  );
-  for (const index of indices) sweep.values[index]! += getShiftMps(index);
-  return indices;
-}
-
-function getShiftCosts(
-  sweep: VelocitySweep,
-  widths: Moment | undefined,
-  index: number,
-  shiftMps: number,
-): NodeCosts {
-  const velocityMps = sweep.values[index]!;
+function getGateTerms(sweep: VelocitySweep, widths: Moment | undefined, index: number): GateTerms {
   const widthMps = getSpectrumWidthMps(widths, index);
-  const anomalyMps = velocityMps - getBackgroundMps(sweep, index);
-  const backgroundWeight = getBackgroundWeight(sweep, index % sweep.gateCount) / widthMps;
-  let selectionCost = backgroundWeight * getMagnitudeChange(anomalyMps, shiftMps);
-
-  const links = [];
-  for (const neighbor of listNeighbors(sweep, index)) {
-    const meanWidthMps = (widthMps + getSpectrumWidthMps(widths, neighbor.index)) / 2;
-    const weight = neighbor.weight / meanWidthMps;
-    const differenceMps = velocityMps - sweep.values[neighbor.index]!;
-    const ownCost = weight * getMagnitudeChange(differenceMps, shiftMps);
-    const neighborCost = weight * getMagnitudeChange(differenceMps, -shiftMps);
-    // A link's cost cannot be negative, so a gain moves into the two gates' selection costs.
-    const transferredCost = Math.min(0, ownCost) - Math.min(0, neighborCost);
-    selectionCost += transferredCost;
-    links.push({ neighborId: neighbor.index, cost: ownCost - transferredCost });
+  const neighbors = listNeighbors(sweep, index);
+  for (const neighbor of neighbors) {
+    neighbor.weight /= (widthMps + getSpectrumWidthMps(widths, neighbor.index)) / 2;
   }
-  return { selectionCost, links };
-}
-
-function getMagnitudeChange(value: number, shift: number): number {
-  return Math.abs(value + shift) - Math.abs(value);
+  const background = {
+    velocityMps: getBackgroundMps(sweep, index),
+    weight: getBackgroundWeight(sweep, index % sweep.gateCount) / widthMps,
+  };
+  return { neighbors, background };
 }
 
 /** At least ORDINARY_SPECTRUM_WIDTH_MPS, which also stands in for a missing value. */
@@ -116,32 +78,24 @@ function getSpectrumWidthMps(widths: Moment | undefined, index: number): number 
 }
 
 /** The adjacent gates that have data, weighted by the inverse of their distance. */
-function listNeighbors(sweep: VelocitySweep, index: number): { index: number; weight: number }[] {
-  const { gateCount, gateSpacingM } = sweep;
-  const radial = Math.floor(index / gateCount);
-  const gate = index % gateCount;
-  const radialSpacingM = getArcLengthM(sweep, gate, sweep.azimuthSpacingDeg);
-  const azimuthWeight = AZIMUTH_WEIGHT * Math.min(1, gateSpacingM / radialSpacingM);
+function listNeighbors(sweep: VelocitySweep, index: number): GateTerms['neighbors'] {
+  const radialSpacingM = getArcLengthM(sweep, index % sweep.gateCount, sweep.azimuthSpacingDeg);
+  const azimuthWeight = AZIMUTH_WEIGHT * Math.min(1, sweep.gateSpacingM / radialSpacingM);
 
   const neighbors = [];
-  for (const neighborGate of [gate - 1, gate + 1]) {
-    if (neighborGate < 0 || neighborGate >= gateCount) continue;
-    const neighborIndex = radial * gateCount + neighborGate;
-    const weight = getRangeWeight(
-      sweep.values[index]! - sweep.values[neighborIndex]!,
-      sweep.nyquistMps[radial]!,
-    );
+  for (const neighborIndex of listRangeNeighbors(sweep, index)) {
+    const differenceMps = sweep.values[index]! - sweep.values[neighborIndex]!;
+    const weight = getRangeWeight(differenceMps, getNyquistMps(sweep, index));
     neighbors.push({ index: neighborIndex, weight });
   }
-  for (const neighborRadial of [sweep.previousRadials[radial]!, sweep.nextRadials[radial]!]) {
-    if (neighborRadial === NO_RADIAL) continue;
-    neighbors.push({ index: neighborRadial * gateCount + gate, weight: azimuthWeight });
+  for (const neighborIndex of listAzimuthNeighbors(sweep, index)) {
+    neighbors.push({ index: neighborIndex, weight: azimuthWeight });
   }
-  return neighbors.filter((neighbor) => !Number.isNaN(sweep.values[neighbor.index]));
+  return neighbors;
 }
 
 function getRangeWeight(differenceMps: number, nyquistMps: number): number {
-  const stepMps = differenceMps - 2 * nyquistMps * Math.round(differenceMps / (2 * nyquistMps));
+  const stepMps = wrapVelocityMps(differenceMps, nyquistMps);
   return Math.abs(stepMps) < SMOOTH_STEP_FRACTION * nyquistMps ? SMOOTH_STEP_WEIGHT : 1;
 }
 

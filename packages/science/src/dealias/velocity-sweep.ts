@@ -55,3 +55,34 @@ export function createVelocitySweep(sweep: Sweep): VelocitySweep | null {
 export function getArcLengthM(sweep: VelocitySweep, gate: number, angleDeg: number): number {
   return Math.abs(sweep.firstGateM + gate * sweep.gateSpacingM) * angleDeg * RADIANS_PER_DEGREE;
 }
+
+export function getNyquistMps(sweep: VelocitySweep, index: number): number {
+  return sweep.nyquistMps[Math.floor(index / sweep.gateCount)]!;
+}
+
+/** The equivalent of `velocityMps` within ±`nyquistMps`. */
+export function wrapVelocityMps(velocityMps: number, nyquistMps: number): number {
+  return velocityMps - 2 * nyquistMps * Math.round(velocityMps / (2 * nyquistMps));
+}
+
+/** The indices of the gates with data that adjoin `index` along the beam. */
+export function listRangeNeighbors({ values, gateCount }: VelocitySweep, index: number): number[] {
+  const gate = index % gateCount;
+  const indices = [];
+  if (gate > 0 && !Number.isNaN(values[index - 1])) indices.push(index - 1);
+  if (gate < gateCount - 1 && !Number.isNaN(values[index + 1])) indices.push(index + 1);
+  return indices;
+}
+
+/** The indices of the gates with data that adjoin `index` across the beam. */
+export function listAzimuthNeighbors(sweep: VelocitySweep, index: number): number[] {
+  const { values, gateCount } = sweep;
+  const radial = Math.floor(index / gateCount);
+  const indices = [];
+  for (const neighborRadial of [sweep.previousRadials[radial]!, sweep.nextRadials[radial]!]) {
+    if (neighborRadial === NO_RADIAL) continue;
+    const neighborIndex = index + (neighborRadial - radial) * gateCount;
+    if (!Number.isNaN(values[neighborIndex])) indices.push(neighborIndex);
+  }
+  return indices;
+}
