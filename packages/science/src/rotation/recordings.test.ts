@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { getRecordingPath, hasRecordings } from '@tornado/dev/recordings';
 import { assembleMooreVolume } from '@tornado/dev/weather/moore-volume';
 import type { Circulation } from '@tornado/model/rotation';
-import { MPS_PER_KNOT, RADIANS_PER_DEGREE } from '@tornado/model/units';
+import { MPS_PER_KNOT } from '@tornado/model/units';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { getDestination, getDistanceM } from '../geodesy.ts';
@@ -90,19 +90,27 @@ describe.skipIf(!hasRecordings)('Moore 2013', () => {
 });
 
 describe.skipIf(!hasRecordings)('Winterset 2022', () => {
-  // The reference gate pair is no yardstick here: its inbound gate is a folded outbound one.
-  it("is the first marker, TVS-level within 1.5 km of the tornado's nominal position", async () => {
+  let antenna;
+  let tornado: Circulation;
+
+  beforeAll(async () => {
     const volume = await readRecordedVolume('level2/KDMX20220305_232324_V06.partial');
-    const [eastKm, northKm] = readExpected(
-      'KDMX20220305_232324_V06.partial',
-    ).searchCentreKmEastNorth;
-    const bearingDeg = Math.atan2(eastKm, northKm) / RADIANS_PER_DEGREE;
-    const expected = getDestination(volume.antenna, bearingDeg, 1000 * Math.hypot(eastKm, northKm));
+    antenna = volume.antenna;
+    [tornado] = analyzeVolume(volume)[0].circulations;
+  });
 
-    const [tornado] = analyzeVolume(volume)[0].circulations;
-
+  it('is the first marker, TVS-level with possible debris', () => {
     expect(tornado.kind).toBe('tvs');
-    expect(getDistanceM(tornado, expected)).toBeLessThan(1500);
+    expect(tornado.possibleDebris).not.toEqual([]);
+  });
+
+  // The marker misses the reference couplet by 1.9 km: see docs/rotation.md. These gates were read
+  // from the recording's other moments, which dealiasing does not change.
+  it.each([
+    { name: 'the widest spectrum, 16 m/s', azimuthDeg: 129.2, rangeM: 28_625 },
+    { name: 'a CC of 0.25 in 60 dBZ', azimuthDeg: 129.7, rangeM: 28_875 },
+  ])('is within 500 m of $name', ({ azimuthDeg, rangeM }) => {
+    expect(getDistanceM(tornado, getDestination(antenna, azimuthDeg, rangeM))).toBeLessThan(500);
   });
 });
 
