@@ -40,8 +40,10 @@ describe('findTownsAhead', () => {
   });
 
   it.each([
-    { name: '20° off the track', bearingDeg: 110, distanceM: 20_000, expectedCount: 1 },
-    { name: '25° off the track', bearingDeg: 115, distanceM: 20_000, expectedCount: 0 },
+    { name: '20° to the left', bearingDeg: 70, distanceM: 20_000, expectedCount: 1 },
+    { name: '25° to the left', bearingDeg: 65, distanceM: 20_000, expectedCount: 0 },
+    { name: '35° to the right', bearingDeg: 125, distanceM: 20_000, expectedCount: 1 },
+    { name: '40° to the right', bearingDeg: 130, distanceM: 20_000, expectedCount: 0 },
     { name: '44 minutes ahead', bearingDeg: 90, distanceM: 26_400, expectedCount: 1 },
     { name: '46 minutes ahead', bearingDeg: 90, distanceM: 27_600, expectedCount: 0 },
     { name: 'behind', bearingDeg: 270, distanceM: 1000, expectedCount: 0 },

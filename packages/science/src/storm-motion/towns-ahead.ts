@@ -11,9 +11,11 @@ const MAX_LEAD_TIME_MS = 45 * MS_PER_MINUTE;
 /** Below this speed the heading is within the error of tracking. */
 const MIN_SPEED_MPS = 2.5;
 
-/** The corridor starts as wide as a mesocyclone, and widens because supercells leave the mean motion. */
+/** The corridor starts as wide as a mesocyclone, and widens with the error of the heading. */
 const START_HALF_WIDTH_M = 2500;
-const SPREAD_DEG = 15;
+const LEFT_SPREAD_DEG = 15;
+/** A cyclonic supercell moves about 15 kt to the right of the other cells: 30° at a typical 26 kt. */
+const RIGHT_SPREAD_DEG = 30;
 
 /** The table has only each town's centre, so its size is estimated at a suburban density. */
 const PEOPLE_PER_M2 = 1500e-6;
@@ -40,19 +42,22 @@ export function findTownsAhead(
   if (motion.speedMps < MIN_SPEED_MPS) return null;
 
   const maxDistanceM = (motion.speedMps * MAX_LEAD_TIME_MS) / MS_PER_SECOND;
-  const reachM = maxDistanceM + getHalfWidthM(maxDistanceM) + 2 * MAX_TOWN_RADIUS_M;
+  const reachM =
+    maxDistanceM + getHalfWidthM(maxDistanceM, RIGHT_SPREAD_DEG) + 2 * MAX_TOWN_RADIUS_M;
   return selectTownsInBox(towns, origin, reachM)
     .flatMap((town) => {
       const centerDistanceM = getDistanceM(origin, town);
       const angleRad = (getBearingDeg(origin, town) - motion.headingDeg) * RADIANS_PER_DEGREE;
       const alongTrackM = centerDistanceM * Math.cos(angleRad);
       const crossTrackM = centerDistanceM * Math.abs(Math.sin(angleRad));
+      const spreadDeg = Math.sin(angleRad) > 0 ? RIGHT_SPREAD_DEG : LEFT_SPREAD_DEG;
       const radiusM = Math.min(
         MAX_TOWN_RADIUS_M,
         Math.sqrt(town.population / PEOPLE_PER_M2 / Math.PI),
       );
 
-      const isInCorridor = alongTrackM >= 0 && crossTrackM <= getHalfWidthM(alongTrackM) + radiusM;
+      const isInCorridor =
+        alongTrackM >= 0 && crossTrackM <= getHalfWidthM(alongTrackM, spreadDeg) + radiusM;
       const isReached = centerDistanceM <= radiusM;
       const distanceM = Math.max(0, alongTrackM - radiusM);
       if (!(isInCorridor || isReached) || distanceM > maxDistanceM) return [];
@@ -64,8 +69,8 @@ export function findTownsAhead(
     .sort((first, second) => first.distanceM - second.distanceM);
 }
 
-function getHalfWidthM(alongTrackM: number): number {
-  return START_HALF_WIDTH_M + alongTrackM * Math.tan(SPREAD_DEG * RADIANS_PER_DEGREE);
+function getHalfWidthM(alongTrackM: number, spreadDeg: number): number {
+  return START_HALF_WIDTH_M + alongTrackM * Math.tan(spreadDeg * RADIANS_PER_DEGREE);
 }
 
 /** Spares a phone the great-circle distance to each of 29,000 towns. */
