@@ -20,7 +20,7 @@ import { useFrameState } from '../viewer/viewer-context';
 
 const LABELS: Record<KeyMomentKind, string> = {
   warning: 'Warning',
-  firstDebris: 'First debris',
+  firstDebris: 'Possible debris',
   peakRotation: 'Peak rotation',
 };
 

@@ -81,7 +81,7 @@ beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, f
 
 test('an absent key moment says why', async () => {
   await renderPlayer(FEATURED_EVENT);
-  await fireEvent.press(await screen.findByLabelText('First debris: not available'));
+  await fireEvent.press(await screen.findByLabelText('Possible debris: not available'));
   expect(await screen.findByText(/no dual polarization yet/)).toBeOnTheScreen();
 });
 
