@@ -10,6 +10,7 @@ import type { StormMotion } from '@tornado/model/storm-motion';
 import { pickMoments, type AntennaLocation, type MomentName } from '@tornado/model/volume';
 import { findSweepWithMoment } from '@tornado/science/cuts';
 import { findProductSweep } from '@tornado/science/patches/products';
+import { canCutChangeRotation } from '@tornado/science/rotation/detect-rotation';
 
 import type { ServerContext } from '../context.ts';
 import type { PackedCut, PackedSweep } from '../radar/packed-sweep.ts';
@@ -92,9 +93,13 @@ export class VolumeAnalysis {
   /** The rotation in cuts 0 to `lastCutIndex`. */
   getRotation(scan: Scan, lastCutIndex: number): Promise<RotationFrame[]> {
     return this.#getOrCompute(scan, `cuts/${lastCutIndex}/rotation`, async () => {
+      const cuts = await this.#getCuts(scan, lastCutIndex);
+      const unchangedFrames = this.#findUnchangedRotation(scan, cuts);
+      if (unchangedFrames) return unchangedFrames;
+
       const sweeps: PackedSweep[] = [];
       const dealiasedSweeps: (PackedSweep | null)[] = [];
-      for (const cut of await this.#getCuts(scan, lastCutIndex)) {
+      for (const cut of cuts) {
         const step = await this.getDealiasStep(scan, cut.cutIndex);
         for (const sweep of cut.sweeps) {
           sweeps.push(pickMoments(sweep, ROTATION_MOMENT_NAMES));
@@ -128,6 +133,20 @@ export class VolumeAnalysis {
       if (!previousSweep || !currentSweep) return null;
       return this.#runTask(scan, 'trackCells', { previousSweep, currentSweep });
     });
+  }
+
+  /** A live volume is searched after each cut, and most upper cuts leave the result as it was. */
+  #findUnchangedRotation(scan: Scan, cuts: PackedCut[]): RotationFrame[] | undefined {
+    const earlierCuts = cuts.slice(0, -1);
+    const earlierKey = getCacheKey(scan, `cuts/${earlierCuts.length - 1}/rotation`);
+    const bytes = this.#context.responseCache.getIfLoaded(earlierKey);
+    if (!bytes) return undefined;
+
+    const frames = deserialize(bytes) as RotationFrame[];
+    const earlierTiltsDeg = earlierCuts
+      .filter((cut) => findSweepWithMoment(cut, 'VEL') && findSweepWithMoment(cut, 'REF'))
+      .map((cut) => cut.tiltDeg);
+    return canCutChangeRotation(frames, earlierTiltsDeg, cuts.at(-1)!.tiltDeg) ? undefined : frames;
   }
 
   async #estimateMeltingLayer(scan: Scan, lastCutIndex: number): Promise<MeltingLayer> {
@@ -189,9 +208,8 @@ export class VolumeAnalysis {
     name: string,
     computeValue: () => Promise<Value>,
   ): Promise<Value> {
-    const bytes = await this.#context.responseCache.getOrCreate(
-      `${getScanKey(scan)}/analysis/${name}`,
-      async () => serialize(await computeValue()),
+    const bytes = await this.#context.responseCache.getOrCreate(getCacheKey(scan, name), async () =>
+      serialize(await computeValue()),
     );
     return deserialize(bytes) as Value;
   }
@@ -200,6 +218,10 @@ export class VolumeAnalysis {
   #runTask<Name extends TaskName>(scan: Scan, name: Name, input: TaskInput<Name>) {
     return this.#context.workerPool.runTask(name, input, getScanPriority(scan, 'decode'));
   }
+}
+
+function getCacheKey(scan: Scan, name: string): string {
+  return `${getScanKey(scan)}/analysis/${name}`;
 }
 
 /** The listed position, which the map also draws from. Older files hold none. */

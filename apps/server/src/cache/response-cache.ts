@@ -30,6 +30,11 @@ export class ResponseCache {
     return body;
   }
 
+  /** Reads this process's memory only, and creates nothing. */
+  getIfLoaded(key: string): Buffer | undefined {
+    return this.#bodies.get(key);
+  }
+
   async #loadBody(key: string, createBody: () => Promise<Uint8Array>): Promise<Buffer> {
     const storedBody = await this.#table.get(key);
     if (storedBody) return storedBody;

@@ -1,3 +1,5 @@
+import { findLastVelocityCutIndex } from '@tornado/model/analysis-api';
+
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import type { ServerContext } from '../context.ts';
 import type { App } from '../http/app.ts';
@@ -21,8 +23,11 @@ export async function startLiveRadar(
   async function analyzeNewSweeps(siteId: string): Promise<void> {
     // One poll can end a volume and start the next.
     for (const logged of (await liveVolumes.reloadLoggedVolumes(siteId)).slice(-2)) {
-      if (logged.status === 'archived' || !(await liveVolumes.loadVolume(logged))) continue;
-      await analysis.getVolumeRotation({ ...summarizeLoggedVolume(logged), siteId, isLive: true });
+      const volume = logged.status !== 'archived' && (await liveVolumes.loadVolume(logged));
+      if (!volume) continue;
+      const scan = { ...summarizeLoggedVolume(logged), siteId, isLive: true };
+      await analysis.getVolumeRotation(scan);
+      await analysis.getDealiasStep(scan, findLastVelocityCutIndex(volume.detail) ?? -1);
     }
   }
 

@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getDistanceM } from '../geodesy.ts';
+import { canCutChangeRotation } from './detect-rotation.ts';
 import {
   addFields,
   createDisc,
@@ -352,5 +353,25 @@ describe('frames', () => {
       createSweep({ center, velocity: tornado, correlation: createDisc(center, 800, 0.5, 0.99) }),
     ]);
     expect(rotationFrameSchema.parse(JSON.parse(JSON.stringify(frame)))).toEqual(frame);
+  });
+});
+
+describe('canCutChangeRotation agrees with a new detection', () => {
+  it.each([
+    ['a searched tilt', [calm, tornado], true],
+    ['a tilt above a volume without rotation', [calm, calm, calm], false],
+    ['a tilt that a column reaches across one gap', [tornado, tornado, calm], true],
+    ['a tilt two gaps above a column', [tornado, tornado, calm, calm], false],
+  ])('for %s', (_description, earlierFields, expectedChange) => {
+    const sweeps = createVolume(
+      [...earlierFields, tornado].map((field, index) => [index + 0.5, field]),
+    );
+    const tiltsDeg = sweeps.map((sweep) => sweep.elevationDeg);
+    const frames = detectFrames(sweeps.slice(0, -1));
+
+    expect(JSON.stringify(detectFrames(sweeps)) !== JSON.stringify(frames)).toBe(expectedChange);
+    expect(canCutChangeRotation(frames, tiltsDeg.slice(0, -1), tiltsDeg.at(-1))).toBe(
+      expectedChange,
+    );
   });
 });

@@ -1,5 +1,5 @@
 import type { LatLon } from '@tornado/model/geo';
-import type { Circulation, RotationFrame } from '@tornado/model/rotation';
+import type { Circulation, RotationFrame, RotationRing } from '@tornado/model/rotation';
 import type { PolarField, Sweep } from '@tornado/model/volume';
 
 import { getIntervalMs } from './couplet-geometry.ts';
@@ -8,7 +8,7 @@ import { compareStrength } from './criteria.ts';
 import { describeCirculation } from './describe-circulation.ts';
 import { detectCouplets } from './detect-couplets.ts';
 import { applyQualityControl, getVelocityCuts, type VelocityCut } from './quality-control.ts';
-import { traceColumn } from './trace-column.ts';
+import { MAX_SKIPPED_TILT_COUNT, traceColumn } from './trace-column.ts';
 
 const SEARCHED_TILT_COUNT = 3;
 
@@ -43,6 +43,25 @@ export function detectRotation(
         circulations: circulations.sort(compareSignificance),
       };
     });
+}
+
+/**
+ * False when `frames`, detected in cuts at `earlierTiltsDeg`, stay the same with one more cut at
+ * `tiltDeg`: it is above the searched tilts, and every column ends too far below to reach it.
+ */
+export function canCutChangeRotation(
+  frames: RotationFrame[],
+  earlierTiltsDeg: number[],
+  tiltDeg: number,
+): boolean {
+  const lowerTiltsDeg = [...new Set(earlierTiltsDeg)].filter((otherDeg) => otherDeg < tiltDeg);
+  const isWithinReach = (ring: RotationRing) =>
+    lowerTiltsDeg.filter((otherDeg) => otherDeg > ring.tiltDeg).length <= MAX_SKIPPED_TILT_COUNT;
+  const circulations = frames.flatMap((frame) => frame.circulations);
+  return (
+    lowerTiltsDeg.length < SEARCHED_TILT_COUNT ||
+    circulations.some(({ rings }) => rings.some(isWithinReach))
+  );
 }
 
 /** For each distinct tilt, ascending, its cut nearest in time to `baseCut`. */

@@ -16,7 +16,7 @@ const MIN_SEARCH_RADIUS_M = 2200;
 const MAX_LEAN_M = 4000;
 
 /** One tilt may lack a ring, in the weak-echo vault or under range folding. */
-const MAX_SKIPPED_TILT_COUNT = 1;
+export const MAX_SKIPPED_TILT_COUNT = 1;
 
 /** `cuts` holds one cut per tilt, ascending. Returns at most one couplet for each, in that order. */
 export function traceColumn(
