@@ -5,12 +5,15 @@ import { Platform } from 'react-native';
 
 import type { NotificationPermission, NotificationService } from './notification-service';
 
-/** Android reports `denied` before its first prompt too, so only `canAskAgain` tells them apart. */
+/**
+ * Android reports `denied` before its first prompt too, so only `canAskAgain` tells them apart. Its
+ * `granted` field, unlike `status`, ignores whether notifications are enabled.
+ */
 function convertPermission({
-  granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

@@ -11,7 +11,7 @@ afterEach(() => vi.useRealTimers());
 async function connectToServer() {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0, path: '/live' });
   await once(server, 'listening');
-  const listener = { onOpen: vi.fn(), onMessage: vi.fn() };
+  const listener = { onOpen: vi.fn(), onMessage: vi.fn(), onDisconnect: vi.fn() };
   const waitForCall = (mock) => new Promise((resolve) => mock.mockImplementationOnce(resolve));
   const socket = openSocket(`http://127.0.0.1:${server.address().port}`, '/live', listener);
   onTestFinished(() => {
@@ -42,6 +42,7 @@ test('reconnects when the connection goes silent', async () => {
   vi.advanceTimersByTime(31_000);
   await waitForCall(listener.onOpen);
 
+  expect(listener.onDisconnect).toHaveBeenCalledOnce();
   expect(listener.onOpen).toHaveBeenCalledTimes(2);
 });
 
@@ -53,4 +54,16 @@ test('does not reconnect once closed', async () => {
   vi.advanceTimersByTime(60_000);
 
   expect(constructorSpy).not.toHaveBeenCalled();
+});
+
+test('closes a connection whose handshake ends after the close, as it can on Android', () => {
+  const webSocket = { close: vi.fn() };
+  vi.stubGlobal('WebSocket', function () {
+    return webSocket;
+  });
+  onTestFinished(() => vi.unstubAllGlobals());
+  openSocket('http://127.0.0.1', '/live', {}).close();
+  webSocket.onopen();
+
+  expect(webSocket.close).toHaveBeenCalledTimes(2);
 });

@@ -9,6 +9,8 @@ export interface SocketListener {
   /** Called for the first connection and for each reconnection. */
   onOpen(): void;
   onMessage(data: string | ArrayBuffer): void;
+  /** Called when a connection fails or goes silent, but not by `close`. */
+  onDisconnect(): void;
 }
 
 export interface Socket {
@@ -47,12 +49,16 @@ export function openSocket(serverUrl: string, path: string, listener: SocketList
 
   function closeConnection() {
     clearTimeout(timer);
-    webSocket.onopen = webSocket.onmessage = webSocket.onclose = null;
-    webSocket.close();
+    const closingSocket = webSocket;
+    closingSocket.onmessage = closingSocket.onclose = null;
+    // React Native on Android ignores a close during the handshake, and the socket would stay open.
+    closingSocket.onopen = () => closingSocket.close();
+    closingSocket.close();
   }
 
   function reconnectLater() {
     closeConnection();
+    listener.onDisconnect();
     const maxDelayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     failureCount++;
     // Random, so that the clients of a restarted server do not all return at once.

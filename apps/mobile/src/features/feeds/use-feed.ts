@@ -15,6 +15,8 @@ const AGE_CHECK_INTERVAL_MS = 10 * MS_PER_SECOND;
 interface FeedOptions {
   /** `false` requests the feed once, and again only on return to the screen or reconnection. */
   intervalMs: number | false;
+  /** The longest wait after a failure. */
+  retryIntervalMs?: number;
   /** While false, nothing is requested. A stored value is still returned. */
   isEnabled?: boolean;
   /** Sends the session token, which a paid feed needs. */
@@ -33,7 +35,12 @@ export interface FeedState<Value> {
 /** Polls a feed while its screen is visible, starting from the response of the last launch. */
 export function useFeed<Value>(
   endpoint: FeedEndpoint<Value>,
-  { intervalMs, isEnabled = true, requiresSession = false }: FeedOptions,
+  {
+    intervalMs,
+    retryIntervalMs = FEED_RETRY_INTERVAL_MS,
+    isEnabled = true,
+    requiresSession = false,
+  }: FeedOptions,
 ): FeedState<Value> {
   const services = useServices();
   const client = useMemo(() => createFeedClient(services, endpoint), [services, endpoint]);
@@ -56,7 +63,7 @@ export function useFeed<Value>(
     enabled: isEnabled && isFocused && !storedQuery.isPending,
     refetchInterval: ({ state }) => {
       const needsRetry = state.status === 'error' || !state.data?.revision || state.data.hasError;
-      return needsRetry ? Math.min(intervalMs || Infinity, FEED_RETRY_INTERVAL_MS) : intervalMs;
+      return needsRetry ? Math.min(intervalMs || Infinity, retryIntervalMs) : intervalMs;
     },
   });
 

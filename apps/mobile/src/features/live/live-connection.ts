@@ -17,6 +17,8 @@ interface LiveEvents {
   /** Whatever was sent while the socket was down has been missed. */
   onReconnect: () => void;
   onWarningsChange: () => void;
+  onHeartbeat: () => void;
+  onDisconnect: () => void;
 }
 
 /** Feeds new scans and wedges to a viewer, until the returned function is called. */
@@ -37,6 +39,7 @@ export function connectLiveRadar(
       if (hasConnected) events.onReconnect();
       hasConnected = true;
     },
+    onDisconnect: events.onDisconnect,
     onMessage(data) {
       try {
         if (typeof data === 'string') handleMessage(data);
@@ -58,6 +61,7 @@ export function connectLiveRadar(
     const message = liveMessageSchema.parse(JSON.parse(text));
     if (message.type === 'scan') loader.setLiveDetail(message.siteId, message.detail);
     if (message.type === 'warnings-changed') events.onWarningsChange();
+    if (message.type === 'heartbeat') events.onHeartbeat();
   }
 
   function handleWedge(data: ArrayBuffer) {

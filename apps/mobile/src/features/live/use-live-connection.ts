@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { ACTIVE_WARNINGS_ENDPOINT } from '@tornado/model/warning';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '../../services/services';
 import { useIsForeground, useIsOnline } from '../../services/use-device-status';
@@ -11,14 +11,18 @@ import { connectLiveRadar } from './live-connection';
 /** Every viewer hears of a change at the same moment, so their requests are spread over this. */
 const MAX_WARNING_DELAY_MS = 2000;
 
-/** Keeps the live socket open while the viewer is visible and the device is online. */
-export function useLiveConnection(): void {
+/**
+ * Keeps the live socket open while the viewer is visible and the device is online. `isConnected`
+ * waits for the first heartbeat, by when a poll has found any change from before the socket opened.
+ */
+export function useLiveConnection(): { isConnected: boolean } {
   const { openSocket } = useServices();
   const queryClient = useQueryClient();
   const session = useViewerSession();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isEnabled = useIsOnline() && isForeground && isFocused;
+  const [isConnected, setIsConnected] = useState(false);
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -35,10 +39,15 @@ export function useLiveConnection(): void {
         clearTimeout(warningTimer);
         warningTimer = setTimeout(refetchWarnings, Math.random() * MAX_WARNING_DELAY_MS);
       },
+      onHeartbeat: () => setIsConnected(true),
+      onDisconnect: () => setIsConnected(false),
     });
     return () => {
       clearTimeout(warningTimer);
       disconnect();
+      setIsConnected(false);
     };
   }, [isEnabled, openSocket, queryClient, session]);
+
+  return { isConnected };
 }

@@ -20,10 +20,10 @@ import { useStoredScans } from './use-stored-scans';
 export function LiveViewer({ cache }: { cache: RadarCache }) {
   useLiveViewPersistence();
   useStoredScans(cache);
-  useLiveConnection();
+  const connection = useLiveConnection();
   const beamLayer = useBeamLayer();
   const siteLayer = useSiteLayer();
-  const warningSource = useLiveWarningSource();
+  const warningSource = useLiveWarningSource(connection.isConnected);
   const warnings = useWarningFeatures(warningSource);
   const outlooks = useOutlookFeatures();
   const lightning = useLightningFeatures();

@@ -15,19 +15,24 @@ import type { WarningSource } from './warning-source';
 
 /** An unchanged response is about 80 bytes. */
 const WARNING_POLL_INTERVAL_MS = 10 * MS_PER_SECOND;
+/** The socket announces each change, so this poll only renews the time of the last good fetch. */
+const CONNECTED_POLL_INTERVAL_MS = MS_PER_MINUTE;
 
 export function getTextPath({ textIds }: Warning): string {
   return `${WARNING_TEXT_PATH}?ids=${textIds.join()}`;
 }
 
 /** Warnings in force load at once. The history and reports wait for the first radar picture. */
-export function useLiveWarningSource(): WarningSource {
+export function useLiveWarningSource(isSocketConnected: boolean): WarningSource {
   const hasPicture = useFrameState((state) => state.picture !== null);
   const isAwaitingPicture = useFrameState((state) => state.frames.length > 0) && !hasPicture;
   const isPlaying = useViewerState((state) => state.isPlaying);
   const needsHistory = !useIsShowingNow() || isPlaying;
 
-  const warnings = useFeed(ACTIVE_WARNINGS_ENDPOINT, { intervalMs: WARNING_POLL_INTERVAL_MS });
+  const warnings = useFeed(ACTIVE_WARNINGS_ENDPOINT, {
+    intervalMs: isSocketConnected ? CONNECTED_POLL_INTERVAL_MS : WARNING_POLL_INTERVAL_MS,
+    retryIntervalMs: WARNING_POLL_INTERVAL_MS,
+  });
   const reports = useFeed(STORM_REPORTS_ENDPOINT, {
     intervalMs: MS_PER_MINUTE,
     isEnabled: !isAwaitingPicture,

@@ -92,3 +92,37 @@ it('says so when the warning of a notification has ended', async () => {
   await launchFromNotification({ value: [] });
   expect(await screen.findByText('That warning has ended')).toBeOnTheScreen();
 });
+
+describe('with a connected socket', () => {
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+  /** The server has a new warning that the app has not requested yet. */
+  async function connectBeforeWarning() {
+    const response = { value: [] };
+    const { sockets } = await renderRadar(response);
+    await screen.findByText('No warnings in view');
+    const socket = sockets.at(-1);
+    await act(async () => socket.onMessage('{"type":"heartbeat"}'));
+    Object.assign(response, { revision: '2', value: [MOORE_EMERGENCY] });
+    return socket;
+  }
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('requests the warnings when a change is announced, not every 10 seconds', async () => {
+    const socket = await connectBeforeWarning();
+    await advanceTime(11_000);
+    expect(screen.queryByText('Tornado Emergency')).toBeNull();
+
+    socket.onMessage('{"type":"warnings-changed"}');
+    await advanceTime(2100);
+    expect(screen.getByText('Tornado Emergency')).toBeOnTheScreen();
+  });
+
+  it('returns to polling every 10 seconds after a disconnection', async () => {
+    const socket = await connectBeforeWarning();
+    await act(async () => socket.onDisconnect());
+    await advanceTime(11_000);
+    expect(screen.getByText('Tornado Emergency')).toBeOnTheScreen();
+  });
+});
