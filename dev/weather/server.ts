@@ -45,7 +45,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   const listLevel3Files = createLevel3FileLister(clock, simulator);
   registerBucket(app, '/level3', createLevel3Bucket(listLevel3Files));
   registerNwsFileServer(app, clock, listLevel3Files);
-  const { addAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
+  const { addAlerts, clearAddedAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
   registerIemApi(app, { clock, simulator, watchedSites });
   registerIemWarningArchive(app);
   const { setHistoryFiles } = registerHistoryProviders(app);
@@ -81,6 +81,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     chunks,
     watchedSites,
     addAlerts,
+    clearAddedAlerts,
     setHistoryFiles,
     ...faultControl,
     stop: () => app.close(),

@@ -65,5 +65,8 @@ export function registerNwsApi(
     return { type: 'FeatureCollection', features, pagination: { next } };
   });
 
-  return { addAlerts: (alerts: AlertFeature[]) => void addedAlerts.push(...alerts) };
+  return {
+    addAlerts: (alerts: AlertFeature[]) => void addedAlerts.push(...alerts),
+    clearAddedAlerts: () => void addedAlerts.splice(0),
+  };
 }

@@ -80,7 +80,8 @@ export function getLevelRank({ level }: Pick<Warning, 'level'>): number {
   return WARNING_LEVELS.indexOf(level);
 }
 
-function getPriority(warning: Warning): number {
+/** Higher is more urgent. */
+export function getEventPriority(warning: Warning): number {
   if (warning.event === 'tornadoWarning') return 3;
   if (!isWatch(warning)) return 2;
   return warning.event === 'tornadoWatch' ? 1 : 0;
@@ -89,7 +90,7 @@ function getPriority(warning: Warning): number {
 /** Tornado warnings, other warnings, then watches; within each, by level and then newest first. */
 function compareSeverity(first: Warning, second: Warning): number {
   return (
-    getPriority(second) - getPriority(first) ||
+    getEventPriority(second) - getEventPriority(first) ||
     getLevelRank(second) - getLevelRank(first) ||
     second.issueTimeMs - first.issueTimeMs ||
     (first.id < second.id ? -1 : 1)

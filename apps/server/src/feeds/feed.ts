@@ -32,7 +32,7 @@ export class Feed<Value> {
   readonly #context: FeedContext;
   readonly #table: FeedTable;
   readonly #pollQueue = new PQueue({ concurrency: 1 });
-  readonly #successListeners: (() => void)[] = [];
+  readonly #pollListeners: (() => void)[] = [];
   readonly #stopController = new AbortController();
   #cachedSnapshot: FeedSnapshot<Value> | undefined;
 
@@ -57,9 +57,9 @@ export class Feed<Value> {
     return this.#cachedSnapshot;
   }
 
-  /** Calls `listener` in the process that polled, once the new value is stored. */
-  addSuccessListener(listener: () => void): void {
-    this.#successListeners.push(listener);
+  /** Calls `listener` in the process that polled, once the new value or the failure is stored. */
+  addPollListener(listener: () => void): void {
+    this.#pollListeners.push(listener);
   }
 
   /** Polls whatever the schedule says, after any poll that is running. Never rejects. */
@@ -116,14 +116,13 @@ export class Feed<Value> {
     try {
       const value = await fetchValue(await this.getSnapshot(), signal);
       await this.#table.recordSuccess(name, startTimeMs, value);
+      await this.#table.schedulePoll(name, startTimeMs + intervalMs);
     } catch (error) {
       // A shutdown aborts the request, which says nothing about the provider.
       if (signal.aborted) return;
       this.#context.logger.warn({ err: error, feedName: name }, 'Feed poll failed');
       await this.#table.recordFailure(name);
-      return;
     }
-    await this.#table.schedulePoll(name, startTimeMs + intervalMs);
-    for (const listener of this.#successListeners) listener();
+    for (const listener of this.#pollListeners) listener();
   }
 }

@@ -1,42 +1,55 @@
 import { MINDEN_ALERTS, MINDEN_TIMES_MS } from '@tornado/dev/weather/alerts/minden-warning';
-import { expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 
 import { startWarningBackend } from '../../test/warning-backend.ts';
+import { startServer } from '../server.ts';
 
 const START_TIME_MS = MINDEN_TIMES_MS.issue;
 
-function countPolls(backend) {
+let backend;
+beforeAll(async () => {
+  backend = await startWarningBackend(START_TIME_MS);
+});
+beforeEach(() => backend.resetState());
+afterAll(() => backend.stop());
+
+function countPolls() {
   return backend.weather.requestUrls.filter((url) => url.startsWith('/nws/alerts/active')).length;
 }
 
+/** Another server on the same database and clock, with its first polls done. */
+async function startPollingServer() {
+  const environment = { ...backend.environment, SERVER_ROLE: 'all' };
+  const server = await startServer({ environment, clock: backend.clock });
+  onTestFinished(server.stop);
+  await server.feeds.pollDueFeeds();
+  return server;
+}
+
 it('polls once at start-up, and again only when the interval has passed', async () => {
-  const backend = await startWarningBackend(START_TIME_MS);
+  await startPollingServer();
   await backend.advanceTime(29_999);
-  expect(countPolls(backend)).toBe(1);
+  expect(countPolls()).toBe(1);
   await backend.advanceTime(1);
-  expect(countPolls(backend)).toBe(2);
+  expect(countPolls()).toBe(2);
 });
 
 it('runs a due poll as one job for two processes', async () => {
-  const first = await startWarningBackend(START_TIME_MS);
-  const second = await startWarningBackend(START_TIME_MS, {
-    DATABASE_URL: first.environment.DATABASE_URL,
-  });
-  const initialPollCount = countPolls(first) + countPolls(second);
+  const servers = [await startPollingServer(), await startPollingServer()];
+  const initialPollCount = countPolls();
 
-  first.setTime(START_TIME_MS + 30_000);
-  second.setTime(START_TIME_MS + 30_000);
+  backend.setTime(START_TIME_MS + 30_000);
   await expect
-    .poll(() => first.getJson('/warnings'), { timeout: 30_000 })
+    .poll(() => backend.getJson('/warnings'), { timeout: 30_000 })
     .toMatchObject({ lastSuccessTimeMs: START_TIME_MS + 30_000 });
-  await Promise.all([first.feeds.pollDueFeeds(), second.feeds.pollDueFeeds()]);
+  await Promise.all(servers.map(({ feeds }) => feeds.pollDueFeeds()));
 
-  expect(countPolls(first) + countPolls(second)).toBe(initialPollCount + 1);
+  expect(countPolls()).toBe(initialPollCount + 1);
 });
 
 it('keeps the last value and its time through each kind of failure', async () => {
-  const backend = await startWarningBackend(START_TIME_MS);
   backend.weather.addAlerts(MINDEN_ALERTS);
+  await backend.pollAt(START_TIME_MS);
 
   for (const faultMode of ['fail', 'corrupt', 'truncate']) {
     backend.weather.clearFaults();
@@ -51,7 +64,6 @@ it('keeps the last value and its time through each kind of failure', async () =>
 });
 
 it('has no value, rather than an empty one, before a poll has succeeded', async () => {
-  const backend = await startWarningBackend(START_TIME_MS, { SERVER_ROLE: 'api' });
   expect(await backend.getJson('/warnings')).toEqual({
     lastSuccessTimeMs: null,
     hasError: false,
@@ -60,7 +72,7 @@ it('has no value, rather than an empty one, before a poll has succeeded', async 
 });
 
 it('omits what the client already has', async () => {
-  const backend = await startWarningBackend(START_TIME_MS);
+  await backend.pollAt(START_TIME_MS);
   const response = await fetch(`${backend.url}/warnings`);
   const { revision } = await response.json();
   const headers = { 'if-none-match': response.headers.get('etag') };

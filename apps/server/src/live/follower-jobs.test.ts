@@ -1,13 +1,10 @@
-import { spawn } from 'node:child_process';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
-
 import { startBackend } from '@tornado/dev/backend';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { CHUNK_COUNTS, FAST_LIVE_SETTINGS, listChunkBodies } from '../../test/live-backend.ts';
 import { connectViewer, WAIT_OPTIONS } from '../../test/live-viewer.ts';
+import { readServerUrl, spawnServer } from '../../test/spawn-server.ts';
 import { startServer } from '../server.ts';
 
 let apiBackend;
@@ -22,18 +19,6 @@ afterAll(() => apiBackend.stop());
 const addVolume = (siteId) =>
   apiBackend.weather.chunks.addChunkSet({ siteId, bodies: listChunkBodies() });
 
-async function spawnServer() {
-  const child = spawn(process.execPath, [path.join(import.meta.dirname, '../main.ts')], {
-    env: { ...followerEnvironment, LOG_LEVEL: 'info' },
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  for await (const line of createInterface(child.stdout)) {
-    const url = /listening at (http:[^"]+)/.exec(line)?.[1];
-    if (url) return { child, url };
-  }
-  throw new Error('The server exited before it was listening');
-}
-
 async function startFollowerServer() {
   const server = await startServer({ environment: followerEnvironment });
   onTestFinished(server.stop);
@@ -43,12 +28,12 @@ async function startFollowerServer() {
 test('another process takes over from one that is killed in mid-sweep, and loses nothing', async () => {
   const volume = addVolume('KTLX');
   volume.publishChunks(4);
-  const firstServer = await spawnServer();
-  await (await connectViewer(firstServer.url, 'KTLX')).waitForWedges(3);
+  const firstServer = spawnServer(followerEnvironment);
+  await (await connectViewer(await readServerUrl(firstServer), 'KTLX')).waitForWedges(3);
   const viewer = await connectViewer((await startFollowerServer()).url, 'KTLX');
   await viewer.waitForWedges(3);
 
-  firstServer.child.kill('SIGKILL');
+  firstServer.kill('SIGKILL');
   volume.publishChunks(CHUNK_COUNTS.firstSweep);
   await viewer.waitForWedges(6);
   volume.publishChunks();

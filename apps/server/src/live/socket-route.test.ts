@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
 import { MS_PER_MINUTE } from '@tornado/model/units';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { CHUNK_COUNTS, startLiveBackend } from '../../test/live-backend.ts';
 import { connectViewer, LOWEST_REFLECTIVITY, WAIT_OPTIONS } from '../../test/live-viewer.ts';
@@ -100,6 +100,18 @@ test('viewers are told when a poll changes the warnings', async () => {
   await vi.waitUntil(() => viewer.messages.length > 0, WAIT_OPTIONS);
 
   expect(viewer.messages[0]).toEqual({ type: 'warnings-changed' });
+});
+
+test('viewers are told when a poll of the warnings fails', async () => {
+  await live.backend.feeds.pollFeeds();
+  const viewer = await connectViewer(live.url);
+  live.weather.addFault(/^\/nws/, 'fail');
+  onTestFinished(live.weather.clearFaults);
+  await live.backend.feeds.pollFeeds(['warnings']);
+
+  await expect
+    .poll(() => viewer.messages, WAIT_OPTIONS)
+    .toContainEqual({ type: 'warnings-changed' });
 });
 
 describe('the server closes a socket that sends', () => {

@@ -5,7 +5,7 @@ import type { Feed } from '../feeds/feed.ts';
 import type { WarningState } from '../warnings/warning-feeds.ts';
 import type { SocketHub } from './socket-hub.ts';
 
-/** Published after every poll, with a hash of the warnings in force. */
+/** Published after every poll, with a hash of its outcome and of the warnings in force. */
 const WARNINGS_TOPIC = 'warnings';
 
 /** Tells the viewers in every process when a poll in any process has changed the warnings. */
@@ -15,11 +15,11 @@ export function broadcastWarningChanges(
   hub: SocketHub,
 ): void {
   async function publishHash(): Promise<void> {
-    const { value } = await warningFeed.getSnapshot();
-    const warningsHash = hash('sha256', JSON.stringify(value?.unendedVersions ?? []));
+    const { value, hasError } = await warningFeed.getSnapshot();
+    const warningsHash = hash('sha256', JSON.stringify([hasError, value?.unendedVersions]));
     await notifications.publish(WARNINGS_TOPIC, warningsHash);
   }
-  warningFeed.addSuccessListener(() => {
+  warningFeed.addPollListener(() => {
     publishHash().catch((error: unknown) => logger.warn({ err: error }, 'Warning hash failed'));
   });
 

@@ -21,36 +21,49 @@ export class DeliveryStore {
     this.#database = database.$extendTables<PushTables>();
   }
 
-  /**
-   * Returns installs with a place inside `warning` that have not had its level or a higher one. The
-   * deliveries are recorded before they are sent, so that no restart can repeat them.
-   */
-  async claimRecipients(warning: Warning, maxCount: number, nowMs: number): Promise<Recipient[]> {
-    const levelRank = getLevelRank(warning);
+  /** The installs with a place inside `warning` that have not had its level or a higher one. */
+  async listRecipients(warning: Warning, maxCount: number): Promise<Recipient[]> {
     const { rows } = await sql<Recipient>`
-      with recipients as (
-        select install_key, push_token, time_zone, array_agg(distinct name) as place_names
-        from push_places join push_subscriptions using (install_key)
-        where (${createContainmentCondition(warning.polygons)})
-          and ${warning.event} = any(events)
-          and not exists (
-            select from push_deliveries
-            where warning_id = ${warning.id}
-              and install_key = push_places.install_key
-              and level_rank >= ${levelRank}
-          )
-        group by install_key, push_token, time_zone
-        limit ${maxCount}
-      ), claims as (
-        insert into push_deliveries (warning_id, install_key, level_rank, sent_at, push_token)
-        select ${warning.id}, install_key, ${levelRank}, ${new Date(nowMs)}, push_token
-        from recipients
-        on conflict do nothing
-        returning install_key
-      )
-      select * from recipients join claims using (install_key)
+      select install_key, push_token, time_zone, array_agg(distinct name) as place_names
+      from push_places join push_subscriptions using (install_key)
+      where (${createContainmentCondition(warning.polygons)})
+        and ${warning.event} = any(events)
+        and not exists (
+          select from push_deliveries
+          where warning_id = ${warning.id}
+            and install_key = push_places.install_key
+            and level_rank >= ${getLevelRank(warning)}
+        )
+      group by install_key, push_token, time_zone
+      limit ${maxCount}
     `.execute(this.#database);
     return rows;
+  }
+
+  /**
+   * Records deliveries before they are sent, so that no restart can repeat them. Returns those of
+   * `recipients` that no other process has claimed.
+   */
+  async claimRecipients(
+    warning: Warning,
+    recipients: Recipient[],
+    nowMs: number,
+  ): Promise<Recipient[]> {
+    const delivery = {
+      warningId: warning.id,
+      levelRank: getLevelRank(warning),
+      sentAt: new Date(nowMs),
+    };
+    const claims = await this.#database
+      .insertInto('pushDeliveries')
+      .values(
+        recipients.map(({ installKey, pushToken }) => ({ ...delivery, installKey, pushToken })),
+      )
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('installKey')
+      .execute();
+    const claimedKeys = new Set(claims.map(({ installKey }) => installKey));
+    return recipients.filter(({ installKey }) => claimedKeys.has(installKey));
   }
 
   /** Makes deliveries that were not accepted eligible again. */

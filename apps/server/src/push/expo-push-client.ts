@@ -39,10 +39,12 @@ export function getPushErrorCode(result: PushTicket | PushReceipt): string | nul
 }
 
 export const DEAD_TOKEN_ERROR_CODE = 'DeviceNotRegistered';
+/** The request reached Expo, which has no idempotency key, so sending it again could repeat it. */
+export const UNCONFIRMED_ERROR_CODE = 'Unconfirmed';
 
 export class ExpoPushClient {
   readonly #fetch: $Fetch;
-  readonly #sendQueue = new PQueue({
+  readonly #requestSlots = new PQueue({
     intervalCap: MAX_REQUESTS_PER_SECOND,
     interval: 1000,
     strict: true,
@@ -60,15 +62,18 @@ export class ExpoPushClient {
     });
   }
 
+  /** Resolves when the rate limit allows one more call of `sendMessages`. */
+  waitForRequestSlot(): Promise<void> {
+    return this.#requestSlots.add(() => undefined);
+  }
+
   /**
    * Sends at most 100 messages, each to a different token, and returns the tickets by token. It
    * never rejects: a failed request gives an error ticket for each of its messages.
    */
   async sendMessages(messages: PushMessage[]): Promise<Map<string, PushTicket>> {
     try {
-      const response = await this.#sendQueue.add(() =>
-        this.#fetch<unknown>('/send', { body: messages }),
-      );
+      const response = await this.#fetch<unknown>('/send', { body: messages });
       const { data } = z
         .object({ data: z.array(ticketSchema).length(messages.length) })
         .parse(response);
@@ -77,10 +82,12 @@ export class ExpoPushClient {
       const response = error instanceof FetchError ? error.response : undefined;
       const groups = groupByProject(messages, response?._data);
       if (groups.length > 1) {
-        const ticketMaps = await Promise.all(groups.map((group) => this.sendMessages(group)));
+        const ticketMaps = await Promise.all(
+          groups.map((group) => this.waitForRequestSlot().then(() => this.sendMessages(group))),
+        );
         return new Map(ticketMaps.flatMap((tickets) => [...tickets]));
       }
-      const details = { error: response ? `HTTP ${response.status}` : 'NoValidResponse' };
+      const details = { error: getRequestErrorCode(error) };
       return new Map(messages.map(({ to }) => [to, { status: 'error', details }]));
     }
   }
@@ -90,6 +97,17 @@ export class ExpoPushClient {
     const response = await this.#fetch<unknown>('/getReceipts', { body: { ids: ticketIds } });
     return receiptsResponseSchema.parse(response).data;
   }
+}
+
+/** Node's own 10-second connection timeout comes before ours, and gives a different error. */
+function getRequestErrorCode(error: unknown): string {
+  // A maintenance page, for example.
+  if (error instanceof z.ZodError) return 'InvalidResponse';
+  // ofetch wraps every failure except one while it reads the response body.
+  if (!(error instanceof FetchError)) return UNCONFIRMED_ERROR_CODE;
+  if (error.response) return `HTTP ${error.response.status}`;
+  const isTimeout = error.cause instanceof Error && error.cause.name === 'TimeoutError';
+  return isTimeout ? UNCONFIRMED_ERROR_CODE : 'ConnectionFailed';
 }
 
 /** One token of another Expo project fails its whole request, and the response says which. */

@@ -1,5 +1,5 @@
 import { isFeedStale } from '@tornado/model/feed';
-import { selectActiveWarnings, type Warning } from '@tornado/model/warning';
+import { getEventPriority, selectActiveWarnings, type Warning } from '@tornado/model/warning';
 import { Expo } from 'expo-server-sdk';
 
 import type { ServerContext } from '../context.ts';
@@ -10,6 +10,7 @@ import {
   DEAD_TOKEN_ERROR_CODE,
   getPushErrorCode,
   MAX_REQUESTS_PER_SECOND,
+  UNCONFIRMED_ERROR_CODE,
   type ExpoPushClient,
 } from './expo-push-client.ts';
 import { createPushMessage } from './push-message.ts';
@@ -27,25 +28,28 @@ export interface PushContext extends Pick<ServerContext, 'clock' | 'logger'> {
 }
 
 /**
- * Notifies every install that is owed a notification. Each round reads the warnings again and sends
- * one batch of each, so a large audience neither delays a newer warning nor outlasts a cancellation.
+ * Notifies every install that is owed a notification. The warnings are read again before each batch,
+ * so a large audience neither delays a newer warning nor outlasts a cancellation.
  */
 export async function sendWarningPushes(context: PushContext, signal: AbortSignal): Promise<void> {
-  let hasMoreRecipients = true;
-  while (hasMoreRecipients && !signal.aborted) {
-    hasMoreRecipients = false;
-    for (const warning of await listPushableWarnings(context)) {
-      const nowMs = context.clock.getTimeMs();
-      if (signal.aborted || nowMs >= warning.endTimeMs) continue;
+  const batchCountsByKey = new Map<string, number>();
+  const finishedKeys = new Set<string>();
+  const getKey = ({ id, level }: Warning) => `${id}/${level}`;
+  const getBatchCount = (warning: Warning) => batchCountsByKey.get(getKey(warning)) ?? 0;
+  // The rate limit is shared, so a watch must wait for a warning. Equal priorities alternate.
+  const compareUrgency = (first: Warning, second: Warning) =>
+    getEventPriority(second) - getEventPriority(first) ||
+    getBatchCount(first) - getBatchCount(second);
 
-      const recipients = await context.deliveries.claimRecipients(warning, BATCH_SIZE, nowMs);
-      const chunks = Map.groupBy(recipients, (_, index) => Math.floor(index / CHUNK_SIZE));
-      const failures = await Promise.all(
-        chunks.values().map((chunk) => sendChunk(context, warning, chunk)),
-      );
-      const hasProgressed = failures.flat().length < recipients.length;
-      if (recipients.length === BATCH_SIZE && hasProgressed) hasMoreRecipients = true;
-    }
+  while (!signal.aborted) {
+    const [warning] = (await listPushableWarnings(context))
+      .filter((candidate) => !finishedKeys.has(getKey(candidate)))
+      .sort(compareUrgency);
+    if (!warning) return;
+
+    batchCountsByKey.set(getKey(warning), getBatchCount(warning) + 1);
+    const hasMoreRecipients = await sendBatch(context, warning);
+    if (!hasMoreRecipients) finishedKeys.add(getKey(warning));
   }
 }
 
@@ -60,12 +64,27 @@ async function listPushableWarnings({ warningFeed, clock }: PushContext): Promis
   );
 }
 
-/** Returns the recipients whose delivery failed. The next run tries them again. */
+/** Returns whether another batch should follow in this run. */
+async function sendBatch(context: PushContext, warning: Warning): Promise<boolean> {
+  const recipients = await context.deliveries.listRecipients(warning, BATCH_SIZE);
+  const chunks = Map.groupBy(recipients, (_, index) => Math.floor(index / CHUNK_SIZE));
+  const failures = await Promise.all(
+    chunks.values().map((chunk) => sendChunk(context, warning, chunk)),
+  );
+  return recipients.length === BATCH_SIZE && failures.flat().length < recipients.length;
+}
+
+/** Returns the recipients whose delivery failed. The next run repeats the refused ones. */
 async function sendChunk(
   { client, clock, logger, deliveries, subscriptions }: PushContext,
   warning: Warning,
-  recipients: Recipient[],
+  candidates: Recipient[],
 ): Promise<Recipient[]> {
+  // A crash loses what is claimed and not yet sent, so the wait comes before the claim.
+  await client.waitForRequestSlot();
+  const recipients = await deliveries.claimRecipients(warning, candidates, clock.getTimeMs());
+  if (recipients.length === 0) return [];
+
   const ticketsByToken = await client.sendMessages(
     recipients.map((recipient) => createPushMessage(warning, recipient, clock.getTimeMs())),
   );
@@ -81,7 +100,8 @@ async function sendChunk(
     else failures.push({ ...recipient, errorCode });
   }
 
-  await deliveries.releaseClaims(warning, failures);
+  const refusals = failures.filter(({ errorCode }) => errorCode !== UNCONFIRMED_ERROR_CODE);
+  await deliveries.releaseClaims(warning, refusals);
   await deliveries.saveTickets(warning, ticketIdsByInstallKey);
   await subscriptions.deleteByTokens(deadTokens);
   if (failures[0]) {

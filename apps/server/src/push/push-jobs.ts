@@ -26,7 +26,7 @@ export function addPushJobs(context: ServerContext, warningFeed: Feed<WarningSta
     intervalMs: MS_PER_MINUTE,
     fetchValue: (_previous, signal) => sendWarningPushes(pushContext, signal),
   });
-  warningFeed.addSuccessListener(() => void deliveryJob.pollNow());
+  warningFeed.addPollListener(() => void deliveryJob.pollNow());
 
   feeds.addFeed({
     name: 'push-receipts',

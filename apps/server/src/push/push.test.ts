@@ -1,4 +1,6 @@
-import { createTemporaryDatabase } from '@tornado/dev/database';
+import { once } from 'node:events';
+
+import { startPushService } from '@tornado/dev/push/push-service';
 import { createAlertFeatures } from '@tornado/dev/weather/alerts/alert-feature';
 import {
   MINDEN_ALERTS,
@@ -7,10 +9,11 @@ import {
   MINDEN_WARNING_ID,
 } from '@tornado/dev/weather/alerts/minden-warning';
 import { MS_PER_MINUTE } from '@tornado/model/units';
-import pg from 'pg';
-import { expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 
+import { spawnServer } from '../../test/spawn-server.ts';
 import { startWarningBackend } from '../../test/warning-backend.ts';
+import { startServer } from '../server.ts';
 
 /** Inside all three polygons, inside only the first, and inside none. */
 const MINDEN = { name: 'Minden, IA', lat: 41.467, lon: -95.543 };
@@ -18,17 +21,45 @@ const GLENWOOD = { name: 'Glenwood, IA', lat: 41.07, lon: -95.78 };
 const OMAHA = { name: 'Omaha, NE', lat: 41.26, lon: -96.04 };
 
 const FIRST_TITLE = 'Observed Tornado Warning';
+const START_TIME_MS = TIMES_MS.issue - MS_PER_MINUTE;
 
-async function startBeforeWarning({ alerts = MINDEN_ALERTS, environment = {} } = {}) {
-  const backend = await startWarningBackend(TIMES_MS.issue - MS_PER_MINUTE, environment);
+let backend;
+beforeAll(async () => {
+  backend = await startWarningBackend(START_TIME_MS);
+});
+beforeEach(() => backend.resetState());
+afterAll(() => backend.stop());
+
+async function subscribeBeforeAlerts(alerts = MINDEN_ALERTS) {
   backend.weather.addAlerts(alerts);
   const install = backend.createInstall();
   await install.subscribe([MINDEN]);
-  return { backend, install };
+  return install;
+}
+
+function insertSubscriptions(installCount) {
+  return backend.runQuery(`
+    insert into push_subscriptions
+    select index, index, 'UTC', '{tornadoWarning}'
+    from generate_series(1, ${installCount}) as index;
+    insert into push_places
+    select index, 'Minden', point(${MINDEN.lon}, ${MINDEN.lat})
+    from generate_series(1, ${installCount}) as index;
+  `);
+}
+
+/** Runs one delivery at the issue time in another server on the same database. */
+async function deliverFromOtherServer(settings = {}) {
+  backend.setTime(TIMES_MS.issue);
+  const server = await startServer({
+    environment: { ...backend.environment, ...settings },
+    clock: backend.clock,
+  });
+  await server.feeds.pollFeeds(['warnings', 'push-delivery']).finally(server.stop);
 }
 
 it('pushes at the issue and the upgrade, to the places inside at the time', async () => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   const [trimmedInstall, outsideInstall] = [backend.createInstall(), backend.createInstall()];
   await trimmedInstall.subscribe([GLENWOOD]);
   await outsideInstall.subscribe([OMAHA]);
@@ -41,7 +72,7 @@ it('pushes at the issue and the upgrade, to the places inside at the time', asyn
 });
 
 it('sends one urgent message that names the places and expires with the warning', async () => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   await install.subscribe([MINDEN, GLENWOOD, OMAHA], { timeZone: 'America/Denver' });
   await backend.pollAt(TIMES_MS.issue);
 
@@ -60,15 +91,8 @@ it('sends one urgent message that names the places and expires with the warning'
 });
 
 it('pushes once to each install of an audience larger than one batch', async () => {
-  const { backend } = await startBeforeWarning();
-  const pool = new pg.Pool({ connectionString: backend.environment.DATABASE_URL });
-  await pool.query(`
-    insert into push_subscriptions
-    select index, index, 'UTC', '{tornadoWarning}' from generate_series(1, 700) as index;
-    insert into push_places
-    select index, 'Minden', point(${MINDEN.lon}, ${MINDEN.lat}) from generate_series(1, 700) as index;
-  `);
-  await pool.end();
+  await subscribeBeforeAlerts();
+  await insertSubscriptions(700);
   await backend.pollAt(TIMES_MS.issue);
 
   const tokens = backend.push.messages.map(({ to }) => to);
@@ -79,7 +103,7 @@ it('does not push a watch to a county that it only surrounds', async () => {
   // Boone, Dallas, Jasper, Madison, Marion, Story and Warren counties surround Des Moines's.
   const sameCodes = ['019015', '019049', '019099', '019121', '019125', '019169', '019181'];
   const watch = { ...MINDEN_FIRST_ISSUE, event: 'tornadoWatch', corners: undefined, sameCodes };
-  const { backend, install } = await startBeforeWarning({ alerts: createAlertFeatures([watch]) });
+  const install = await subscribeBeforeAlerts(createAlertFeatures([watch]));
   const places = [
     { name: 'Ames', lat: 42.03, lon: -93.62 },
     { name: 'Des Moines', lat: 41.59, lon: -93.62 },
@@ -90,18 +114,80 @@ it('does not push a watch to a county that it only surrounds', async () => {
 });
 
 it('does not repeat a push after a restart', async () => {
-  const database = await createTemporaryDatabase();
-  onTestFinished(database.drop);
-  const environment = { DATABASE_URL: database.url };
-  const { backend } = await startBeforeWarning({ environment });
-  await backend.pollAt(TIMES_MS.issue);
-  await backend.stop();
+  const install = await subscribeBeforeAlerts();
+  await deliverFromOtherServer();
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
 
-  const restartedBackend = await startWarningBackend(TIMES_MS.issue, environment);
-  restartedBackend.weather.addAlerts(MINDEN_ALERTS);
-  await restartedBackend.pollAt(TIMES_MS.trim);
-  await restartedBackend.pollAt(TIMES_MS.emergency);
-  expect(restartedBackend.push.messages).toMatchObject([{ title: 'Tornado Emergency' }]);
+  await backend.pollAt(TIMES_MS.trim);
+  await backend.pollAt(TIMES_MS.emergency);
+  expect(install.listTitles()).toEqual([FIRST_TITLE, 'Tornado Emergency']);
+});
+
+it('continues the delivery of a killed process, and repeats none of its pushes', async () => {
+  const nowMs = Date.now();
+  const times = { issueTimeMs: nowMs, sentTimeMs: nowMs, expiryTimeMs: nowMs + 30 * MS_PER_MINUTE };
+  backend.setTime(nowMs);
+  backend.weather.addAlerts(createAlertFeatures([{ ...MINDEN_FIRST_ISSUE, ...times }]));
+  await insertSubscriptions(1200);
+
+  // The process dies before it has the last tickets of its first batch.
+  const onPush = () => firstService.messages.length === 600 && child.kill('SIGKILL');
+  const firstService = await startPushService(backend.clock, { onPush });
+  onTestFinished(firstService.stop);
+  const child = spawnServer({
+    ...backend.environment,
+    ...firstService.environment,
+    SERVER_ROLE: 'all',
+  });
+  await once(child, 'exit');
+  await backend.pollAt(nowMs);
+
+  const tokens = [...firstService.messages, ...backend.push.messages].map(({ to }) => to);
+  expect([tokens.length, new Set(tokens).size]).toEqual([1200, 1200]);
+});
+
+it('does not repeat a request that the push service received but never answered', async () => {
+  await subscribeBeforeAlerts();
+  // Stores the warning first, because the short timeout also applies to the NWS.
+  backend.push.addFault(/send/, 'fail');
+  await backend.pollAt(TIMES_MS.issue);
+  backend.push.clearFaults();
+  backend.push.addFault(/send/, 'stall');
+  await deliverFromOtherServer({ UPSTREAM_IDLE_TIMEOUT_MS: '200' });
+
+  backend.push.clearFaults();
+  await backend.pollAt(TIMES_MS.trim);
+  expect(backend.push.messages).toEqual([]);
+});
+
+it('does not repeat a push whose ticket was lost', async () => {
+  const install = await subscribeBeforeAlerts();
+  backend.push.addFault(/send/, 'truncate');
+  await backend.pollAt(TIMES_MS.issue);
+  await backend.pollAt(TIMES_MS.trim);
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
+});
+
+it('repeats a request whose connection was refused', async () => {
+  const install = await subscribeBeforeAlerts();
+  const stoppedService = await startPushService(backend.clock, {});
+  await stoppedService.stop();
+  await deliverFromOtherServer(stoppedService.environment);
+
+  await backend.pollAt(TIMES_MS.trim);
+  expect(install.listTitles()).toEqual([FIRST_TITLE]);
+});
+
+it('pushes a warning to its whole audience before it pushes a watch', async () => {
+  const watch = { ...MINDEN_FIRST_ISSUE, event: 'tornadoWatch', corners: undefined };
+  backend.weather.addAlerts([...MINDEN_ALERTS, ...createAlertFeatures([watch])]);
+  await insertSubscriptions(601);
+  await backend.createInstall().subscribe([MINDEN], { events: ['tornadoWatch'] });
+  await backend.pollAt(TIMES_MS.issue);
+
+  expect(backend.push.messages.findIndex(({ channelId }) => channelId === 'tornadoWatch')).toBe(
+    601,
+  );
 });
 
 it('does not push a downgrade, or a return to a level already pushed', async () => {
@@ -110,21 +196,21 @@ it('does not push a downgrade, or a return to a level already pushed', async () 
     { ...MINDEN_FIRST_ISSUE, action: 'CON', sentTimeMs: TIMES_MS.trim, level: 'base' },
     { ...MINDEN_FIRST_ISSUE, action: 'CON', sentTimeMs: TIMES_MS.emergency },
   ]);
-  const { backend, install } = await startBeforeWarning({ alerts });
+  const install = await subscribeBeforeAlerts(alerts);
   for (const timeMs of Object.values(TIMES_MS)) await backend.pollAt(timeMs);
   expect(install.listTitles()).toEqual([FIRST_TITLE]);
 });
 
 it('does not push a warning first seen in its notice of expiry', async () => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   await backend.pollAt(TIMES_MS.expiryNotice);
   expect(await backend.getActiveWarnings()).toHaveLength(1);
   expect(install.listTitles()).toEqual([]);
 });
 
-it('pushes after an outage of the push service, once', async () => {
-  const { backend, install } = await startBeforeWarning();
-  backend.push.addFault(/send/, 'fail');
+it.each(['fail', 'corrupt'])('pushes once after a %s fault of the push service', async (mode) => {
+  const install = await subscribeBeforeAlerts();
+  backend.push.addFault(/send/, mode);
   await backend.pollAt(TIMES_MS.issue);
   expect(install.listTitles()).toEqual([]);
 
@@ -136,9 +222,9 @@ it('pushes after an outage of the push service, once', async () => {
 
 it('drops a delayed push whose warning was cancelled, even if the history is down', async () => {
   const cancellation = { ...MINDEN_FIRST_ISSUE, action: 'CAN', sentTimeMs: TIMES_MS.trim };
-  const { backend, install } = await startBeforeWarning({
-    alerts: createAlertFeatures([MINDEN_FIRST_ISSUE, cancellation]),
-  });
+  const install = await subscribeBeforeAlerts(
+    createAlertFeatures([MINDEN_FIRST_ISSUE, cancellation]),
+  );
   backend.push.addFault(/send/, 'fail');
   backend.weather.addFault(/alerts\?/, 'fail');
   await backend.pollAt(TIMES_MS.issue);
@@ -150,7 +236,7 @@ it('drops a delayed push whose warning was cancelled, even if the history is dow
 });
 
 it.each(['dead-in-ticket', 'dead-in-receipt'])('deletes a token that is %s', async (fault) => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   backend.push.setTokenFault(install.pushToken, fault);
   await backend.pollAt(TIMES_MS.issue);
   await backend.pollAt(TIMES_MS.trim);
@@ -161,7 +247,7 @@ it.each(['dead-in-ticket', 'dead-in-receipt'])('deletes a token that is %s', asy
 });
 
 it('delivers a request that another project’s token made fail', async () => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   const otherInstall = backend.createInstall();
   await otherInstall.subscribe([MINDEN]);
   backend.push.setTokenFault(otherInstall.pushToken, 'other-project');
@@ -170,7 +256,7 @@ it('delivers a request that another project’s token made fail', async () => {
 });
 
 it('pushes nothing to an install that unsubscribed or turned the event off', async () => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   await install.unsubscribe();
   await backend.createInstall().subscribe([MINDEN], { events: ['flashFloodWarning'] });
   await backend.pollAt(TIMES_MS.issue);
@@ -178,14 +264,14 @@ it('pushes nothing to an install that unsubscribed or turned the event off', asy
 });
 
 it('pushes once to a token that a reinstall registered again', async () => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   await backend.createInstall().subscribe([MINDEN], { pushToken: install.pushToken });
   await backend.pollAt(TIMES_MS.issue);
   expect(install.listTitles()).toEqual([FIRST_TITLE]);
 });
 
 it('rejects an invalid subscription and keeps the stored one', async () => {
-  const { backend, install } = await startBeforeWarning();
+  const install = await subscribeBeforeAlerts();
   const responses = await Promise.all([
     install.subscribe([{ ...OMAHA, lat: 91 }]),
     install.subscribe([{ ...OMAHA, name: 'Omaha\0' }]),

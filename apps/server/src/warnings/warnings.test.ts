@@ -10,16 +10,25 @@ import {
 import { findSite } from '@tornado/model/sites';
 import { selectWarningsAt } from '@tornado/model/warning';
 import { isInsidePolygons } from '@tornado/science/polygons';
-import { describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { startWarningBackend } from '../../test/warning-backend.ts';
 
 const SIMULATED_TIME_MS = Date.parse('2026-05-12T22:06Z');
 
-it('loads the earlier versions of a warning that began before the server', async () => {
-  const backend = await startWarningBackend(MINDEN_TIMES_MS.emergency, { SERVER_ROLE: 'api' });
-  backend.weather.addAlerts(MINDEN_ALERTS);
+let backend;
+beforeAll(async () => {
+  backend = await startWarningBackend(SIMULATED_TIME_MS);
+  // Its storms are absent on the recorded days, which the other tests use.
+  backend.weather.watchedSites.addSite('KTLX');
   await backend.feeds.pollFeeds();
+});
+beforeEach(() => backend.resetState());
+afterAll(() => backend.stop());
+
+it('loads the earlier versions of a warning that began before the server', async () => {
+  backend.weather.addAlerts(MINDEN_ALERTS);
+  await backend.pollAt(MINDEN_TIMES_MS.emergency);
 
   const history = (await backend.getJson('/warnings/history')).value;
   const [firstVersion] = selectWarningsAt(history, MINDEN_TIMES_MS.issue);
@@ -31,7 +40,6 @@ it('loads the earlier versions of a warning that began before the server', async
 });
 
 it('reads cancellations from every page of the history', async () => {
-  const backend = await startWarningBackend(MINDEN_TIMES_MS.issue);
   for (let eventNumber = 1; eventNumber <= 300; eventNumber++) {
     const firstIssue = { ...MINDEN_FIRST_ISSUE, eventNumber };
     const cancellation = { ...firstIssue, action: 'CAN', sentTimeMs: MINDEN_TIMES_MS.trim };
@@ -45,9 +53,7 @@ it('reads cancellations from every page of the history', async () => {
 });
 
 it('warns for the simulated tornado once its radar is watched', async () => {
-  const backend = await startWarningBackend(SIMULATED_TIME_MS);
-  backend.weather.watchedSites.addSite('KTLX');
-  await backend.pollAt(SIMULATED_TIME_MS + 1000);
+  await backend.pollAt(SIMULATED_TIME_MS);
 
   const tornado = getVortex(
     getLiveSupercell(findSite('KTLX'), SIMULATED_TIME_MS),
@@ -61,10 +67,8 @@ it('warns for the simulated tornado once its radar is watched', async () => {
 });
 
 it('reports the PDS status of a watch as unknown while IEM is down', async () => {
-  const backend = await startWarningBackend(SIMULATED_TIME_MS);
   backend.weather.addFault(/^\/iem/, 'fail');
-  backend.weather.watchedSites.addSite('KTLX');
-  await backend.pollAt(SIMULATED_TIME_MS + 1000);
+  await backend.pollAt(SIMULATED_TIME_MS);
 
   expect((await backend.getActiveWarnings()).at(-1)).toMatchObject({
     event: 'tornadoWatch',
@@ -73,7 +77,6 @@ it('reports the PDS status of a watch as unknown while IEM is down', async () =>
 });
 
 it('rejects text ids that are malformed or unknown', async () => {
-  const backend = await startWarningBackend(SIMULATED_TIME_MS);
   expect(await backend.getJson('/warnings/text?ids=%00')).toMatchObject({
     code: 'invalid-request',
   });
@@ -82,7 +85,7 @@ it('rejects text ids that are malformed or unknown', async () => {
 
 describe.skipIf(!hasRecordings)('recordings', () => {
   it('draws each watch of 12 January 2023 from the counties of all its offices', async () => {
-    const backend = await startWarningBackend(Date.parse('2023-01-12T19:05:27Z'));
+    await backend.pollAt(Date.parse('2023-01-12T19:05:27Z'));
     const watch = (await backend.getActiveWarnings()).find(({ id }) => id === '2023-SPC-TO-A-0021');
 
     expect(watch.areaName).toBe('57 counties in Alabama, Georgia');
@@ -93,12 +96,13 @@ describe.skipIf(!hasRecordings)('recordings', () => {
   });
 
   it('replays the Moore emergency and its tornado report', async () => {
-    const backend = await startWarningBackend(Date.parse('2013-05-20T20:17Z'));
+    await backend.pollAt(Date.parse('2013-05-20T20:17Z'));
     expect((await backend.getActiveWarnings())[0]).toMatchObject({
       id: '2013-OUN-TO-W-0026',
       level: 'emergency',
       issueTimeMs: Date.parse('2013-05-20T20:01Z'),
     });
+    await backend.feeds.pollFeeds(['storm-reports']);
     expect((await backend.getJson('/storm-reports')).value).toContainEqual(
       expect.objectContaining({
         type: 'tornado',
