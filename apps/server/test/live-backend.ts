@@ -17,6 +17,12 @@ export function listChunkBodies({ header, compressedRecords } = smallVolume) {
   return compressedRecords.with(0, Buffer.concat([header, compressedRecords[0]]));
 }
 
+/** A follower outlives its test by a lease, and would search and decode whenever the clock moves. */
+export function isolateSite(weather, siteId) {
+  weather.clearFaults();
+  weather.addFault(new RegExp(`^/chunks/(?!.*${siteId})`), 'stall');
+}
+
 /** A backend with empty buckets and a stopped clock. Each test takes a site of its own. */
 export async function startLiveBackend(environment = {}) {
   const radar = await startRadarBackend({ ...FAST_LIVE_SETTINGS, ...environment });

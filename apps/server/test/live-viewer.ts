@@ -6,6 +6,7 @@ import { WebSocket } from 'ws';
 
 export const WAIT_OPTIONS = { timeout: 30_000, interval: 20 };
 export const LOWEST_REFLECTIVITY = { products: ['REF'], tiltDeg: 0.5, region: 'overview' };
+export const NO_WEDGES = null;
 
 /** A client of the live socket that records what it receives, until the test ends. */
 export async function connectViewer(serverUrl, siteId, wedges = LOWEST_REFLECTIVITY) {
@@ -28,6 +29,6 @@ export async function connectViewer(serverUrl, siteId, wedges = LOWEST_REFLECTIV
     else viewer.messages.push(JSON.parse(data));
   });
   await once(socket, 'open');
-  if (siteId) socket.send(JSON.stringify({ siteId, wedges }));
+  if (siteId) socket.send(JSON.stringify({ siteId, wedges: wedges ?? undefined }));
   return viewer;
 }

@@ -16,8 +16,8 @@ import { createFullPatch } from '@tornado/science/patches/full-patch';
 import { findProductSweep } from '@tornado/science/patches/products';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { FAST_LIVE_SETTINGS } from '../../test/live-backend.ts';
-import { connectViewer } from '../../test/live-viewer.ts';
+import { FAST_LIVE_SETTINGS, isolateSite } from '../../test/live-backend.ts';
+import { connectViewer, NO_WEDGES } from '../../test/live-viewer.ts';
 
 let timeMs = Date.parse('2026-05-12T22:00:38Z');
 let backend;
@@ -25,13 +25,18 @@ beforeAll(async () => {
   const clock = { getTimeMs: () => timeMs };
   backend = await startBackend({ clock, environment: FAST_LIVE_SETTINGS });
   backend.weather.chunks.startPublishing();
-  // Proves that every result comes from chunks.
-  backend.weather.addFault(/^\/level2\/\d/, 'fail');
 });
 afterAll(() => backend.stop());
 
+function watchSite(siteId) {
+  isolateSite(backend.weather, siteId);
+  // Proves that every result comes from chunks.
+  backend.weather.addFault(/^\/level2\/\d/, 'fail');
+  return connectViewer(backend.url, siteId, NO_WEDGES);
+}
+
 test('the simulated tornado is detected as soon as the first cut ends', async () => {
-  const viewer = await connectViewer(backend.url, 'KTLX');
+  const viewer = await watchSite('KTLX');
   const { scanId, revision } = await viewer.waitForDetail(
     (detail) => detail.completeCutCount === 1,
   );
@@ -54,7 +59,7 @@ describe.skipIf(!hasRecordings)('a recorded chunk set gives the sweeps of its jo
     const chunkSet = listRecordedChunkSets().find((set) => set.volumeNumber === volumeNumber);
     const lastChunk = chunkSet.chunks.at(-1);
     timeMs = chunkSet.startTimeMs + lastChunk.offsetMs;
-    const viewer = await connectViewer(backend.url, siteId);
+    const viewer = await watchSite(siteId);
     const detail = await viewer.waitForDetail(
       ({ startTimeMs, completeCutCount }) =>
         startTimeMs === chunkSet.startTimeMs &&

@@ -94,16 +94,15 @@ export class SiteBroadcast {
 
   #sendWedge(volume: LiveVolume, wedge: WedgeSource, viewers: Iterable<ViewerSocket>): void {
     const messages = this.#getMessages(volume, wedge);
-    const deliveries = [...viewers].flatMap((viewer) => {
-      const filter = this.#filtersByViewer.get(viewer);
-      return filter ? messages.listMessages(filter).map((message) => ({ viewer, message })) : [];
-    });
-    for (const [message, group] of Map.groupBy(deliveries, (delivery) => delivery.message)) {
-      message.then(
-        (bytes) => bytes && group.forEach(({ viewer }) => viewer.sendWedge(bytes)),
-        (error: unknown) =>
-          this.#dependencies.logger.warn({ err: error }, 'Wedge rendering failed'),
-      );
+    const viewersByFilter = Map.groupBy(viewers, (viewer) => this.#filtersByViewer.get(viewer));
+    for (const [filter, group] of viewersByFilter) {
+      for (const message of filter ? messages.listMessages(filter) : []) {
+        message
+          .then((bytes) => bytes && group.forEach((viewer) => viewer.sendWedge(bytes)))
+          .catch((error: unknown) =>
+            this.#dependencies.logger.warn({ err: error }, 'Wedge rendering failed'),
+          );
+      }
     }
   }
 

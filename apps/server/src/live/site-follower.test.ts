@@ -1,27 +1,30 @@
 import { CODE_NOT_SCANNED } from '@tornado/model/patch';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import {
   CHUNK_COUNTS,
+  isolateSite,
   listChunkBodies,
   startLiveBackend,
   TIMEOUT_STEP_MS,
 } from '../../test/live-backend.ts';
+import { NO_WEDGES } from '../../test/live-viewer.ts';
 
 let live;
 beforeAll(async () => {
-  live = await startLiveBackend();
+  live = await startLiveBackend({ LIVE_POLL_INTERVAL_MS: '10' });
 });
 afterAll(() => live.stop());
 
 /** Resolves once the follower has logged what it can of the first `chunkCount` chunks. */
 async function followVolume({ fault = null, chunkCount, ...volumeOptions } = {}) {
   const site = live.addLiveSite();
+  isolateSite(live.weather, site.siteId);
   site.setFault(fault);
   const volume = await site.addVolume(volumeOptions);
   volume.publishChunks(chunkCount);
-  const viewer = await site.connectViewer();
+  const viewer = await site.connectViewer(NO_WEDGES);
   await site.waitForPoll();
   return { site, volume, viewer };
 }
@@ -132,7 +135,6 @@ describe('when the chunk feed fails in the middle of a volume', () => {
   async function interruptVolume(faultMode) {
     const followed = await followVolume({ chunkCount: CHUNK_COUNTS.firstSweep });
     live.weather.addFault(new RegExp(`^/chunks/.*${followed.site.siteId}`), faultMode);
-    onTestFinished(live.weather.clearFaults);
     followed.volume.publishChunks();
     return followed;
   }

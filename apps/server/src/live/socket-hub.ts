@@ -1,10 +1,12 @@
+import type { Socket } from 'node:net';
+
 import type { WebSocket } from '@fastify/websocket';
 import { SOCKET_HEARTBEAT_INTERVAL_MS, type LiveMessage } from '@tornado/model/live-api';
 
 import type { FollowerJobs } from './follower-jobs.ts';
 import { SiteBroadcast, type BroadcastDependencies } from './site-broadcast.ts';
 import { encodeLiveMessage, ViewerSocket } from './viewer-socket.ts';
-import { createWedgeFilter } from './wedge-messages.ts';
+import { getWedgeFilter } from './wedge-messages.ts';
 
 /** This process's sockets, grouped by the site that each one watches. */
 export class SocketHub {
@@ -18,12 +20,12 @@ export class SocketHub {
     this.#followerJobs = followerJobs;
   }
 
-  addSocket(socket: WebSocket): void {
+  addSocket(socket: WebSocket, connection: Socket): void {
     let siteId: string | undefined;
-    const viewer = new ViewerSocket(socket, (subscription) => {
+    const viewer = new ViewerSocket(socket, connection, (subscription) => {
       if (subscription.siteId !== siteId) leaveSite();
       siteId = subscription.siteId;
-      this.#getBroadcast(siteId).setViewer(viewer, createWedgeFilter(subscription));
+      this.#getBroadcast(siteId).setViewer(viewer, getWedgeFilter(subscription));
     });
     const leaveSite = () => {
       if (siteId) this.#broadcastsBySiteId.get(siteId)?.removeViewer(viewer);

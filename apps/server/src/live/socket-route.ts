@@ -43,7 +43,7 @@ export async function registerSocketRoute(app: App, settings: Settings, hub: Soc
       const network = getClientNetwork(request);
       changeSocketCount(network, 1);
       socket.on('close', () => changeSocketCount(network, -1));
-      hub.addSocket(socket);
+      hub.addSocket(socket, request.socket);
     },
   );
 }

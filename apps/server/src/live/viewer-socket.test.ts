@@ -5,19 +5,19 @@ import { WebSocket, WebSocketServer } from 'ws';
 
 import { ViewerSocket } from './viewer-socket.ts';
 
-const WEDGE = new Uint8Array(40_000);
+const WEDGE = Buffer.alloc(40_000);
 
 /** The client answers no ping by itself, like one whose link has not delivered it yet. */
 async function connectSlowClient() {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
   await once(server, 'listening');
   const client = new WebSocket(`ws://127.0.0.1:${server.address().port}`, { autoPong: false });
-  const [[socket]] = await Promise.all([once(server, 'connection'), once(client, 'open')]);
+  const [[socket, request]] = await Promise.all([once(server, 'connection'), once(client, 'open')]);
   onTestFinished(() => server.close());
 
   let wedgeCount = 0;
   client.on('message', (_data, isBinary) => (wedgeCount += Number(isBinary)));
-  const viewer = new ViewerSocket(socket, () => undefined);
+  const viewer = new ViewerSocket(socket, request.socket, () => undefined);
   return {
     client,
     socket,

@@ -1,3 +1,5 @@
+import type { Socket } from 'node:net';
+
 import type { WebSocket } from '@fastify/websocket';
 import { subscriptionSchema, type LiveMessage, type Subscription } from '@tornado/model/live-api';
 import { findSite } from '@tornado/model/sites';
@@ -22,14 +24,21 @@ const HEARTBEAT_MESSAGE = encodeLiveMessage({ type: 'heartbeat' });
  */
 export class ViewerSocket {
   readonly #socket: WebSocket;
+  /** The TCP connection under `#socket`. */
+  readonly #connection: Socket;
   #unconfirmedBytes = 0;
   /** The bytes that the outstanding ping will confirm; null when none is outstanding. */
   #pingedBytes: number | null = null;
   #unansweredHeartbeatCount = 0;
   #recentMessageCount = 0;
 
-  constructor(socket: WebSocket, onSubscription: (subscription: Subscription) => void) {
+  constructor(
+    socket: WebSocket,
+    connection: Socket,
+    onSubscription: (subscription: Subscription) => void,
+  ) {
     this.#socket = socket;
+    this.#connection = connection;
     socket.on('ping', () => this.#countMessage());
     socket.on('pong', () => this.#confirmDelivery());
     socket.on('message', (data: Buffer) => {
@@ -46,11 +55,14 @@ export class ViewerSocket {
   }
 
   /** Drops the wedge if the client is behind: it downloads the whole sweep when that ends. */
-  sendWedge(wedge: Uint8Array): void {
+  sendWedge(wedge: Buffer): void {
     if (this.#unconfirmedBytes > MAX_UNCONFIRMED_BYTES) return;
+    // Corked, so that the wedge and its ping take one system call.
+    this.#connection.cork();
     this.#socket.send(wedge, { binary: true });
     this.#unconfirmedBytes += wedge.length;
     if (this.#unconfirmedBytes > PING_THRESHOLD_BYTES) this.#sendPing();
+    this.#connection.uncork();
   }
 
   /** Call it at the heartbeat interval. It terminates a connection that has stopped answering. */

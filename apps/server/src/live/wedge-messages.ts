@@ -6,6 +6,7 @@ import { pickMoments } from '@tornado/model/volume';
 import { isSameTilt } from '@tornado/science/cuts';
 import { normalizeAzimuthDeg } from '@tornado/science/geodesy';
 import { findProductSweep } from '@tornado/science/patches/products';
+import { LRUCache } from 'lru-cache';
 
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import type { PackedSweep } from '../radar/packed-sweep.ts';
@@ -15,6 +16,7 @@ import type { WedgeSource } from './live-volume.ts';
 import type { WedgeQueue } from './wedge-queue.ts';
 import { getWedgeSector, type RangeInterval } from './wedge-tasks.ts';
 
+const MAX_SHARED_FILTERS = 10_000;
 const WHOLE_SWEEP: PatchWindow = {
   startAzimuthDeg: 0,
   azimuthSpanDeg: 360,
@@ -34,8 +36,18 @@ export interface WedgeDependencies {
   analysis: VolumeAnalysis;
 }
 
-export function createWedgeFilter({ wedges }: Subscription): WedgeFilter | undefined {
+const filtersByKey = new LRUCache<string, WedgeFilter>({ max: MAX_SHARED_FILTERS });
+
+/** Equal subscriptions get the same object, so that a wedge is matched once for all of them. */
+export function getWedgeFilter({ wedges }: Subscription): WedgeFilter | undefined {
   if (!wedges) return undefined;
+  const key = JSON.stringify(wedges);
+  const filter = filtersByKey.get(key) ?? createWedgeFilter(wedges);
+  filtersByKey.set(key, filter);
+  return filter;
+}
+
+function createWedgeFilter(wedges: NonNullable<Subscription['wedges']>): WedgeFilter {
   const region = parsePatchRegion(wedges.region)!;
   // Classes depend on whole sweeps.
   const products = [...new Set(wedges.products)].filter((product) => product !== 'HCA');
@@ -50,7 +62,7 @@ export class WedgeMessages {
   readonly #sweep: PackedSweep;
   readonly #sector: ReturnType<typeof getWedgeSector>;
   readonly #patchesByProduct = new Map<PatchProduct, Promise<Patch | null>>();
-  readonly #messagesByKey = new Map<string, Promise<Uint8Array | null>>();
+  readonly #messagesByKey = new Map<string, Promise<Buffer | null>>();
 
   constructor(dependencies: WedgeDependencies, scan: Scan, source: WedgeSource) {
     this.#dependencies = dependencies;
@@ -61,7 +73,7 @@ export class WedgeMessages {
   }
 
   /** One promise for each product. It resolves to null if this sweep does not supply the product. */
-  listMessages({ products, tiltDeg, window }: WedgeFilter): Promise<Uint8Array | null>[] {
+  listMessages({ products, tiltDeg, window }: WedgeFilter): Promise<Buffer | null>[] {
     if (!isSameTilt(tiltDeg, this.#source.cut.tiltDeg) || !this.#overlapsWindow(window)) return [];
     return products.map((product) =>
       getOrCreate(this.#messagesByKey, `${product}/${window.minRangeM}/${window.maxRangeM}`, () =>
@@ -75,12 +87,14 @@ export class WedgeMessages {
     return offsetDeg < azimuthSpanDeg || offsetDeg + this.#sector.azimuthSpanDeg > 360;
   }
 
-  async #renderMessage(product: PatchProduct, ranges: RangeInterval): Promise<Uint8Array | null> {
+  async #renderMessage(product: PatchProduct, ranges: RangeInterval): Promise<Buffer | null> {
     const patch = await getOrCreate(this.#patchesByProduct, product, () =>
       this.#createPatch(product),
     );
+    if (!patch) return null;
     const header = { siteId: this.#scan.siteId, product, tiltDeg: this.#source.cut.tiltDeg };
-    return patch && this.#runTask('renderWedge', { header, patch, ranges });
+    // Given a Uint8Array, `ws` would create a Buffer for each socket.
+    return Buffer.from(await this.#runTask('renderWedge', { header, patch, ranges }));
   }
 
   async #createPatch(product: PatchProduct): Promise<Patch | null> {
