@@ -1,4 +1,5 @@
 import { RING_COLORS, type ColumnRing } from '@tornado/render/volume/rotation-column';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../../ui/text';
@@ -21,6 +22,8 @@ const RING_LEGEND = [
   { label: 'TVS level', color: RING_COLORS.tvs },
   { label: 'Meso level', color: RING_COLORS.meso },
 ];
+/** In less space the legend would wrap and cover the storm. */
+const MIN_LEGEND_WIDTH = 180;
 const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE.control };
 
 interface RingReadoutProps {
@@ -34,6 +37,7 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
   const format = useViewerFormat();
   const rotationStatus = useVolumePicture()?.rotationStatus ?? 'loading';
   const showsRotation = useViewerState((state) => state.view.gridView?.showsRotation);
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
   const column = columns.find((rings) => !selectedRing || rings.includes(selectedRing));
   if (!showsRotation) return null;
   if (!column) return <Text {...OVERLAY_TEXT_PROPS}>{EMPTY_MESSAGES[rotationStatus]}</Text>;
@@ -47,28 +51,35 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
   const deltaV = format.formatVelocity(ring.deltaVMps);
   const height = formatBeamHeight(ring.center.heightM, format);
   return (
-    <Touchable
-      aria-label={`Ring ${ringIndex + 1} of ${column.length}: ΔV ${deltaV} at ${height}. Next ring`}
-      style={styles.readout}
-      onPress={() => onSelectRing(selectedRing ? column[(ringIndex + 1) % column.length] : ring)}
+    <View
+      style={styles.space}
+      onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
     >
-      <Text variant="title" isTabular {...TEXT_PROPS}>
-        {deltaV}
-        <Text variant="detail" color="muted" {...TEXT_PROPS} style={styles.height}>
-          {`  ΔV at ${height}`}
-        </Text>
-      </Text>
-      <View style={styles.legend}>
-        {RING_LEGEND.map(({ label, color }) => (
-          <View key={label} style={styles.legendItem}>
-            <View style={[styles.ring, { borderColor: color }]} />
-            <Text variant="caption" color="muted" {...TEXT_PROPS}>
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </Touchable>
+      <Touchable
+        aria-label={`Ring ${ringIndex + 1} of ${column.length}: ΔV ${deltaV} at ${height}. Next ring`}
+        style={styles.readout}
+        onPress={() => onSelectRing(selectedRing ? column[(ringIndex + 1) % column.length] : ring)}
+      >
+        <View style={styles.reading}>
+          <Text variant="title" isTabular {...TEXT_PROPS}>
+            {deltaV}
+          </Text>
+          <Text variant="detail" color="muted" {...TEXT_PROPS}>
+            ΔV at {height}
+          </Text>
+        </View>
+        <View style={[styles.legend, availableWidth < MIN_LEGEND_WIDTH && styles.hidden]}>
+          {RING_LEGEND.map(({ label, color }) => (
+            <View key={label} style={styles.legendItem}>
+              <View style={[styles.ring, { borderColor: color }]} />
+              <Text variant="caption" color="muted" {...TEXT_PROPS}>
+                {label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Touchable>
+    </View>
   );
 }
 
@@ -80,7 +91,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: SPACING.sm,
     backgroundColor: `${colors.surface}B3`,
   },
-  height: { letterSpacing: 0 },
+  space: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
+  hidden: { display: 'none' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   ring: { width: 16, height: 8, borderWidth: 1.25, borderRadius: RADIUS.pill },
