@@ -39,12 +39,12 @@ const shapeSchema = z.object({
     .optional(),
 });
 
-export const momentViewSchema = radarViewSchema
-  .extend({ frameTimeMs: z.number().min(0).max(Date.UTC(2200, 0)) })
-  .refine(({ siteId }) => findSite(siteId) !== undefined, 'Unknown siteId');
+export const momentViewSchema = radarViewSchema.extend({
+  frameTimeMs: z.number().min(0).max(Date.UTC(2200, 0)),
+});
 
 const manifestSchema = z.object({
-  view: momentViewSchema,
+  view: momentViewSchema.refine(({ siteId }) => findSite(siteId) !== undefined, 'Unknown siteId'),
   /** Lists only the cut and the products that the bundle holds. */
   scan: scanDetailSchema,
   /** Responses of the scan's analysis routes, by the last segment of their path. */

@@ -1,9 +1,14 @@
 // The layout of a shared picture or video frame: a heading, each pane above its legend, and credits.
-import { getGradientStops, type ColorTable } from '@tornado/model/color-table';
+import {
+  formatColor,
+  getColorTableRange,
+  sampleColorTable,
+  type ColorTable,
+} from '@tornado/model/color-table';
 
 import type { Size } from './camera.ts';
 import { measureTextWidth, Painter, type RenderContext } from './painter.ts';
-import { CLIP_OP_INTERSECT, TILE_MODE_CLAMP, type SkCanvas, type SkRect } from './skia.ts';
+import { CLIP_OP_INTERSECT, type SkCanvas, type SkRect } from './skia.ts';
 
 /** In points. Twice this is a multiple of 16, as hardware video encoders require. */
 export const EXPORT_SIZE: Size = { width: 360, height: 480 };
@@ -134,22 +139,13 @@ function getLegendHeight(legend: ExportLegend): number {
 }
 
 function drawScaleLegend(painter: Painter, { colorTable, unit, ticks }: ScaleLegend): void {
-  const { context, canvas } = painter;
-  const { skia } = context;
+  const { context } = painter;
   const { width } = EXPORT_SIZE;
-  const stops = getGradientStops(colorTable);
-  const shader = skia.Shader.MakeLinearGradient(
-    { x: 0, y: 0 },
-    { x: width, y: 0 },
-    stops.map(({ color }) => skia.Color(color)),
-    stops.map(({ position }) => position),
-    TILE_MODE_CLAMP,
-  );
-  const paint = skia.Paint();
-  paint.setShader(shader);
-  canvas.drawRect({ x: 0, y: 0, width, height: COLOR_BAR_HEIGHT }, paint);
-  paint.dispose();
-  shader.dispose();
+  const { min, max } = getColorTableRange(colorTable);
+  for (let x = 0; x < width; x++) {
+    const color = sampleColorTable(colorTable, min + ((x + 0.5) / width) * (max - min));
+    fillRect(painter, { x, y: 0, width: 1, height: COLOR_BAR_HEIGHT }, formatColor(color));
+  }
 
   const style = { color: context.theme.mutedText, size: LEGEND_TEXT_SIZE };
   const y = COLOR_BAR_HEIGHT + LEGEND_TEXT_SIZE + 2;

@@ -27,7 +27,7 @@ const DOWNLOAD_TIMEOUT_MS = 5000;
 const MAX_OUTLINE_OFFSET_DEG = 6;
 
 /** `view` with the time and tilt of the sweep that is drawn. */
-export function getMomentView(view: RadarView, { frame, tiltDeg }: Picture): MomentView {
+function getMomentView(view: RadarView, { frame, tiltDeg }: Picture): MomentView {
   return { ...view, frameTimeMs: frame.timeMs, tiltDeg };
 }
 

@@ -27,7 +27,12 @@ export function SharePreview({ image, video }: SharePreviewProps) {
     <View style={[styles.frame, { height }]}>
       {!imageUri && <ActivityIndicator aria-label="Drawing the preview" color={colors.accent} />}
       {imageUri ? (
-        <Image alt="Preview" source={{ uri: imageUri }} style={StyleSheet.absoluteFill} />
+        <Image
+          accessible
+          aria-label="Preview"
+          source={{ uri: imageUri }}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
       {videoUri ? <VideoPreview key={videoUri} uri={videoUri} /> : null}
     </View>

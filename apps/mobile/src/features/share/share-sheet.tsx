@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useViewSummary } from '../library/use-view-summary';
 import { ProgressBar } from './progress-bar';
+import { ShareFileButton } from './share-file-button';
 import { SharePreview } from './share-preview';
 import { ShareStatus } from './share-status';
 import { useShareDraft, type ShareDraftOptions } from './use-share-draft';
@@ -77,7 +78,7 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
       }}
     >
       <View style={styles.content}>
-        <SharePreview image={image} video={video} />
+        {!draft.image.isError && <SharePreview image={image} video={video} />}
         {draft.share ? (
           <ShareStatus share={draft.share} />
         ) : (
@@ -111,6 +112,12 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
             )}
             {renderNextStep()}
           </>
+        )}
+        {draft.share?.status === 'done' && kind !== 'link' && image && (
+          <ShareFileButton
+            label={`Save or send the ${kind}`}
+            getMedia={() => Promise.resolve({ image, video })}
+          />
         )}
         <Text variant="detail" color="muted" style={styles.footnote}>
           Anyone with the link can see this. Your position, places and notes are left out.

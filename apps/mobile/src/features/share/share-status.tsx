@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { SHARE_PARTS } from '@tornado/model/share-api';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
@@ -13,6 +12,7 @@ import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { ProgressBar } from './progress-bar';
+import { ShareFileButton } from './share-file-button';
 import type { ShareItem } from './share-queue';
 import { useShareQueue } from './use-shares';
 
@@ -75,51 +75,30 @@ function LinkActions({ url, title }: { url: string; title: string }) {
 }
 
 function UploadStatus({ share }: { share: ShareItem }) {
-  const { systemShare } = useServices();
   const queue = useShareQueue();
   const isOnline = useIsOnline();
   const hasFailed = share.status === 'failed';
-  const fileSharing = useMutation({
-    async mutationFn() {
-      const { image, video } = await queue.getFiles(share.id);
-      await systemShare.shareFile({
-        ...SHARE_PARTS[video ? 'video' : 'image'],
-        bytes: video ?? image,
-      });
-    },
-  });
-
   return (
     <>
       {hasFailed ? (
-        <Banner tone="error" message={describeUploadError(share.error)} />
+        <>
+          <Banner tone="error" message={describeUploadError(share.error)} />
+          <Button
+            isCompact
+            label="Retry"
+            disabled={!isOnline}
+            onPress={() => void queue.uploadShare(share)}
+          />
+        </>
       ) : (
         <ProgressBar
           label={share.isSlow ? 'Still uploading' : 'Uploading'}
           progress={share.progress ?? 0}
         />
       )}
-      {fileSharing.isError && (
-        <Banner tone="error" message="The file couldn’t be sent. Try again." />
+      {(hasFailed || share.isSlow) && (
+        <ShareFileButton label="Send the file instead" getMedia={() => queue.getFiles(share.id)} />
       )}
-      <View style={styles.buttons}>
-        {hasFailed && (
-          <Button
-            {...BUTTON_PROPS}
-            variant="primary"
-            label="Retry"
-            disabled={!isOnline}
-            onPress={() => void queue.uploadShare(share)}
-          />
-        )}
-        {(hasFailed || share.isSlow) && (
-          <Button
-            {...BUTTON_PROPS}
-            label="Send the file instead"
-            onPress={() => fileSharing.mutate()}
-          />
-        )}
-      </View>
     </>
   );
 }

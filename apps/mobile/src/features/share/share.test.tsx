@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
@@ -11,7 +12,7 @@ import { Linking } from 'react-native';
 import { createLocalShareStore } from '../../../test/local-share-store';
 import { renderApp } from '../../../test/render-app';
 import { createLibraryStorage, renderLibraryTab } from '../library/test/library-fixture';
-import { pressButton } from '../rotation/test/render-viewer';
+import { pressButton, renderViewer } from '../rotation/test/render-viewer';
 import { createShareQueue } from './share-queue';
 
 const FILES = { bundle: Uint8Array.of(1), image: Uint8Array.of(2), video: Uint8Array.of(3) };
@@ -36,10 +37,42 @@ async function createEarlierShare({ isUploaded, savedMomentId = 'Moment 0' }) {
   return services;
 }
 
+/** Skia's mock loads no font, and an export waits for one. */
+function loadTypeface() {
+  const skiaModule = jest.requireMock('@shopify/react-native-skia');
+  const { Data, Typeface } = skiaModule.Skia;
+  const fontPath = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+  const typeface = Typeface.MakeFreeTypeFaceFromData(Data.fromBytes(readFileSync(fontPath)));
+  jest.spyOn(skiaModule, 'useTypeface').mockReturnValue(typeface);
+}
+
 async function renderShareList(services) {
   await renderLibraryTab(services);
   await fireEvent.press(await screen.findByRole('radio', { name: 'Shared' }));
 }
+
+test('sharing an image uploads it, then opens the system share sheet with its link', async () => {
+  loadTypeface();
+  const shareLink = jest.fn(async () => {});
+  await renderViewer({
+    // Out of the radar's range, because its shader takes seconds without a GPU.
+    view: { camera: { lat: 45, lon: -69, zoom: 9 } },
+    serviceOptions: {
+      shareStore: createLocalShareStore(documentsDirectory),
+      systemShare: { shareLink },
+    },
+  });
+  await pressButton('Share');
+  await screen.findByLabelText('Preview');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Image' }));
+  await pressButton('Share image');
+
+  await waitFor(() => expect(shareLink).toHaveBeenCalled());
+  expect(readdirSync(fileURLToPath(shareLink.mock.calls[0][0]))).toEqual([
+    'moment.zip',
+    'radar.png',
+  ]);
+});
 
 test('an upload that a restart interrupted is marked failed, and Retry completes it', async () => {
   await renderShareList(await createEarlierShare({ isUploaded: false }));
