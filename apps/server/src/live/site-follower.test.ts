@@ -13,7 +13,7 @@ import { NO_WEDGES } from '../../test/live-viewer.ts';
 
 let live;
 beforeAll(async () => {
-  live = await startLiveBackend({ LIVE_POLL_INTERVAL_MS: '10' });
+  live = await startLiveBackend({ LIVE_POLL_INTERVAL_MS: '10', WORKER_THREADS: '1' });
 });
 afterAll(() => live.stop());
 

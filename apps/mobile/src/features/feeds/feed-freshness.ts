@@ -2,7 +2,7 @@ import { isFeedStale, type FeedResponse } from '@tornado/model/feed';
 
 /**
  * - `fresh`: the only state in which an empty value may be reported as "none".
- * - `loading`: no response yet in this launch. A recent stored value may be present.
+ * - `loading`: no response yet since a launch or a pause. A recent value may be present.
  * - `stale`: there is a value, but a request failed or the value is over 10 minutes old.
  * - `unavailable`: a request failed and there is no value.
  */
@@ -10,7 +10,7 @@ export type FeedFreshness = 'fresh' | 'loading' | 'stale' | 'unavailable';
 
 interface FreshnessInputs {
   response: FeedResponse<unknown> | undefined;
-  /** False while `response` is the one stored by an earlier launch. */
+  /** False while `response` is from an earlier launch, or its replacement is overdue. */
   isConfirmed: boolean;
   /** True when the device is offline or its latest request failed. */
   hasRequestFailed: boolean;

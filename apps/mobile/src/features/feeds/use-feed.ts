@@ -11,6 +11,7 @@ import { createFeedClient } from './feed-client';
 import { getFeedFreshness, type FeedFreshness } from './feed-freshness';
 
 const AGE_CHECK_INTERVAL_MS = 10 * MS_PER_SECOND;
+const OVERDUE_MARGIN_MS = 60 * MS_PER_SECOND;
 
 interface FeedOptions {
   /** `false` requests the feed once, and again only on return to the screen or reconnection. */
@@ -22,6 +23,8 @@ interface FeedOptions {
   /** Sends the session token, which a paid feed needs. */
   requiresSession?: boolean;
 }
+
+type ReceivedResponse<Value> = FeedResponse<Value> & { receivedTimeMs: number };
 
 export interface FeedState<Value> {
   value: Value | undefined;
@@ -53,13 +56,16 @@ export function useFeed<Value>(
     queryFn: client.readStoredResponse,
     staleTime: Infinity,
   });
-  const { data, isError, refetch } = useQuery<FeedResponse<Value>>({
+  const { data, isError, isFetching, refetch } = useQuery<ReceivedResponse<Value>>({
     queryKey: ['feed', endpoint.path],
-    queryFn: ({ client: queryClient, queryKey, signal }) =>
-      client.fetchResponse(queryClient.getQueryData(queryKey) ?? storedQuery.data, {
+    queryFn: async ({ client: queryClient, queryKey, signal }) => {
+      const previous = queryClient.getQueryData<FeedResponse<Value>>(queryKey) ?? storedQuery.data;
+      const update = await client.fetchResponse(previous, {
         signal,
         isAnonymous: !requiresSession,
-      }),
+      });
+      return { ...update, receivedTimeMs: services.clock.getTimeMs() };
+    },
     enabled: isEnabled && isFocused && !storedQuery.isPending,
     refetchInterval: ({ state }) => {
       const needsRetry = state.status === 'error' || !state.data?.revision || state.data.hasError;
@@ -69,9 +75,12 @@ export function useFeed<Value>(
 
   const response = data ?? storedQuery.data ?? undefined;
   const { value, lastSuccessTimeMs = null } = response ?? {};
+  // True on a return from the background, when the last response says nothing about the present.
+  const isOverdue =
+    nowMs - (data?.receivedTimeMs ?? 0) > (intervalMs || Infinity) + OVERDUE_MARGIN_MS;
   const freshness = getFeedFreshness({
     response,
-    isConfirmed: data !== undefined,
+    isConfirmed: data !== undefined && !(isOverdue && isFetching),
     hasRequestFailed: isError || !isOnline,
     nowMs,
   });

@@ -34,7 +34,7 @@ export function WarningPill({ warning, isStale, onPress }: WarningPillProps) {
   const { fillColor, onFillColor } = getWarningStyle(warning);
   const levelLabel = LEVEL_LABELS[warning.level];
   const title = levelLabel ? WARNING_EVENT_NAMES[warning.event] : getWarningTitle(warning);
-  const prefix = isStale ? 'Stale' : levelLabel;
+  const prefix = [isStale && 'Stale', levelLabel].filter(Boolean).join(' · ');
   const expiryTime = formatTime(warning.expiryTimeMs);
   const liveSubtitle = prefix ? `${prefix} · until ${expiryTime}` : `Until ${expiryTime}`;
   // A replayed warning must never pass for one in force.

@@ -71,6 +71,23 @@ it('says that there are no warnings only while the feed is fresh', async () => {
   expect(await screen.findByText('Warnings are stale')).toBeOnTheScreen();
 });
 
+it('stops saying that there are no warnings on a return from the background', async () => {
+  const { api, clock, foreground } = await renderRadar({ value: [] });
+  await screen.findByText('No warnings in view');
+  await act(async () => foreground.setStatus(false));
+
+  clock.getTimeMs = () => NOW_MS + 5 * 60_000;
+  api.requestJson = () => new Promise(() => undefined);
+  await act(async () => foreground.setStatus(true));
+  expect(await screen.findByText('Checking warnings…')).toBeOnTheScreen();
+});
+
+it('keeps the level of a stale warning in the pill', async () => {
+  const warning = { ...MOORE_EMERGENCY, event: 'severeThunderstormWarning', level: 'destructive' };
+  await renderRadar({ value: [warning], hasError: true });
+  expect(await screen.findByText(/^Stale · Destructive/)).toBeOnTheScreen();
+});
+
 it('shows a warning and its text, marked stale, after a relaunch without a connection', async () => {
   const { storage } = await renderRadar({ value: [MOORE_EMERGENCY] });
   await screen.findByText('Tornado Emergency');
