@@ -82,5 +82,5 @@ test('the text of an unknown issue is not found', async () => {
 
 test('a discussion has its text', async () => {
   const [discussion] = (await getJson('/discussions')).value;
-  expect((await getJson(getDiscussionTextPath(discussion))).text).toMatch(/^Mesoscale Discussion/);
+  expect((await getJson(getDiscussionTextPath(discussion))).text).toMatch(/SUMMARY/);
 });

@@ -53,7 +53,7 @@ export function AreaListSheet({
             />
           }
           title={getWatchName(watch)}
-          subtitle={`${watch.areaName} · Until ${formatTime(watch.expiryTimeMs)}`}
+          subtitle={`${watch.areaName}\nUntil ${formatTime(watch.expiryTimeMs)}`}
           onPress={() => onSelect(watch.id)}
         />
       ))}
@@ -63,7 +63,7 @@ export function AreaListSheet({
           key={discussion.productId}
           leading={<AreaKey stroke={getDiscussionStroke(themeName)} />}
           title={`Discussion ${discussion.number}`}
-          subtitle={`${formatSubject(discussion)} · Until ${formatTime(discussion.expiryTimeMs)}`}
+          subtitle={`${formatSubject(discussion)}\nUntil ${formatTime(discussion.expiryTimeMs)}`}
           onPress={() => onSelect(discussion.productId)}
         />
       ))}

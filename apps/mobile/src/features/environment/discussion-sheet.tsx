@@ -43,4 +43,4 @@ export function DiscussionSheet({ discussion, onClose }: DiscussionSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: SPACING.lg } });
+const styles = StyleSheet.create({ sections: { gap: SPACING.lg, paddingTop: SPACING.sm } });

@@ -97,7 +97,7 @@ function LegendRow({ text, ...keyProps }: { text: string } & ComponentProps<type
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.lg },
+  sections: { gap: SPACING.lg, paddingTop: SPACING.sm },
   legend: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   rowText: { flex: 1 },

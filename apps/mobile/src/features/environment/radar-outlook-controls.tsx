@@ -1,10 +1,10 @@
 import type { Outlook, OutlookProduct } from '@tornado/model/outlook';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStoredValue } from '../../services/use-stored-value';
-import { Chip } from '../../ui/chip';
+import { IconButton } from '../../ui/icon-button';
 import { ToggleRow } from '../../ui/toggle-row';
 import type { FeedState } from '../feeds/use-feed';
 import { OUTLOOK_KIND_PREFERENCE, RADAR_OUTLOOK_LAYERS_PREFERENCE } from './layer-preferences';
@@ -50,13 +50,7 @@ export function OutlookLegendButton({
   const title = getOutlookTitle(product);
   return (
     <>
-      <Chip
-        variant="floating"
-        icon={Info}
-        label={title}
-        style={styles.chip}
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton variant="floating" icon={Info} label={title} onPress={() => setIsOpen(true)} />
       <OutlookSheet
         title={title}
         outlook={outlook}
@@ -66,5 +60,3 @@ export function OutlookLegendButton({
     </>
   );
 }
-
-const styles = StyleSheet.create({ chip: { alignSelf: 'flex-start' } });

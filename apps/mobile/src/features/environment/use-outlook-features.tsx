@@ -15,7 +15,10 @@ import { createOutlookOverlay } from './outlook-overlay';
 import { OutlookLayerOptions, OutlookLegendButton } from './radar-outlook-controls';
 import { useDiscussions, useOutlook } from './use-environment-feeds';
 
-/** Returns the `layers`, `notices` and `layerOptions` that add outlooks and discussions to a `Viewer`. */
+/** At full strength, a fill that covers the screen could pass for an echo. */
+const RADAR_FILL_SCALE = 0.25;
+
+/** Returns the props that add outlooks and discussions to a `Viewer`. */
 export function useOutlookFeatures() {
   const themeName = useTheme().name;
   const [visibleLayers] = useStoredValue(RADAR_OUTLOOK_LAYERS_PREFERENCE);
@@ -31,7 +34,9 @@ export function useOutlookFeatures() {
   const layers = useMemo(
     () =>
       [
-        visibleOutlook && { overlay: createOutlookOverlay(visibleOutlook, themeName) },
+        visibleOutlook && {
+          overlay: createOutlookOverlay(visibleOutlook, themeName, RADAR_FILL_SCALE),
+        },
         visibleDiscussions &&
           createDiscussionLayer(visibleDiscussions, themeName, setOpenProductId),
       ].filter((layer) => layer !== undefined),
@@ -45,10 +50,10 @@ export function useOutlookFeatures() {
   return {
     layers,
     layerOptions: <OutlookLayerOptions />,
+    mapButtons: visibleOutlook && <OutlookLegendButton product={product} outlook={outlook} />,
     notices: (
       <>
         {!isAwaitingPicture && <FeedProblemBanner feeds={visibleFeeds} />}
-        {visibleOutlook && <OutlookLegendButton product={product} outlook={outlook} />}
         <DiscussionSheet
           discussion={visibleDiscussions?.find(({ productId }) => productId === openProductId)}
           onClose={() => setOpenProductId(undefined)}

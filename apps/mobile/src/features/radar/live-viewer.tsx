@@ -50,7 +50,12 @@ export function LiveViewer({ cache }: { cache: RadarCache }) {
             {outlooks.layerOptions}
           </View>
         }
-        mapButtons={<LocateButton />}
+        mapButtons={
+          <>
+            {outlooks.mapButtons}
+            <LocateButton />
+          </>
+        }
       />
       <WarningLinkHandler feed={warningSource.warnings} selection={warnings.selection} />
     </>
