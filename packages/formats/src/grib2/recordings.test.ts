@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { getRecordingPath, hasRecordings } from '@tornado/dev/recordings';
 import { describe, expect, it } from 'vitest';
 
-import { RAP_FIELDS } from '../soundings/rap.ts';
+import { findRapFieldName, RAP_FIELDS } from '../soundings/rap.ts';
 import { readGribFields } from './fields.ts';
 import { findMessageRanges } from './inventory.ts';
 import { findNearestNode } from './lambert-grid.ts';
@@ -17,6 +17,30 @@ const readRecording = (path) => readFileSync(getRecordingPath('soundings', path)
 function readCase(name) {
   const expected = JSON.parse(readRecording(`expected/grib-${name}.json`).toString());
   return { expected, fields: readGribFields(readRecording(expected.file)) };
+}
+
+/** The fields that a sounding uses, from the template values in NCEP's dump of a real RAP file. */
+function readRapHeaders() {
+  const dump = readRecording('model/real/rap.20221117.t00z.awp130pgrbf00.headers.txt').toString();
+  return dump
+    .split('PRODUCT TEMPLATE')
+    .slice(1)
+    .map((text) => {
+      const parseValues = (pattern) => pattern.exec(text)[1].trim().split(/ +/).map(Number);
+      const [surfaceType, surfaceScale, scaledSurfaceValue] = parseValues(/ \) (.*)/).slice(9);
+      const name = findRapFieldName({
+        parameter: parseValues(/(\d+ \d+ \d+) \)/),
+        surfaceType,
+        surfaceValue: scaledSurfaceValue / 10 ** surfaceScale,
+      });
+      return {
+        name,
+        packingTemplate: parseValues(/DRS TEMPLATE 5\.( *\d+)/)[0],
+        bitsPerCode: parseValues(/DRS TEMPLATE.*:(.*)/)[3],
+        hasBitmap: !text.includes('NO BIT-MAP'),
+      };
+    })
+    .filter(({ name }) => name !== undefined);
 }
 
 describe.skipIf(!hasRecordings)('recorded GRIB2 files', () => {
@@ -58,6 +82,18 @@ describe.skipIf(!hasRecordings)('recorded GRIB2 files', () => {
   it('refuses the complex packing of HRRR by name', async () => {
     const { fields } = readCase('hrrr_2026021912_tmp700');
     await expect(unpackCodes(fields[0])).rejects.toThrow('packing template 5.3');
+  });
+
+  it('identifies each field exactly once in the headers of a real RAP file', () => {
+    const listNames = (fields) => fields.map(({ name }) => name).sort();
+    expect(listNames(readRapHeaders())).toEqual(listNames(RAP_FIELDS));
+  });
+
+  it('supports the packing in the headers of a real RAP file', () => {
+    for (const header of readRapHeaders()) {
+      expect(header).toMatchObject({ packingTemplate: 40, hasBitmap: false });
+      expect(header.bitsPerCode).toBeLessThanOrEqual(16);
+    }
   });
 
   it('finds the 191 fields in 153 messages of a real RAP inventory', () => {
