@@ -13,8 +13,8 @@ import type { ServerContext } from '../context.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
 import { UpstreamError } from '../upstream/upstream-error.ts';
 
-/** The text and the areas of one issue carry slightly different times. Issues are hours apart. */
-const TEXT_TIME_TOLERANCE_MS = MS_PER_HOUR;
+/** The text and the files of one issue can carry slightly different times. Issues are hours apart. */
+const ISSUE_TIME_TOLERANCE_MS = MS_PER_HOUR;
 /** From the title to the control character that ends a transmission. */
 const OUTLOOK_TEXT_PATTERN = /Day \d Convective Outlook[\P{Control}\s]*/u;
 
@@ -50,13 +50,21 @@ async function fetchOutlook(context: ServerContext, product: OutlookProduct): Pr
     return undefined;
   });
   // A retired or late file still answers, with the areas of an earlier issue.
-  if (intensityLayer?.startTimeMs !== layer.startTimeMs) {
+  if (!intensityLayer || !isSameIssue(intensityLayer, layer)) {
     return { ...outlook, isIntensityMissing: true };
   }
   // The probability file may already include the intensity areas.
   const labels = new Set(layer.areas.map(({ label }) => label));
   const intensityAreas = intensityLayer.areas.filter(({ label }) => !labels.has(label));
   return { ...outlook, areas: [...layer.areas, ...intensityAreas] };
+}
+
+/** Both issues of a day 2 outlook have the same period, so the issue time is compared too. */
+function isSameIssue(first: OutlookLayer, second: OutlookLayer): boolean {
+  return (
+    first.startTimeMs === second.startTimeMs &&
+    Math.abs(first.issueTimeMs - second.issueTimeMs) <= ISSUE_TIME_TOLERANCE_MS
+  );
 }
 
 async function fetchLayer(
@@ -77,8 +85,8 @@ export async function fetchOutlookText(
   const url = `${settings.IEM_URL}/cgi-bin/afos/retrieve.py`;
   const query = {
     pil: `SWODY${day}`,
-    sdate: new Date(issueTimeMs - TEXT_TIME_TOLERANCE_MS).toISOString(),
-    edate: new Date(issueTimeMs + TEXT_TIME_TOLERANCE_MS).toISOString(),
+    sdate: new Date(issueTimeMs - ISSUE_TIME_TOLERANCE_MS).toISOString(),
+    edate: new Date(issueTimeMs + ISSUE_TIME_TOLERANCE_MS).toISOString(),
   };
   const body = await httpClient.getBytes(url, { query });
   // IEM reports a missing product with status 200.
