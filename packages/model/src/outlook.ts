@@ -78,14 +78,21 @@ export function isSameProduct(first: OutlookProduct, second: OutlookProduct): bo
   return first.day === second.day && first.kind === second.kind;
 }
 
-/** Never an expired outlook. A stored day 2 outlook counts as day 1 once its period has begun. */
+/**
+ * Never an expired outlook. The result's `day` is as issued, and can exceed `product.day`: each
+ * outlook moves up a day when the next day 1 outlook is issued or its period begins.
+ */
 export function selectOutlook(
   outlooks: readonly Outlook[],
   product: OutlookProduct,
   nowMs: number,
 ): Outlook | undefined {
-  return outlooks.find(({ kind, day, expiryTimeMs }) => {
-    const remainingDayCount = Math.ceil((expiryTimeMs - nowMs) / MS_PER_DAY);
-    return kind === product.kind && Math.min(day, remainingDayCount) === product.day;
+  const candidates = outlooks.filter(({ kind }) => kind === product.kind);
+  // Day 1 is first issued six hours before its period, and up to three hours before days 2 and 3.
+  const dayOneStartTimeMs = candidates.find(({ day }) => day === 1)?.startTimeMs ?? nowMs;
+  const referenceTimeMs = Math.max(nowMs, dayOneStartTimeMs);
+  return candidates.find(({ day, expiryTimeMs }) => {
+    const remainingDayCount = Math.ceil((expiryTimeMs - referenceTimeMs) / MS_PER_DAY);
+    return Math.min(day, remainingDayCount) === product.day;
   });
 }

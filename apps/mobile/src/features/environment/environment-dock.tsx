@@ -18,6 +18,7 @@ import { ENVIRONMENT_LAYERS_PREFERENCE } from './layer-preferences';
 import { RISK_LEVELS } from './outlook-levels';
 import { explainOutlook, getOutlookHeadline } from './outlook-text';
 import type { ItemFeed } from './use-environment-feeds';
+import { usePendingStart } from './use-pending-start';
 
 const SIDE_PANEL_WIDTH = 360;
 
@@ -44,7 +45,11 @@ export function EnvironmentDock(props: EnvironmentDockProps) {
   return (
     <View style={[styles.dock, props.isSidePanel && sidePanelStyle]}>
       <RiskScale kind={props.product.kind} />
-      <OutlookSummary outlook={props.outlook} onOpenOutlook={props.onOpenOutlook} />
+      <OutlookSummary
+        product={props.product}
+        outlook={props.outlook}
+        onOpenOutlook={props.onOpenOutlook}
+      />
       <View style={styles.chips}>
         {chips.map(({ key, label }) => (
           <Chip
@@ -93,11 +98,13 @@ function RiskScale({ kind }: Pick<OutlookProduct, 'kind'>) {
 }
 
 function OutlookSummary({
+  product,
   outlook,
   onOpenOutlook,
-}: Pick<EnvironmentDockProps, 'outlook' | 'onOpenOutlook'>) {
+}: Pick<EnvironmentDockProps, 'product' | 'outlook' | 'onOpenOutlook'>) {
   const styles = useStyles();
-  const { headline, detail } = summarizeOutlook(outlook);
+  const pendingStart = usePendingStart(outlook.value);
+  const { headline, detail } = summarizeOutlook(product, outlook, pendingStart);
   return (
     <Touchable
       testID="outlook-summary"
@@ -117,8 +124,24 @@ function OutlookSummary({
   );
 }
 
-function summarizeOutlook({ value, freshness }: FeedState<Outlook>) {
-  if (value) return { headline: getOutlookHeadline(value), detail: explainOutlook(value) };
+function summarizeOutlook(
+  product: OutlookProduct,
+  { value, freshness }: FeedState<Outlook>,
+  pendingStart: string | undefined,
+) {
+  // Only a fresh outlook can show that there is no risk.
+  if (value?.areas.length === 0 && freshness === 'stale') {
+    return {
+      headline: 'Can’t update this outlook',
+      detail: 'The last one had no risk areas, but a newer one may have been issued.',
+    };
+  }
+  if (value) {
+    return {
+      headline: getOutlookHeadline(product, value, pendingStart),
+      detail: explainOutlook(value),
+    };
+  }
   if (freshness === 'loading')
     return { headline: 'Loading the outlook', detail: 'From the Storm Prediction Center.' };
   return {

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { MS_PER_HOUR } from '@tornado/model/units';
 
 import { renderWithProviders } from '../../../test/render-app';
 import { EnvironmentScreen } from './environment-screen';
@@ -65,6 +66,28 @@ test.each([
     'Can’t load this outlook',
   ],
   ['that is stale', createOutlook(['0.02'], { isStale: true }), /^Stale · Issued/],
+  [
+    'that is stale and has no areas',
+    createOutlook([], { isStale: true }),
+    'Can’t update this outlook',
+  ],
+  ['issued as day 2 for today', createOutlook(['0.30'], { day: 2 }), 'Highest today: 30%'],
+  [
+    'whose period starts in five hours',
+    createOutlook([], {
+      startTimeMs: NOW_MS + 5 * MS_PER_HOUR,
+      expiryTimeMs: NOW_MS + 29 * MS_PER_HOUR,
+    }),
+    /^Under 2% everywhere from \d+:00/,
+  ],
+  [
+    'that is an update issued shortly before its nominal start',
+    createOutlook(['0.05'], {
+      startTimeMs: NOW_MS + MS_PER_HOUR / 2,
+      expiryTimeMs: NOW_MS + 14 * MS_PER_HOUR,
+    }),
+    'Highest today: 5%',
+  ],
   [
     'without its intensity',
     createOutlook(['0.02'], { isIntensityMissing: true }),

@@ -14,19 +14,25 @@ const KIND_EXPLANATIONS = {
 };
 const NO_AREA_HEADLINES = { tornado: 'Under 2% everywhere', categorical: 'No risk areas' };
 
-export function getOutlookTitle({ kind, day }: OutlookProduct): string {
-  return `${KIND_NAMES[kind]} · ${DAY_NAMES[day]}`;
+/** `pendingStart` is the result of `usePendingStart`. */
+export function getOutlookTitle({ kind, day }: OutlookProduct, pendingStart?: string): string {
+  return `${KIND_NAMES[kind]} · ${pendingStart ? `From ${pendingStart}` : DAY_NAMES[day]}`;
 }
 
-export function getOutlookHeadline({ kind, day, areas }: Outlook): string {
+export function getOutlookHeadline(
+  { kind, day }: OutlookProduct,
+  { areas }: Outlook,
+  pendingStart?: string,
+): string {
   // An unknown level may be the highest, so no other is called that.
   const [unknownArea] = selectUnknownAreas(kind, areas);
   if (unknownArea) return `${DAY_NAMES[day]} includes: ${unknownArea.name}`;
 
   const highestLevel = selectLevels(RISK_LEVELS[kind], areas).at(-1);
+  const period = pendingStart ? `from ${pendingStart}` : DAY_PHRASES[day];
   return highestLevel
-    ? `Highest ${DAY_PHRASES[day]}: ${highestLevel.name}`
-    : `${NO_AREA_HEADLINES[kind]} ${DAY_PHRASES[day]}`;
+    ? `Highest ${period}: ${highestLevel.name}`
+    : `${NO_AREA_HEADLINES[kind]} ${period}`;
 }
 
 export function explainOutlook({ kind, areas, isIntensityMissing }: Outlook): string {

@@ -10,6 +10,7 @@ import type { FeedState } from '../feeds/use-feed';
 import { OUTLOOK_KIND_PREFERENCE, RADAR_OUTLOOK_LAYERS_PREFERENCE } from './layer-preferences';
 import { OutlookSheet } from './outlook-sheet';
 import { getOutlookTitle, KIND_NAMES } from './outlook-text';
+import { usePendingStart } from './use-pending-start';
 
 export function OutlookLayerOptions() {
   const [layers, setLayers] = useStoredValue(RADAR_OUTLOOK_LAYERS_PREFERENCE);
@@ -47,7 +48,7 @@ export function OutlookLegendButton({
   outlook: FeedState<Outlook>;
 }) {
   const [isOpen, setIsOpen] = useState(false);
-  const title = getOutlookTitle(product);
+  const title = getOutlookTitle(product, usePendingStart(outlook.value));
   return (
     <>
       <IconButton variant="floating" icon={Info} label={title} onPress={() => setIsOpen(true)} />
