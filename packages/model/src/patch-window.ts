@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { clamp } from './clamp.ts';
+
 /** The range of a WSR-88D's longest sweep. */
 export const MAX_RADAR_RANGE_M = 460_000;
 
@@ -76,8 +78,4 @@ function roundDown(value: number, step: number): number {
 
 function roundUp(value: number, step: number): number {
   return Math.ceil(value / step) * step;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }

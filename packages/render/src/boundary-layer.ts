@@ -1,5 +1,6 @@
+import { clamp } from '@tornado/model/clamp';
+
 import { listBoundaryTiles, type BoundaryName } from './boundary-tiles.ts';
-import { clamp } from './camera.ts';
 import type { LayoutRegion } from './layout-region.ts';
 import type { Painter, PaintOptions } from './painter.ts';
 import { drawWorldPath } from './world-path.ts';

@@ -1,5 +1,6 @@
 // Web Mercator camera maths. Every function is a worklet, so gestures can call it on the UI thread.
 // A worklet captures its callees when it is defined, so callees stand above their callers.
+import { clamp } from '@tornado/model/clamp';
 import type { LatLon } from '@tornado/model/geo';
 import type { MapCamera } from '@tornado/model/radar-view';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
@@ -44,11 +45,6 @@ export interface GeoBounds {
 }
 
 export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
-
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** The width of the world in screen points. */
 export function getWorldSize(zoom: number): number {

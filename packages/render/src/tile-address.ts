@@ -1,4 +1,6 @@
-import { clamp, type Box } from './camera.ts';
+import { clamp } from '@tornado/model/clamp';
+
+import { type Box } from './camera.ts';
 
 /** Tile paths span 0 to this many units in each direction. */
 export const TILE_EXTENT = 4096;

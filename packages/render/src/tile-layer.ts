@@ -1,4 +1,6 @@
-import { clamp, type Box } from './camera.ts';
+import { clamp } from '@tornado/model/clamp';
+
+import { type Box } from './camera.ts';
 import type { LayoutRegion } from './layout-region.ts';
 import type { Painter, PaintOptions } from './painter.ts';
 import {

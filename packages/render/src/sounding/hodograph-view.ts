@@ -1,3 +1,4 @@
+import { clamp } from '@tornado/model/clamp';
 import type { SoundingLevel, WindKt } from '@tornado/model/sounding';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import {
@@ -6,7 +7,7 @@ import {
   subtractWinds,
 } from '@tornado/science/sounding/kinematics';
 
-import { clamp, type Point, type Size } from '../camera.ts';
+import { type Point, type Size } from '../camera.ts';
 import { getHeightLayers } from './height-layers.ts';
 
 export const CALM_WIND: WindKt = { uKt: 0, vKt: 0 };

@@ -1,8 +1,9 @@
+import { clamp } from '@tornado/model/clamp';
 import type { WindKt } from '@tornado/model/sounding';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import { getWindSpeedKt } from '@tornado/science/sounding/kinematics';
 
-import { clamp, type Point } from '../camera.ts';
+import { type Point } from '../camera.ts';
 import type { ChartPainter } from './chart-painter.ts';
 import { getHeightLayers } from './height-layers.ts';
 import { CALM_WIND, type HodographView } from './hodograph-view.ts';

@@ -1,7 +1,8 @@
 // An illustration of low-level air that spins about its own path as it enters the updraft.
+import { clamp } from '@tornado/model/clamp';
 import { getMeanWind, getWindSpeedKt, subtractWinds } from '@tornado/science/sounding/kinematics';
 
-import { clamp, type Point } from '../camera.ts';
+import { type Point } from '../camera.ts';
 import { HEIGHT_PER_RADIUS_M, type HodographView } from './hodograph-view.ts';
 
 const SECTION_COUNT = 48;

@@ -1,3 +1,4 @@
+import { clamp } from '@tornado/model/clamp';
 import { GRID_HEIGHT_M, type GridBox, type PlanePoint } from '@tornado/model/grid';
 import type { OrbitCamera } from '@tornado/model/grid-view';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
@@ -5,7 +6,7 @@ import { getAzimuthDifferenceDeg, normalizeAzimuthDeg } from '@tornado/science/g
 import { interpolatePoint, movePoint } from '@tornado/science/gridding/radar-plane';
 import { mat4, vec3 } from 'gl-matrix';
 
-import { clamp, type Point, type Size } from '../camera.ts';
+import { type Point, type Size } from '../camera.ts';
 import {
   getPlaneToModelMatrix,
   HEIGHT_EXAGGERATION,

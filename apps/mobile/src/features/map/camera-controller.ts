@@ -1,6 +1,6 @@
+import { clamp } from '@tornado/model/clamp';
 import type { MapCamera } from '@tornado/model/radar-view';
 import {
-  clamp,
   getCameraForBounds,
   getVisibleBounds,
   MAX_ZOOM,

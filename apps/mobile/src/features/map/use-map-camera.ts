@@ -1,5 +1,6 @@
+import { clamp } from '@tornado/model/clamp';
 import type { MapCamera } from '@tornado/model/radar-view';
-import { clamp, interpolateCamera, MAX_ZOOM, MIN_ZOOM } from '@tornado/render/camera';
+import { interpolateCamera, MAX_ZOOM, MIN_ZOOM } from '@tornado/render/camera';
 import { useEffect, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';

@@ -1,4 +1,4 @@
-import { clamp } from '@tornado/render/camera';
+import { clamp } from '@tornado/model/clamp';
 
 const PIXELS_PER_ZOOM_LEVEL = 240;
 /** Browsers report a trackpad pinch as small wheel deltas with the control key down. */

@@ -1,6 +1,6 @@
+import { clamp } from '@tornado/model/clamp';
 import type { LatLon } from '@tornado/model/geo';
 import type { Circulation, PossibleDebris } from '@tornado/model/rotation';
-import { clamp } from '@tornado/render/camera';
 import type { MapMarker, MapOverlay, MapShape } from '@tornado/render/overlay';
 import { createRingSymbol, SYMBOL_CASING_COLOR } from '@tornado/render/rotation-symbols';
 import { getDistanceM } from '@tornado/science/geodesy';

@@ -1,6 +1,7 @@
 import { Picture } from '@shopify/react-native-skia';
+import { clamp } from '@tornado/model/clamp';
 import type { SoundingLevel } from '@tornado/model/sounding';
-import { clamp, type Point, type Size } from '@tornado/render/camera';
+import { type Point, type Size } from '@tornado/render/camera';
 import type { ChartPainter } from '@tornado/render/sounding/chart-painter';
 import { drawSkewT, drawSkewTCursor } from '@tornado/render/sounding/skew-t';
 import { createSkewTAxes } from '@tornado/render/sounding/skew-t-axes';

@@ -1,5 +1,5 @@
+import { clamp } from '@tornado/model/clamp';
 import type { Warning } from '@tornado/model/warning';
-import { clamp } from '@tornado/render/camera';
 import { View } from 'react-native';
 
 import { Text } from '../../ui/text';

@@ -1,7 +1,8 @@
+import { clamp } from '@tornado/model/clamp';
 import type { LatLon } from '@tornado/model/geo';
 import { MAX_RADAR_RANGE_M, snapPatchWindow, type PatchWindow } from '@tornado/model/patch-window';
 import type { MapCamera } from '@tornado/model/radar-view';
-import { clamp, getMetersPerPoint, getVisibleBounds, type Size } from '@tornado/render/camera';
+import { getMetersPerPoint, getVisibleBounds, type Size } from '@tornado/render/camera';
 import { getSlantRangeM } from '@tornado/science/beam-geometry';
 import { getAzimuthDifferenceDeg, getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
 
