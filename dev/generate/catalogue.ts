@@ -24,7 +24,11 @@ const sources = await downloadSources({
   clock: systemClock,
   httpClient: new HttpClient({ userAgent: 'generate-catalogue', idleTimeoutMs: 120_000 }),
   logger: console,
-  sourceCache: { getOrLoad: (_name, _version, loadItems) => loadItems() },
+  sourceCache: {
+    getOrLoad: (_name, _version, loadItems) => loadItems(),
+    // The bundle is never built from an incomplete download.
+    getStoredItems: (name) => Promise.reject(new Error(`Could not download ${name}`)),
+  },
 }).finally(() => app.close());
 
 const { events } = buildCatalogue(

@@ -15,6 +15,9 @@ import { S3Bucket } from '../upstream/s3-bucket.ts';
 import { processEvents } from './event-queue.ts';
 import { getHistoryDatabase } from './tables.ts';
 
+/** Until then the network was being built, so a site in range may not have existed yet. */
+const NETWORK_COMPLETION_TIME_MS = Date.parse('1998-01-01T00:00Z');
+
 export type ImportContext = Pick<
   ServerContext,
   'settings' | 'clock' | 'logger' | 'database' | 'httpClient'
@@ -39,7 +42,10 @@ export async function checkEvents(
   );
   await processEvents(context, pendingEvents, async (event) => {
     const target = getRadarTarget(event, surveysByEventId.get(event.id)?.track);
-    const hasScans = await checkForScans(context, scanCatalog, target);
+    // A later event stays in the radar era, and the player reports a gap in the archive itself.
+    const hasScans =
+      event.timeMs >= NETWORK_COMPLETION_TIME_MS ||
+      (await checkForScans(context, scanCatalog, target));
     const warningTimeline = await fetchWarningTimeline(context, event, target);
     await tables
       .insertInto('historyEventChecks')

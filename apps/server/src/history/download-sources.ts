@@ -32,17 +32,19 @@ const featurePageSchema = z.object({ features: z.array(z.unknown()) });
 /** Keeps each parsed file under its name until its version changes. This makes imports resumable. */
 export interface SourceCache {
   getOrLoad<Item>(name: string, version: string, loadItems: () => Promise<Item[]>): Promise<Item[]>;
+  /** The stored items of any version. Empty if the file was never loaded. */
+  getStoredItems<Item>(name: string): Promise<Item[]>;
 }
 
 export interface DownloadContext {
   settings: HistorySettings;
   clock: Clock;
   httpClient: HttpClient;
-  logger: Pick<Logger, 'info'>;
+  logger: Pick<Logger, 'info' | 'warn'>;
   sourceCache: SourceCache;
 }
 
-/** Makes one request at a time. Rejects if any source is unavailable or unreadable. */
+/** Makes one request at a time. Rejects if any source but the damage surveys fails. */
 export async function downloadSources(context: DownloadContext): Promise<HistorySources> {
   return {
     spcTornadoes: await downloadSpcTornadoes(context),
@@ -97,17 +99,23 @@ async function downloadCountySegments(context: DownloadContext): Promise<CountyS
   return segments.flat();
 }
 
-/** Surveys of the last two years are still being edited. Older ones are fetched once a year. */
+/**
+ * Surveys of the last two years are still being edited. Older ones are fetched once a year. The
+ * catalogue can be built without them, so a year that fails keeps its stored lines, if any.
+ */
 async function downloadSurveyLines(context: DownloadContext): Promise<SurveyLine[]> {
-  const today = getToday(context.clock);
+  const { clock, logger, sourceCache } = context;
+  const today = getToday(clock);
   const lines: SurveyLine[][] = [];
   for (let year = FIRST_SURVEY_YEAR; year <= today.year; year++) {
     const version = year >= today.year - 1 ? today.date : String(today.year);
-    lines.push(
-      await context.sourceCache.getOrLoad(`damage-lines-${year}`, version, () =>
-        fetchSurveyYear(context, year),
-      ),
-    );
+    const name = `damage-lines-${year}`;
+    try {
+      lines.push(await sourceCache.getOrLoad(name, version, () => fetchSurveyYear(context, year)));
+    } catch (error) {
+      logger.warn({ err: error }, `Could not download the damage lines of ${year}`);
+      lines.push(await sourceCache.getStoredItems(name));
+    }
   }
   return lines.flat();
 }

@@ -15,7 +15,7 @@ const INSERT_BATCH_SIZE = 500;
 
 /**
  * Rebuilds the catalogue from the providers' files, keeping the ids of the last import and of
- * `bundledEvents`. If a download or the result is faulty, it rejects and publishes nothing.
+ * `bundledEvents`. If a required download or the result is faulty, it rejects and publishes nothing.
  */
 export async function importHistory(
   context: ImportContext,

@@ -9,16 +9,14 @@ const PARSER_VERSION = 1;
 
 export function createSourceCache(database: Database): SourceCache {
   const tables = getHistoryDatabase(database);
+  const selectSource = (name: string) =>
+    tables.selectFrom('historySources').select('gzippedItems').where('name', '=', name);
+
   return {
     async getOrLoad<Item>(name: string, fileVersion: string, loadItems: () => Promise<Item[]>) {
       const version = `${PARSER_VERSION} ${fileVersion}`;
-      const row = await tables
-        .selectFrom('historySources')
-        .select('gzippedItems')
-        .where('name', '=', name)
-        .where('version', '=', version)
-        .executeTakeFirst();
-      if (row) return JSON.parse(gunzipSync(row.gzippedItems).toString()) as Item[];
+      const row = await selectSource(name).where('version', '=', version).executeTakeFirst();
+      if (row) return decodeItems<Item>(row.gzippedItems);
 
       const items = await loadItems();
       const values = { name, version, gzippedItems: gzipSync(JSON.stringify(items)) };
@@ -29,5 +27,14 @@ export function createSourceCache(database: Database): SourceCache {
         .execute();
       return items;
     },
+
+    async getStoredItems<Item>(name: string) {
+      const row = await selectSource(name).executeTakeFirst();
+      return row ? decodeItems<Item>(row.gzippedItems) : [];
+    },
   };
+}
+
+function decodeItems<Item>(gzippedItems: Uint8Array): Item[] {
+  return JSON.parse(gunzipSync(gzippedItems).toString()) as Item[];
 }
