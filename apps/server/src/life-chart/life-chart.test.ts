@@ -15,21 +15,26 @@ import { smallVolume } from '../../test/radar-backend.ts';
 
 /** Near Odessa, Texas, from 22:23 to 22:38 UTC. */
 const EVENT_ID = 'tornado-20190520-2223-tx';
+const OTHER_EVENT_ID = 'tornado-20190528-0241-oh';
 const getTimeMs = (time) => Date.parse(`2019-05-20T${time}Z`);
+
+let sharedBackend;
+beforeAll(async () => {
+  sharedBackend = await startArchiveBackend();
+  sharedBackend.weather.simulator.limitVolumes(
+    ['22:10', '22:25', '22:30', '22:35', '22:40'].map(getTimeMs),
+  );
+});
+afterAll(() => sharedBackend.stop());
 
 describe('the simulated storm', () => {
   const [{ site, supercell }] = listArchivedStorms(getTimeMs('22:23'));
   const getVolumeStartMs = (timeMs) => timeMs - (timeMs % VOLUME_INTERVAL_MS);
-  let backend, chart;
+  let chart;
 
   beforeAll(async () => {
-    backend = await startArchiveBackend();
-    backend.weather.simulator.limitVolumes(
-      ['22:10', '22:25', '22:30', '22:35', '22:40'].map(getTimeMs),
-    );
-    chart = await backend.waitForChart(EVENT_ID);
+    chart = await sharedBackend.waitForChart(EVENT_ID);
   });
-  afterAll(() => backend.stop());
 
   test('has its known key moments', () => {
     const [[{ issueTimeMs }]] = simulateTornadoWarnings(site, supercell);
@@ -49,7 +54,7 @@ describe('the simulated storm', () => {
   });
 
   test('opens at its peak once that is known', async () => {
-    const { focus } = await backend.fetchReplay(EVENT_ID);
+    const { focus } = await sharedBackend.fetchReplay(EVENT_ID);
     expect(focus.timeMs).toBe(getVolumeStartMs(supercell.peakTimeMs));
   });
 });
@@ -111,9 +116,9 @@ describe('the job', () => {
   });
 
   test('leaves the warning pending, not absent, while IEM fails', async () => {
-    const backend = await startBackendOn(await startEventBucket());
-    backend.weather.addFault(/sbw/, 'fail');
-    const { keyMoments } = await backend.waitForChart(EVENT_ID, 'interrupted');
+    sharedBackend.weather.addFault(/sbw/, 'fail');
+    onTestFinished(() => sharedBackend.weather.clearFaults());
+    const { keyMoments } = await sharedBackend.waitForChart(OTHER_EVENT_ID, 'interrupted');
     expect(keyMoments.warning).toEqual({ absenceReason: 'pending' });
   });
 
@@ -125,14 +130,8 @@ describe('the job', () => {
 });
 
 describe.skipIf(!hasRecordings)('recordings of one volume', () => {
-  let backend;
-  beforeAll(async () => {
-    backend = await startArchiveBackend();
-  });
-  afterAll(() => backend.stop());
-
   test('Moore 2013 has debris in Moore, but too few scans to name a moment', async () => {
-    const { samples, keyMoments } = await backend.waitForChart('tornado-20130520-1956-ok');
+    const { samples, keyMoments } = await sharedBackend.waitForChart('tornado-20130520-1956-ok');
     expect(samples).toMatchObject([{ rotation: { hasPossibleDebris: true } }]);
     expect(getDistanceM(samples[0].rotation, { lat: 35.34, lon: -97.49 })).toBeLessThan(5000);
     expect(keyMoments).toMatchObject({
@@ -142,7 +141,7 @@ describe.skipIf(!hasRecordings)('recordings of one volume', () => {
   });
 
   test('Bridge Creek 1999 is before dual polarization and the warning archive', async () => {
-    const { keyMoments } = await backend.waitForChart('tornado-19990503-2326-ok');
+    const { keyMoments } = await sharedBackend.waitForChart('tornado-19990503-2326-ok');
     expect(keyMoments).toMatchObject({
       warning: { absenceReason: 'before-warning-archive' },
       firstDebris: { absenceReason: 'no-dual-pol' },

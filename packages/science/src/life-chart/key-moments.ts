@@ -2,6 +2,7 @@ import { hasWarningArchive, isWithinSpan, type Track } from '@tornado/model/arch
 import type { ChartSample, KeyMoment, WarningPeriod } from '@tornado/model/life-chart';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 
+import { getPathEnds } from '../catalogue/path-geometry.ts';
 import { listDetections, type Detection } from './follow-rotation.ts';
 import { getTornadoSpan, isOnTrack } from './track.ts';
 
@@ -9,17 +10,21 @@ import { getTornadoSpan, isOnTrack } from './track.ts';
 const MIN_PEAK_VOLUME_COUNT = 3;
 /** Longer than the slowest scan plan takes for a volume. */
 const MAX_SCAN_INTERVAL_MS = 11 * MS_PER_MINUTE;
+/** Allows for one missing volume. A longer outage could hide the peak. */
+const MAX_PEAK_GAP_MS = 2 * MAX_SCAN_INTERVAL_MS;
 
 /** The pass with the largest low-level ΔV while the tornado was on the ground. */
 export function findPeakRotation(samples: readonly ChartSample[], track: Track): KeyMoment {
   const volumeIds = new Set(selectTornadoSamples(samples, track).map(({ scanId }) => scanId));
-  if (volumeIds.size < MIN_PEAK_VOLUME_COUNT) return { absenceReason: 'too-few-scans' };
+  if (volumeIds.size < MIN_PEAK_VOLUME_COUNT || getLongestGapMs(samples, track) > MAX_PEAK_GAP_MS) {
+    return { absenceReason: 'too-few-scans' };
+  }
 
   const [peak] = listDetectionsOnTrack(samples, track).sort(compareStrength);
   return peak ? { timeMs: peak.timeMs } : { absenceReason: 'no-rotation' };
 }
 
-/** The first pass with possible debris, provided that a pass shortly before it had none. */
+/** The first pass with possible debris, provided that a dual-polarization pass came shortly before. */
 export function findFirstDebris(samples: readonly ChartSample[], track: Track): KeyMoment {
   const tornadoSamples = selectTornadoSamples(samples, track);
   if (tornadoSamples.length === 0) return { absenceReason: 'too-few-scans' };
@@ -32,7 +37,8 @@ export function findFirstDebris(samples: readonly ChartSample[], track: Track): 
   );
   if (!first) return { absenceReason: 'no-debris' };
   const hasPreviousPass = samples.some(
-    ({ timeMs }) => timeMs < first.timeMs && first.timeMs - timeMs <= MAX_SCAN_INTERVAL_MS,
+    ({ timeMs, hasCorrelationData }) =>
+      hasCorrelationData && timeMs < first.timeMs && first.timeMs - timeMs <= MAX_SCAN_INTERVAL_MS,
   );
   return hasPreviousPass ? { timeMs: first.timeMs } : { absenceReason: 'too-few-scans' };
 }
@@ -58,6 +64,16 @@ export function findWarningMoment(
 function selectTornadoSamples(samples: readonly ChartSample[], track: Track): ChartSample[] {
   const span = getTornadoSpan(track);
   return samples.filter(({ timeMs }) => isWithinSpan(timeMs, span));
+}
+
+/** The longest time without a pass between the track's first point and its last. */
+function getLongestGapMs(samples: readonly ChartSample[], track: Track): number {
+  const { start, end } = getPathEnds(track.points);
+  const passTimesMs = samples
+    .map(({ timeMs }) => timeMs)
+    .filter((timeMs) => timeMs > start.timeMs && timeMs < end.timeMs);
+  const timesMs = [start.timeMs, ...passTimesMs, end.timeMs];
+  return Math.max(...timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]!));
 }
 
 function listDetectionsOnTrack(samples: readonly ChartSample[], track: Track): Detection[] {

@@ -116,6 +116,12 @@ describe('peak rotation', () => {
     expect(findPeak(createPasses(5, [50, 60]))).toEqual({ absenceReason: 'too-few-scans' });
   });
 
+  test('is not named when the radar missed most of a long track', () => {
+    const track = { ...TRACK, points: [TOUCHDOWN, { ...getPosition(90), timeMs: getTimeMs(90) }] };
+    const samples = followTornado(createPasses(0, [40, 50, 45]), track);
+    expect(findPeakRotation(samples, track)).toEqual({ absenceReason: 'too-few-scans' });
+  });
+
   test('is absent when nothing rotates on the track', () => {
     expect(findPeak(createPasses(0, [null, null, null]))).toEqual({ absenceReason: 'no-rotation' });
   });
@@ -130,6 +136,11 @@ describe('first debris', () => {
 
   test('is not named when the first archived scan already shows it', () => {
     expect(findDebris(createPasses(10, [60, 50], 5))).toEqual({ absenceReason: 'too-few-scans' });
+  });
+
+  test('is not named when the pass before it could not have shown debris', () => {
+    const passes = [createPass(5, [], false), ...createPasses(10, [60], 10)];
+    expect(findDebris(passes)).toEqual({ absenceReason: 'too-few-scans' });
   });
 
   test('is absent when no pass shows it', () => {
