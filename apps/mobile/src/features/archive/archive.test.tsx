@@ -96,6 +96,11 @@ describe('Dossier', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('reconciles the 2011 Super Outbreak’s count with that of its usual dates', async () => {
+    await renderScreens({ tier: 'plus' }, 'outbreak-20110426-2020');
+    expect(await screen.findByText(/293 tornadoes.*April 25 to 28.*349/)).toBeOnTheScreen();
+  });
+
   it('sends Plus to the Paywall for the radar of a storm that is not featured', async () => {
     await renderScreens({ tier: 'plus' }, 'hurricane-al122005');
     await pressButton('Take me to radar');

@@ -12,6 +12,7 @@ import {
 import { MPS_PER_KNOT, MPS_PER_MPH } from '@tornado/model/units';
 
 import { formatStates } from '../archive/event-text';
+import { DISCREPANCY_NOTES } from './discrepancy-notes';
 import type { EventFormat } from './event-format';
 
 export interface Figure {
@@ -88,6 +89,7 @@ function describeTornado(
       nearbyTowns.length > 0 && `Places nearby include ${joinNames(nearbyTowns.slice(0, 3))}.`,
       `The worst damage was rated ${rating} on the ${scaleName} scale.`,
       describeCasualties(event, format),
+      DISCREPANCY_NOTES[event.id] ?? false,
     ]),
     source:
       TORNADO_SOURCES[event.source] +
@@ -130,7 +132,7 @@ function describeOutbreak(event: OutbreakEvent, format: EventFormat): EventDescr
       `From ${start} to ${end}, ${event.tornadoCount} tornadoes were recorded in the United States.`,
       describeCasualties(event, format),
       event.isProvisional && 'These totals are provisional, and some tornadoes may be missing.',
-      'Other accounts may count a different span of time.',
+      DISCREPANCY_NOTES[event.id] ?? 'Other accounts may count a different span of time.',
     ]),
     source:
       'Storm Prediction Center tornado database; NCEI Storm Events and NWS surveys for recent years',
