@@ -39,15 +39,12 @@ test.describe('on Plus', () => {
 test('Free reads a featured dossier, and both screens pass the accessibility rules', async ({
   page,
 }) => {
-  // The contrast rule measures every SVG path of every thumbnail, which is too slow.
   const listViolations = async () =>
-    (
-      await new AxeBuilder({ page })
-        .withTags(['wcag2a', 'wcag2aa'])
-        .disableRules('color-contrast')
-        .analyze()
-    ).violations;
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
   await openApp(page);
+  // The contrast rule indexes the box of every element, and the unclipped boxes of the thumbnails'
+  // boundary tiles are far larger than the screen.
+  await page.addStyleTag({ content: 'svg g { display: none }' });
   await page.getByRole('tab', { name: 'Archive' }).click();
   const card = page.getByRole('button', { name: /^Featured: Bridge Creek/ });
   await card.waitFor();

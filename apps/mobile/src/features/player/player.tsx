@@ -1,7 +1,7 @@
 import { hasWarningArchive, type EventReplay, type SiteSpan } from '@tornado/model/archive-api';
 import type { RadarView } from '@tornado/model/radar-view';
 import { useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
@@ -20,6 +20,9 @@ import { SpanTimeline } from './span-timeline';
 import { TransportBar } from './transport-bar';
 import { useArchiveWarningSource } from './use-archive-warning-source';
 import { useTrackLayer } from './use-track-layer';
+
+/** In a narrower window the warning pill goes under the title. */
+const MIN_INLINE_BANNER_WIDTH = 390;
 
 interface PlayerProps {
   /** Absent for a date and site. */
@@ -67,14 +70,21 @@ function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
   );
   const soundingAction = useSoundingAction();
   const hasWarnings = hasWarningArchive(span);
+  const banner = hasWarnings ? warnings.banner : <NoWarningArchiveBadge />;
+  const isBannerInline = useWindowDimensions().width >= MIN_INLINE_BANNER_WIDTH;
 
   return (
     <Viewer
       title={<PlayerTitle eventTitle={replay?.title} />}
-      banner={hasWarnings ? warnings.banner : <NoWarningArchiveBadge />}
+      banner={isBannerInline && <View style={styles.inlineBanner}>{banner}</View>}
       layers={layers}
       actions={[soundingAction]}
-      notices={lightning.notices}
+      notices={
+        <>
+          {!isBannerInline && <View style={styles.bannerRow}>{banner}</View>}
+          {lightning.notices}
+        </>
+      }
       layerOptions={
         <View>
           {hasWarnings && warnings.layerOptions}
@@ -106,3 +116,9 @@ function OfflinePage() {
     </PlayerPage>
   );
 }
+
+const styles = StyleSheet.create({
+  // It does not shrink, so a long title is truncated before the warning wraps.
+  inlineBanner: { maxWidth: '60%' },
+  bannerRow: { flexDirection: 'row', pointerEvents: 'box-none' },
+});
