@@ -3,6 +3,7 @@ import { getRapKey, RAP_FIELDS } from '@tornado/formats/soundings/rap';
 import type { LatLon } from '@tornado/model/geo';
 import { FormatError } from '@tornado/model/problem';
 import type { ModelHour } from '@tornado/model/sounding';
+import { MS_PER_HOUR } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 
@@ -16,6 +17,8 @@ import { downloadRapMessages } from './rap-client.ts';
 
 const MAX_LAYOUTS_IN_MEMORY = 24;
 const MAX_WAITING_IMPORTS = 4;
+/** Newer runs can serve the current hour, so requests for old dates must not block them. */
+const MIN_ARCHIVE_RUN_AGE_MS = 4 * MS_PER_HOUR;
 
 export interface NodeValues {
   node: GridNode;
@@ -57,12 +60,13 @@ export class ModelHourStore {
 
   /**
    * Resolves to false when the hour is not published. Throws BusyError while another process
-   * imports it, or when too many hours are waiting.
+   * imports it, or for an archived run when too many hours are waiting.
    */
   importHour(hour: ModelHour): Promise<boolean> {
     const key = getRapKey(hour);
     return this.#imports.run(key, async () => {
-      if (this.#importQueue.size >= MAX_WAITING_IMPORTS) throw new BusyError();
+      const isArchived = this.#context.clock.getTimeMs() - hour.runTimeMs >= MIN_ARCHIVE_RUN_AGE_MS;
+      if (isArchived && this.#importQueue.size >= MAX_WAITING_IMPORTS) throw new BusyError();
       const lock = await this.#context.locks.tryAcquire(key);
       if (!lock) throw new BusyError();
       return this.#importQueue
