@@ -8,7 +8,7 @@ import {
   MINDEN_TIMES_MS,
 } from '@tornado/dev/weather/alerts/minden-warning';
 import { findSite } from '@tornado/model/sites';
-import { selectWarningsAt } from '@tornado/model/warning';
+import { isWatch, selectWarningsAt } from '@tornado/model/warning';
 import { isInsidePolygons } from '@tornado/science/polygons';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
@@ -93,6 +93,20 @@ describe.skipIf(!hasRecordings)('recordings', () => {
     const savannah = { lat: 32.08, lon: -81.09 };
     expect(isInsidePolygons(atlanta, watch.polygons)).toBe(true);
     expect(isInsidePolygons(savannah, watch.polygons)).toBe(false);
+  });
+
+  it.each([
+    ['Texarkana', { lat: 33.43, lon: -94.1 }, ['2024-SPC-TO-A-0210']],
+    ['Benton, Illinois', { lat: 38, lon: -88.92 }, ['2024-SPC-TO-A-0212']],
+    ['Shelbyville, Tennessee', { lat: 35.48, lon: -86.46 }, ['2024-SPC-TO-A-0213']],
+    ['Huntsville', { lat: 34.73, lon: -86.59 }, ['2024-SPC-TO-A-0214']],
+    ['Atlanta', { lat: 33.75, lon: -84.39 }, []],
+  ])('draws the watches of 9 May 2024 that cover %s', async (_name, position, expectedIds) => {
+    await backend.pollAt(Date.parse('2024-05-09T04:49Z'));
+    const watches = (await backend.getActiveWarnings())
+      .filter(isWatch)
+      .filter(({ polygons }) => isInsidePolygons(position, polygons));
+    expect(watches.map(({ id }) => id)).toEqual(expectedIds);
   });
 
   it('replays the Moore emergency and its tornado report', async () => {
