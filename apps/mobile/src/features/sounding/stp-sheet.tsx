@@ -18,7 +18,10 @@ const TERM_TEXTS: Record<StpIngredient, { name: string; rule: string }> = {
   mlcape: { name: 'Instability', rule: 'CAPE ÷ 1,500' },
   lclM: { name: 'Cloud base', rule: '(2,000 − LCL) ÷ 1,000, from 0 to 1' },
   srh01: { name: 'Low-level turning', rule: 'SRH 0–1 km ÷ 150, at least 0' },
-  shear06Kt: { name: 'Deep shear', rule: 'Shear 0–6 km ÷ 20 m/s, at most 1.5; 0 below 12.5 m/s' },
+  shear06Kt: {
+    name: 'Deep shear',
+    rule: 'Shear 0–6 km ÷ 20 m/s (38.9 kt), at most 1.5; 0 below 12.5 m/s (24.3 kt)',
+  },
   mlcin: { name: 'Cap', rule: '(200 + CIN) ÷ 150, from 0 to 1' },
 };
 
