@@ -43,7 +43,9 @@ function findNearestTarget<Value>(view: SceneView, point: Point, targets: Target
 }
 
 export function findRingAt(view: SceneView, point: Point): ColumnRing | undefined {
-  const targets = view.scene.columns.flat().map((ring) => ({ ...ring, value: ring }));
+  const targets = view.scene.columns
+    .flat()
+    .map((ring) => ({ value: ring, center: ring.center, radiusM: ring.outerRadiusM }));
   return findNearestTarget(view, point, targets);
 }
 

@@ -1,9 +1,9 @@
+import type { GridProduct } from '@tornado/model/grid';
 import { getBeamHeightM, getSlantRangeM } from '@tornado/science/beam-geometry';
 import { getPlaneDistanceM, RADAR_ORIGIN } from '@tornado/science/gridding/radar-plane';
 
 import { PRODUCT_INFO } from '../../viewer/products';
 import type { VolumePicture } from '../loading/volume-picture';
-import type { GridProduct } from '@tornado/model/grid';
 
 /** A lowest beam above this height misses the low-level mesocyclone. */
 const MAX_BASE_HEIGHT_M = 1500;
@@ -23,10 +23,11 @@ export function listCoverageNotes(
   const baseHeightM = Math.min(...heightsM);
   const topHeightM = Math.max(...heightsM);
   const topTiltDeg = Math.max(...reflectivity.elevationsDeg);
+  const isTopUnscanned = topHeightM < Math.max(MIN_TOP_HEIGHT_M, reflectivity.topHeightM);
   return [
     reflectivity.topHeightM === 0 && 'No echoes in this area',
     baseHeightM > MAX_BASE_HEIGHT_M && `Not scanned below ${formatHeight(baseHeightM)}`,
-    topHeightM < MIN_TOP_HEIGHT_M && `Not scanned above the ${topTiltDeg.toFixed(1)}° tilt`,
+    isTopUnscanned && `Not scanned above the ${topTiltDeg.toFixed(1)}° tilt`,
     address.earlierScanId !== undefined && 'Upper tilts: previous scan',
     !isMotionKnown && 'Storm motion unknown: may lean',
     colorProduct !== 'REF' &&

@@ -24,7 +24,7 @@ export function buildRingLabel(ring: ColumnRing, images: LabelImages, format: Fo
   const text = `${format.formatVelocity(ring.deltaVMps)} · ${height}`;
   return {
     position: ring.center,
-    clearanceM: ring.radiusM,
+    clearanceM: ring.outerRadiusM,
     image: images.getTextImage(text, RING_COLORS[ring.kind]),
   };
 }
