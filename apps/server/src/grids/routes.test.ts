@@ -65,6 +65,7 @@ it.each([
   ['a product that the scan lacks', gridPath.replace('REF', 'CC'), 404],
   ['more cuts than the scan has', gridPath.replace('cutCount=2', 'cutCount=3'), 404],
   ['an earlier scan that is too old', `${gridPath}&earlierScanId=${oldScan.scanId}`, 404],
+  ['a scan as its own earlier scan', `${gridPath}&earlierScanId=${scan.scanId}`, 404],
   ['a width that is not offered', gridPath.replace('88000', '90000'), 400],
   ['a centre between the steps', gridPath.replace('eastM=0', 'eastM=1'), 400],
   ['a centre out of range', gridPath.replace('eastM=0', 'eastM=2000000'), 400],

@@ -34,7 +34,7 @@ export function createTiltStackReader({ catalog, volumes }: Radar, analysis: Vol
         )
       : [];
     const earlierScan = candidates.find(({ scanId }) => scanId === earlierScanId);
-    if (!earlierScan) {
+    if (!earlierScan || earlierScanId === scan.scanId) {
       throw createNotFoundError(`earlierScanId ${earlierScanId} does not precede a live scan`);
     }
     return { ...scan, scanId: earlierScanId, revision: earlierScan.revision };
@@ -57,7 +57,8 @@ export function createTiltStackReader({ catalog, volumes }: Radar, analysis: Vol
     if (earlierScanId) {
       const earlierScan = await findEarlierScan(scan, earlierScanId);
       const earlierDetail = await volumes.getDetail(earlierScan);
-      const upperCuts = selectTiltCuts(earlierDetail.cuts, patchProduct, cuts.at(-1)?.tiltDeg);
+      const earlierCuts = earlierDetail.cuts.slice(0, getCompleteCutCount(earlierDetail));
+      const upperCuts = selectTiltCuts(earlierCuts, patchProduct, cuts.at(-1)?.tiltDeg);
       sources.push(...upperCuts.map(({ cutIndex }) => ({ scan: earlierScan, cutIndex })));
     }
 
