@@ -1,17 +1,13 @@
+import type { Size } from '@tornado/render/camera';
 import { requireNativeView } from 'expo';
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState } from 'react';
-import {
-  PixelRatio,
-  StyleSheet,
-  useWindowDimensions,
-  type NativeSyntheticEvent,
-  type ViewProps,
-} from 'react-native';
+import { PixelRatio, StyleSheet, type NativeSyntheticEvent, type ViewProps } from 'react-native';
 
 import type { ArCameraViewProps, ArFrame, WorldPosition } from './ar-service';
 import { createEmitter, type Emitter } from './emitter';
+import { useIsGlSuspended } from './use-is-gl-suspended';
 
 interface TrackingViewProps extends ViewProps {
   anchorPosition: WorldPosition | null;
@@ -23,7 +19,7 @@ const TrackingView = requireNativeView<TrackingViewProps>('ArTracking');
 
 /** The native camera view under a transparent GL view. */
 export function ArCameraView({ anchorPosition, onFrame, onError }: ArCameraViewProps) {
-  const { width, height } = useWindowDimensions();
+  const [size, setSize] = useState<Size>();
   const [frames] = useState(createEmitter<ArFrame>);
   useKeepAwake();
 
@@ -33,11 +29,19 @@ export function ArCameraView({ anchorPosition, onFrame, onError }: ArCameraViewP
         testID="ar-tracking-view"
         style={StyleSheet.absoluteFill}
         anchorPosition={anchorPosition}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         onTrackingFrame={({ nativeEvent }) => frames.emitEvent(nativeEvent)}
         onSessionError={({ nativeEvent }) => onError(new Error(nativeEvent.message))}
       />
-      {/* expo-gl cannot resize a drawing buffer, so a rotation replaces it. */}
-      <GlOverlay key={`${width}x${height}`} frames={frames} onFrame={onFrame} onError={onError} />
+      {/* The projection is for the camera view's size, and expo-gl cannot resize a drawing buffer. */}
+      {size && (
+        <GlOverlay
+          key={`${size.width}x${size.height}`}
+          frames={frames}
+          onFrame={onFrame}
+          onError={onError}
+        />
+      )}
     </>
   );
 }
@@ -48,9 +52,10 @@ interface GlOverlayProps extends Pick<ArCameraViewProps, 'onFrame' | 'onError'> 
 
 function GlOverlay({ frames, onFrame, onError }: GlOverlayProps) {
   const [gl, setGl] = useState<ExpoWebGLRenderingContext>();
+  const isGlSuspended = useIsGlSuspended();
 
   const drawFrame = useEffectEvent((frame: ArFrame) => {
-    if (!gl) return;
+    if (!gl || isGlSuspended) return;
     const viewport = { x: 0, y: 0, width: gl.drawingBufferWidth, height: gl.drawingBufferHeight };
     try {
       // Waits for the GL thread, so that frames cannot queue up behind a slow GPU.

@@ -18,7 +18,7 @@ export type TrackingStatus =
 export interface ArPose {
   viewMatrix: ReadonlyMat4;
   projectionMatrix: ReadonlyMat4;
-  /** Where the ray through the centre of the view meets a horizontal surface. */
+  /** Where the view's centre ray meets a horizontal surface. Phones omit it while anchored. */
   hitPosition?: WorldPosition;
   /** The anchor at `anchorPosition`, corrected for drift. Absent while it is not tracked. */
   anchorMatrix?: ReadonlyMat4;

@@ -1,10 +1,11 @@
 // The phone adapter and the screen, with a mock in place of the native module.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mat4 } from 'gl-matrix';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { createArService } from '../../services/ar';
 import { pressButton, renderViewer } from '../rotation/test/render-viewer';
+import { setAppState } from '../storm-3d/test/app-state';
 
 const HIT_POSITION = [0, -1, -1];
 const POSE = {
@@ -29,13 +30,17 @@ jest.mock('expo', () => {
   };
 });
 
+const mockGl = { flushEXP: jest.fn() };
+const mockOnGlViewMount = jest.fn();
+
 jest.mock('expo-gl', () => {
   const { useEffect } = jest.requireActual('react');
   // Every GL call succeeds and draws nothing.
-  const gl = new Proxy({}, { get: () => () => true });
+  const gl = new Proxy({}, { get: (_, name) => mockGl[name] ?? (() => true) });
   return {
     GLView({ onContextCreate }) {
       useEffect(() => onContextCreate(gl), [onContextCreate]);
+      useEffect(() => mockOnGlViewMount(), []);
       return null;
     },
   };
@@ -46,6 +51,7 @@ jest.mock('../paywall/use-open-paywall', () => ({ useOpenPaywall: () => mockOpen
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   mockTrackingModule.isSupported.mockResolvedValue(true);
   mockTrackingModule.requestCameraPermission.mockResolvedValue({ granted: true });
   mockTrackingModule.installArCore?.mockResolvedValue(true);
@@ -65,13 +71,22 @@ async function openAr(options?) {
 
 const findCameraView = () => screen.findByTestId('ar-tracking-view');
 
+async function layOutCameraView(layout) {
+  await fireEvent(await findCameraView(), 'layout', { nativeEvent: { layout } });
+}
+
+async function startCamera() {
+  await openAr();
+  await layOutCameraView({ width: 390, height: 844 });
+}
+
 async function emitFrame(frame) {
   await fireEvent(await findCameraView(), 'trackingFrame', { nativeEvent: frame });
   await act(() => new Promise(requestAnimationFrame));
 }
 
 async function placeStorm() {
-  await openAr();
+  await startCamera();
   await emitFrame(SURFACE_FRAME);
   await pressButton('Place storm');
 }
@@ -153,9 +168,22 @@ test('a session error replaces the camera with a message', async () => {
   expect(screen.getByText('AR isn’t working')).toBeOnTheScreen();
 });
 
+test('the drawing buffer is replaced when the camera view changes size', async () => {
+  await startCamera();
+  await layOutCameraView({ width: 844, height: 390 });
+  expect(mockOnGlViewMount).toHaveBeenCalledTimes(2);
+});
+
+test('no blocking GL call is made while the app is inactive', async () => {
+  await startCamera();
+  await setAppState('inactive');
+  await emitFrame(SURFACE_FRAME);
+  expect(mockGl.flushEXP).not.toHaveBeenCalled();
+});
+
 describe('placement', () => {
   test('the storm cannot be placed without a surface', async () => {
-    await openAr();
+    await startCamera();
     await emitFrame({ status: 'tracking', pose: POSE });
     expect(screen.getByRole('button', { name: 'Place storm' })).toBeDisabled();
   });
@@ -174,7 +202,7 @@ describe('placement', () => {
   test('lost tracking is reported until it recovers', async () => {
     await placeStorm();
     await emitFrame({ status: 'lost' });
-    expect(screen.getByText(/^Tracking lost/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Tracking lost.*tap Move/)).toBeOnTheScreen();
     await emitFrame(SURFACE_FRAME);
     expect(screen.queryByText(/^Tracking lost/)).toBeNull();
   });

@@ -14,6 +14,8 @@ const TRACKING_PROBLEMS: Partial<Record<TrackingStatus, string>> = {
   interrupted: 'The camera is paused. Another app may be using it.',
   lost: 'Tracking lost. Point your phone back where it was.',
 };
+/** In new surroundings ARKit never relocalizes, and only Move resets its tracking. */
+const LOST_STORM_MESSAGE = 'Tracking lost. Aim where the storm was, or tap Move.';
 
 /** Tells the user the next step, or how to restore tracking. */
 export function Coaching({ store }: { store: PlacementStore }) {
@@ -23,8 +25,8 @@ export function Coaching({ store }: { store: PlacementStore }) {
   const hasAdjusted = useStore(store, (state) => state.hasAdjusted);
 
   // ARCore initializes again after each pause, and the storm is hidden until it has.
-  const problem =
-    TRACKING_PROBLEMS[isPlaced && trackingStatus === 'initializing' ? 'lost' : trackingStatus];
+  const isStormLost = isPlaced && (trackingStatus === 'lost' || trackingStatus === 'initializing');
+  const problem = isStormLost ? LOST_STORM_MESSAGE : TRACKING_PROBLEMS[trackingStatus];
   if (problem) return <Banner tone="caution" message={problem} />;
   if (hasSurface) return <Banner icon={Pointer} message="Tap to place the storm in the ring." />;
   if (!isPlaced) {

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { NetworkError } from '../../services/api-client';
 import { pressButton, renderViewer } from '../rotation/test/render-viewer';
 import { createScanDetails } from '../viewer/test/manual-frame-source';
+import { setAppState } from './test/app-state';
 import { createGridBytes } from './test/grid-responses';
 
 const mockGl = { drawingBufferWidth: 390, drawingBufferHeight: 844, isContextLost: () => false };
@@ -21,7 +23,9 @@ jest.mock('expo-gl', () => {
 });
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   mockGl.getProgramParameter = () => true;
+  mockGl.flushEXP = jest.fn();
 });
 
 /** Like a real response, this one arrives in a later task than its request. */
@@ -40,6 +44,11 @@ async function open3d(options?) {
   await renderProViewer(options);
   await fireEvent.press(screen.getByRole('button', { name: '3D' }));
   await screen.findByRole('button', { name: 'Back to map' });
+}
+
+async function layOutCanvas() {
+  const layout = { width: 390, height: 600 };
+  await fireEvent(await screen.findByTestId('storm-3d'), 'layout', { nativeEvent: { layout } });
 }
 
 test('labels the vertical exaggeration, and returns to the map', async () => {
@@ -91,7 +100,18 @@ test('reports a cross-section that did not load', async () => {
 test('explains a graphics driver that cannot link the shaders', async () => {
   mockGl.getProgramParameter = () => false;
   await open3d();
-  const layout = { width: 390, height: 600 };
-  await fireEvent(await screen.findByTestId('storm-3d'), 'layout', { nativeEvent: { layout } });
+  await layOutCanvas();
   expect(await screen.findByText('3D couldn’t start')).toBeOnTheScreen();
+});
+
+test('defers its blocking GL calls until the app is active again', async () => {
+  await open3d();
+  await setAppState('inactive');
+  await layOutCanvas();
+  await act(() => new Promise(requestAnimationFrame));
+  expect(mockGl.flushEXP).not.toHaveBeenCalled();
+
+  await setAppState('active');
+
+  await waitFor(() => expect(mockGl.flushEXP).toHaveBeenCalled());
 });

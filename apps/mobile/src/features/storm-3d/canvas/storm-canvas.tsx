@@ -7,6 +7,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../../services/services';
+import { useIsGlSuspended } from '../../../services/use-is-gl-suspended';
 import { StateView } from '../../../ui/state-view';
 import { useViewerSession, useViewerState } from '../../viewer/viewer-context';
 import { composeOrbitFrame, type StormScene } from '../scene/storm-scene';
@@ -35,6 +36,7 @@ interface Surface {
 export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: Size }) {
   const { controller } = useStorm3dSession();
   const { isVisible } = useViewerSession();
+  const canDraw = !useIsGlSuspended() && isVisible;
   const { diagnostics } = useServices();
   const { width, height, scale } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
@@ -81,15 +83,15 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
     const scheduler = new FrameScheduler((quality) => drawFrame(quality));
     schedulerRef.current = scheduler;
     return () => scheduler.cancelFrames();
-  }, [isVisible]);
+  }, [canDraw]);
 
   useEffect(() => {
-    if (!isVisible) return;
+    if (!canDraw) return;
     const requestFrame = () =>
       schedulerRef.current?.requestFrame(isLooping || controller.store.getState().isMoving);
     requestFrame();
     return controller.store.subscribe(requestFrame);
-  }, [controller, isVisible, isLooping, surface, scene, viewport]);
+  }, [controller, canDraw, isLooping, surface, scene, viewport]);
 
   return (
     <>
