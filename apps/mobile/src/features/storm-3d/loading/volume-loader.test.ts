@@ -11,6 +11,10 @@ import { createGridBytes } from '../test/grid-responses';
 import { VolumeLoader } from './volume-loader';
 
 const MOTION = { headingDeg: 90, speedMps: 20, source: 'tracked' };
+/** Later requests stay pending, so that an endless download loop fails a test instead of hanging. */
+const MAX_REQUEST_COUNT = 100;
+/** One-level grids with the byte counts of real ones. */
+const REAL_SIZE_SIDE_COUNTS = { coarse: 640, full: 2100 };
 
 const flushRequests = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -18,6 +22,7 @@ async function startLoader({
   details = createScanDetails(4),
   view = {},
   failingPattern = null,
+  sideCounts = undefined,
 } = {}) {
   const site = findSite('KTLX');
   const initialView = { ...createRadarView(site), camera: { ...site, zoom: 9 }, ...view };
@@ -36,7 +41,8 @@ async function startLoader({
   const api = {
     requestBytes(path) {
       server.paths.push(path);
-      return respond(path, createGridBytes);
+      if (server.paths.length > MAX_REQUEST_COUNT) return Promise.withResolvers().promise;
+      return respond(path, () => createGridBytes(path, undefined, sideCounts));
     },
   };
   const frameStore = createStore(() => ({ ...INITIAL_FRAME_STATE, scans }));
@@ -77,6 +83,21 @@ it('loads only coarse grids for a loop', async () => {
   viewerStore.setState({ isPlaying: true });
   await flushRequests();
   expect(listRequests().slice(3)).toEqual(['0 REF/coarse', '1 REF/coarse']);
+});
+
+it('downloads each grid of a loop once when full grids have filled the cache', async () => {
+  const details = createScanDetails(24);
+  const { server, viewerStore, updateView } = await startLoader({
+    details,
+    sideCounts: REAL_SIZE_SIDE_COUNTS,
+  });
+  for (const { startTimeMs } of details.slice(-10)) await updateView({ frameTimeMs: startTimeMs });
+  server.paths = [];
+
+  viewerStore.setState({ isPlaying: true });
+  await flushRequests();
+
+  expect(server.paths).toHaveLength(12);
 });
 
 it('moves the box with the storm from scan to scan', async () => {

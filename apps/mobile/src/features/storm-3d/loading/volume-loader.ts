@@ -114,12 +114,9 @@ export class VolumeLoader {
       listFirstResources(plan),
       plan && !isPlaying && !isScrubbing ? plan.grids.full : [],
       upcomingPlans.flatMap(listFirstResources),
-    ];
-    this.queue.setStages(
-      stages.map((stage) =>
-        stage.filter((resource) => resource !== undefined).filter(({ value }) => !value),
-      ),
-    );
+    ].map((stage) => stage.filter((resource) => resource !== undefined));
+    this.context.resources.markAsRecent(stages.flat());
+    this.queue.setStages(stages.map((stage) => stage.filter(({ value }) => !value)));
 
     const statuses = reuseIfEqual(
       plans.map((framePlan) => this.getStatus(framePlan)),

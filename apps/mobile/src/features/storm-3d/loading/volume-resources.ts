@@ -28,10 +28,18 @@ export class VolumeResources {
     this.queryClient = queryClient;
   }
 
+  /** Makes `resources` the last to be evicted. Reading one does not, since every frame is read. */
+  markAsRecent(resources: Download[]): void {
+    for (const { key } of resources) {
+      this.grids.get(key);
+      this.analyses.get(key);
+    }
+  }
+
   getGrid(path: string, fetchBytes: (signal: AbortSignal) => Promise<Uint8Array>): Resource<Grid> {
     return {
       key: path,
-      value: this.grids.get(path),
+      value: this.grids.peek(path),
       run: async (signal) => void this.grids.set(path, decodeGrid(await fetchBytes(signal))),
     };
   }
@@ -41,7 +49,7 @@ export class VolumeResources {
     const key = query.queryKey.join();
     return {
       key,
-      value: this.analyses.get(key) as Value | undefined,
+      value: this.analyses.peek(key) as Value | undefined,
       run: async () => void this.analyses.set(key, await this.queryClient.fetchQuery(query)),
     };
   }

@@ -1,8 +1,12 @@
 import { encodeBinaryMessage } from '@tornado/model/binary-message';
 import { getScanStartTimeMs } from '@tornado/model/radar-api';
 
-/** The body of a tiny grid of uniform echo, with the box and motion that `path` asks for. */
-export function createGridBytes(path: string, elevationsDeg = [0.5, 19.5]) {
+/** The body of a one-level grid of uniform echo, with the box and motion that `path` asks for. */
+export function createGridBytes(
+  path: string,
+  elevationsDeg = [0.5, 19.5],
+  sideCounts = { coarse: 2, full: 4 },
+) {
   const [, , , , scanId, , , product, resolutionAndQuery] = path.split('/');
   const query = Object.fromEntries(
     [...resolutionAndQuery.matchAll(/(\w+)=([^&]+)/g)].map(([, name, value]) => [
@@ -10,7 +14,7 @@ export function createGridBytes(path: string, elevationsDeg = [0.5, 19.5]) {
       Number(value),
     ]),
   );
-  const sideCount = resolutionAndQuery.startsWith('full') ? 4 : 2;
+  const sideCount = resolutionAndQuery.startsWith('full') ? sideCounts.full : sideCounts.coarse;
   return encodeBinaryMessage({
     product,
     box: query,
