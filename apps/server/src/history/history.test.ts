@@ -16,6 +16,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vites
 import { connectDatabase } from '../database/connection.ts';
 import { parseSettings } from '../settings.ts';
 import { HttpClient } from '../upstream/http-client.ts';
+import { loadBundledEvents } from './event-record.ts';
 import { importHistory } from './import-history.ts';
 
 const MOORE_ID = 'tornado-20130520-1956-ok';
@@ -32,13 +33,14 @@ let emptyBucket;
 
 beforeAll(async () => {
   emptyBucket = await startMemoryBucket();
-  // The server's own import finds no SPC file, so it ends without writing to the tables under test.
   const environment = {
     HISTORY_IMPORT_ENABLED: 'true',
     HISTORY_IMPORT_DELAY_SECONDS: '0',
     SPC_DATABASE_URL: emptyBucket.url,
   };
   backend = await startBackend({ clock, environment });
+  // The server's own import shares the tables under test. It ends when the oldest edition is missing.
+  await vi.waitUntil(() => countRequests(/2023_torn/, emptyBucket) > 0, { timeout: 100_000 });
   const settings = parseSettings({ ...backend.environment, ...backend.weather.environment });
   const logger = pino({ level: 'silent' });
   const httpClient = new HttpClient({ userAgent: 'test', idleTimeoutMs: 30_000 });
@@ -49,7 +51,7 @@ beforeAll(async () => {
     httpClient,
     database: connectDatabase(settings.DATABASE_URL, logger),
   };
-});
+}, 120_000);
 afterAll(async () => {
   await context.database.destroy();
   await backend.stop();
@@ -91,8 +93,8 @@ const fetchUpdate = async (revision = '') =>
 const fetchEvents = async () => decodeEvents((await fetchUpdate()).tables);
 const requestDossier = (eventId, headers = {}) =>
   fetch(backend.url + getDossierPath(eventId), { headers });
-const countRequests = (pattern) =>
-  backend.weather.requestUrls.filter((url) => pattern.test(url)).length;
+const countRequests = (pattern, server = backend.weather) =>
+  server.requestUrls.filter((url) => pattern.test(url)).length;
 
 describe('dossiers', () => {
   it.each(FEATURED_STORMS)(
@@ -176,7 +178,9 @@ describe('importHistory', () => {
     await expect(importEdition(2023, FIRST_ROW)).rejects.toThrow();
     backend.weather.clearFaults();
     await importEdition(2023, FIRST_ROW);
-    expect([/2023_torn/, /hurdat2-/, /StormEvents_/].map(countRequests)).toEqual([1, 1, 1]);
+    expect(
+      [/2023_torn/, /hurdat2-/, /StormEvents_/].map((pattern) => countRequests(pattern)),
+    ).toEqual([1, 1, 1]);
   });
 
   it('asks the warning archive about each tornado once', async () => {
@@ -202,6 +206,14 @@ describe('importHistory', () => {
     backend.weather.addFault(/damage-lines.*2024-01-01/, mode);
     await importEdition(2024, SECOND_ROW);
     expect(await fetchEvents()).toHaveLength(1);
+  });
+
+  it('keeps the bundle’s surveyed tornadoes when the damage surveys have never loaded', async () => {
+    const bundledEvents = (await loadBundledEvents()).filter(({ source }) => source === 'dat');
+    backend.weather.setHistoryFiles(createFiles(2023, [SPC_HEADER, FIRST_ROW]));
+    backend.weather.addFault(/damage-lines/, 'fail');
+    await importHistory(context, bundledEvents);
+    expect((await fetchEvents()).map(({ id }) => id)).toContain('tornado-20260506-2322-ms');
   });
 
   it('keeps a surveyed tornado while the damage surveys fail', async () => {
@@ -237,10 +249,9 @@ describe('importHistory', () => {
   });
 });
 
-it('starts the first import by itself after start-up', async () => {
-  const listRequests = () => emptyBucket.requestUrls.filter((url) => url.includes('2025_torn'));
-  await vi.waitFor(() => expect(listRequests()).toHaveLength(1), { timeout: 100_000 });
-}, 120_000);
+it('starts the first import by itself after start-up', () => {
+  expect(countRequests(/2025_torn/, emptyBucket)).toBe(1);
+});
 
 describe.skipIf(!hasRecordings)('with recordings', () => {
   async function importMooreDay() {

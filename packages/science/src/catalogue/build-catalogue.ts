@@ -20,7 +20,7 @@ export interface BuiltCatalogue {
   surveysByEventId: Map<string, Survey>;
 }
 
-/** `previousEvents` supplies the ids to keep and, when `sources` has none, the derechos. */
+/** `previousEvents` supplies the ids to keep, and the events whose source is absent from `sources`. */
 export function buildCatalogue(
   sources: HistorySources,
   previousEvents: readonly HistoricEvent[],
@@ -58,10 +58,27 @@ export function buildCatalogue(
         ({ timeMs, endTimeMs }) => timeMs <= event.timeMs && event.timeMs <= (endTimeMs ?? timeMs),
       )?.id ?? null;
   }
+  const ids = new Set(events.map(({ id }) => id));
+  events.push(
+    ...listTornadoesWithoutSource(previousEvents, sources).filter(({ id }) => !ids.has(id)),
+  );
   return {
     events,
     surveysByEventId: new Map(
       tornadoes.flatMap(({ event, survey }) => (survey ? [[event.id, survey]] : [])),
     ),
   };
+}
+
+/** The tornadoes known only from damage surveys, in years for which `surveyLines` is empty. */
+function listTornadoesWithoutSource(
+  events: readonly HistoricEvent[],
+  { surveyLines }: HistorySources,
+): HistoricEvent[] {
+  const getYear = (timeMs: number) => new Date(timeMs).getUTCFullYear();
+  const surveyYears = new Set(surveyLines.map(({ startTimeMs }) => getYear(startTimeMs)));
+  return events.filter(
+    (event) =>
+      event.type === 'tornado' && event.source === 'dat' && !surveyYears.has(getYear(event.timeMs)),
+  );
 }
