@@ -37,6 +37,9 @@ const SettingsScreen = createLazyScreen(
   () => import('../features/settings/settings-screen'),
 );
 
+/** "Environment" needs its tab's padding too on a phone that is 360 pt wide. */
+const LABEL_STYLE = { marginHorizontal: -5, maxWidth: 120 };
+
 function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
   return {
     tabBarIcon: ({ focused }) => (
@@ -49,7 +52,7 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
         color={focused ? 'accent' : 'muted'}
         allowFontScaling={false}
         numberOfLines={1}
-        style={focused && { fontFamily: FONT_FAMILY.semibold }}
+        style={[LABEL_STYLE, focused && { fontFamily: FONT_FAMILY.semibold }]}
       >
         {children}
       </Text>

@@ -1,10 +1,13 @@
 import type { Product } from '@tornado/model/product';
+import { getPaneProducts } from '@tornado/model/radar-view';
 import type { StormMotion } from '@tornado/model/storm-motion';
+import type { Size } from '@tornado/render/camera';
 import { drawMapSnapshot } from '@tornado/render/snapshot';
 
 import type { Format } from '../../settings/use-format';
 import { formatMotion } from '../../storm-motion/motion-text';
 import { getSweepAddress } from '../../viewer/frames/picture';
+import type { Frame } from '../../viewer/frames/timeline';
 import { getVisibleWindow } from '../../viewer/frames/visible-window';
 import { PRODUCT_INFO } from '../../viewer/products';
 import { roundMapCamera } from '../public-view';
@@ -12,6 +15,8 @@ import type { ExportContext, ExportFrame, VideoOptions } from './export-context'
 import { createExportLegend } from './export-legend';
 import { waitUntil } from './wait-until';
 
+/** The map loads tiles a little beyond the screen. */
+const LOADED_MARGIN_POINTS = 48;
 const MAX_LOOP_FRAME_COUNT = 24;
 const LOOP_FRAMES_PER_SECOND = 4;
 /** After this, a frame is exported with what has loaded, or skipped if nothing has. */
@@ -23,7 +28,7 @@ export function captureMapFrame(context: ExportContext): ExportFrame {
   const { view, viewport } = session.viewerStore.getState();
   const { picture } = session.frameStore.getState();
   if (!picture) throw new Error('The viewer has no loaded frame');
-  const center = roundMapCamera(view.camera);
+  const camera = roundMapCamera(view.camera);
 
   return {
     timeMs: picture.timeMs,
@@ -36,15 +41,25 @@ export function captureMapFrame(context: ExportContext): ExportFrame {
         notes: listPaneNotes(product, radar?.stormMotion, format),
         legend: createExportLegend(product, colorTable, format),
         draw(canvas, size) {
-          // Crops the screen's area and never exceeds it, since nothing outside it has loaded.
-          const scale = Math.max(size.width / viewport.width, size.height / viewport.height);
-          const camera = { ...center, zoom: center.zoom + Math.log2(scale) };
+          // Scaling the canvas keeps the screen's zoom, whose tiles have loaded.
+          const scale = getPaneScale(size, viewport);
+          canvas.scale(scale, scale);
+          const area = { width: size.width / scale, height: size.height / scale };
           const overlays = layers.flatMap((layer) => (layer.isScreenOnly ? [] : layer.overlay));
           const content = { radar, overlays, tiles: tileStore.getTileSet() };
-          drawMapSnapshot(renderContext, canvas, content, camera, size);
+          drawMapSnapshot(renderContext, canvas, content, camera, area);
         },
       })),
   };
+}
+
+/** Fits as much of `viewport` into `size` as is possible without showing an area that has not loaded. */
+function getPaneScale(size: Size, viewport: Size): number {
+  return Math.max(
+    Math.min(size.width / viewport.width, size.height / viewport.height),
+    size.width / (viewport.width + 2 * LOADED_MARGIN_POINTS),
+    size.height / (viewport.height + 2 * LOADED_MARGIN_POINTS),
+  );
 }
 
 function listPaneNotes(
@@ -78,7 +93,10 @@ export async function captureTimeLoop(
 async function captureSweeps(context: ExportContext, { signal, onProgress }: VideoOptions) {
   const { viewerStore, frameStore } = context.session;
   const { view, updateView } = viewerStore.getState();
-  const restoreTime = () => updateView({ frameTimeMs: view.frameTimeMs });
+  const restoreTime = () => {
+    updateView({ frameTimeMs: view.frameTimeMs });
+    viewerStore.setState({ isScrubbing: false });
+  };
   const capturedFrames = [captureMapFrame(context)];
   let visitedCount = 1;
 
@@ -91,7 +109,10 @@ async function captureSweeps(context: ExportContext, { signal, onProgress }: Vid
         const nextFrame = frames[selectedIndex + step];
         if (!nextFrame) break;
         onProgress(visitedCount / Math.min(frames.length, MAX_LOOP_FRAME_COUNT));
+        // Scrubbing spares each frame its full sweep, but also its window, so it needs one loaded.
+        viewerStore.setState({ isScrubbing: true });
         updateView({ frameTimeMs: nextFrame.timeMs });
+        if (!hasVisibleGates(context, nextFrame)) viewerStore.setState({ isScrubbing: false });
         await waitUntil(() => hasFrameSettled(context), FRAME_TIMEOUT_MS, signal);
         if (isSelectedFrameDrawn(context)) capturedFrames.push(captureMapFrame(context));
       }
@@ -111,22 +132,29 @@ function isSelectedFrameDrawn({ session }: ExportContext): boolean {
   );
 }
 
-/** Whether the selected frame has failed, or is drawn at full detail with its markers. */
-function hasFrameSettled(context: ExportContext): boolean {
-  const { viewerStore, frameStore, loader, drawnContent } = context.session;
+function hasVisibleGates(
+  { session: { viewerStore, loader } }: ExportContext,
+  frame: Frame,
+): boolean {
   const { view, site, viewport } = viewerStore.getState();
-  const { statuses, selectedIndex, picture } = frameStore.getState();
-  if (statuses[selectedIndex] === 'failed') return true;
-  if (!picture || !isSelectedFrameDrawn(context)) return false;
-
   const visibleWindow = getVisibleWindow(site, view.tiltDeg, view.camera, viewport);
-  const hasAllGates = drawnContent.panes.every((pane) => {
-    const sweep = pane && getSweepAddress(view, picture.frame, pane.product);
-    if (!sweep) return true;
+  return getPaneProducts(view).every((product) => {
+    const sweep = getSweepAddress(view, frame, product);
+    if (!sweep) return frame.cutIndex !== null;
     return visibleWindow
       ? loader.findWindowPatch(sweep, visibleWindow) !== undefined
       : loader.getLoadedPatches(sweep).length > 0;
   });
-  const filters = { queryKey: ['scan-analysis'], type: 'active' } as const;
-  return hasAllGates && context.queryClient.isFetching(filters) === 0;
+}
+
+/** Whether the selected frame has failed, or is drawn at full detail with its markers. */
+function hasFrameSettled(context: ExportContext): boolean {
+  const { statuses, selectedIndex, picture } = context.session.frameStore.getState();
+  if (statuses[selectedIndex] === 'failed') return true;
+  return (
+    picture !== null &&
+    isSelectedFrameDrawn(context) &&
+    hasVisibleGates(context, picture.frame) &&
+    context.queryClient.isFetching({ queryKey: ['scan-analysis'], type: 'active' }) === 0
+  );
 }

@@ -74,6 +74,8 @@ export function createViewExporter(context: ExportContext, videoEncoder: VideoEn
             onProgress: (progress) => onProgress(progress * captureFraction),
           });
 
+      // A frame that the loop repeats is drawn once, and kept until its last use.
+      const pixelsByFrame = new Map<ExportFrame, Uint8Array>();
       return videoEncoder.encodeVideo({
         width: EXPORT_SIZE.width * VIDEO_PIXEL_RATIO,
         height: EXPORT_SIZE.height * VIDEO_PIXEL_RATIO,
@@ -82,7 +84,10 @@ export function createViewExporter(context: ExportContext, videoEncoder: VideoEn
         frames: frames.map((frame, frameIndex) => async () => {
           onProgress(captureFraction + ((1 - captureFraction) * frameIndex) / frames.length);
           await sleep(0, signal);
-          return renderCard(frame, VIDEO_PIXEL_RATIO).pixels;
+          const pixels = pixelsByFrame.get(frame) ?? renderCard(frame, VIDEO_PIXEL_RATIO).pixels;
+          if (frames.lastIndexOf(frame) > frameIndex) pixelsByFrame.set(frame, pixels);
+          else pixelsByFrame.delete(frame);
+          return pixels;
         }),
       });
     },
