@@ -23,6 +23,8 @@ test('a shared video plays and opens in a fresh profile, until its moment is del
   await library.makeVideo();
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   const link = await library.submitShare('video');
+  await library.getButton('Copy link').click();
+  await expect(library.getButton('Copied')).toBeVisible();
   await library.getButton('Close').click();
 
   await using recipient = await browser.newPage({

@@ -17,6 +17,8 @@ const APP_NAME = 'Tornado Radar';
 const MARGIN = 12;
 const HEADER_HEIGHT = 48;
 const FOOTER_HEIGHT = 18;
+const BADGE_HEIGHT = 18;
+const BADGE_INSET = 6;
 const COLOR_BAR_HEIGHT = 6;
 const LEGEND_TEXT_SIZE = 9;
 const LEGEND_ROW_HEIGHT = 13;
@@ -84,17 +86,15 @@ export function drawExportCard(
     draw(canvas, size, pixelRatio);
     canvas.restore();
 
-    drawBadge(painter, label, 8, { background: theme.page, text: theme.text });
-    notes.forEach((note, index) =>
-      painter.drawText(
-        note,
-        { x: MARGIN, y: 38 + index * LEGEND_ROW_HEIGHT },
-        { color: theme.text, size: LEGEND_TEXT_SIZE },
-      ),
-    );
+    for (const [index, text] of [label, ...notes].entries()) {
+      drawBadge(painter, text, BADGE_INSET + index * BADGE_HEIGHT, {
+        background: theme.page,
+        text: theme.text,
+      });
+    }
     // On the radar itself, so that cropping the heading does not remove it.
     if (card.dataLabel) {
-      drawBadge(painter, card.dataLabel, size.height - 26, {
+      drawBadge(painter, card.dataLabel, size.height - BADGE_INSET - BADGE_HEIGHT, {
         background: theme.text,
         text: theme.page,
       });
@@ -129,7 +129,12 @@ function drawBadge(
     canvas,
   );
   const width = measureTextWidth(context, text, size) + 2 * padding;
-  fillRect(painter, { x: MARGIN - padding, y: top, width, height: 18 }, colors.background, padding);
+  fillRect(
+    painter,
+    { x: MARGIN - padding, y: top, width, height: BADGE_HEIGHT },
+    colors.background,
+    padding,
+  );
   painter.drawText(text, { x: MARGIN, y: top + 12.5 }, { color: colors.text, size });
 }
 

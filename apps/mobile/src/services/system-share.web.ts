@@ -1,3 +1,5 @@
+import { setStringAsync } from 'expo-clipboard';
+
 import type { CreateTemporaryFile } from './file-types';
 import type { SystemShare } from './system-share-service';
 import { createBrowserFile } from './temporary-file.web';
@@ -26,6 +28,8 @@ export function createSystemShare(createTemporaryFile: CreateTemporaryFile): Sys
       }).click();
       file.deleteFile();
     },
-    copyText: (text) => navigator.clipboard.writeText(text),
+    async copyText(text) {
+      if (!(await setStringAsync(text))) throw new Error('The browser refused clipboard access');
+    },
   };
 }
