@@ -4,6 +4,7 @@ import { PNG } from 'pngjs';
 
 import { expect, test } from './support/fixtures.ts';
 import { getRadarPage } from './support/radar-page.ts';
+import { trackStorage } from './support/storage-tracker.ts';
 
 const MOORE = { lat: 35.34, lon: -97.49 };
 
@@ -89,6 +90,7 @@ test.describe('with location allowed', () => {
   test('a product and tilt are drawn, and restored after a reload with the window in view first', async ({
     page,
   }) => {
+    const storage = await trackStorage(page);
     const radar = await openRadar(page, 1);
     await expect.poll(() => countHeavyEchoPixels(radar.map)).toBeGreaterThan(100);
     await radar.selectProduct(/^Correlation/);
@@ -100,6 +102,7 @@ test.describe('with location allowed', () => {
     await radar.selectTilt('1.3°');
     await expect(page.getByRole('button', { name: 'Tilt: 1.3°' })).toBeVisible();
 
+    await storage.waitUntilIdle();
     await page.goto('about:blank');
     const requestPaths = recordRadarRequests(page);
     await page.goto('/');
