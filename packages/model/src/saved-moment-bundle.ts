@@ -64,11 +64,13 @@ export interface MomentBundle extends Omit<z.infer<typeof manifestSchema>, 'patc
   patches: { product: PatchProduct; patch: Patch }[];
 }
 
-export function encodeMomentBundle({ patches, ...manifest }: MomentBundle): Uint8Array {
+/** Throws on a manifest that `decodeMomentBundle` would refuse, so that none is ever stored. */
+export function encodeMomentBundle({ patches, ...fields }: MomentBundle): Uint8Array {
   const patchProducts = patches.map(({ product }) => product);
+  const manifest = manifestSchema.parse({ ...fields, patchProducts });
   return zipSync(
     {
-      [MANIFEST_NAME]: strToU8(JSON.stringify({ ...manifest, patchProducts })),
+      [MANIFEST_NAME]: strToU8(JSON.stringify(manifest)),
       ...Object.fromEntries(
         patches.map(({ patch }, index) => [`${index}.patch`, encodePatch(patch)]),
       ),

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
@@ -22,6 +24,21 @@ test.each([
 test('a bundle survives encoding', () => {
   const bundle = createMomentBundle();
   expect(decodeMomentBundle(encodeMomentBundle(bundle))).toEqual(bundle);
+});
+
+// Libraries and links hold this format. If this fails, change the schema and not the file.
+test('a stored bundle of version 1 decodes', () => {
+  const bytes = readFileSync(new URL('test/moment-version-1.zip', import.meta.url));
+  const { view, overlays, patches } = decodeMomentBundle(bytes);
+  expect(view).toMatchObject({ siteId: 'KTLX', gridView: { thresholdDbz: 10 } });
+  expect(overlays[0].shapes).toHaveLength(1);
+  expect([...patches[0].patch.codes]).toEqual([0, 1, 150, 255]);
+});
+
+test('a bundle that could not be decoded is refused when it is encoded', () => {
+  expect(() => encodeMomentBundle({ ...createMomentBundle(), patches: [] })).toThrow(
+    /patchProducts/,
+  );
 });
 
 test('a damaged bundle decodes or throws FormatError', () => {

@@ -22,12 +22,21 @@ export function createInstallIdentity(
   keyValueStore: KeyValueStore,
   createUuid: () => string,
 ): InstallIdentity {
+  // The store keeps a value in memory when its write fails. A share uploaded under such an
+  // identity could not be deleted after a restart.
+  let isWriteRequired = false;
+
   return {
     async getHeaders() {
       const storedHeaders = keyValueStore.getValue(INSTALL_HEADERS);
-      if (storedHeaders) return storedHeaders;
-      const headers = { 'x-install-id': createUuid(), 'x-device-secret': createUuid() };
+      if (storedHeaders && !isWriteRequired) return storedHeaders;
+      const headers = storedHeaders ?? {
+        'x-install-id': createUuid(),
+        'x-device-secret': createUuid(),
+      };
+      isWriteRequired = true;
       await keyValueStore.setValue(INSTALL_HEADERS, headers);
+      isWriteRequired = false;
       return headers;
     },
   };

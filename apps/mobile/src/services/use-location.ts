@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import type { LatLon } from '@tornado/model/geo';
 import { useEffect } from 'react';
 
@@ -16,6 +16,11 @@ interface DeviceLocation {
   /** True while permission is granted and the first position has neither arrived nor failed. */
   isLocating: boolean;
   requestPermission: () => Promise<LocationPermission>;
+}
+
+/** The newest position that `useLocation` received, for a caller that must not render on each. */
+export function getLastPosition(queryClient: QueryClient): LatLon | undefined {
+  return queryClient.getQueryData<LatLon>(POSITION_KEY);
 }
 
 /** Follows the device's position while the app is visible. It never prompts by itself. */

@@ -9,7 +9,7 @@ import { startBackend } from '@tornado/dev/backend';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 import { SHARE_PARTS } from '@tornado/model/share-api';
 import { createMomentBundle } from '@tornado/model/test/moment-bundle';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { MediaDirectory } from './media-directory.ts';
 
@@ -20,10 +20,13 @@ const CERTIFICATE_SHA256 = Array(32).fill('AB').join(':');
 
 let backend, sessionHeaders, mediaPath;
 let networkCount = 0;
+let logText = '';
 
 beforeAll(async () => {
   backend = await startBackend({
+    logDestination: { write: (line) => (logText += line) },
     environment: {
+      LOG_LEVEL: 'info',
       SHARE_COUNT_PER_INSTALL: '3',
       SHARE_MB_PER_INSTALL: '2',
       SHARE_TOTAL_MB: '3',
@@ -160,6 +163,19 @@ describe('an upload', () => {
     await expect.poll(getWrittenBytes, { timeout: 10_000 }).toBeGreaterThan(100_000);
     upload.destroy();
     await expect.poll(listUploads, { timeout: 10_000 }).toEqual([]);
+  });
+
+  test('keeps the install id out of its link and page', async () => {
+    const { install, body } = await uploadShare();
+    const html = await (await fetch(body.url)).text();
+    expect(body.url + html).not.toContain(install['x-install-id']);
+  });
+
+  test('that fails on disk is logged without the install id', async () => {
+    vi.spyOn(MediaDirectory.prototype, 'publishUpload').mockRejectedValueOnce(new Error('ENOSPC'));
+    const { install } = await uploadShare();
+    expect(logText).toContain('ENOSPC');
+    expect(logText).not.toContain(install['x-install-id']);
   });
 
   test('can be repeated, even concurrently, and counts once', async () => {

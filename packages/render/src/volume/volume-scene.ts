@@ -34,6 +34,8 @@ export interface LineSet {
   depthCenter?: ScenePoint;
   /** Other lines fade out beyond the edge of the grid. */
   isUnfaded?: boolean;
+  /** Leaves the lines out of exports. */
+  isScreenOnly?: boolean;
 }
 
 export interface SceneLabel {
@@ -45,6 +47,8 @@ export interface SceneLabel {
   isOptional?: boolean;
   /** Drops the label when it is behind the storm, where it would seem to float inside it. */
   isOccludable?: boolean;
+  /** Leaves the label out of exports. Set it on anything personal. */
+  isScreenOnly?: boolean;
 }
 
 /** Premultiplied RGBA, top row first. `width` and `height` are in pixels. */

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { decodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 
 import { pressButton, renderViewer } from '../rotation/test/render-viewer';
+import * as exportSurface from '../share/export/export-surface';
 import { createMomentStore } from './moment-store';
 import { createLibraryStorage, renderLibraryTab } from './test/library-fixture';
 
@@ -33,6 +34,20 @@ test('a saved moment holds both panes, the reflectivity mask and the storm motio
   const { patches, analyses } = decodeMomentBundle(await store.getBundle(moment.id));
   expect(patches.map(({ product }) => product)).toEqual(['VEL', 'CC', 'REF']);
   expect(analyses['storm-motion'].motion.headingDeg).toBe(60);
+});
+
+test('a moment is saved even if its thumbnail cannot be drawn', async () => {
+  jest.spyOn(exportSurface, 'renderBitmap').mockImplementationOnce(() => {
+    throw new Error('Could not read the off-screen surface');
+  });
+  const { storage } = await renderViewer();
+  await pressButton('Save');
+  await submitForm({ Title: 'Hook' });
+  await screen.findByText('Saved to your Library');
+
+  const store = createMomentStore(storage);
+  const [moment] = await store.listMoments();
+  expect(await store.getThumbnailUri(moment.id)).toBe('');
 });
 
 test('a full library says so, and keeps the text while the user makes room', async () => {

@@ -9,7 +9,7 @@ export class LibraryFullError extends Error {
 }
 
 interface MomentFiles {
-  /** A data URI. */
+  /** A data URI, or empty if the thumbnail could not be drawn. */
   thumbnailUri: string;
   bundle: Uint8Array;
 }

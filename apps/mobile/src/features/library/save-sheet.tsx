@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { MomentText } from '@tornado/model/saved-moment';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 
+import { requestPersistentStorage } from '../../services/persistent-storage';
 import { useServices } from '../../services/services';
 import { useViewExporter } from '../share/export/use-view-exporter';
 import type { MapLayer } from '../viewer/map-layer';
@@ -23,7 +24,7 @@ interface SaveSheetProps {
 
 /** Saves what the surrounding viewer shows. */
 export function SaveSheet({ isOpen, layers, onSaved, onClose }: SaveSheetProps) {
-  const { clock, createUuid } = useServices();
+  const { clock, createUuid, diagnostics } = useServices();
   const queryClient = useQueryClient();
   const session = useViewerSession();
   const exporter = useViewExporter();
@@ -32,12 +33,17 @@ export function SaveSheet({ isOpen, layers, onSaved, onClose }: SaveSheetProps) 
   const defaultTitle = useViewerState(({ view }) => getDefaultTitle(view));
 
   async function saveMoment(text: MomentText) {
-    const thumbnailUri = await exporter.exportThumbnail();
+    // A lost GPU context must not prevent the save.
+    const thumbnailUri = await exporter.exportThumbnail().catch((error: unknown) => {
+      void diagnostics.recordError(error);
+      return '';
+    });
     const bundle = await collectBundle(session, layers, queryClient);
     await store.addMoment(
       { ...text, id: createUuid(), view: bundle.view, createdAtMs: clock.getTimeMs() },
       { thumbnailUri, bundle: encodeMomentBundle(bundle) },
     );
+    void requestPersistentStorage();
     await refreshLibrary();
     onSaved();
   }

@@ -1,10 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, useState } from 'react';
 
 import { useIsOnline } from '../../services/use-device-status';
+import { getLastPosition } from '../../services/use-location';
 import { Banner } from '../../ui/banner';
+import { limitZoomNearUser } from '../share/public-view';
 import { ShareSheet } from '../share/share-sheet';
 import type { ViewerAction } from '../viewer/layout/action-stack';
 import type { MapLayer } from '../viewer/map-layer';
@@ -19,6 +22,7 @@ type SheetName = 'save' | 'share';
 /** A viewer's Save and Share buttons, their sheets, and the notice that confirms a save. */
 export function useMomentActions(layers: MapLayer[], momentId: string | undefined) {
   const { viewerStore, frameStore } = useViewerSession();
+  const queryClient = useQueryClient();
   const hasPicture = useFrameState((state) => state.picture?.frame.scan.detail !== undefined);
   const isReachable = useScanListStatus().status !== 'offline';
   const isOnline = useIsOnline() && isReachable;
@@ -40,6 +44,8 @@ export function useMomentActions(layers: MapLayer[], momentId: string | undefine
     wasLiveRef.current = view.frameTimeMs === 'live';
     viewerStore.setState({ isPlaying: false });
     if (picture) updateView({ frameTimeMs: picture.frame.timeMs });
+    if (name === 'share')
+      updateView({ camera: limitZoomNearUser(view.camera, getLastPosition(queryClient)) });
     setOpenSheetName(name);
   };
   const closeSheet = () => {

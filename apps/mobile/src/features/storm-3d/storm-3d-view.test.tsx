@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { projectToGround } from '@tornado/render/volume/ground-map';
+import { VolumeRenderer } from '@tornado/render/volume/volume-renderer';
+import { getDestination } from '@tornado/science/geodesy';
 import { AppState } from 'react-native';
 
 import { NetworkError } from '../../services/api-client';
-import { pressButton, renderViewer } from '../rotation/test/render-viewer';
+import { pressButton, renderViewer, SITE } from '../rotation/test/render-viewer';
+import { DrawnContent } from '../viewer/drawn-content';
 import { createScanDetails } from '../viewer/test/manual-frame-source';
 import { setAppState } from './test/app-state';
 import { createGridBytes } from './test/grid-responses';
@@ -11,15 +15,18 @@ const mockGl = { drawingBufferWidth: 390, drawingBufferHeight: 844, isContextLos
 
 jest.mock('expo-gl', () => {
   const { useEffect, useEffectEvent } = jest.requireActual('react');
-  // Any other call succeeds and draws nothing.
-  const gl = new Proxy({}, { get: (_, name) => mockGl[name] ?? (() => true) });
-  return {
-    GLView({ onContextCreate }) {
-      const createContext = useEffectEvent(() => onContextCreate(gl));
-      useEffect(() => createContext(), []);
-      return null;
-    },
-  };
+  // Any other call succeeds and draws nothing. With a `then`, no promise could resolve to it.
+  const gl = new Proxy(
+    {},
+    { get: (_, name) => (name === 'then' ? undefined : (mockGl[name] ?? (() => true))) },
+  );
+  function GLView({ onContextCreate }) {
+    const createContext = useEffectEvent(() => onContextCreate(gl));
+    useEffect(() => createContext(), []);
+    return null;
+  }
+  GLView.createContextAsync = async () => gl;
+  return { GLView };
 });
 
 beforeEach(() => {
@@ -34,10 +41,19 @@ async function respondWithMotion() {
   return { motion: { headingDeg: 60, speedMps: 15, source: 'official' } };
 }
 
-function renderProViewer({ tier = 'pro', respondWithGrid = createGridBytes, ...options } = {}) {
+function renderProViewer({
+  tier = 'pro',
+  position,
+  respondWithGrid = createGridBytes,
+  ...options
+} = {}) {
   const handleRequest = (path) => (path.includes('/grids/') ? respondWithGrid(path) : undefined);
   const responders = { 'storm-motion': respondWithMotion, ...options.responders };
-  return renderViewer({ ...options, responders, serviceOptions: { tier, handleRequest } });
+  return renderViewer({
+    ...options,
+    responders,
+    serviceOptions: { tier, position, handleRequest },
+  });
 }
 
 async function open3d(options?) {
@@ -114,4 +130,23 @@ test('defers its blocking GL calls until the app is active again', async () => {
   await setAppState('active');
 
   await waitFor(() => expect(mockGl.flushEXP).toHaveBeenCalled());
+});
+
+test('leaves the position marker on screen out of an export', async () => {
+  const position = getDestination(SITE, 240, 31_000);
+  const marker = expect.objectContaining({ position: projectToGround(SITE, position) });
+  const setStorm = jest.spyOn(DrawnContent.prototype, 'setStorm');
+  const renderBitmap = jest
+    .spyOn(VolumeRenderer.prototype, 'renderBitmap')
+    .mockReturnValue({ width: 1, height: 1, pixels: new Uint8Array(4) });
+  await open3d({ position });
+  await waitFor(() => expect(setStorm.mock.lastCall[0].labels).toContainEqual(marker));
+
+  await pressButton('Save');
+  await fireEvent.press(await screen.findByTestId('submit-moment'));
+  await screen.findByText('Saved to your Library');
+
+  const [exportedScene] = renderBitmap.mock.lastCall;
+  expect(exportedScene.labels).not.toHaveLength(0);
+  expect(exportedScene.labels).not.toContainEqual(marker);
 });

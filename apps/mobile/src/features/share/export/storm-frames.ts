@@ -5,6 +5,7 @@ import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 
 import { composeOrbitFrame } from '../../storm-3d/scene/storm-scene';
 import { PRODUCT_INFO } from '../../viewer/products';
+import { getPublicScene, roundPlanePoint } from '../public-view';
 import type { ExportContext, ExportFrame } from './export-context';
 import { createExportLegend } from './export-legend';
 import { withImage } from './export-surface';
@@ -47,6 +48,7 @@ export async function captureOrbit(
   }
   const legend = createExportLegend(grid.product, colorTable, context.format);
   const renderContext = { ...context.renderContext, theme: MAP_THEMES.dark };
+  const publicScene = getPublicScene(scene);
   const quality = frameCount === 1 ? 'still' : 'moving';
 
   return Array.from({ length: frameCount }, (_, frameIndex) => ({
@@ -60,8 +62,8 @@ export async function captureOrbit(
         legend,
         draw(canvas, size, pixelRatio) {
           const bearingDeg = gridView.camera.bearingDeg + (360 * frameIndex) / frameCount;
-          const camera = { ...gridView.camera, bearingDeg };
-          const { volumeScene, matrices } = composeOrbitFrame(scene, camera, size);
+          const camera = { ...roundPlanePoint(gridView.camera), bearingDeg };
+          const { volumeScene, matrices } = composeOrbitFrame(publicScene, camera, size);
           const bitmap = renderer.renderBitmap(
             volumeScene,
             { ...matrices, pixelRatio, background: 'sky', quality },

@@ -36,7 +36,7 @@ export function buildSectionDashes({ start, end }: SectionLine): LineSet {
       heightM: 0,
     })),
   );
-  return { paths, strokes: SECTION_STROKES, isUnfaded: true };
+  return { paths, strokes: SECTION_STROKES, isUnfaded: true, isScreenOnly: true };
 }
 
 export function buildSectionHandles(
@@ -44,7 +44,7 @@ export function buildSectionHandles(
   images: LabelImages,
 ): SceneLabel[] {
   return [
-    { position: { ...start, heightM: 0 }, image: images.getHandleImage('A') },
-    { position: { ...end, heightM: 0 }, image: images.getHandleImage('B') },
+    { position: { ...start, heightM: 0 }, image: images.getHandleImage('A'), isScreenOnly: true },
+    { position: { ...end, heightM: 0 }, image: images.getHandleImage('B'), isScreenOnly: true },
   ];
 }

@@ -24,7 +24,10 @@ export function useGroundMap(box: GridBox | undefined, layers: MapLayer[], image
   const { roads, attribution } = useRoads(site, box);
   const stateLines = useMemo(() => (box ? [buildStateLines(site, box)] : []), [site, box]);
   const overlayLines = useMemo(
-    () => layers.flatMap(({ overlay }) => buildOverlayLines(site, overlay)),
+    () =>
+      layers.flatMap(({ overlay, isScreenOnly }) =>
+        buildOverlayLines(site, overlay).map((lineSet) => ({ ...lineSet, isScreenOnly })),
+      ),
     [site, layers],
   );
   const lines = useMemo(
@@ -40,7 +43,13 @@ export function useGroundMap(box: GridBox | undefined, layers: MapLayer[], image
     if (!box) return [];
     const markers = [
       ...(ownPosition
-        ? [{ position: projectToGround(site, ownPosition), image: images.getOwnPositionImage() }]
+        ? [
+            {
+              position: projectToGround(site, ownPosition),
+              image: images.getOwnPositionImage(),
+              isScreenOnly: true,
+            },
+          ]
         : []),
       {
         position: projectToGround(site, site),
