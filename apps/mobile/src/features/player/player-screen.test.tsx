@@ -108,6 +108,13 @@ test('a view within a featured storm opens on Free, as that storm', async () => 
   expect(await screen.findByText('Moore EF5')).toBeOnTheScreen();
 });
 
+test.each([320, 390])('a window %i pt wide has one warning pill', async (width) => {
+  Dimensions.set({ window: { width, height: 640, scale: 2, fontScale: 1 } });
+  await renderPlayer(FEATURED_EVENT);
+  await screen.findByText('2:05 PM CDT');
+  expect(screen.getAllByTestId('warning-pill')).toHaveLength(1);
+});
+
 test('any other view is locked on Plus', async () => {
   await renderPlayer({ view: createView('2013-05-19T23:00Z') }, { tier: 'plus' });
   expect(await screen.findByText('Included with Pro')).toBeOnTheScreen();
