@@ -6,7 +6,7 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function isAppInactive(): boolean {
+export function isAppInactive(): boolean {
   return AppState.currentState === 'inactive' || AppState.currentState === 'background';
 }
 

@@ -38,7 +38,7 @@ export async function captureOrbit(
   const renderer = await getOffscreenRenderer();
   const { grid, colorTable } = scene.colorField ?? scene.reflectivity;
   const label = `${PRODUCT_INFO[grid.product].name} · 3D, ${scene.thresholdDbz} dBZ and up`;
-  const notes = [`Heights ×${HEIGHT_EXAGGERATION[grid.box.widthM]}`];
+  const notes = [`Heights ×${HEIGHT_EXAGGERATION[grid.box.widthM]}`, ...scene.coverageNotes];
   if (
     layers.some(({ overlay }) =>
       overlay.pointSets?.some(({ heightM, positions }) => heightM && positions.length > 0),

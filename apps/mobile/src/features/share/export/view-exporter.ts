@@ -5,7 +5,7 @@ import type { VideoEncoderService } from '../../../services/video-encoder-servic
 import type { ExportContext, ExportFrame, VideoOptions } from './export-context';
 import { MAX_PIXEL_RATIO, renderBitmap, withImage } from './export-surface';
 import { captureMapFrame, captureTimeLoop } from './map-frames';
-import { sleep } from './wait-until';
+import { waitUntilDrawable } from './wait-until';
 
 const THUMBNAIL_SIZE = { width: 252, height: 252 };
 const THUMBNAIL_JPEG_QUALITY = 80;
@@ -25,6 +25,7 @@ export function createViewExporter(context: ExportContext, videoEncoder: VideoEn
 
   async function captureFrame(): Promise<ExportFrame> {
     const [stormFrame] = is3d() ? await captureOrbit(1) : [];
+    await waitUntilDrawable();
     return stormFrame ?? captureMapFrame(context);
   }
 
@@ -83,7 +84,7 @@ export function createViewExporter(context: ExportContext, videoEncoder: VideoEn
         framesPerSecond: frames.length / durationSeconds,
         frames: frames.map((frame, frameIndex) => async () => {
           onProgress(captureFraction + ((1 - captureFraction) * frameIndex) / frames.length);
-          await sleep(0, signal);
+          await waitUntilDrawable(signal);
           const pixels = pixelsByFrame.get(frame) ?? renderCard(frame, VIDEO_PIXEL_RATIO).pixels;
           if (frames.lastIndexOf(frame) > frameIndex) pixelsByFrame.set(frame, pixels);
           else pixelsByFrame.delete(frame);

@@ -15,6 +15,8 @@ export interface StormScene extends VolumeScene {
   selectedRing: ColumnRing | undefined;
   sectionLine: SectionLine | null;
   rulerTicks: RulerTick[];
+  /** What the radar did not scan. Every picture of the scene must show these. */
+  coverageNotes: string[];
   /** The credit for the roads; empty when there are none. */
   attribution: string;
 }

@@ -9,9 +9,15 @@ import { useRenderContext } from '../../map/use-render-context';
 import type { MapLayer } from '../../viewer/map-layer';
 import { useColorTable } from '../../viewer/use-color-table';
 import { useViewerFormat, useViewerState } from '../../viewer/viewer-context';
+import { listCoverageNotes } from '../controls/coverage-notes';
 import { applyDrift, getSectionLineAt } from '../grid-view';
 import { useVolumePicture } from '../storm-3d-context';
-import { buildRingLabel, buildSectionDashes, buildSectionHandles } from './annotations';
+import {
+  buildRingLabel,
+  buildSectionDashes,
+  buildSectionHandles,
+  formatBeamHeight,
+} from './annotations';
 import { getHeightTicks } from './height-ticks';
 import type { StormScene } from './storm-scene';
 import { useGroundMap } from './use-ground-map';
@@ -70,6 +76,9 @@ export function useStormScene(layers: MapLayer[], selection?: RingSelection): St
         heightM,
         image: images.getTextImage(label),
       })),
+      coverageNotes: listCoverageNotes(picture, gridView.colorProduct, (heightM) =>
+        formatBeamHeight(heightM, format),
+      ),
       attribution: ground.attribution,
     };
   }, [
