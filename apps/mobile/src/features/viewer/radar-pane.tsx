@@ -15,6 +15,7 @@ import type { MapLayer } from './map-layer';
 import { PRODUCT_INFO } from './products';
 import { useIsLoading } from './status/use-is-loading';
 import { useColorTable } from './use-color-table';
+import { useFrozenValue } from './use-frozen-value';
 import { useFrameState, useViewerSession, useViewerState } from './viewer-context';
 import { hasTwoPanes } from './viewer-store';
 
@@ -66,6 +67,8 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
     () => drawnContent.setPane(paneIndex, { product, colorTable, radar, layers: allLayers }),
     [drawnContent, paneIndex, product, colorTable, radar, allLayers],
   );
+  const isCapturing = useViewerState((state) => state.isCapturing);
+  const shownContent = useFrozenValue({ radar, overlays }, isCapturing);
   // Two panes share one scale bar. It sits at the top of the lower one, clear of the chips.
   const splitInsets = {
     ...NO_INSETS,
@@ -94,9 +97,9 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
         testID="radar-map"
         accessibilityLabel={`${PRODUCT_INFO[product].name} radar map from ${site.name}`}
         camera={camera}
-        radar={radar}
+        radar={shownContent.radar}
         draggedMotion={draggedMotion}
-        overlays={overlays}
+        overlays={shownContent.overlays}
         ownPosition={ownPosition}
         insets={isSplit ? splitInsets : insets}
         hasScaleBar={!isSplit || paneIndex > 0}

@@ -27,6 +27,8 @@ export interface ViewerState {
   viewport: Size;
   isPlaying: boolean;
   isScrubbing: boolean;
+  /** An export is stepping through the frames, and the map on screen does not redraw for them. */
+  isCapturing: boolean;
   /** Whether playing starts again after the last frame. */
   isLooping: boolean;
   framesPerSecond: number;
@@ -59,6 +61,7 @@ export function createViewerStore(
     viewport,
     isPlaying: false,
     isScrubbing: false,
+    isCapturing: false,
     isLooping: true,
     framesPerSecond: DEFAULT_FRAMES_PER_SECOND,
     tool: null,

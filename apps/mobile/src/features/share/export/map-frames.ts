@@ -93,15 +93,15 @@ export async function captureTimeLoop(
 async function captureSweeps(context: ExportContext, { signal, onProgress }: VideoOptions) {
   const { viewerStore, frameStore } = context.session;
   const { view, updateView } = viewerStore.getState();
-  const restoreTime = () => {
+  const restoreViewer = () => {
     updateView({ frameTimeMs: view.frameTimeMs });
-    viewerStore.setState({ isScrubbing: false });
+    viewerStore.setState({ isScrubbing: false, isCapturing: false });
   };
   const capturedFrames = [captureMapFrame(context)];
   let visitedCount = 1;
 
   // Runs during the abort, so that a time which the caller sets afterwards is kept.
-  signal.addEventListener('abort', restoreTime);
+  signal.addEventListener('abort', restoreViewer);
   try {
     for (const step of [-1, 1]) {
       for (; visitedCount < MAX_LOOP_FRAME_COUNT; visitedCount++) {
@@ -110,16 +110,17 @@ async function captureSweeps(context: ExportContext, { signal, onProgress }: Vid
         if (!nextFrame) break;
         onProgress(visitedCount / Math.min(frames.length, MAX_LOOP_FRAME_COUNT));
         // Scrubbing spares each frame its full sweep, but also its window, so it needs one loaded.
-        viewerStore.setState({ isScrubbing: true });
+        viewerStore.setState({ isScrubbing: true, isCapturing: true });
         updateView({ frameTimeMs: nextFrame.timeMs });
         if (!hasVisibleGates(context, nextFrame)) viewerStore.setState({ isScrubbing: false });
         await waitUntil(() => hasFrameSettled(context), FRAME_TIMEOUT_MS, signal);
         if (isSelectedFrameDrawn(context)) capturedFrames.push(captureMapFrame(context));
       }
-      restoreTime();
+      restoreViewer();
     }
   } finally {
-    signal.removeEventListener('abort', restoreTime);
+    signal.removeEventListener('abort', restoreViewer);
+    if (!signal.aborted) restoreViewer();
   }
   return capturedFrames.sort((first, second) => first.timeMs - second.timeMs);
 }
