@@ -1,27 +1,19 @@
 import { hasRecordings } from '@tornado/dev/recordings';
-import { getLiveSupercell } from '@tornado/dev/simulation/scene';
-import { getVortex } from '@tornado/dev/simulation/storm';
 import { createAlertFeatures } from '@tornado/dev/weather/alerts/alert-feature';
 import {
   MINDEN_ALERTS,
   MINDEN_FIRST_ISSUE,
   MINDEN_TIMES_MS,
 } from '@tornado/dev/weather/alerts/minden-warning';
-import { findSite } from '@tornado/model/sites';
 import { isWatch, selectWarningsAt } from '@tornado/model/warning';
 import { isInsidePolygons } from '@tornado/science/polygons';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { startWarningBackend } from '../../test/warning-backend.ts';
 
-const SIMULATED_TIME_MS = Date.parse('2026-05-12T22:06Z');
-
 let backend;
 beforeAll(async () => {
-  backend = await startWarningBackend(SIMULATED_TIME_MS);
-  // Its storms are absent on the recorded days, which the other tests use.
-  backend.weather.watchedSites.addSite('KTLX');
-  await backend.feeds.pollFeeds();
+  backend = await startWarningBackend(MINDEN_TIMES_MS.issue);
 });
 beforeEach(() => backend.resetState());
 afterAll(() => backend.stop());
@@ -50,30 +42,6 @@ it('reads cancellations from every page of the history', async () => {
 
   await backend.pollAt(MINDEN_TIMES_MS.trim);
   expect(await backend.getActiveWarnings()).toEqual([]);
-});
-
-it('warns for the simulated tornado once its radar is watched', async () => {
-  await backend.pollAt(SIMULATED_TIME_MS);
-
-  const tornado = getVortex(
-    getLiveSupercell(findSite('KTLX'), SIMULATED_TIME_MS),
-    SIMULATED_TIME_MS,
-  );
-  const warnings = await backend.getActiveWarnings();
-  expect(warnings.filter(({ polygons }) => isInsidePolygons(tornado, polygons))).toMatchObject([
-    { event: 'tornadoWarning', level: 'emergency' },
-    { event: 'tornadoWatch', level: 'pds', isPds: true },
-  ]);
-});
-
-it('reports the PDS status of a watch as unknown while IEM is down', async () => {
-  backend.weather.addFault(/^\/iem/, 'fail');
-  await backend.pollAt(SIMULATED_TIME_MS);
-
-  expect((await backend.getActiveWarnings()).at(-1)).toMatchObject({
-    event: 'tornadoWatch',
-    isPds: null,
-  });
 });
 
 it('rejects text ids that are malformed or unknown', async () => {

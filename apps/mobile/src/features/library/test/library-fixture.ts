@@ -26,7 +26,8 @@ export async function createLibraryStorage(momentCount: number, viewChanges = {}
 
 export async function renderLibraryTab(options) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  const services = await renderApp(options);
+  // Without a position, the site picker opens over the tabs.
+  const services = await renderApp({ position: { lat: 35.34, lon: -97.49 }, ...options });
   await fireEvent.press(await screen.findByText('Library'));
   return services;
 }
