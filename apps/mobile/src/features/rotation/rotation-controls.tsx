@@ -1,23 +1,21 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../ui/chip';
 import { ToggleRow } from '../../ui/toggle-row';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { useViewerFormat, useViewerState } from '../viewer/viewer-context';
 import { describeOfficialLayer, describeOfficialRotation } from './status-text';
 import { useOfficialMarkers } from './use-official-markers';
 
-/** On a narrower screen the product chip needs the icon's room. */
-const MIN_ICON_WINDOW_WIDTH = 370;
-
 export function CoupletsChip() {
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useViewerLayout();
   const isOn = useViewerState((state) => state.view.showsCouplets);
   const updateView = useViewerState((state) => state.updateView);
   return (
     <Chip
       label="Couplets"
-      icon={width / fontScale >= MIN_ICON_WINDOW_WIDTH ? RotateCcw : undefined}
+      icon={isNarrow ? undefined : RotateCcw}
       isOn={isOn}
       onPress={() => updateView({ showsCouplets: !isOn })}
     />

@@ -11,6 +11,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Slider } from '../../../ui/slider';
 import { SPACING } from '../../../ui/tokens';
+import { useViewerLayout } from '../../viewer/layout/use-viewer-layout';
 import { useViewerSession, useViewerState } from '../../viewer/viewer-context';
 import {
   createSectionLine,
@@ -51,6 +52,7 @@ function getDefaultThresholdDbz(preset: PresetName | undefined): number {
 export function StormControls() {
   const { viewerStore } = useViewerSession();
   const { controller } = useStorm3dSession();
+  const { isNarrow } = useViewerLayout();
   const isMotionReduced = useReducedMotion();
   const isAutoOrbiting = useStore(controller.store, (state) => state.isAutoOrbiting);
   const view = useViewerState((state) => state.view.gridView);
@@ -109,14 +111,14 @@ export function StormControls() {
         <Chip
           label="Section"
           aria-label="Cross-section"
-          icon={Slice}
+          icon={isNarrow ? undefined : Slice}
           isOn={Boolean(view?.sectionLine)}
           disabled={!picture}
           onPress={toggleSection}
         />
         <Chip
           label="Rotation"
-          icon={RotateCcw}
+          icon={isNarrow ? undefined : RotateCcw}
           isOn={view?.showsRotation ?? true}
           disabled={!picture}
           onPress={() => updateGridView(viewerStore, { showsRotation: !view?.showsRotation })}

@@ -2,12 +2,13 @@ import { productSchema, type Product } from '@tornado/model/product';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../ui/chip';
 import { OptionRow } from '../../../ui/list-row';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { getSelectedScan } from '../frames/frame-state';
+import { useViewerLayout } from '../layout/use-viewer-layout';
 import { ViewerSheet } from '../layout/viewer-sheet';
 import { getUnavailableReason, PRODUCT_INFO } from '../products';
 import { useColorTable } from '../use-color-table';
@@ -16,8 +17,6 @@ import { hasTwoPanes } from '../viewer-store';
 import { ColorBar } from './color-bar';
 
 const SWATCH_SIZE = 28;
-/** On a narrower screen the dock has room only for a product's code. */
-const MIN_NAMED_CHIP_WINDOW_WIDTH = 385;
 const PANE_OPTIONS = [
   { value: 'upper', label: 'Upper pane' },
   { value: 'lower', label: 'Lower pane' },
@@ -39,8 +38,7 @@ export function ProductChip() {
 }
 
 function SelectedProductChip({ onPress }: { onPress: () => void }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_NAMED_CHIP_WINDOW_WIDTH;
+  const { isNarrow } = useViewerLayout();
   const label = useViewerState(({ view }) =>
     view.secondProduct || isNarrow
       ? getPaneProducts(view).join(' + ')

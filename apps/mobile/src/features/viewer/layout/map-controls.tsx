@@ -8,6 +8,9 @@ import { MARGIN, SPACING } from '../../../ui/tokens';
 import { FloatingControl } from '../../map/floating-controls';
 import { ActionStack, type ViewerAction } from './action-stack';
 
+/** A row of actions is wide enough to cover the scale bar and the map's attribution. */
+const SCALE_BAR_CLEARANCE = 36;
+
 interface MapControlsProps {
   title: ReactNode;
   banner?: ReactNode;
@@ -43,7 +46,7 @@ export function MapControls({
       ) : (
         <>
           <FloatingControl style={styles.mapButtons}>{mapButtons}</FloatingControl>
-          <FloatingControl style={styles.actions}>
+          <FloatingControl style={[styles.actions, isFlat && styles.flatActions]}>
             {actions.length > 0 && <ActionStack actions={actions} isHorizontal={isFlat} />}
           </FloatingControl>
         </>
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
   notices: { maxWidth: 420, gap: SPACING.sm, pointerEvents: 'box-none' },
   mapButtons: { position: 'absolute', bottom: 0, left: 0, gap: SPACING.sm },
   actions: { position: 'absolute', right: 0, bottom: 0 },
+  flatActions: { bottom: SCALE_BAR_CLEARANCE },
   folded: { alignItems: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
 });

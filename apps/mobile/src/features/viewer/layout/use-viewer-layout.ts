@@ -7,6 +7,7 @@ import { MARGIN, SIZE } from '../../../ui/tokens';
 
 const MIN_TABLET_WIDTH = 740;
 const MIN_LANDSCAPE_WIDTH = 560;
+const MIN_REGULAR_WIDTH = 385;
 const MIN_REGULAR_HEIGHT = 700;
 
 interface ViewerLayout {
@@ -14,17 +15,20 @@ interface ViewerLayout {
   hasSidePanel: boolean;
   /** A small phone, or any phone in landscape. */
   isShort: boolean;
+  /** A small phone or large text: the dock's chips drop their icons and long names. */
+  isNarrow: boolean;
   /** The edges of the map that floating controls cover. */
   mapInsets: Insets;
 }
 
 export function useViewerLayout(): ViewerLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { top, left } = useSafeAreaInsets();
   const mapInsets = useMemo(() => {
     const controlSize = MARGIN.map + SIZE.touchTarget;
     return { top: top + controlSize, right: 0, bottom: 0, left: left + controlSize };
   }, [top, left]);
   const hasSidePanel = width >= (width > height ? MIN_LANDSCAPE_WIDTH : MIN_TABLET_WIDTH);
-  return { hasSidePanel, isShort: height < MIN_REGULAR_HEIGHT, mapInsets };
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  return { hasSidePanel, isShort: height < MIN_REGULAR_HEIGHT, isNarrow, mapInsets };
 }
