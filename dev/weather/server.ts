@@ -47,7 +47,7 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   registerNwsFileServer(app, clock, listLevel3Files);
   const { addAlerts, clearAddedAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
   registerIemApi(app, { clock, simulator, watchedSites });
-  registerIemWarningArchive(app);
+  registerIemWarningArchive(app, { simulator, watchedSites });
   const { setHistoryFiles } = registerHistoryProviders(app);
   registerBucket(app, '/rap', createRapBucket(clock));
   registerIemBalloons(app, clock);

@@ -3,21 +3,23 @@ import { doesPathCrossPolygons } from '@tornado/science/polygons';
 import type { FastifyInstance } from 'fastify';
 
 import { IEM_PATH } from './iem-api.ts';
+import type { AlertSources } from './nws-api.ts';
 import { listRecordedPolygons } from './recorded-alerts.ts';
 import { listSimulatedPolygons, SIMULATED_PRODUCT_SUFFIX } from './simulated-polygons.ts';
 
+type SceneSources = Pick<AlertSources, 'simulator' | 'watchedSites'>;
 type LineQuery = Record<`${'start' | 'end'}_${'lat' | 'lon'}` | 'begints' | 'endts', string>;
 
 /** The Iowa Environmental Mesonet's archive of warning polygons. */
-export function registerIemWarningArchive(app: FastifyInstance): void {
+export function registerIemWarningArchive(app: FastifyInstance, sources: SceneSources): void {
   app.get<{ Querystring: { ts: string } | { sts: string; ets: string } }>(
     `${IEM_PATH}/geojson/sbw.geojson`,
     ({ query }) => ({
       type: 'FeatureCollection',
       features:
         'ts' in query
-          ? listPolygonsInForce(Date.parse(query.ts))
-          : listFirstIssues(Date.parse(query.sts), Date.parse(query.ets)),
+          ? listPolygonsInForce(sources, Date.parse(query.ts))
+          : listFirstIssues(sources, Date.parse(query.sts), Date.parse(query.ets)),
     }),
   );
 
@@ -47,19 +49,20 @@ export function registerIemWarningArchive(app: FastifyInstance): void {
   });
 }
 
-function listPolygonsNear(timeMs: number) {
-  return [...listRecordedPolygons(timeMs), ...listSimulatedPolygons(timeMs)];
+function listPolygonsNear({ simulator, watchedSites }: SceneSources, timeMs: number) {
+  const watchedScenes = watchedSites.listSites().map((site) => simulator.getScene(site, timeMs));
+  return [...listRecordedPolygons(timeMs), ...listSimulatedPolygons(timeMs, watchedScenes)];
 }
 
-function listPolygonsInForce(timeMs: number) {
-  return listPolygonsNear(timeMs).filter(
+function listPolygonsInForce(sources: SceneSources, timeMs: number) {
+  return listPolygonsNear(sources, timeMs).filter(
     ({ properties }) =>
       Date.parse(properties.polygon_begin) <= timeMs && timeMs < Date.parse(properties.polygon_end),
   );
 }
 
-function listFirstIssues(startTimeMs: number, endTimeMs: number) {
-  return listPolygonsNear((startTimeMs + endTimeMs) / 2).filter(({ properties }) => {
+function listFirstIssues(sources: SceneSources, startTimeMs: number, endTimeMs: number) {
+  return listPolygonsNear(sources, (startTimeMs + endTimeMs) / 2).filter(({ properties }) => {
     const timeMs = Date.parse(properties.polygon_begin);
     return properties.status === 'NEW' && startTimeMs <= timeMs && timeMs < endTimeMs;
   });

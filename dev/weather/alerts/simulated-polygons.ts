@@ -1,8 +1,9 @@
-// Warnings for the simulated storms of archived tornadoes, in the form of IEM's polygon archive.
+// Tornado warnings for the simulated storms, in the form of IEM's polygon archive.
 import { WARNING_ARCHIVE_START_MS } from '@tornado/model/archive-api';
 import { LRUCache } from 'lru-cache';
 
 import { listArchivedStorms, type ArchivedStorm } from '../../simulation/archive-scene.ts';
+import type { Scene } from '../../simulation/scene.ts';
 import { isNearRecordedDay } from '../recorded-volumes.ts';
 import type { AlertOptions } from './alert-feature.ts';
 import type { PolygonFeature } from './recorded-alerts.ts';
@@ -10,25 +11,40 @@ import { simulateTornadoWarnings } from './simulated-alerts.ts';
 
 export const SIMULATED_PRODUCT_SUFFIX = '-SIMSIM';
 
+type SiteStorm = Pick<ArchivedStorm, 'site' | 'supercell'>;
+
 /** Writing each message searches every county, which is too slow to repeat for each request. */
-const polygonCache = new LRUCache<string, PolygonFeature[], ArchivedStorm>({
+const polygonCache = new LRUCache<string, PolygonFeature[], SiteStorm>({
   max: 100,
-  memoMethod: (_eventId, _staleFeatures, { context: { site, supercell } }) =>
+  memoMethod: (_key, _staleFeatures, { context: { site, supercell } }) =>
     simulateTornadoWarnings(site, supercell).flatMap((messages) =>
       messages.map((message, index) => createPolygonFeature(message, messages[index + 1])),
     ),
 });
 
 /** None where they could pass for a recording's, or where IEM itself has nothing. */
-export function listWarnedStorms(timeMs: number): ArchivedStorm[] {
-  const isSimulated = timeMs >= WARNING_ARCHIVE_START_MS && !isNearRecordedDay(timeMs);
-  return isSimulated ? listArchivedStorms(timeMs) : [];
+function hasSimulatedWarnings(timeMs: number): boolean {
+  return timeMs >= WARNING_ARCHIVE_START_MS && !isNearRecordedDay(timeMs);
 }
 
-export function listSimulatedPolygons(timeMs: number): PolygonFeature[] {
-  return listWarnedStorms(timeMs).flatMap((storm) =>
-    polygonCache.memo(storm.eventId, { context: storm }),
+export function listWarnedStorms(timeMs: number): ArchivedStorm[] {
+  return hasSimulatedWarnings(timeMs) ? listArchivedStorms(timeMs) : [];
+}
+
+/** For the archived tornadoes at `timeMs`, and for the other storms of `watchedScenes`. */
+export function listSimulatedPolygons(timeMs: number, watchedScenes: Scene[]): PolygonFeature[] {
+  if (!hasSimulatedWarnings(timeMs)) return [];
+  const watchedStorms = watchedScenes.flatMap(({ site, supercells }) =>
+    supercells.map((supercell) => ({ site, supercell })),
   );
+  // A watched site can see an archived tornado, which must not be warned for twice.
+  const stormsByKey = new Map(
+    [...watchedStorms, ...listArchivedStorms(timeMs)].map((storm) => [
+      JSON.stringify(storm.supercell),
+      storm,
+    ]),
+  );
+  return [...stormsByKey].flatMap(([key, storm]) => polygonCache.memo(key, { context: storm }));
 }
 
 function createPolygonFeature(message: AlertOptions, nextMessage: AlertOptions | undefined) {
