@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
+import { TitleBlock } from './title-block';
 import { SIZE, SPACING } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -41,14 +42,7 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color="muted" />}
       {leading}
-      <View style={styles.text}>
-        <Text>{title}</Text>
-        {subtitle ? (
-          <Text variant="detail" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} />
       {value ? (
         <Text color="muted" isTabular style={styles.value}>
           {value}
@@ -103,7 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
   },
   divider: { borderTopWidth: 1, borderTopColor: colors.line },
-  text: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
   check: { width: SIZE.icon },
 }));

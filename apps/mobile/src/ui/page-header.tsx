@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { TitleBlock } from './title-block';
 import { MAX_FONT_SCALE, SIZE, SPACING } from './tokens';
 
 export interface PageHeaderProps {
@@ -18,20 +18,15 @@ export function PageHeader({ title, subtitle, onBack, trailing }: PageHeaderProp
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" variant="floating" onPress={onBack} />}
-      <View style={styles.text}>
-        <Text
-          role="heading"
-          variant={onBack ? 'title' : 'display'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="detail" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        titleProps={{
+          role: 'heading',
+          variant: onBack ? 'title' : 'display',
+          maxFontSizeMultiplier: MAX_FONT_SCALE.control,
+        }}
+      />
       {trailing}
     </View>
   );
@@ -44,5 +39,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  text: { flex: 1 },
 });

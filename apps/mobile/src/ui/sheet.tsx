@@ -14,8 +14,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { IsInsideSheetContext } from './sheet-context';
 import { SheetPortal } from './sheet-host';
-import { Text } from './text';
 import { createThemedStyles } from './theme';
+import { TitleBlock } from './title-block';
 import { MARGIN, RADIUS, SIZE, SPACING } from './tokens';
 import { useDismissKey } from './use-dismiss-key';
 import { useFocusRestoration } from './use-focus-restoration';
@@ -100,16 +100,11 @@ function SheetSurface({
     <View style={styles.top}>
       {header ?? (
         <View style={styles.header}>
-          <View style={styles.fill}>
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="detail" color="muted">
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <TitleBlock
+            title={title}
+            subtitle={subtitle}
+            titleProps={{ variant: 'title', role: 'heading', 'aria-level': 2 }}
+          />
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
       )}

@@ -3,11 +3,13 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useTheme } from './theme';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from './tokens';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
   /** Gives all digits one width, so that a changing readout does not shift. */
   isTabular?: boolean;
+  /** The level of a heading. Only react-native-web reads it. */
+  'aria-level'?: number;
 }
 
 export function Text({ variant = 'body', color = 'text', isTabular, style, ...props }: TextProps) {
