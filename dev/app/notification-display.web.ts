@@ -12,6 +12,7 @@ export function createNotificationDisplay(): NotificationDisplay {
   return {
     getPermission: () => Promise.resolve('granted'),
     requestPermission: () => Promise.resolve('granted'),
+    getBlockedEvents: () => Promise.resolve([]),
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

@@ -1,4 +1,4 @@
-import { isWatch, warningEventSchema } from '@tornado/model/warning';
+import { isWatch, warningEventSchema, type WarningEvent } from '@tornado/model/warning';
 import { WARNING_EVENT_NAMES } from '@tornado/model/warning-names';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -30,6 +30,14 @@ async function createAndroidChannels(): Promise<void> {
   }
 }
 
+async function getBlockedEvents(): Promise<WarningEvent[]> {
+  if (Platform.OS !== 'android') return [];
+  const blockedChannelIds = (await Notifications.getNotificationChannelsAsync())
+    .filter(({ importance }) => importance === Notifications.AndroidImportance.NONE)
+    .map(({ id }) => id);
+  return warningEventSchema.options.filter((event) => blockedChannelIds.includes(event));
+}
+
 export function createNotificationService(): NotificationService {
   // Without a handler, a notification that arrives while the app is open is not shown.
   Notifications.setNotificationHandler({
@@ -48,6 +56,7 @@ export function createNotificationService(): NotificationService {
       await createAndroidChannels();
       return convertPermission(await Notifications.requestPermissionsAsync());
     },
+    getBlockedEvents,
     async getPushToken() {
       await createAndroidChannels();
       return (await Notifications.getExpoPushTokenAsync()).data;

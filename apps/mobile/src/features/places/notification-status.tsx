@@ -1,3 +1,4 @@
+import { WARNING_EVENT_NAMES } from '@tornado/model/warning-names';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Linking } from 'react-native';
@@ -6,6 +7,8 @@ import { useStoredValue } from '../../services/use-stored-value';
 import { Banner } from '../../ui/banner';
 import { NOTIFIED_EVENTS } from './place-preferences';
 import type { usePushSubscription } from './use-push-subscription';
+
+const OPEN_SETTINGS_ACTION = { label: 'Open Settings', onPress: () => void Linking.openSettings() };
 
 interface NotificationStatusProps {
   subscription: ReturnType<typeof usePushSubscription>;
@@ -16,7 +19,7 @@ interface NotificationStatusProps {
 /** Says that notifications are on only once the server has the current places. */
 export function NotificationStatus({ subscription, onRequestPermission }: NotificationStatusProps) {
   const [events] = useStoredValue(NOTIFIED_EVENTS);
-  const { data: permission, isError, refetch } = subscription;
+  const { data: systemSettings, isError, refetch } = subscription;
 
   if (isError) {
     return (
@@ -27,12 +30,13 @@ export function NotificationStatus({ subscription, onRequestPermission }: Notifi
       />
     );
   }
-  if (!permission) return <Banner message="Setting up notifications…" />;
+  if (!systemSettings) return <Banner message="Setting up notifications…" />;
+  const { permission, blockedEvents } = systemSettings;
   if (permission !== 'granted') {
     const action =
       permission === 'undetermined' && onRequestPermission
         ? { label: 'Turn on', onPress: onRequestPermission }
-        : { label: 'Open Settings', onPress: () => void Linking.openSettings() };
+        : OPEN_SETTINGS_ACTION;
     return (
       <Banner
         tone="caution"
@@ -45,6 +49,19 @@ export function NotificationStatus({ subscription, onRequestPermission }: Notifi
   if (events.length === 0) {
     return (
       <Banner tone="caution" icon={BellOff} message="Every kind of notification is turned off." />
+    );
+  }
+  const blockedEventNames = events
+    .filter((event) => blockedEvents.includes(event))
+    .map((event) => WARNING_EVENT_NAMES[event]);
+  if (blockedEventNames.length > 0) {
+    return (
+      <Banner
+        tone="caution"
+        icon={BellOff}
+        message={`Turned off in your phone’s settings: ${blockedEventNames.join(', ')}.`}
+        action={OPEN_SETTINGS_ACTION}
+      />
     );
   }
   return <Banner icon={BellRing} message="Notifications are on for these places." />;

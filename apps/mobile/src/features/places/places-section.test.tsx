@@ -6,7 +6,7 @@ import { PlacesSection } from './places-section';
 
 const CONFIRMATION = 'Notifications are on for these places.';
 
-async function saveCurrentPlace({ answer = 'granted', isOnline = true } = {}) {
+async function saveCurrentPlace({ answer = 'granted', isOnline = true, blockedEvents = [] } = {}) {
   const server = { subscription: undefined };
   let permission = 'undetermined';
   const services = await renderWithProviders(<PlacesSection />, {
@@ -15,6 +15,7 @@ async function saveCurrentPlace({ answer = 'granted', isOnline = true } = {}) {
     notifications: {
       getPermission: async () => permission,
       requestPermission: async () => (permission = answer),
+      getBlockedEvents: async () => blockedEvents,
       getPushToken: async () => 'ExponentPushToken[test]',
     },
     handleRequest: (_path, { body }) => {
@@ -46,6 +47,17 @@ it('keeps a place off the server when notifications are refused', async () => {
   const { server } = await saveCurrentPlace({ answer: 'denied' });
   await screen.findByText('Notifications are off for this app.');
   expect(server.subscription).toBeUndefined();
+});
+
+it('names a blocked event in place of the confirmation', async () => {
+  await saveCurrentPlace({ blockedEvents: ['tornadoWarning'] });
+  await screen.findByText('Turned off in your phone’s settings: Tornado Warning.');
+  expect(screen.queryByText(CONFIRMATION)).toBeNull();
+});
+
+it('ignores a blocked event that is also off in the app', async () => {
+  await saveCurrentPlace({ blockedEvents: ['tornadoWatch'] });
+  expect(await screen.findByText(CONFIRMATION)).toBeOnTheScreen();
 });
 
 it('reports a place saved offline as unconfirmed until the device reconnects', async () => {

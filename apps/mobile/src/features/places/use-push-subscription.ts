@@ -14,12 +14,17 @@ import { NOTIFIED_EVENTS, SAVED_PLACES } from './place-preferences';
 
 const QUERY_NAME = 'push-subscription';
 
+interface SystemNotificationSettings {
+  permission: NotificationPermission;
+  blockedEvents: WarningEvent[];
+}
+
 /** Places are on the server only while they can lead to a notification. */
 async function synchronizeSubscription(
   { api, install, notifications }: Services,
   { places, events }: { places: SavedPlace[]; events: WarningEvent[] },
   signal: AbortSignal,
-): Promise<NotificationPermission> {
+): Promise<SystemNotificationSettings> {
   const permission = (await notifications?.getPermission()) ?? 'denied';
   const options = { headers: await install.getHeaders(), isAnonymous: true, signal };
 
@@ -35,7 +40,8 @@ async function synchronizeSubscription(
   } else {
     await api.requestBytes(PUSH_SUBSCRIPTION_PATH, { ...options, method: 'DELETE' });
   }
-  return permission;
+  // Blocked events stay subscribed, so unblocking a channel takes effect without opening the app.
+  return { permission, blockedEvents: (await notifications?.getBlockedEvents()) ?? [] };
 }
 
 /**
