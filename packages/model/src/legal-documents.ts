@@ -12,7 +12,7 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
     sections: [
       {
         heading: 'Your safety comes first',
-        text: 'Radar, warnings and notifications can be late, incomplete or wrong, and a phone can lose its signal. Rotation, debris, storm tracks and flood risk are estimates. Follow National Weather Service warnings and local officials, keep a second way to receive warnings, and never use the app while driving.',
+        text: 'Radar, warnings and notifications can be late, incomplete or wrong, and a phone can lose its signal. Rotation, debris and storm tracks are estimates. Follow National Weather Service warnings and local officials, keep a second way to receive warnings, and never use the app while driving.',
       },
       {
         heading: 'Subscriptions',
@@ -28,7 +28,7 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
       },
       {
         heading: 'What you share',
-        text: 'Your notes, colors and custom products stay yours. When you share something, you allow us to store it and show it to anyone who has its link, until you delete it. Do not share anything unlawful, or that you have no right to share.',
+        text: 'Your titles and notes stay yours. When you share something, you allow us to store it and show it to anyone who has its link, until you delete it. Do not share anything unlawful, or that you have no right to share.',
       },
       {
         heading: 'AR on Android',
@@ -61,7 +61,7 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
       },
       {
         heading: 'Location',
-        text: 'Your position is used on your device to pick the nearest radar and show you on the map. A place reaches our server only when you ask for something about it, such as a sounding or warning notifications. Places you choose for notifications are kept under a random install ID, and are delivered through Expo and Apple or Google. The map’s tile provider sees your network address and which tiles you load.',
+        text: 'Your position is used on your device to pick the nearest radar and show you on the map. A place reaches our server only when you ask for something about it, such as a sounding or warning notifications. Places you choose for notifications are kept under a random install ID, with your time zone and notification token. Notifications are delivered through Expo and Apple or Google. The map’s tile provider sees your network address and which tiles you load.',
       },
       {
         heading: 'Camera',
@@ -81,7 +81,7 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
       },
       {
         heading: 'Deleting your data',
-        text: 'Delete account, in Settings, removes your email address and signs out all your devices at once.',
+        text: 'Delete account, in Settings, removes your email address and signs out all your devices at once. Places and shares are not part of your account: remove them in Settings and your Library.',
       },
     ],
   },

@@ -3,7 +3,7 @@ export const CREDITS = [
   {
     subject: 'Radar',
     source:
-      'NEXRAD and TDWR data from NOAA’s National Weather Service and the FAA, distributed by NSF Unidata.',
+      'NEXRAD and TDWR data from NOAA’s National Weather Service and the FAA, distributed by NSF Unidata. Radar sites from NOAA’s National Centers for Environmental Information.',
   },
   {
     subject: 'Warnings and storm reports',
@@ -24,7 +24,10 @@ export const CREDITS = [
     source:
       'NOAA’s Rapid Refresh model, and weather balloons through the Iowa Environmental Mesonet.',
   },
-  { subject: 'Roads and water', source: '© OpenStreetMap contributors, © OpenMapTiles.' },
+  {
+    subject: 'Roads and water',
+    source: '© OpenStreetMap contributors, © OpenMapTiles, served by OpenFreeMap.',
+  },
   { subject: 'States and counties', source: 'US Census Bureau, through us-atlas.' },
   { subject: 'Towns', source: 'US Census Bureau gazetteer.' },
   {
