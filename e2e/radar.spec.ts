@@ -87,15 +87,18 @@ test.describe('with location allowed', () => {
       ]);
   });
 
-  test('a product and tilt are drawn, and restored after a reload with the window in view first', async ({
-    page,
-  }) => {
-    const storage = await trackStorage(page);
+  test('choosing a product redraws the map', async ({ page }) => {
     const radar = await openRadar(page, 1);
     await expect.poll(() => countHeavyEchoPixels(radar.map)).toBeGreaterThan(100);
     await radar.selectProduct(/^Correlation/);
     await expect.poll(() => countHeavyEchoPixels(radar.map)).toBe(0);
+  });
 
+  test('a reload restores the view, and requests the window in view first', async ({ page }) => {
+    const storage = await trackStorage(page);
+    // Velocity requests get no response, so the reload cannot read its patches from the cache.
+    await page.route(/\/VEL\//, () => undefined);
+    const radar = await openRadar(page, 1);
     await page.mouse.move(180, 270);
     for (let level = 0; level < 3; level++) await page.mouse.wheel(0, -240);
     await radar.selectProduct(/^Velocity/);
@@ -107,7 +110,9 @@ test.describe('with location allowed', () => {
     const requestPaths = recordRadarRequests(page);
     await page.goto('/');
     await expect(page.getByRole('button', { name: 'Tilt: 1.3°' })).toBeVisible();
-    expect(requestPaths.find((path) => path.includes('/VEL/'))).toMatch(/\/2\/VEL\/az\d+-\d+_km/);
+    await expect
+      .poll(() => requestPaths.find((path) => path.includes('/VEL/')))
+      .toMatch(/\/2\/VEL\/az\d+-\d+_km/);
   });
 
   test('the loop plays every sweep in order and skips an unreadable volume', async ({
