@@ -9,7 +9,7 @@ import { MPS_PER_KNOT } from './units.ts';
 export const colorSetSchema = z.enum(['default', 'classic']);
 export type ColorSet = z.infer<typeof colorSetSchema>;
 
-type ColorScheme = 'dark' | 'light';
+export type ColorScheme = 'dark' | 'light';
 /** Storm-relative velocity uses the table of velocity. */
 type ProductTables = Record<Exclude<Product, 'SRV'>, ColorTable>;
 

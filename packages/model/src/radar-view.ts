@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { colorSetSchema } from './color-tables.ts';
+import { viewColorsSchema } from './color-settings.ts';
 import { latLonSchema, type LatLon } from './geo.ts';
 import { gridViewSchema } from './grid-view.ts';
 import { productSchema, type Product } from './product.ts';
@@ -32,7 +32,8 @@ export const radarViewSchema = z.object({
   camera: mapCameraSchema,
   /** Applies to reflectivity; other products always show raw gates. */
   isSmoothed: z.boolean(),
-  colorSet: colorSetSchema,
+  /** Null follows the device's colour settings. Saving or sharing a view copies them here. */
+  colors: viewColorsSchema.nullable().default(null),
   /** False shows the velocity product as measured, with its folds. */
   isDealiased: z.boolean(),
   /** Set by the user. Null uses each scan's default motion. */
@@ -69,7 +70,7 @@ export function createRadarView(site: RadarSite, center: LatLon = site): RadarVi
     tiltDeg: LOWEST_TILT_DEG,
     camera: getSiteCamera(site, center),
     isSmoothed: true,
-    colorSet: 'default',
+    colors: null,
     isDealiased: true,
     stormMotion: null,
     showsCouplets: false,

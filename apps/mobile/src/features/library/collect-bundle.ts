@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { ViewColors } from '@tornado/model/color-settings';
 import type { LatLon } from '@tornado/model/geo';
 import { getPatchProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
@@ -36,6 +37,7 @@ export async function collectBundle(
   session: ViewerSession,
   layers: MapLayer[],
   queryClient: QueryClient,
+  deviceColors: ViewColors,
 ): Promise<MomentBundle> {
   const { view, site } = session.viewerStore.getState();
   const { picture } = session.frameStore.getState();
@@ -55,7 +57,7 @@ export async function collectBundle(
   );
 
   return {
-    view: getMomentView(view, picture),
+    view: { ...getMomentView(view, picture), colors: view.colors ?? deviceColors },
     scan: {
       ...detail,
       revision: BUNDLE_REVISION,

@@ -1,9 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { getViewColors } from '@tornado/model/color-settings';
 import type { MomentText } from '@tornado/model/saved-moment';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 
 import { requestPersistentStorage } from '../../services/persistent-storage';
 import { useServices } from '../../services/services';
+import { useColorSettings } from '../colors/use-color-settings';
 import { useViewExporter } from '../share/export/use-view-exporter';
 import type { MapLayer } from '../viewer/map-layer';
 import { useViewerSession, useViewerState } from '../viewer/viewer-context';
@@ -27,6 +29,7 @@ export function SaveSheet({ isOpen, layers, onSaved, onClose }: SaveSheetProps) 
   const { clock, createUuid, diagnostics } = useServices();
   const queryClient = useQueryClient();
   const session = useViewerSession();
+  const colorSettings = useColorSettings();
   const exporter = useViewExporter();
   const store = useMomentStore();
   const refreshLibrary = useRefreshLibrary();
@@ -38,7 +41,7 @@ export function SaveSheet({ isOpen, layers, onSaved, onClose }: SaveSheetProps) 
       void diagnostics.recordError(error);
       return '';
     });
-    const bundle = await collectBundle(session, layers, queryClient);
+    const bundle = await collectBundle(session, layers, queryClient, getViewColors(colorSettings));
     await store.addMoment(
       { ...text, id: createUuid(), view: bundle.view, createdAtMs: clock.getTimeMs() },
       { thumbnailUri, bundle: encodeMomentBundle(bundle) },

@@ -1,9 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { getViewColors } from '@tornado/model/color-settings';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 import type { ShareFiles, ShareKind } from '@tornado/model/share-api';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../services/services';
+import { useColorSettings } from '../colors/use-color-settings';
 import { collectBundle } from '../library/collect-bundle';
 import { getDefaultTitle } from '../library/moment-text';
 import { useMomentStore } from '../library/use-moments';
@@ -25,6 +27,7 @@ export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
   const { clock, createUuid, systemShare, diagnostics } = useServices();
   const queryClient = useQueryClient();
   const session = useViewerSession();
+  const colorSettings = useColorSettings();
   const exporter = useViewExporter();
   const momentStore = useMomentStore();
   const queue = useShareQueue();
@@ -52,7 +55,12 @@ export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
   const submission = useMutation({
     async mutationFn({ kind, ...media }: Omit<ShareFiles, 'bundle'> & { kind: ShareKind }) {
       const signal = createSignal();
-      const bundle = await collectBundle(session, layers, queryClient);
+      const bundle = await collectBundle(
+        session,
+        layers,
+        queryClient,
+        getViewColors(colorSettings),
+      );
       const moment = (await momentStore.listMoments()).find(({ id }) => id === momentId);
       const record = {
         id: createUuid(),

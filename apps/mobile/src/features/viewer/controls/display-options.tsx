@@ -1,17 +1,13 @@
+import { Banner } from '../../../ui/banner';
 import { Section } from '../../../ui/section';
-import { SegmentedControl } from '../../../ui/segmented-control';
 import { ToggleRow } from '../../../ui/toggle-row';
+import { ColorSetControl } from '../../colors/color-set-control';
 import { useViewerState } from '../viewer-context';
-
-const COLOR_SET_OPTIONS = [
-  { value: 'default', label: 'Default' },
-  { value: 'classic', label: 'Classic' },
-] as const;
 
 export function DisplayOptions() {
   const isSmoothed = useViewerState((state) => state.view.isSmoothed);
   const isDealiased = useViewerState((state) => state.view.isDealiased);
-  const colorSet = useViewerState((state) => state.view.colorSet);
+  const hasOwnColors = useViewerState((state) => state.view.colors !== null);
   const updateView = useViewerState((state) => state.updateView);
   return (
     <>
@@ -27,13 +23,15 @@ export function DisplayOptions() {
         isOn={isDealiased}
         onChange={(isOn) => updateView({ isDealiased: isOn })}
       />
-      <Section title="Colors" footnote="Classic: green is toward the radar, red is away.">
-        <SegmentedControl
-          label="Colors"
-          options={COLOR_SET_OPTIONS}
-          value={colorSet}
-          onChange={(value) => updateView({ colorSet: value })}
-        />
+      <Section title="Colors">
+        {hasOwnColors ? (
+          <Banner
+            message="Shown in the colors it was saved with."
+            action={{ label: 'Use mine', onPress: () => updateView({ colors: null }) }}
+          />
+        ) : (
+          <ColorSetControl />
+        )}
       </Section>
     </>
   );
