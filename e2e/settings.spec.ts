@@ -27,6 +27,18 @@ test('the browser’s back button returns to the previous screen', async ({ page
   await expect(page.getByRole('tab', { name: 'Radar', selected: true })).toBeVisible();
 });
 
+test('the browser’s back button closes a sheet before it leaves the screen', async ({ page }) => {
+  await openSettings(page);
+  await page.getByRole('button', { name: 'Add a place' }).click();
+  await page.getByRole('searchbox').click();
+
+  await page.evaluate('history.back()');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('heading', { name: 'Settings' }).click();
+  await page.evaluate('history.back()');
+  await expect(page.getByRole('tab', { name: 'Radar', selected: true })).toBeVisible();
+});
+
 test('a second tab is refused until the first one closes', async ({ page, context }) => {
   await page.goto('/');
   await expect(page.getByText('Stand-in data')).toBeVisible();
