@@ -14,7 +14,7 @@ export const IEM_PATH = '/iem';
 /** A scene holds only living storms, so reports are also taken from the scene of this long ago. */
 const EARLIER_SCENE_AGE_MS = 2 * MS_PER_HOUR;
 
-/** The Iowa Environmental Mesonet's storm reports and current watches. */
+/** The Iowa Environmental Mesonet's storm reports and watches. */
 export function registerIemApi(
   app: FastifyInstance,
   { clock, simulator, watchedSites }: AlertSources,
@@ -43,14 +43,16 @@ export function registerIemApi(
     },
   );
 
-  app.get(`${IEM_PATH}/json/spcwatch.py`, () => {
-    const nowMs = clock.getTimeMs();
-    const simulatedWatches = watchedSites
-      .listSites()
-      .map((site) => createWatchFeature(site, nowMs));
-    const features = [...simulatedWatches, ...listRecordedWatches(nowMs)].filter(
+  app.get<{ Querystring: { ts?: string } }>(`${IEM_PATH}/json/spcwatch.py`, ({ query }) => {
+    const timeMs = query.ts
+      ? Date.parse(query.ts.replace(/^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)$/, '$1-$2-$3T$4:$5Z'))
+      : clock.getTimeMs();
+    // Past watches come only from recordings.
+    const sites = query.ts ? [] : watchedSites.listSites();
+    const simulatedWatches = sites.map((site) => createWatchFeature(site, timeMs));
+    const features = [...simulatedWatches, ...listRecordedWatches(timeMs)].filter(
       ({ properties }) =>
-        Date.parse(properties.issue) <= nowMs && nowMs < Date.parse(properties.expire),
+        Date.parse(properties.issue) <= timeMs && timeMs < Date.parse(properties.expire),
     );
     return { type: 'FeatureCollection', features };
   });

@@ -57,7 +57,7 @@ export function getEventReplayPath(eventId: string): string {
 
 export function getSiteSpanPath(
   { siteId, startTimeMs, endTimeMs }: SiteSpan,
-  resource: 'scans' | 'warnings' | 'storm-reports',
+  resource: 'scans' | 'warnings' | 'watches' | 'storm-reports',
 ): string {
   return `/archive/sites/${siteId}/${resource}?startTimeMs=${startTimeMs}&endTimeMs=${endTimeMs}`;
 }

@@ -129,6 +129,27 @@ describe('past warnings', () => {
   );
 });
 
+describe('past watches', () => {
+  test.skipIf(!hasRecordings)('include one that is issued during the span', async () => {
+    const span = createSpan('KFSD', '2024-04-26T17:10Z', '2024-04-26T17:48Z');
+    expect(await fetchSpan(span, 'watches')).toMatchObject([
+      {
+        id: '2024-SPC-TO-A-0140',
+        event: 'tornadoWatch',
+        startTimeMs: Date.parse('2024-04-26T17:55Z'),
+        endTimeMs: Date.parse('2024-04-27T00:03Z'),
+        hailDiameterM: expect.closeTo(0.0762, 4),
+      },
+    ]);
+  });
+
+  test('are an error, not an empty list, when IEM fails', async () => {
+    backend.weather.addFault(/spcwatch/, 'corrupt');
+    const span = createSpan('KTLX', '2016-05-09T21:00Z', '2016-05-09T21:30Z');
+    expect((await requestSpan(span, 'watches')).status).toBeGreaterThanOrEqual(500);
+  });
+});
+
 describe.skipIf(!hasRecordings)('Moore 2013, from recordings', () => {
   const span = findFeaturedStorm('tornado-20130520-1956-ok');
 

@@ -91,6 +91,17 @@ export function registerSpanRoutes(
   );
 
   app.get(
+    '/archive/sites/:siteId/watches',
+    {
+      schema: createSpanSchema(
+        'The watches in range of a site during a span, as four-sided boxes',
+        ACTIVE_WARNINGS_ENDPOINT.valueSchema,
+      ),
+    },
+    createSpanHandler((span) => warningArchive.listWatches(span)),
+  );
+
+  app.get(
     '/archive/sites/:siteId/storm-reports',
     {
       schema: createSpanSchema(

@@ -19,6 +19,7 @@ import PQueue from 'p-queue';
 import type { ServerContext } from '../context.ts';
 import { fetchStormReports } from '../reports/report-feed.ts';
 import { fetchNationalWarnings } from './iem-warning-client.ts';
+import { fetchWatchesAt } from './iem-watch-client.ts';
 
 /** IEM is a university's service. */
 const MAX_CONCURRENT_REQUESTS = 4;
@@ -40,6 +41,16 @@ const WARNINGS: HourlySource<Warning> = {
   fetchHour: fetchNationalWarnings,
 };
 
+/** A watch lasts for hours, so it is in force at one end of every hour that it overlaps. */
+const WATCHES: HourlySource<Warning> = {
+  name: 'watches',
+  settlingTimeMs: MS_PER_DAY,
+  fetchHour: async (context, { startTimeMs, endTimeMs }) => [
+    ...(await fetchWatchesAt(context, startTimeMs)),
+    ...(await fetchWatchesAt(context, Math.min(endTimeMs, context.clock.getTimeMs()))),
+  ],
+};
+
 const STORM_REPORTS: HourlySource<StormReport> = {
   name: 'storm-reports',
   settlingTimeMs: 7 * MS_PER_DAY,
@@ -49,7 +60,7 @@ const STORM_REPORTS: HourlySource<StormReport> = {
   },
 };
 
-/** Past warnings and reports in range of a site. Each UTC hour is fetched once for the nation. */
+/** Past warnings, watches and reports near a site. Each UTC hour is fetched once for the nation. */
 export class WarningArchive {
   readonly #context: ServerContext;
   readonly #requests = new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS });
@@ -59,10 +70,18 @@ export class WarningArchive {
   }
 
   /** Every version that was in force during the span. */
-  async listWarnings(span: SiteSpan): Promise<Warning[]> {
+  listWarnings(span: SiteSpan): Promise<Warning[]> {
+    return this.#listVersions(WARNINGS, span);
+  }
+
+  listWatches(span: SiteSpan): Promise<Warning[]> {
+    return this.#listVersions(WATCHES, span);
+  }
+
+  async #listVersions(source: HourlySource<Warning>, span: SiteSpan): Promise<Warning[]> {
     const sweepSpan = getSweepSpan(span);
     const bounds = getCoverageBounds(span.siteId);
-    return joinWarningVersions(await this.#readHours(WARNINGS, sweepSpan)).filter(
+    return joinWarningVersions(await this.#readHours(source, sweepSpan)).filter(
       ({ startTimeMs, endTimeMs, polygons }) =>
         startTimeMs <= sweepSpan.endTimeMs &&
         endTimeMs > sweepSpan.startTimeMs &&

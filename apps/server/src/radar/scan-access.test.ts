@@ -65,7 +65,9 @@ async function listScanPaths({ siteId, scanId }) {
 }
 
 function listSpanPaths(span) {
-  return ['scans', 'warnings', 'storm-reports'].map((resource) => getSiteSpanPath(span, resource));
+  return ['scans', 'warnings', 'watches', 'storm-reports'].map((resource) =>
+    getSiteSpanPath(span, resource),
+  );
 }
 
 async function expectRefusals(paths, headers) {

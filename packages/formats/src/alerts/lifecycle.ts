@@ -4,7 +4,7 @@ import { isWatch, type Warning } from '@tornado/model/warning';
 import type { AlertMessage } from './nws-alerts.ts';
 import { compareMessages, listZonePeriods } from './zone-periods.ts';
 
-const WATCH_ISSUER_NAME = 'Storm Prediction Center';
+export const WATCH_ISSUER_NAME = 'Storm Prediction Center';
 
 export interface ZoneArea {
   polygons: Polygons;

@@ -51,6 +51,7 @@ const RESPONSES = {
   },
   scans: { serverTimeMs: 0, scans: DETAILS.map((detail) => ({ ...detail, detail })) },
   warnings: [],
+  watches: [],
   'storm-reports': [],
 };
 

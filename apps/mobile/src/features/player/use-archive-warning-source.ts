@@ -21,17 +21,22 @@ function getTextPath({ textIds: [productId = ''] }: Warning): string {
   return getArchivedWarningTextPath(productId);
 }
 
-/** The warnings and reports of the hours being replayed. It reads no live feed. */
+/** The warnings, watches and reports of the hours being replayed. It reads no live feed. */
 export function useArchiveWarningSource({ startTimeMs, endTimeMs }: TimeSpan): WarningSource {
   const span = { siteId: useViewerState((state) => state.site.id), startTimeMs, endTimeMs };
   const warnings = useArchivedFeed(span, 'warnings', ACTIVE_WARNINGS_ENDPOINT.valueSchema);
+  const watches = useArchivedFeed(span, 'watches', ACTIVE_WARNINGS_ENDPOINT.valueSchema);
   const reports = useArchivedFeed(span, 'storm-reports', STORM_REPORTS_ENDPOINT.valueSchema);
-  return useMemo(() => ({ warnings, reports, getTextPath }), [warnings, reports]);
+  return useMemo(() => {
+    // Watches wait for the warnings: alone, they would imply that no warning was in force.
+    const value = warnings.value && [...warnings.value, ...(watches.value ?? [])];
+    return { warnings: { ...warnings, value }, watches, reports, getTextPath };
+  }, [warnings, watches, reports]);
 }
 
 function useArchivedFeed<Value>(
   span: SiteSpan,
-  resource: 'warnings' | 'storm-reports',
+  resource: 'warnings' | 'watches' | 'storm-reports',
   schema: z.ZodType<Value>,
 ): FeedState<Value> {
   const { api } = useServices();

@@ -9,19 +9,16 @@ import type { WarningSource } from './warning-source';
 const LAYERS = [
   {
     key: 'warnings',
-    feed: 'warnings',
     title: 'Warnings',
     subtitle: 'Tornado, severe thunderstorm and flash flood',
   },
   {
     key: 'watches',
-    feed: 'warnings',
     title: 'Watches',
-    subtitle: 'Dashed outlines of the counties in each watch',
+    subtitle: 'Tornado and severe thunderstorm, as dashed outlines',
   },
   {
     key: 'reports',
-    feed: 'reports',
     title: 'Storm reports',
     subtitle: 'The last 3 hours, gray after the first',
   },
@@ -36,11 +33,11 @@ export function WarningLayerOptions({ source }: { source: WarningSource }) {
   const [layers, setLayers] = useStoredValue(WARNING_LAYERS_PREFERENCE);
   return (
     <View>
-      {LAYERS.map(({ key, feed, title, subtitle }) => (
+      {LAYERS.map(({ key, title, subtitle }) => (
         <ToggleRow
           key={key}
           title={title}
-          subtitle={PROBLEM_SUBTITLES[source[feed].freshness] ?? subtitle}
+          subtitle={PROBLEM_SUBTITLES[(source[key] ?? source.warnings).freshness] ?? subtitle}
           isOn={layers[key]}
           // After a failed write the choice still lasts until the app exits.
           onChange={(isOn) => void setLayers({ ...layers, [key]: isOn }).catch(() => undefined)}

@@ -9,6 +9,8 @@ export interface WarningSource {
   warnings: FeedState<Warning[]>;
   /** Live only: the earlier versions, for frames before the newest. */
   history?: Warning[];
+  /** Set when the watches in `warnings` come from a separate request, which can fail alone. */
+  watches?: FeedState<unknown>;
   reports: FeedState<StormReport[]>;
   /** The API path that answers `{ text }` for one version. */
   getTextPath: (warning: Warning) => string;
