@@ -63,6 +63,7 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
   const resources = cleanup.move();
   return {
     url: server.url,
+    metricsUrl: server.metricsUrl,
     feeds: server.feeds,
     environment,
     weather,

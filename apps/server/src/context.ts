@@ -12,6 +12,7 @@ import { migrateDatabase } from './database/migrations.ts';
 import { Notifications } from './database/notifications.ts';
 import { FeedScheduler } from './feeds/feed-scheduler.ts';
 import { createKeyedHasher, type ComputeKeyedHash } from './keyed-hash.ts';
+import { Metrics } from './metrics/metrics.ts';
 import { RateLimiter } from './rate-limit/rate-limiter.ts';
 import type { Settings } from './settings.ts';
 import { HttpClient } from './upstream/http-client.ts';
@@ -41,6 +42,7 @@ export interface ServerContext extends ContextInputs {
   access: AccessControl;
   rateLimiter: RateLimiter;
   computeKeyedHash: ComputeKeyedHash;
+  metrics: Metrics;
 }
 
 export async function createServerContext(inputs: ContextInputs): Promise<ServerContext> {
@@ -95,5 +97,6 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
     access: new AccessControl(settings.TOKEN_SECRET, clock),
     rateLimiter: new RateLimiter(database, computeKeyedHash, clock),
     computeKeyedHash,
+    metrics: new Metrics(logger),
   };
 }

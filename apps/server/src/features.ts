@@ -6,8 +6,8 @@ import { VolumeAnalysis } from './analysis/volume-analysis.ts';
 import { registerArchive } from './archive/archive.ts';
 import type { ServerContext } from './context.ts';
 import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
+import { addFeedMetrics } from './feeds/feed-metrics.ts';
 import { registerGridRoutes } from './grids/routes.ts';
-import { registerHealthRoutes } from './health/routes.ts';
 import { scheduleHistoryImport } from './history/import-job.ts';
 import { registerHistoryRoutes } from './history/routes.ts';
 import type { App } from './http/app.ts';
@@ -34,7 +34,7 @@ import { addWarningFeeds } from './warnings/warning-feeds.ts';
 
 /** The composition root: creates each feature and passes it the features that it depends on. */
 export async function registerFeatures(app: App, context: ServerContext): Promise<void> {
-  registerHealthRoutes(app, context);
+  addFeedMetrics(context);
   registerMapRoutes(app, context);
 
   registerAccountRoutes(app, context);

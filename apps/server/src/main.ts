@@ -1,12 +1,36 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import pTimeout from 'p-timeout';
+
 import { startServer } from './server.ts';
 import { SettingsError } from './settings.ts';
 
-try {
+/** The time after the last request in which jobs end and locks are released. */
+const CLEANUP_TIMEOUT_MS = 10_000;
+
+/** The handlers stay installed, because npm forwards a signal that its child has received too. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+async function runServer(): Promise<void> {
   const server = await startServer({ environment: process.env });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.stop());
-  }
+  const { SHUTDOWN_DELAY_MS, SHUTDOWN_DRAIN_MS } = server.settings;
+
+  const signal = await waitForStopSignal();
+  server.failReadiness();
+  if (signal === 'SIGTERM') await sleep(SHUTDOWN_DELAY_MS);
+  const milliseconds = SHUTDOWN_DRAIN_MS + CLEANUP_TIMEOUT_MS;
+  await pTimeout(server.stop(), {
+    milliseconds,
+    message: `Shutdown incomplete after ${milliseconds} ms`,
+  });
+}
+
+try {
+  await runServer();
+  process.exit(0);
 } catch (error) {
   console.error(error instanceof SettingsError ? error.message : error);
-  process.exitCode = 1;
+  process.exit(1);
 }

@@ -4,8 +4,12 @@ import { pino, type DestinationStream } from 'pino';
 import { createServerContext } from './context.ts';
 import { registerFeatures } from './features.ts';
 import type { FeedScheduler } from './feeds/feed-scheduler.ts';
+import { registerHealthRoutes } from './health/routes.ts';
 import { createApp, registerPlugins } from './http/app.ts';
-import { parseSettings, type Environment } from './settings.ts';
+import { closeApp } from './http/close-app.ts';
+import { startMetricsServer } from './metrics/metrics-server.ts';
+import { recordRequestDurations } from './metrics/request-metrics.ts';
+import { parseSettings, type Environment, type Settings } from './settings.ts';
 import { systemClock } from './system-clock.ts';
 
 export interface ServerOptions {
@@ -17,7 +21,11 @@ export interface ServerOptions {
 
 export interface RunningServer {
   url: string;
+  metricsUrl: string | undefined;
+  settings: Settings;
   feeds: Pick<FeedScheduler, 'pollFeeds' | 'pollDueFeeds'>;
+  /** Makes `/ready` answer 503 while every other route keeps working. */
+  failReadiness: () => void;
   stop: () => Promise<void>;
 }
 
@@ -30,15 +38,26 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     const context = await createServerContext({ settings, clock, logger, cleanup });
     const app = createApp(logger, settings.TRUSTED_PROXIES);
+    const shutdown = new AbortController();
+    recordRequestDurations(app, context.metrics);
     await registerPlugins(app);
+    registerHealthRoutes(app, context, shutdown.signal);
     await registerFeatures(app, context);
     const { feeds } = context;
     cleanup.defer(() => feeds.stopPolling());
     if (settings.SERVER_ROLE === 'all') await feeds.startPolling();
-    cleanup.defer(() => app.close());
+    const metricsUrl = await startMetricsServer(context);
+    cleanup.defer(() => closeApp(app, settings.SHUTDOWN_DRAIN_MS));
 
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-    return { url, feeds, stop: () => cleanup.disposeAsync() };
+    return {
+      url,
+      metricsUrl,
+      settings,
+      feeds,
+      failReadiness: () => shutdown.abort(),
+      stop: () => cleanup.disposeAsync(),
+    };
   } catch (error) {
     await cleanup.disposeAsync();
     throw error;

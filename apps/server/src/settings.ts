@@ -2,11 +2,13 @@ import { z } from 'zod';
 
 import { accountSettings } from './accounts/settings.ts';
 import { cacheSettings } from './cache/settings.ts';
+import { shutdownSettings } from './health/settings.ts';
 import { historySettings } from './history/settings.ts';
 import { liveSettings } from './live/settings.ts';
 import { lifeChartSettings } from './life-chart/settings.ts';
 import { lightningSettings } from './lightning/settings.ts';
 import { mapSettings } from './map/settings.ts';
+import { metricSettings } from './metrics/settings.ts';
 import { officialMarkerSettings } from './official-markers/settings.ts';
 import { outlookSettings } from './outlooks/settings.ts';
 import { purchaseSettings } from './purchases/settings.ts';
@@ -28,29 +30,37 @@ const coreSettings = {
   SERVER_ROLE: z.enum(['all', 'api']).default('all'),
 };
 
-const settingsSchema = z.object({
-  ...coreSettings,
-  ...accountSettings,
-  ...cacheSettings,
+/** What the providers' clients read. None is required, so `check:feeds` runs with no setting. */
+export const providerSettings = {
   ...historySettings,
   ...liveSettings,
-  ...lifeChartSettings,
   ...lightningSettings,
   ...mapSettings,
   ...officialMarkerSettings,
   ...outlookSettings,
-  ...purchaseSettings,
   ...pushSettings,
   ...radarSettings,
-  ...rateLimitSettings,
-  ...shareSettings,
   ...soundingSettings,
   ...upstreamSettings,
   ...warningSettings,
+};
+
+const settingsSchema = z.object({
+  ...coreSettings,
+  ...providerSettings,
+  ...accountSettings,
+  ...cacheSettings,
+  ...lifeChartSettings,
+  ...metricSettings,
+  ...purchaseSettings,
+  ...rateLimitSettings,
+  ...shareSettings,
+  ...shutdownSettings,
   ...workerSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type ProviderSettings = Pick<Settings, keyof typeof providerSettings>;
 export type Environment = Record<string, string | undefined>;
 
 export class SettingsError extends Error {
@@ -58,10 +68,17 @@ export class SettingsError extends Error {
 }
 
 /** Validates every setting at once, so that one failed start reports all the invalid ones. */
-export function parseSettings(environment: Environment): Settings {
-  const result = settingsSchema.safeParse(environment);
+export function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: Environment,
+): Values {
+  const result = schema.safeParse(environment);
   if (!result.success) {
     throw new SettingsError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+export function parseSettings(environment: Environment): Settings {
+  return parseEnvironment(settingsSchema, environment);
 }

@@ -20,6 +20,10 @@ export class ResponseCache {
     });
   }
 
+  get memoryBytes(): number {
+    return this.#bodies.calculatedSize;
+  }
+
   /** Concurrent calls for one key share one `createBody` call. A failure is not cached. */
   async getOrCreate(key: string, createBody: () => Promise<Uint8Array>): Promise<Buffer> {
     let body = this.#bodies.get(key);

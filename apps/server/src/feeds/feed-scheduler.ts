@@ -23,6 +23,10 @@ export class FeedScheduler {
     this.#table = new FeedTable(context.database);
   }
 
+  get feedNames(): string[] {
+    return [...this.#feedsByName.keys()];
+  }
+
   addFeed<Value>(definition: FeedDefinition<Value>): Feed<Value> {
     const feed = new Feed(definition, this.#context, this.#table);
     this.#feedsByName.set(definition.name, feed);
@@ -70,7 +74,7 @@ export class FeedScheduler {
   }
 
   /** Polls the named feeds in order, due or not. The default is every feed. */
-  async pollFeeds(names: string[] = [...this.#feedsByName.keys()]): Promise<void> {
+  async pollFeeds(names = this.feedNames): Promise<void> {
     for (const name of names) {
       const feed = this.#feedsByName.get(name);
       if (!feed) throw new Error(`Unknown feed name ${name}`);

@@ -7,6 +7,7 @@ import { FollowerJobs } from './follower-jobs.ts';
 import { summarizeLoggedVolume, type LiveVolumes } from './live-volumes.ts';
 import { SocketHub } from './socket-hub.ts';
 import { registerSocketRoute } from './socket-route.ts';
+import { addSweepAgeMetric } from './sweep-age-metric.ts';
 import { VOLUME_LOG_TOPIC } from './volume-log.ts';
 import { WedgeQueue } from './wedge-queue.ts';
 
@@ -44,6 +45,7 @@ export async function startLiveRadar(
   const hub = new SocketHub({ liveVolumes, analysis, wedgeQueue, logger }, followerJobs);
   notifications.subscribe(VOLUME_LOG_TOPIC, (siteId) => hub.updateSite(siteId));
   cleanup.use(setInterval(() => hub.renewWatches(), settings.LIVE_LEASE_INTERVAL_MS));
-  await registerSocketRoute(app, settings, hub);
+  await registerSocketRoute(app, context, hub);
+  addSweepAgeMetric(context, hub, liveVolumes);
   return hub;
 }

@@ -20,6 +20,10 @@ export class SocketHub {
     this.#followerJobs = followerJobs;
   }
 
+  get watchedSiteIds(): string[] {
+    return [...this.#broadcastsBySiteId.keys()];
+  }
+
   addSocket(socket: WebSocket, connection: Socket): void {
     let siteId: string | undefined;
     const viewer = new ViewerSocket(socket, connection, (subscription) => {
@@ -56,7 +60,7 @@ export class SocketHub {
       if (broadcast.viewerCount === 0) this.#broadcastsBySiteId.delete(siteId);
       else broadcast.scheduleUpdate();
     }
-    void this.#followerJobs.watchSites([...this.#broadcastsBySiteId.keys()]);
+    void this.#followerJobs.watchSites(this.watchedSiteIds);
   }
 
   #getBroadcast(siteId: string): SiteBroadcast {

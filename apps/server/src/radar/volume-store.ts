@@ -48,10 +48,13 @@ export class VolumeStore {
     this.#decodeVolume = decodeVolume;
     this.#details = new ObjectCache(cacheTable, new LRUCache({ max: MAX_DETAILS_IN_MEMORY }));
     const maxSize = settings.DECODED_CUTS_MEMORY_MB * BYTES_PER_MB;
-    this.#cuts = new ObjectCache(
-      cacheTable,
-      new LRUCache({ maxSize, sizeCalculation: getCutBytes }),
-    );
+    const cutsInMemory = new LRUCache<string, PackedCut>({ maxSize, sizeCalculation: getCutBytes });
+    this.#cuts = new ObjectCache(cacheTable, cutsInMemory);
+    context.metrics.addGauge({
+      name: 'tornado_decoded_cuts_memory_bytes',
+      help: 'Decoded cuts in memory, which DECODED_CUTS_MEMORY_MB limits',
+      readValue: () => cutsInMemory.calculatedSize,
+    });
   }
 
   /** Makes no query and decodes nothing. */

@@ -2,7 +2,7 @@
  * Most urgent first. A `response` task is the short last step before a reply; a `decode` task is
  * one of the many steps that process a volume.
  */
-const PRIORITY_LEVELS = [
+export const PRIORITY_LEVELS = [
   'live-response',
   'live-decode',
   'archive-response',

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { Piscina } from 'piscina';
 
 import { BusyError } from '../http/busy-error.ts';
-import { PriorityQueue, type TaskPriority } from './priority-queue.ts';
+import { PRIORITY_LEVELS, PriorityQueue, type TaskPriority } from './priority-queue.ts';
 import type { TaskInput, TaskName, TaskOutput, TaskResult } from './tasks.ts';
 
 /** Per priority level, so that a flood at one level never causes a refusal at another. */
@@ -34,6 +34,15 @@ export class WorkerPool {
       resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
     });
     this.#piscina.on('error', (error: Error) => logger.error({ err: error }, 'Worker failed'));
+  }
+
+  countWaitingTasksByLevel(): Record<string, number> {
+    return {
+      ...Object.fromEntries(
+        PRIORITY_LEVELS.map((level) => [level, this.#waitingTasks.countItems(level)]),
+      ),
+      background: this.#waitingTasks.countItems('background') + this.#backgroundTasks.size,
+    };
   }
 
   /** Throws BusyError when the queue for `priority.level` is full. */
