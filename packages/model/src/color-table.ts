@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_STOP_COUNT = 1024;
+export const MAX_STOP_COUNT = 1024;
 
 const colorSchema = z.string().regex(/^#[0-9A-F]{8}$/i, 'Expected a colour as #RRGGBBAA');
 
@@ -31,6 +31,15 @@ export type ColorTable = z.infer<typeof colorTableSchema>;
 /** Channels from 0 to 255, not premultiplied. */
 export type Rgba = [red: number, green: number, blue: number, alpha: number];
 
+export interface ValueRange {
+  min: number;
+  max: number;
+}
+
+export function isFlatStop({ color, endColor }: ColorStop): boolean {
+  return endColor === color;
+}
+
 function isAscending(stops: { value: number }[]): boolean {
   return stops.every((stop, index) => stop.value >= (stops[index - 1]?.value ?? -Infinity));
 }
@@ -50,7 +59,7 @@ function mixColors(from: Rgba, to: Rgba, fraction: number): Rgba {
   return [mixChannel(0), mixChannel(1), mixChannel(2), mixChannel(3)];
 }
 
-export function getColorTableRange({ stops }: ColorTable): { min: number; max: number } {
+export function getColorTableRange({ stops }: ColorTable): ValueRange {
   const values = stops.map((stop) => stop.value);
   return { min: Math.min(...values), max: Math.max(...values) };
 }
@@ -75,7 +84,9 @@ export function sampleColorTable(table: ColorTable, value: number): Rgba {
 export function getGradientStops(table: ColorTable): { position: number; color: string }[] {
   const { min, max } = getColorTableRange(table);
   const stops = table.bandStep ? getBandStops(table, table.bandStep) : table.stops;
-  const getPosition = (value: number) => (max > min ? (value - min) / (max - min) : 0);
+  // A native gradient needs two positions.
+  if (max === min) return [0, 1].map((position) => ({ position, color: stops.at(-1)!.color }));
+  const getPosition = (value: number) => (value - min) / (max - min);
   return stops.flatMap(({ value, color, endColor }, index) => {
     const start = { position: getPosition(value), color };
     const endValue = stops[index + 1]?.value ?? max;
