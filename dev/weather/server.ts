@@ -1,7 +1,7 @@
 import type { Clock } from '@tornado/model/clock';
 import Fastify from 'fastify';
 
-import { createSimulator } from '../simulation/simulator.ts';
+import { createSimulator, type Simulator } from '../simulation/simulator.ts';
 import { IEM_PATH, registerIemApi } from './alerts/iem-api.ts';
 import { registerIemWarningArchive } from './alerts/iem-warning-archive.ts';
 import { NWS_API_PATH, registerNwsApi } from './alerts/nws-api.ts';
@@ -22,10 +22,13 @@ import { trackWatchedSites } from './watched-sites.ts';
 
 export interface WeatherServerOptions {
   clock: Clock;
+  /** The source of radar files and storms. It is stopped with the server. */
+  simulator?: Simulator;
 }
 
 /** Speaks the upstream providers' HTTP protocols on loopback, each under its own path prefix. */
-export async function startWeatherServer({ clock }: WeatherServerOptions) {
+export async function startWeatherServer(options: WeatherServerOptions) {
+  const { clock, simulator = createSimulator() } = options;
   const app = Fastify({ forceCloseConnections: true });
 
   const requestUrls: string[] = [];
@@ -35,7 +38,6 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   });
   const faultControl = registerFaults(app);
 
-  const simulator = createSimulator();
   app.addHook('onClose', () => simulator.stop());
   const watchedSites = trackWatchedSites(app, clock);
 
@@ -46,13 +48,13 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
   registerBucket(app, '/level3', createLevel3Bucket(listLevel3Files));
   registerNwsFileServer(app, clock, listLevel3Files);
   const { addAlerts, clearAddedAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
-  registerIemApi(app, { clock, simulator, watchedSites });
+  const { addReports } = registerIemApi(app, { clock, simulator, watchedSites });
   registerIemWarningArchive(app, { simulator, watchedSites });
   const { setHistoryFiles } = registerHistoryProviders(app);
   registerBucket(app, '/rap', createRapBucket(clock));
   registerIemBalloons(app, clock);
   registerOutlookProviders(app, { clock, watchedSites });
-  registerGoesBuckets(app, { clock, simulator, watchedSites });
+  const { setAddedFlashes } = registerGoesBuckets(app, { clock, simulator, watchedSites });
   await app.register(registerTiles);
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -82,6 +84,8 @@ export async function startWeatherServer({ clock }: WeatherServerOptions) {
     watchedSites,
     addAlerts,
     clearAddedAlerts,
+    addReports,
+    setAddedFlashes,
     setHistoryFiles,
     ...faultControl,
     stop: () => app.close(),

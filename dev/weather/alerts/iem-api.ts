@@ -7,7 +7,7 @@ import type { AlertSources } from './nws-api.ts';
 import { listRecordedReports, listRecordedWatches } from './recorded-alerts.ts';
 import { simulateWatch } from './simulated-alerts.ts';
 import { listWarnedStorms } from './simulated-polygons.ts';
-import { simulateReports } from './simulated-reports.ts';
+import { simulateReports, type ReportFeature } from './simulated-reports.ts';
 
 export const IEM_PATH = '/iem';
 
@@ -18,7 +18,9 @@ const EARLIER_SCENE_AGE_MS = 2 * MS_PER_HOUR;
 export function registerIemApi(
   app: FastifyInstance,
   { clock, simulator, watchedSites }: AlertSources,
-): void {
+) {
+  const addedReports: ReportFeature[] = [];
+
   app.get<{ Querystring: { sts: string; ets: string } }>(
     `${IEM_PATH}/geojson/lsr.geojson`,
     ({ query }) => {
@@ -33,12 +35,14 @@ export function registerIemApi(
       const simulatedReports = isNearRecordedDay(endTimeMs)
         ? []
         : [...watchedStorms, ...archivedStorms].flatMap(simulateReports);
-      const features = [...new Set(simulatedReports), ...listRecordedReports(endTimeMs)].filter(
-        ({ properties }) => {
-          const timeMs = Date.parse(properties.valid);
-          return timeMs >= Date.parse(query.sts) && timeMs <= endTimeMs;
-        },
-      );
+      const features = [
+        ...addedReports,
+        ...new Set(simulatedReports),
+        ...listRecordedReports(endTimeMs),
+      ].filter(({ properties }) => {
+        const timeMs = Date.parse(properties.valid);
+        return timeMs >= Date.parse(query.sts) && timeMs <= endTimeMs;
+      });
       return { type: 'FeatureCollection', features };
     },
   );
@@ -56,6 +60,8 @@ export function registerIemApi(
     );
     return { type: 'FeatureCollection', features };
   });
+
+  return { addReports: (reports: ReportFeature[]) => void addedReports.push(...reports) };
 }
 
 function createWatchFeature(site: RadarSite, timeMs: number) {

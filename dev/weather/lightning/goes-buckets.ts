@@ -22,6 +22,9 @@ const PUBLICATION_DELAY_MS = 40 * MS_PER_SECOND;
 const NOMINAL_FILE_BYTES = 10_000;
 const HOUR_PREFIX_PATTERN = /^(GLM-L2-LCFA\/(\d{4})\/(\d{3}))\/(\d\d)\//;
 
+/** The flashes of the file that starts at `startTimeMs`. */
+type FlashSource = (startTimeMs: number) => Flash[];
+
 /**
  * NOAA's GOES buckets. Every satellite reports every simulated flash, as where real views overlap.
  * A day with recorded lightning or radar gets no simulated files.
@@ -29,7 +32,8 @@ const HOUR_PREFIX_PATTERN = /^(GLM-L2-LCFA\/(\d{4})\/(\d{3}))\/(\d\d)\//;
 export function registerGoesBuckets(
   app: FastifyInstance,
   { clock, simulator, watchedSites }: AlertSources,
-): void {
+) {
+  let getAddedFlashes: FlashSource = () => [];
   // Archived storms are simulated for the sites whose scans of that day have been listed.
   const listedSitesByDay = new Map<number, Set<RadarSite>>();
   app.addHook<{ Querystring: { prefix?: string } }>('onRequest', ({ query }, _reply, done) => {
@@ -63,7 +67,8 @@ export function registerGoesBuckets(
         key: getKey(formatFileName(satelliteNumber, startTimeMs)),
         lastModifiedMs: startTimeMs + PUBLICATION_DELAY_MS,
         sizeBytes: NOMINAL_FILE_BYTES,
-        readBody: () => writeGlmFile(listFlashes(startTimeMs), startTimeMs),
+        readBody: () =>
+          writeGlmFile([...listFlashes(startTimeMs), ...getAddedFlashes(startTimeMs)], startTimeMs),
       }))
       .filter(({ lastModifiedMs }) => lastModifiedMs <= clock.getTimeMs());
   }
@@ -74,6 +79,8 @@ export function registerGoesBuckets(
       listObjects: (prefix) => listObjects(number, prefix),
     });
   }
+
+  return { setAddedFlashes: (source: FlashSource) => void (getAddedFlashes = source) };
 }
 
 function listRecordedObjects(): BucketObject[] {
