@@ -55,7 +55,7 @@ export async function downloadSources(context: DownloadContext): Promise<History
 }
 
 /** SPC has no listing, so the newest yearly edition is found by trying each in turn. */
-async function downloadSpcTornadoes(context: DownloadContext): Promise<TornadoRecord[]> {
+export async function downloadSpcTornadoes(context: DownloadContext): Promise<TornadoRecord[]> {
   const { year: currentYear, month } = getToday(context.clock);
   for (let year = Math.max(currentYear - 1, OLDEST_SPC_EDITION_YEAR); ; year--) {
     const fileName = `1950-${year}_torn.csv.zip`;
@@ -71,7 +71,7 @@ async function downloadSpcTornadoes(context: DownloadContext): Promise<TornadoRe
   }
 }
 
-async function downloadCyclones(context: DownloadContext): Promise<Cyclone[]> {
+export async function downloadCyclones(context: DownloadContext): Promise<Cyclone[]> {
   const baseUrl = context.settings.HURDAT_URL;
   const cyclones: Cyclone[][] = [];
   for (const { basin, fileName } of await fetchListing(context, baseUrl, parseHurdatListing)) {
@@ -86,17 +86,22 @@ async function downloadCyclones(context: DownloadContext): Promise<Cyclone[]> {
 }
 
 async function downloadCountySegments(context: DownloadContext): Promise<CountySegment[]> {
-  const baseUrl = context.settings.STORM_EVENTS_URL;
   const segments: CountySegment[][] = [];
-  for (const { year, fileName } of await fetchListing(context, baseUrl, parseStormEventsListing)) {
+  for (const { year, fileName } of await listStormEventFiles(context)) {
     segments.push(
-      await context.sourceCache.getOrLoad(`storm-events-${year}`, fileName, async () => {
-        const bytes = await fetchBytes(context, `${baseUrl}/${fileName}`);
-        return logProblems(context, fileName, parseStormEvents(gunzipSync(bytes)));
-      }),
+      await context.sourceCache.getOrLoad(`storm-events-${year}`, fileName, () => fetchCountySegments(context, fileName)),
     );
   }
   return segments.flat();
+}
+
+export function listStormEventFiles(context: DownloadContext) {
+  return fetchListing(context, context.settings.STORM_EVENTS_URL, parseStormEventsListing);
+}
+
+export async function fetchCountySegments(context: DownloadContext, fileName: string): Promise<CountySegment[]> {
+  const bytes = await fetchBytes(context, `${context.settings.STORM_EVENTS_URL}/${fileName}`);
+  return logProblems(context, fileName, parseStormEvents(gunzipSync(bytes)));
 }
 
 /**
@@ -120,7 +125,7 @@ async function downloadSurveyLines(context: DownloadContext): Promise<SurveyLine
   return lines.flat();
 }
 
-async function fetchSurveyYear(context: DownloadContext, year: number): Promise<SurveyLine[]> {
+export async function fetchSurveyYear(context: DownloadContext, year: number): Promise<SurveyLine[]> {
   const lines: SurveyLine[] = [];
   for (let pageIndex = 0; pageIndex < MAX_SURVEY_PAGES; pageIndex++) {
     const bytes = await fetchBytes(context, `${context.settings.DAMAGE_LINES_URL}/query`, {

@@ -5,7 +5,7 @@ import { GLM_FILE_DURATION_MS } from '@tornado/model/lightning';
 import { MS_PER_DAY } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 
-import type { ServerContext } from '../context.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 import { S3Bucket } from '../upstream/s3-bucket.ts';
 import { SATELLITE_PLACEHOLDER } from './settings.ts';
 
@@ -28,10 +28,10 @@ function getKeyPrefixes({ satelliteNumber, startTimeMs }: GlmFileAddress) {
 
 /** The GLM files in NOAA's public buckets, of which each satellite has one. */
 export class GlmBucket {
-  readonly #context: ServerContext;
+  readonly #context: ProviderContext;
   readonly #listings = new LRUCache<string, Promise<S3Object[]>>({ max: MAX_CACHED_LISTINGS });
 
-  constructor(context: ServerContext) {
+  constructor(context: ProviderContext) {
     this.#context = context;
   }
 

@@ -3,10 +3,19 @@ import type { DecodedRecord } from '@tornado/formats/level2/record';
 import { FormatError } from '@tornado/model/problem';
 
 import type { ServerContext } from '../context.ts';
+import type { WorkerPool } from '../workers/worker-pool.ts';
 import type { Chunk, ChunkBucket } from './chunk-bucket.ts';
 
 /** Hides the bucket's latency when a follower joins in the middle of a volume. */
 const READ_AHEAD_COUNT = 4;
+
+export async function decodeChunk(workerPool: WorkerPool, chunk: Chunk, bytes: Uint8Array): Promise<DecodedRecord[]> {
+  const priority = { level: 'live-response', dataTimeMs: chunk.object.lastModifiedMs } as const;
+  const { records } = await openContainer([bytes], ({ message }) => {
+    throw new FormatError(message);
+  });
+  return Array.fromAsync(records, (record) => workerPool.runTask('decodeAndPackRecord', record, priority));
+}
 
 /** Downloads and decodes chunks. One that was read ahead is kept until it is taken. */
 export class ChunkReader {
@@ -39,18 +48,10 @@ export class ChunkReader {
 
   async #readRecords(chunk: Chunk): Promise<DecodedRecord[] | null> {
     const { workerPool, logger } = this.#context;
-    const { key, lastModifiedMs } = chunk.object;
-    const priority = { level: 'live-response', dataTimeMs: lastModifiedMs } as const;
     try {
-      const bytes = await this.#bucket.downloadChunk(chunk);
-      const { records } = await openContainer([bytes], ({ message }) => {
-        throw new FormatError(message);
-      });
-      return await Array.fromAsync(records, (record) =>
-        workerPool.runTask('decodeAndPackRecord', record, priority),
-      );
+      return await decodeChunk(workerPool, chunk, await this.#bucket.downloadChunk(chunk));
     } catch (error) {
-      logger.warn({ err: error, key }, 'Chunk is unreadable');
+      logger.warn({ err: error, key: chunk.object.key }, 'Chunk is unreadable');
       return null;
     }
   }

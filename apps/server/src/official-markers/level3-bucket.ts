@@ -1,8 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 
-import { MARKER_PRODUCTS } from '@tornado/formats/level3/marker-products';
+import { MARKER_PRODUCTS, type MarkerKind } from '@tornado/formats/level3/marker-products';
 import type { S3Listing, S3Object } from '@tornado/formats/s3-listing';
 import type { Clock } from '@tornado/model/clock';
+import { MS_PER_HOUR } from '@tornado/model/units';
 
 import type { S3Bucket } from '../upstream/s3-bucket.ts';
 import { decodeMarkerProduct, isSameVolume, VOLUME_TIME_TOLERANCE_MS } from './product-source.ts';
@@ -15,7 +16,7 @@ function parseKeyTimeMs(key: string): number {
   return Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`);
 }
 
-function formatHourPrefix({ siteId, kind }: ProductQuery, timeMs: number): string {
+function formatHourPrefix({ siteId, kind }: Omit<ProductQuery, 'volumeTimeMs'>, timeMs: number): string {
   const hour = new Date(timeMs).toISOString().slice(0, 13).replace(/[-T]/g, '_');
   return `${siteId.slice(1)}_${MARKER_PRODUCTS[kind].productId}_${hour}_`;
 }
@@ -34,9 +35,22 @@ export class Level3Bucket implements ProductSource {
     const object = await this.#findObject(query);
     if (!object) return null;
 
-    const file = await buffer(await this.#bucket.downloadObject(object));
-    const product = decodeMarkerProduct(file, query.kind);
+    const product = await this.#downloadProduct(object, query.kind);
     return isSameVolume(product.volumeTimeMs, query.volumeTimeMs) ? product : null;
+  }
+
+  /** Searches the hour of `nowMs` and the one before it. */
+  async findNewestProduct(siteId: string, kind: MarkerKind, nowMs: number) {
+    for (const timeMs of [nowMs, nowMs - MS_PER_HOUR]) {
+      const prefix = formatHourPrefix({ siteId, kind }, timeMs);
+      const object = (await this.#bucket.listObjects({ prefix })).objects.at(-1);
+      if (object) return this.#downloadProduct(object, kind);
+    }
+    return null;
+  }
+
+  async #downloadProduct(object: S3Object, kind: MarkerKind) {
+    return decodeMarkerProduct(await buffer(await this.#bucket.downloadObject(object)), kind);
   }
 
   async #findObject(query: ProductQuery): Promise<S3Object | undefined> {

@@ -33,12 +33,19 @@ export class NwsFileServer implements ProductSource {
   async findProduct({ siteId, kind, volumeTimeMs }: ProductQuery) {
     if (kind !== 'tvs' || this.#clock.getTimeMs() - volumeTimeMs > MAX_RETENTION_MS) return null;
 
-    const directoryUrl = `${this.#baseUrl}/${TVS_PATH}/SI.${siteId.toLowerCase()}/`;
-    const newest = await this.#fetchProduct(`${directoryUrl}sn.last`);
+    const newest = await this.findNewestProduct(siteId);
     if (!newest) return null;
     if (isSameVolume(newest.volumeTimeMs, volumeTimeMs)) return newest;
     if (newest.volumeTimeMs < volumeTimeMs) return null;
-    return this.#findOlderProduct(directoryUrl, volumeTimeMs);
+    return this.#findOlderProduct(this.#getDirectoryUrl(siteId), volumeTimeMs);
+  }
+
+  findNewestProduct(siteId: string): Promise<Level3MarkerProduct | null> {
+    return this.#fetchProduct(`${this.#getDirectoryUrl(siteId)}sn.last`);
+  }
+
+  #getDirectoryUrl(siteId: string): string {
+    return `${this.#baseUrl}/${TVS_PATH}/SI.${siteId.toLowerCase()}/`;
   }
 
   /** File names hold no time, so each file written soon after the volume is read in turn. */

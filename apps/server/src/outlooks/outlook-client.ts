@@ -9,8 +9,8 @@ import {
 } from '@tornado/model/outlook';
 import { MS_PER_HOUR } from '@tornado/model/units';
 
-import type { ServerContext } from '../context.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 import { UpstreamError } from '../upstream/upstream-error.ts';
 
 /** The text and the files of one issue can carry slightly different times. Issues are hours apart. */
@@ -20,7 +20,7 @@ const OUTLOOK_TEXT_PATTERN = /Day \d Convective Outlook[\P{Control}\s]*/u;
 
 /** A product that fails keeps its previous issue, marked stale. Rejects when all of them fail. */
 export async function fetchOutlooks(
-  context: ServerContext,
+  context: ProviderContext,
   previousOutlooks: Outlook[] = [],
 ): Promise<Outlook[]> {
   const results = await Promise.all(
@@ -39,7 +39,7 @@ export async function fetchOutlooks(
   return outlooks;
 }
 
-async function fetchOutlook(context: ServerContext, product: OutlookProduct): Promise<Outlook> {
+export async function fetchOutlook(context: ProviderContext, product: OutlookProduct): Promise<Outlook> {
   const { day, kind } = product;
   const layer = await fetchLayer(context, day, kind === 'tornado' ? 'torn' : 'cat');
   const outlook = { ...product, ...layer, isIntensityMissing: false, isStale: false };
@@ -68,7 +68,7 @@ function isSameIssue(first: OutlookLayer, second: OutlookLayer): boolean {
 }
 
 async function fetchLayer(
-  { httpClient, settings }: ServerContext,
+  { httpClient, settings }: ProviderContext,
   day: number,
   layerName: string,
 ): Promise<OutlookLayer> {
@@ -79,7 +79,7 @@ async function fetchLayer(
 }
 
 export async function fetchOutlookText(
-  { httpClient, settings }: ServerContext,
+  { httpClient, settings }: ProviderContext,
   { day, issueTimeMs }: Outlook,
 ): Promise<string> {
   const url = `${settings.IEM_URL}/cgi-bin/afos/retrieve.py`;
@@ -96,7 +96,7 @@ export async function fetchOutlookText(
 }
 
 /** The discussions that are in force. */
-export async function fetchDiscussions(context: ServerContext): Promise<Discussion[]> {
+export async function fetchDiscussions(context: ProviderContext): Promise<Discussion[]> {
   const url = `${context.settings.IEM_URL}/api/1/nws/spc_mcd.geojson`;
   const { items } = await fetchFeatures(context, url, {}, parseIemDiscussions);
   return items.filter(({ expiryTimeMs }) => expiryTimeMs > context.clock.getTimeMs());

@@ -8,8 +8,9 @@ import type { ReportedLevel } from '@tornado/model/sounding';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@tornado/model/units';
 import type PQueue from 'p-queue';
 
-import type { ServerContext } from '../context.ts';
+import type { ResponseCache } from '../cache/response-cache.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 import { UpstreamError } from '../upstream/upstream-error.ts';
 
 /** Launches reach the archive late, so answers about the last day are kept only this long. */
@@ -17,10 +18,9 @@ const RECENT_MAX_AGE_MS = 10 * MS_PER_MINUTE;
 /** Every usable flight reports this level, so asking for it alone lists a time's launches. */
 const LISTING_PRESSURE_HPA = 500;
 
-export type BalloonContext = Pick<
-  ServerContext,
-  'settings' | 'clock' | 'logger' | 'httpClient' | 'responseCache'
->;
+export interface BalloonContext extends ProviderContext {
+  responseCache: Pick<ResponseCache, 'getOrCreate'>;
+}
 
 /** Reads the Iowa Environmental Mesonet's archive of balloon soundings, through the cache. */
 export class BalloonClient {

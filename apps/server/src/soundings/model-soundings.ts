@@ -25,7 +25,7 @@ function floorToHour(timeMs: number): number {
 }
 
 /** The files valid at the hour nearest to `timeMs` that has begun by `nowMs`, best first. */
-function listModelHours(timeMs: number, nowMs: number): ModelHour[] {
+export function listModelHours(timeMs: number, nowMs: number): ModelHour[] {
   const validTimeMs = floorToHour(Math.min(timeMs + MS_PER_HOUR / 2, nowMs));
   if (validTimeMs < ARCHIVE_START_TIME_MS) return [];
   const isCurrent = validTimeMs === floorToHour(nowMs);

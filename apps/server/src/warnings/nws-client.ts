@@ -5,8 +5,8 @@ import {
 } from '@tornado/formats/alerts/nws-alerts';
 import { z } from 'zod';
 
-import type { ServerContext } from '../context.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 
 const HEADERS = { accept: 'application/geo+json' };
 const PAGE_SIZE = 500;
@@ -18,7 +18,7 @@ const pageSchema = z.object({
 });
 
 /** The newest message of each warning in force. Cancellations are not listed here. */
-export async function fetchActiveAlerts(context: ServerContext): Promise<AlertWithText[]> {
+export async function fetchActiveAlerts(context: ProviderContext): Promise<AlertWithText[]> {
   const url = `${context.settings.NWS_API_URL}/alerts/active`;
   const options = { headers: HEADERS, query: { status: 'actual' } };
   return (await fetchFeatures(context, url, options, parseNwsAlerts)).items;
@@ -26,7 +26,7 @@ export async function fetchActiveAlerts(context: ServerContext): Promise<AlertWi
 
 /** Every message sent since `startTimeMs`, including cancellations and superseded ones. */
 export async function fetchAlertsSince(
-  context: ServerContext,
+  context: ProviderContext,
   startTimeMs: number,
 ): Promise<AlertWithText[]> {
   const url = `${context.settings.NWS_API_URL}/alerts`;

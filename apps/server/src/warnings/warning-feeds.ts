@@ -7,6 +7,7 @@ import type { Warning } from '@tornado/model/warning';
 import type { ServerContext } from '../context.ts';
 import type { Feed } from '../feeds/feed.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 import { AlertStore } from './alert-store.ts';
 import { getCountyArea } from './county-areas.ts';
 import { fetchActiveAlerts, fetchAlertsSince } from './nws-client.ts';
@@ -24,17 +25,21 @@ export interface WarningState {
   confirmedIds: string[];
 }
 
+export async function fetchWatchFlags(context: ProviderContext) {
+  const url = `${context.settings.IEM_URL}/json/spcwatch.py`;
+  return (await fetchFeatures(context, url, {}, parseIemWatches)).items;
+}
+
 /** The three sources are separate feeds, so that a slow or failed one never delays a new warning. */
 export function addWarningFeeds(context: ServerContext): Feed<WarningState> {
-  const { clock, feeds, settings } = context;
+  const { clock, feeds } = context;
   const store = new AlertStore(context.database);
 
   const watchFlagFeed = feeds.addFeed<Record<string, boolean>>({
     name: 'watch-flags',
     intervalMs: MS_PER_MINUTE,
     fetchValue: async (previous) => {
-      const url = `${settings.IEM_URL}/json/spcwatch.py`;
-      const { items } = await fetchFeatures(context, url, {}, parseIemWatches);
+      const items = await fetchWatchFlags(context);
       // Flags are kept while their watch is in the history, which outlasts IEM's listing.
       const knownIds = new Set((await store.listMessages()).map(({ warningId }) => warningId));
       const keptFlags = Object.entries(previous.value ?? {}).filter(([id]) => knownIds.has(id));

@@ -1,7 +1,6 @@
-import { mapConfigSchema } from '@tornado/model/map-api';
+import { mapConfigSchema, tileJsonSchema } from '@tornado/model/map-api';
 import { MS_PER_DAY } from '@tornado/model/units';
 import { getTileKey, type TileAddress } from '@tornado/render/tile-address';
-import { z } from 'zod';
 
 import { createBlobCache } from '../../services/blob-cache';
 import type { Services } from '../../services/services';
@@ -10,12 +9,6 @@ const MAX_DISK_BYTES = 64 * 1024 * 1024;
 const TILE_MAX_AGE_MS = 30 * MS_PER_DAY;
 /** Providers put a version in the tile URL and retire old ones, so this is refetched every launch. */
 const METADATA_MAX_AGE_MS = 0;
-
-const tileJsonSchema = z.object({
-  tiles: z.tuple([z.string()], z.string()),
-  maxzoom: z.int().min(0).default(14),
-  attribution: z.string().default('© OpenMapTiles © OpenStreetMap'),
-});
 
 export interface TileMetadata {
   urlTemplate: string;
