@@ -9,6 +9,7 @@ import { systemClock } from '@tornado/server/system-clock';
 import { createSession } from './accounts/create-session.ts';
 import { startAccountStandIns, type AccountStandInOptions } from './accounts/stand-ins.ts';
 import { createTemporaryDatabase } from './database.ts';
+import { assertNoDefaultAddress } from './default-addresses.ts';
 import { startPushService, type PushServiceOptions } from './push/push-service.ts';
 import { startWeatherServer } from './weather/server.ts';
 
@@ -48,6 +49,9 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
     LOG_LEVEL: 'silent',
     WORKER_THREADS: '2',
     SHARE_MEDIA_DIRECTORY: mediaDirectory.path,
+    WEB_APP_URL: 'http://localhost:8081',
+    SHUTDOWN_DELAY_MS: '0',
+    SHUTDOWN_DRAIN_MS: '0',
     FEATURED_ANALYSIS_DELAY_SECONDS: 'never',
     ...(hasLiveWeather ? {} : weather.environment),
     ...accounts.environment,
@@ -55,6 +59,7 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
     ...options.environment,
     DATABASE_URL: databaseUrl,
   };
+  if (!hasLiveWeather) assertNoDefaultAddress(environment);
   const server = await startServer({ ...options, environment, clock });
   cleanup.defer(server.stop);
   // A site's simulated storms enter the national feeds only once it is watched.

@@ -1,3 +1,5 @@
+import './startup/configure-zod.web';
+
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
@@ -6,6 +8,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import type { Services } from './services/services';
 import { loadResources } from './startup/load-resources';
+import { UpdatePrompt } from './startup/update-prompt.web';
 import { StateView } from './ui/state-view';
 import { ThemeRoot } from './ui/theme-root';
 
@@ -36,6 +39,7 @@ export function registerApp(services: Services): void {
           <App services={services} />
         </Suspense>
       </ErrorBoundary>
+      <UpdatePrompt />
     </ThemeRoot>
   ));
 }

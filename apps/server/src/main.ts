@@ -4,6 +4,7 @@ import pTimeout from 'p-timeout';
 
 import { startServer } from './server.ts';
 import { SettingsError } from './settings.ts';
+import { DEFAULT_BUILD_DIRECTORY } from './web/settings.ts';
 
 /** The time after the last request in which jobs end and locks are released. */
 const CLEANUP_TIMEOUT_MS = 10_000;
@@ -14,7 +15,9 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 }
 
 async function runServer(): Promise<void> {
-  const server = await startServer({ environment: process.env });
+  const environment = { ...process.env };
+  if (!environment.WEB_APP_URL) environment.WEB_BUILD_DIRECTORY ??= DEFAULT_BUILD_DIRECTORY;
+  const server = await startServer({ environment });
   const { SHUTDOWN_DELAY_MS, SHUTDOWN_DRAIN_MS } = server.settings;
 
   const signal = await waitForStopSignal();

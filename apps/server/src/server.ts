@@ -7,10 +7,12 @@ import type { FeedScheduler } from './feeds/feed-scheduler.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import { createApp, registerPlugins } from './http/app.ts';
 import { closeApp } from './http/close-app.ts';
+import { registerSecurityHeaders } from './http/security-headers.ts';
 import { startMetricsServer } from './metrics/metrics-server.ts';
 import { recordRequestDurations } from './metrics/request-metrics.ts';
 import { parseSettings, type Environment, type Settings } from './settings.ts';
 import { systemClock } from './system-clock.ts';
+import { registerWebRoutes } from './web/routes.ts';
 
 export interface ServerOptions {
   environment: Environment;
@@ -40,8 +42,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const app = createApp(logger, settings.TRUSTED_PROXIES);
     const shutdown = new AbortController();
     recordRequestDurations(app, context.metrics);
+    await registerSecurityHeaders(app);
     await registerPlugins(app);
     registerHealthRoutes(app, context, shutdown.signal);
+    await registerWebRoutes(app, settings);
     await registerFeatures(app, context);
     const { feeds } = context;
     cleanup.defer(() => feeds.stopPolling());

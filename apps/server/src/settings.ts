@@ -19,6 +19,7 @@ import { shareSettings } from './shares/settings.ts';
 import { soundingSettings } from './soundings/settings.ts';
 import { upstreamSettings } from './upstream/settings.ts';
 import { warningSettings } from './warnings/settings.ts';
+import { webSettings } from './web/settings.ts';
 import { workerSettings } from './workers/settings.ts';
 
 const coreSettings = {
@@ -56,6 +57,7 @@ const settingsSchema = z.object({
   ...rateLimitSettings,
   ...shareSettings,
   ...shutdownSettings,
+  ...webSettings,
   ...workerSettings,
 });
 

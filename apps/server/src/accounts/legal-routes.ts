@@ -1,6 +1,12 @@
 import { LEGAL_DOCUMENTS } from '@tornado/model/legal-documents';
 
 import type { App } from '../http/app.ts';
+import { formatContentSecurityPolicy } from '../http/security-headers.ts';
+
+const POLICY = formatContentSecurityPolicy({
+  'style-src': ["'unsafe-inline'"],
+  'img-src': ["'self'"],
+});
 
 /** Both store listings need a public address for the terms and the privacy policy. */
 export function registerLegalRoutes(app: App): void {
@@ -15,7 +21,7 @@ export function registerLegalRoutes(app: App): void {
 ${sections.map(({ heading, text }) => `<h2>${heading}</h2><p>${text}</p>`).join('\n')}
 </html>`;
     app.get(`/${name}`, { schema: { summary: title } }, (_request, reply) =>
-      reply.type('text/html; charset=utf-8').send(html),
+      reply.header('content-security-policy', POLICY).type('text/html; charset=utf-8').send(html),
     );
   }
 }

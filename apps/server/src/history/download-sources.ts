@@ -89,7 +89,9 @@ async function downloadCountySegments(context: DownloadContext): Promise<CountyS
   const segments: CountySegment[][] = [];
   for (const { year, fileName } of await listStormEventFiles(context)) {
     segments.push(
-      await context.sourceCache.getOrLoad(`storm-events-${year}`, fileName, () => fetchCountySegments(context, fileName)),
+      await context.sourceCache.getOrLoad(`storm-events-${year}`, fileName, () =>
+        fetchCountySegments(context, fileName),
+      ),
     );
   }
   return segments.flat();
@@ -99,7 +101,10 @@ export function listStormEventFiles(context: DownloadContext) {
   return fetchListing(context, context.settings.STORM_EVENTS_URL, parseStormEventsListing);
 }
 
-export async function fetchCountySegments(context: DownloadContext, fileName: string): Promise<CountySegment[]> {
+export async function fetchCountySegments(
+  context: DownloadContext,
+  fileName: string,
+): Promise<CountySegment[]> {
   const bytes = await fetchBytes(context, `${context.settings.STORM_EVENTS_URL}/${fileName}`);
   return logProblems(context, fileName, parseStormEvents(gunzipSync(bytes)));
 }
@@ -125,7 +130,10 @@ async function downloadSurveyLines(context: DownloadContext): Promise<SurveyLine
   return lines.flat();
 }
 
-export async function fetchSurveyYear(context: DownloadContext, year: number): Promise<SurveyLine[]> {
+export async function fetchSurveyYear(
+  context: DownloadContext,
+  year: number,
+): Promise<SurveyLine[]> {
   const lines: SurveyLine[] = [];
   for (let pageIndex = 0; pageIndex < MAX_SURVEY_PAGES; pageIndex++) {
     const bytes = await fetchBytes(context, `${context.settings.DAMAGE_LINES_URL}/query`, {

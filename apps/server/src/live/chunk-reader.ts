@@ -9,12 +9,18 @@ import type { Chunk, ChunkBucket } from './chunk-bucket.ts';
 /** Hides the bucket's latency when a follower joins in the middle of a volume. */
 const READ_AHEAD_COUNT = 4;
 
-export async function decodeChunk(workerPool: WorkerPool, chunk: Chunk, bytes: Uint8Array): Promise<DecodedRecord[]> {
+export async function decodeChunk(
+  workerPool: WorkerPool,
+  chunk: Chunk,
+  bytes: Uint8Array,
+): Promise<DecodedRecord[]> {
   const priority = { level: 'live-response', dataTimeMs: chunk.object.lastModifiedMs } as const;
   const { records } = await openContainer([bytes], ({ message }) => {
     throw new FormatError(message);
   });
-  return Array.fromAsync(records, (record) => workerPool.runTask('decodeAndPackRecord', record, priority));
+  return Array.fromAsync(records, (record) =>
+    workerPool.runTask('decodeAndPackRecord', record, priority),
+  );
 }
 
 /** Downloads and decodes chunks. One that was read ahead is kept until it is taken. */

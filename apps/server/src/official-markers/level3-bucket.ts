@@ -16,7 +16,10 @@ function parseKeyTimeMs(key: string): number {
   return Date.parse(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`);
 }
 
-function formatHourPrefix({ siteId, kind }: Omit<ProductQuery, 'volumeTimeMs'>, timeMs: number): string {
+function formatHourPrefix(
+  { siteId, kind }: Omit<ProductQuery, 'volumeTimeMs'>,
+  timeMs: number,
+): string {
   const hour = new Date(timeMs).toISOString().slice(0, 13).replace(/[-T]/g, '_');
   return `${siteId.slice(1)}_${MARKER_PRODUCTS[kind].productId}_${hour}_`;
 }

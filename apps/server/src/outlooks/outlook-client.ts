@@ -39,7 +39,10 @@ export async function fetchOutlooks(
   return outlooks;
 }
 
-export async function fetchOutlook(context: ProviderContext, product: OutlookProduct): Promise<Outlook> {
+export async function fetchOutlook(
+  context: ProviderContext,
+  product: OutlookProduct,
+): Promise<Outlook> {
   const { day, kind } = product;
   const layer = await fetchLayer(context, day, kind === 'tornado' ? 'torn' : 'cat');
   const outlook = { ...product, ...layer, isIntensityMissing: false, isStale: false };

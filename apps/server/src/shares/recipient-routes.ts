@@ -19,9 +19,7 @@ import type { ShareStore } from './share-store.ts';
 /** Caches must revalidate, so that a deletion takes effect at once. */
 const HEADERS = {
   'cache-control': 'no-cache',
-  'x-content-type-options': 'nosniff',
   'x-robots-tag': 'noindex',
-  'referrer-policy': 'no-referrer',
 };
 
 /** A truncated link gets the same answer as a deleted one. */
@@ -45,11 +43,12 @@ export function registerRecipientRoutes(app: App, settings: Settings, store: Sha
     async (request, reply) => {
       const share = await findShare(request.params.shareId);
       const origin = getLinkOrigin(settings, request);
+      const webAppUrl = settings.WEB_APP_URL ?? (settings.WEB_BUILD_DIRECTORY ? origin : undefined);
       return reply
         .code(share ? 200 : 404)
         .headers({ ...HEADERS, 'content-security-policy': getContentSecurityPolicy(origin) })
         .type('text/html; charset=utf-8')
-        .send(renderSharePage(share, origin, settings.WEB_APP_URL));
+        .send(renderSharePage(share, origin, webAppUrl));
     },
   );
 

@@ -10,8 +10,6 @@ export const shareSettings = {
   SHARE_COUNT_PER_INSTALL: z.coerce.number().int().positive().default(500),
   /** The origin of share links. Defaults to the one that each request was sent to. */
   PUBLIC_URL: httpUrlSchema.optional(),
-  /** Where the web build is hosted. Without it, a share page offers only the phone app. */
-  WEB_APP_URL: httpUrlSchema.optional(),
   /** Enables universal links. */
   APPLE_TEAM_ID: z
     .string()

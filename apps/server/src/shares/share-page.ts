@@ -7,12 +7,16 @@ import {
 import { findSite } from '@tornado/model/sites';
 import { Eta } from 'eta';
 
+import { formatContentSecurityPolicy } from '../http/security-headers.ts';
 import type { Share } from './share-store.ts';
 
 /** The page runs no script and loads nothing but its own media. */
 export function getContentSecurityPolicy(origin: string): string {
-  const mediaSources = `img-src ${origin} data:; media-src ${origin}`;
-  return `default-src 'none'; style-src 'unsafe-inline'; ${mediaSources}`;
+  return formatContentSecurityPolicy({
+    'style-src': ["'unsafe-inline'"],
+    'img-src': [origin, 'data:'],
+    'media-src': [origin],
+  });
 }
 
 // Eta escapes every `<%= %>` value.
