@@ -1,9 +1,25 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
+
+import { startTrickle } from '../weather/faults.ts';
+
+const GREETING = '220 localhost ESMTP\r\n';
+
+export const MAIL_FAULTS = {
+  fail: (socket: Socket) => socket.end('421 Service not available\r\n'),
+  reset: (socket: Socket) => socket.destroy(),
+  stall: (socket: Socket) => socket.write(GREETING),
+  corrupt: (socket: Socket) => socket.end('<html>Maintenance</html>\r\n'),
+  trickle(socket: Socket) {
+    socket.write(GREETING);
+    startTrickle(socket, '250-continued\r\n');
+  },
+};
+type MailFault = keyof typeof MAIL_FAULTS;
 
 export interface MailMessage {
   recipient: string;
@@ -29,7 +45,11 @@ export async function startMailServer(onMessage?: (message: MailMessage) => void
       receiveMessage().then(() => callback(), callback);
     },
   });
-  const listener = server.listen(0, '127.0.0.1');
+  let fault: MailFault | undefined;
+  const listener = createServer((socket) => {
+    if (fault) MAIL_FAULTS[fault](socket.resume().on('error', () => socket.destroy()));
+    else server.server.emit('connection', socket);
+  }).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
 
@@ -43,6 +63,8 @@ export async function startMailServer(onMessage?: (message: MailMessage) => void
       if (!code) throw new Error(`No sign-in code was sent to ${recipient}`);
       return code;
     },
-    stop: () => new Promise<void>((resolve) => server.close(resolve)),
+    /** Applies to later connections. */
+    setFault: (newFault?: MailFault) => void (fault = newFault),
+    stop: () => void listener.close(),
   };
 }

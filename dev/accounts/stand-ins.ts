@@ -5,6 +5,7 @@ import cors from '@fastify/cors';
 import type { Clock } from '@tornado/model/clock';
 import Fastify from 'fastify';
 
+import { registerFaults } from '../weather/faults.ts';
 import { registerAppStoreApi } from './app-store-api.ts';
 import { createAppStore } from './app-store.ts';
 import { createCertificateAuthority } from './certificate-authority.ts';
@@ -29,6 +30,7 @@ export async function startAccountStandIns(
 
   const storeServer = Fastify({ forceCloseConnections: true });
   await storeServer.register(cors);
+  const storeFaults = registerFaults(storeServer);
   registerStorefront(storeServer, appStore);
   const appStoreApi = registerAppStoreApi(storeServer, appStore);
   googlePlay.registerRoutes(storeServer);
@@ -42,6 +44,7 @@ export async function startAccountStandIns(
     appStoreApi,
     googlePlay,
     storeUrl,
+    storeFaults,
     environment: {
       // Derived from the database's address, so that its sessions survive a restart.
       TOKEN_SECRET: hash('sha256', `token:${databaseUrl}`),
@@ -52,7 +55,8 @@ export async function startAccountStandIns(
       ...googlePlay.getEnvironment(storeUrl),
     },
     stop: async () => {
-      await Promise.all([storeServer.close(), mail.stop()]);
+      mail.stop();
+      await storeServer.close();
     },
   };
 }

@@ -1,25 +1,25 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@tornado/model/account-api';
 import { createTransport } from 'nodemailer';
+import pTimeout from 'p-timeout';
 
 import { ApiError } from '../http/api-error.ts';
 import type { Settings } from '../settings.ts';
 
-const SMTP_TIMEOUT_MS = 10_000;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
-export function createCodeMailer({ SMTP_URL, MAIL_FROM }: Settings) {
+export function createCodeMailer({ SMTP_URL, MAIL_FROM, UPSTREAM_IDLE_TIMEOUT_MS }: Settings) {
   const transport = createTransport({
     url: SMTP_URL,
     // Codes and the SMTP password must not cross a network in clear text.
     requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(SMTP_URL).hostname),
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: UPSTREAM_IDLE_TIMEOUT_MS,
+    greetingTimeout: UPSTREAM_IDLE_TIMEOUT_MS,
+    socketTimeout: UPSTREAM_IDLE_TIMEOUT_MS,
   });
 
   return async function sendCode(email: string, code: string): Promise<void> {
     try {
-      await transport.sendMail({
+      const delivery = transport.sendMail({
         from: { name: 'Tornado Radar', address: MAIL_FROM },
         to: email,
         subject: `${code} is your Tornado Radar code`,
@@ -28,9 +28,12 @@ export function createCodeMailer({ SMTP_URL, MAIL_FROM }: Settings) {
           `It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. ` +
           'If you did not ask for it, you can ignore this message.\n',
       });
+      // A trickle restarts nodemailer's own timeouts.
+      await pTimeout(delivery, { milliseconds: UPSTREAM_IDLE_TIMEOUT_MS });
     } catch (error) {
       // The error is not kept as a cause: it holds the recipient, which must stay out of the log.
-      const message = `The mail server failed (${(error as NodeJS.ErrnoException).code})`;
+      const { name, code: reason = name } = error as NodeJS.ErrnoException;
+      const message = `The mail server failed (${reason})`;
       throw new ApiError(502, { code: 'mail-unavailable', message });
     }
   };

@@ -14,7 +14,7 @@ import type { RateLimit } from '../rate-limit/rate-limiter.ts';
 import { createCodeMailer } from './code-mailer.ts';
 import { registerLegalRoutes } from './legal-routes.ts';
 import { SessionStore } from './session-store.ts';
-import { createSignInCode, redeemSignInCode } from './sign-in-codes.ts';
+import { createSignInCode, redeemSignInCode, saveSignInCode } from './sign-in-codes.ts';
 
 /** The limits per network are high because a carrier puts many phones behind one address. */
 const LIMITS = {
@@ -57,7 +57,19 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
       await rateLimiter.countRequest(LIMITS.dailyCodesPerRequester, requester);
       // Counted last, so that refused requests do not use up the owner's codes.
       await rateLimiter.countRequest(LIMITS.codesPerEmail, email);
-      await sendCode(email, await createSignInCode(context, email));
+
+      const code = createSignInCode();
+      try {
+        await sendCode(email, code);
+      } catch (error) {
+        // Retries during a mail outage must not lock the user out after it. The code is not saved,
+        // so they allow no further guesses.
+        await rateLimiter.refundRequest(LIMITS.hourlyCodesPerRequester, requester);
+        await rateLimiter.refundRequest(LIMITS.dailyCodesPerRequester, requester);
+        await rateLimiter.refundRequest(LIMITS.codesPerEmail, email);
+        throw error;
+      }
+      await saveSignInCode(context, email, code);
       return reply.code(204).send();
     },
   );

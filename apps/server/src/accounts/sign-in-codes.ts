@@ -8,12 +8,16 @@ import { getAccountDatabase } from './tables.ts';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-/** Returns a new code, which replaces any earlier code for the address. */
-export async function createSignInCode(
+export function createSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+/** Replaces any earlier code for the address. */
+export async function saveSignInCode(
   { database, clock, computeKeyedHash }: ServerContext,
   email: string,
-): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  code: string,
+): Promise<void> {
   const row = {
     emailHash: computeKeyedHash('sign-in-email', email),
     codeHash: computeKeyedHash('sign-in-code', email, code),
@@ -25,7 +29,6 @@ export async function createSignInCode(
     .values(row)
     .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(row))
     .execute();
-  return code;
 }
 
 /** Returns whether the code is valid, and deletes it if so. Every call uses up one attempt. */

@@ -9,9 +9,12 @@ import type { Warning } from '@tornado/model/warning';
 import type { ServerContext } from '../context.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
 import type { RequestOptions } from '../upstream/http-client.ts';
+import { UpstreamError } from '../upstream/upstream-error.ts';
 
 const POLYGONS_PATH = '/geojson/sbw.geojson';
 const SNAPSHOT_INTERVAL_MS = 5 * MS_PER_MINUTE;
+/** A product starts with a letter or digit, unlike an error in HTML or JSON. */
+const PRODUCT_TEXT_PATTERN = /^[\s\p{Control}]*\w/u;
 
 type IemContext = Pick<ServerContext, 'httpClient' | 'logger' | 'settings'>;
 
@@ -60,7 +63,12 @@ export async function fetchNationalWarnings(
 }
 
 export async function fetchWarningText(context: IemContext, productId: string): Promise<Buffer> {
-  return context.httpClient.getBytes(`${context.settings.IEM_URL}/api/1/nwstext/${productId}`);
+  const url = `${context.settings.IEM_URL}/api/1/nwstext/${productId}`;
+  const body = await context.httpClient.getBytes(url);
+  if (!PRODUCT_TEXT_PATTERN.test(body.toString())) {
+    throw new UpstreamError(url, new Error('Response is not a text product'));
+  }
+  return body;
 }
 
 /** When a tornado warning was replaced by a version that is not in `versions`. */

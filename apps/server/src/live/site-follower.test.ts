@@ -149,11 +149,39 @@ describe('when the chunk feed fails in the middle of a volume', () => {
     expect(detail).toMatchObject({ revision, cuts: [{ tiltDeg: 0.5 }, { tiltDeg: 19.5 }] });
   });
 
-  test.each(['fail', 'truncate', 'corrupt'])('following resumes after a %s fault', async (mode) => {
-    const { site, viewer } = await interruptVolume(mode);
-    await site.waitForPoll();
-    live.weather.clearFaults();
+  test.each(['fail', 'reset', 'truncate', 'corrupt', 'wrong-schema', 'empty'])(
+    'following resumes after a %s fault',
+    async (mode) => {
+      const { site, viewer } = await interruptVolume(mode);
+      await site.waitForPoll();
+      live.weather.clearFaults();
 
-    expect((await viewer.waitForVolumeEnd()).problems).toEqual([]);
+      expect((await viewer.waitForVolumeEnd()).problems).toEqual([]);
+    },
+  );
+});
+
+describe('when the archive bucket fails', () => {
+  async function interruptArchive() {
+    const followed = await followVolume({ chunkCount: CHUNK_COUNTS.firstCut });
+    const detail = await followed.viewer.waitForDetail();
+    live.bucket.addFault(new RegExp(followed.site.siteId), 'fail');
+    return { ...followed, detail };
+  }
+
+  test('a followed volume is still listed', async () => {
+    const { site, detail } = await interruptArchive();
+    expect(await site.listScans()).toMatchObject([{ revision: detail.revision }]);
+  });
+
+  test('a followed volume still has its detail', async () => {
+    const { site, detail } = await interruptArchive();
+    expect((await live.request(`/sites/${site.siteId}/scans/${detail.scanId}`)).status).toBe(200);
+  });
+
+  test('the list is an error once the chunks have stopped too', async () => {
+    const { site } = await interruptArchive();
+    live.clock.advanceTime(11 * MS_PER_MINUTE);
+    expect((await live.request(`/sites/${site.siteId}/scans`)).status).toBe(502);
   });
 });

@@ -5,8 +5,6 @@ import { z } from 'zod';
 import type { Settings } from '../settings.ts';
 import { toUnavailableError } from './store-client.ts';
 
-const APPLE_TIMEOUT_MS = 10_000;
-
 const signedSubscriptionSchema = z.object({
   originalTransactionId: z.string(),
   signedTransactionInfo: z.string(),
@@ -35,7 +33,8 @@ export async function fetchSignedSubscription(
     const response = await ofetch<unknown>(`/inApps/v1/subscriptions/${originalTransactionId}`, {
       baseURL: isSandbox ? settings.APPLE_SANDBOX_API_URL : settings.APPLE_API_URL,
       headers: { authorization: `Bearer ${token}` },
-      timeout: APPLE_TIMEOUT_MS,
+      // ofetch's own timeout does not cover the response body.
+      signal: AbortSignal.timeout(settings.UPSTREAM_IDLE_TIMEOUT_MS),
       retry: false,
     });
     return statusResponseSchema

@@ -8,7 +8,6 @@ import { getBearerToken, InvalidTokenError } from '../accounts/access-control.ts
 import type { ServerContext } from '../context.ts';
 import type { Settings } from '../settings.ts';
 
-export const GOOGLE_TIMEOUT_MS = 10_000;
 const PUBLISHER_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
@@ -18,7 +17,8 @@ const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.n
  * The JWT bearer grant of RFC 7523, sent to the key file's `token_uri`. Google's own client has
  * the token address built in, so it cannot be configured.
  */
-export async function fetchAccessToken(serviceAccount: Settings['GOOGLE_SERVICE_ACCOUNT']) {
+export async function fetchAccessToken(settings: Settings) {
+  const serviceAccount = settings.GOOGLE_SERVICE_ACCOUNT;
   const assertion = await new SignJWT({ scope: PUBLISHER_SCOPE })
     .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
     .setIssuer(serviceAccount.client_email)
@@ -32,7 +32,7 @@ export async function fetchAccessToken(serviceAccount: Settings['GOOGLE_SERVICE_
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
       assertion,
     }),
-    timeout: GOOGLE_TIMEOUT_MS,
+    signal: AbortSignal.timeout(settings.UPSTREAM_IDLE_TIMEOUT_MS),
   });
   const { access_token, expires_in } = tokenResponseSchema.parse(response);
   // Google's client compares `expiry_date` with the system clock.

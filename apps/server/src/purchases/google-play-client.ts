@@ -6,7 +6,7 @@ import { findProductTier } from '@tornado/model/purchase-api';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { fetchAccessToken, GOOGLE_TIMEOUT_MS } from './google-auth.ts';
+import { fetchAccessToken } from './google-auth.ts';
 import {
   InvalidReceiptError,
   toUnavailableError,
@@ -46,12 +46,12 @@ export class GooglePlayClient implements StoreClient {
 
   constructor({ settings, clock }: ServerContext) {
     const authClient = new auth.OAuth2();
-    authClient.refreshHandler = () => fetchAccessToken(settings.GOOGLE_SERVICE_ACCOUNT);
+    authClient.refreshHandler = () => fetchAccessToken(settings);
     this.#purchases = androidpublisher({
       version: 'v3',
       auth: authClient,
       rootUrl: settings.GOOGLE_PLAY_API_URL,
-      timeout: GOOGLE_TIMEOUT_MS,
+      timeout: settings.UPSTREAM_IDLE_TIMEOUT_MS,
       // The app and Pub/Sub both repeat a failed request.
       retry: false,
     }).purchases;

@@ -106,14 +106,20 @@ export class ScanCatalog {
     return recentScans.some((scan) => scan.scanId === scanId);
   }
 
+  /** The volumes of today and yesterday, as they were last listed. Makes no request. */
+  protected listCachedScans(siteId: string): ScanSummary[] {
+    const nowMs = this.#clock.getTimeMs();
+    return [nowMs - MS_PER_DAY, nowMs].flatMap(
+      (timeMs) => this.#listings.get(getDayPrefix(siteId, timeMs))?.scans ?? [],
+    );
+  }
+
   async #listDay(
     siteId: string,
     dayStartMs: number,
     openDayMaxAgeMs: number,
   ): Promise<ListedScan[]> {
-    const date = new Date(dayStartMs).toISOString().slice(0, 10);
-    const prefix = `${date.replaceAll('-', '/')}/${siteId}/`;
-
+    const prefix = getDayPrefix(siteId, dayStartMs);
     const cached = this.#listings.get(prefix);
     if (cached) {
       const isDayClosed = cached.listedAtMs > dayStartMs + MS_PER_DAY + MAX_UPLOAD_DELAY_MS;
@@ -142,6 +148,11 @@ export class ScanCatalog {
 /** `sourceId` identifies the bytes from which a scan is decoded. */
 export function computeRevision(sourceId: string): string {
   return hash('sha256', `${PROCESSING_VERSION}:${sourceId}`).slice(0, REVISION_LENGTH);
+}
+
+function getDayPrefix(siteId: string, timeMs: number): string {
+  const date = new Date(timeMs).toISOString().slice(0, 10);
+  return `${date.replaceAll('-', '/')}/${siteId}/`;
 }
 
 function getDayStartMs(timeMs: number): number {

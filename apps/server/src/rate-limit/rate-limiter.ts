@@ -61,6 +61,15 @@ export class RateLimiter {
     });
   }
 
+  /** Reverses one `countRequest`. */
+  async refundRequest({ name }: RateLimit, subject: string): Promise<void> {
+    await this.#database
+      .updateTable('rateLimitCounters')
+      .set({ requestCount: sql`greatest(request_count - 1, 0)` })
+      .where('key', '=', this.#computeKeyedHash('rate-limit', name, subject))
+      .execute();
+  }
+
   async deleteExpiredCounters(): Promise<void> {
     await this.#database
       .deleteFrom('rateLimitCounters')

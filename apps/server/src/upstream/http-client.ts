@@ -6,7 +6,8 @@ import { ofetch, type $Fetch, type FetchOptions } from 'ofetch';
 import { UpstreamError } from './upstream-error.ts';
 
 const DEFAULT_MAX_BYTES = 64 * 2 ** 20;
-/** Ends a response that trickles too steadily for the idle timeout. */
+/** Fewer bytes do not restart the idle timeout, so a trickle fails as soon as a stall does. */
+const MIN_PROGRESS_BYTES = 64 * 2 ** 10;
 const TOTAL_TIMEOUT_MS = 300_000;
 
 export interface RequestOptions extends Pick<FetchOptions, 'query' | 'headers'> {
@@ -41,10 +42,14 @@ export class HttpClient {
 
     async function* readChunks(body: ReadableStream<Uint8Array> | null) {
       let receivedBytes = 0;
+      let nextProgressBytes = MIN_PROGRESS_BYTES;
       try {
         for await (const chunk of body ?? []) {
-          request.resetIdleTimeout();
           receivedBytes += chunk.length;
+          if (receivedBytes >= nextProgressBytes) {
+            nextProgressBytes = receivedBytes + MIN_PROGRESS_BYTES;
+            request.resetIdleTimeout();
+          }
           if (receivedBytes > maxBytes) throw new Error(`Response exceeds maxBytes=${maxBytes}`);
           yield chunk;
         }
@@ -79,7 +84,7 @@ export class HttpClient {
     const controller = new AbortController();
     const abortAfter = (timeoutMs: number, message: string) =>
       setTimeout(() => controller.abort(new Error(`${message} ${timeoutMs} ms`)), timeoutMs);
-    const idleTimer = abortAfter(this.#idleTimeoutMs, 'No data received for');
+    const idleTimer = abortAfter(this.#idleTimeoutMs, 'Response made no progress for');
     const totalTimer = abortAfter(TOTAL_TIMEOUT_MS, 'Response incomplete after');
 
     this.#activeRequests.add(controller);

@@ -84,8 +84,8 @@ test('a cached tile does not wait for a stalled provider', async () => {
   expect(await openStore({ storage }).waitForTile()).toBeDefined();
 });
 
-test.each(['fail', 'truncate', 'corrupt'] as const)(
-  'an expired tile is used when downloads %s',
+test.each(['fail', 'reset', 'truncate', 'corrupt', 'wrong-schema'] as const)(
+  'an expired tile is used after a %s fault',
   async (mode) => {
     const storage = await createStorageWithTile();
     backend.weather.addFault(/tiles/, mode);
