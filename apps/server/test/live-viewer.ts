@@ -8,10 +8,16 @@ export const WAIT_OPTIONS = { timeout: 30_000, interval: 20 };
 export const LOWEST_REFLECTIVITY = { products: ['REF'], tiltDeg: 0.5, region: 'overview' };
 export const NO_WEDGES = null;
 
-/** A client of the live socket that records what it receives, until the test ends. */
-export async function connectViewer(serverUrl, siteId, wedges = LOWEST_REFLECTIVITY) {
+/** Like `openViewer`, and closes the socket when the test ends. */
+export async function connectViewer(serverUrl, siteId, wedges?) {
+  const viewer = await openViewer(serverUrl, siteId, wedges);
+  onTestFinished(() => viewer.socket.terminate());
+  return viewer;
+}
+
+/** A client of the live socket that records what it receives. */
+export async function openViewer(serverUrl, siteId, wedges = LOWEST_REFLECTIVITY) {
   const socket = new WebSocket(serverUrl + LIVE_SOCKET_PATH);
-  onTestFinished(() => socket.terminate());
   const viewer = {
     socket,
     messages: [],

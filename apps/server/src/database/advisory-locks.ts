@@ -1,7 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const LOCK_RETRY_DELAY_MS = 100;
 /** PostgreSQL then frees the locks of a machine that has lost power after 8 seconds, not 2 hours. */
 const KEEPALIVE_OPTIONS =
   '-c tcp_keepalives_idle=4 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=2';
@@ -50,6 +53,23 @@ export class AdvisoryLocks {
       if (!isAcquired) this.#heldNames.delete(name);
     }
     return isAcquired ? { release: () => this.#releaseLock(name) } : null;
+  }
+
+  /**
+   * Runs `loadValue` after any other process that is loading `name`, so it must read the shared
+   * cache first. Without the database it runs at once: a duplicate download is better than none.
+   */
+  async loadExclusively<Value>(name: string, loadValue: () => Promise<Value>): Promise<Value> {
+    for (;;) {
+      let lock: AdvisoryLock | null;
+      try {
+        lock = await this.tryAcquire(name);
+      } catch {
+        return loadValue();
+      }
+      if (lock) return loadValue().finally(lock.release);
+      await sleep(LOCK_RETRY_DELAY_MS);
+    }
   }
 
   close(): Promise<void> {

@@ -14,6 +14,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   });
   // Without a listener, a dropped idle connection is an uncaught exception.
   pool.on('error', (error) => logger.warn(`Idle database connection failed: ${error.message}`));
+  // The pool does not listen to a connection that is in use. Its query or transaction rejects too.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

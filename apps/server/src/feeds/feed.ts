@@ -17,6 +17,8 @@ export interface FeedSnapshot<Value> extends FeedStatus {
 export interface FeedDefinition<Value> {
   name: string;
   intervalMs: number;
+  /** From the start of a poll that fails or whose process dies. Defaults to a minute at most. */
+  retryIntervalMs?: number;
   /**
    * Resolves to a JSON value. A rejection keeps the previous value and sets `hasError`. `signal`
    * aborts at shutdown.
@@ -46,7 +48,17 @@ export class Feed<Value> {
     return this.#pollQueue.pending > 0;
   }
 
+  /** Without the database, resolves to the last snapshot that this process read, with `hasError`. */
   async getSnapshot(): Promise<FeedSnapshot<Value>> {
+    try {
+      return await this.#readSnapshot();
+    } catch (error) {
+      if (!this.#cachedSnapshot) throw error;
+      return { ...this.#cachedSnapshot, hasError: true };
+    }
+  }
+
+  async #readSnapshot(): Promise<FeedSnapshot<Value>> {
     const { name } = this.#definition;
     const status = await this.#table.getStatus(name);
     const value =
@@ -106,13 +118,11 @@ export class Feed<Value> {
 
   async #pollSource(): Promise<void> {
     const { name, intervalMs, fetchValue } = this.#definition;
+    const { retryIntervalMs = Math.min(intervalMs, FEED_RETRY_INTERVAL_MS) } = this.#definition;
     const { signal } = this.#stopController;
     const startTimeMs = this.#context.clock.getTimeMs();
     // The retry is scheduled first, so that it also follows a crash during the poll.
-    await this.#table.schedulePoll(
-      name,
-      startTimeMs + Math.min(intervalMs, FEED_RETRY_INTERVAL_MS),
-    );
+    await this.#table.schedulePoll(name, startTimeMs + retryIntervalMs);
     try {
       const value = await fetchValue(await this.getSnapshot(), signal);
       await this.#table.recordSuccess(name, startTimeMs, value);

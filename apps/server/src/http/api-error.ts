@@ -1,6 +1,8 @@
 import type { ApiErrorBody } from '@tornado/model/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { isConnectionError } from '../database/connection-error.ts';
+
 const RETRY_AFTER_SECONDS = 2;
 
 /** An error whose status and body are meant for the client. */
@@ -28,6 +30,11 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
+  // Every other client wraps its network errors in an ApiError.
+  if (isConnectionError(error)) {
+    const message = 'The database is unavailable';
+    return new ApiError(503, { code: 'database-unavailable', message });
+  }
 
   // Only Fastify's own errors describe the request. An HTTP client's error also has a statusCode,
   // but that one is the upstream's.

@@ -23,7 +23,7 @@ export function summarizeLoggedVolume({ id, scanId }: LoggedVolume): ScanSummary
   return { scanId, startTimeMs: getScanStartTimeMs(scanId), revision: computeRevision(id) };
 }
 
-/** This process's view of the volume log. Without the database it is empty, and the archive works. */
+/** This process's view of the volume log. Without the database it stays as it was last read. */
 export class LiveVolumes {
   readonly #context: ServerContext;
   readonly #log: VolumeLog;
@@ -32,6 +32,7 @@ export class LiveVolumes {
     max: MAX_CACHE_ENTRIES,
     ttl: LISTING_TTL_MS,
   });
+  readonly #lastListingsBySiteId = new Map<string, LoggedVolume[]>();
   readonly #volumesByRevision = new LRUCache<string, LiveVolume>({
     max: MAX_CACHE_ENTRIES,
     ttl: IDLE_VOLUME_TTL_MS,
@@ -74,12 +75,14 @@ export class LiveVolumes {
 
   async #readListing(siteId: string): Promise<LoggedVolume[]> {
     try {
-      // Expired rows remain while no site is followed.
-      return (await this.#log.listVolumes(siteId)).filter(({ scanId }) => this.mayBeLogged(scanId));
+      this.#lastListingsBySiteId.set(siteId, await this.#log.listVolumes(siteId));
     } catch (error) {
+      // An empty log would change every revision, and every viewer would download its loop again.
       this.#logFailure(error);
-      return [];
     }
+    // Expired rows remain while no site is followed.
+    const loggedVolumes = this.#lastListingsBySiteId.get(siteId) ?? [];
+    return loggedVolumes.filter(({ scanId }) => this.mayBeLogged(scanId));
   }
 
   async #readVolume(logged: LoggedVolume): Promise<LiveVolume | undefined> {
