@@ -4,11 +4,14 @@ import path from 'node:path';
 import { shareIdSchema } from '@tornado/model/share-api';
 import { MS_PER_HOUR } from '@tornado/model/units';
 
+import { ApiError } from '../http/api-error.ts';
+
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT'];
 const UPLOAD_PREFIX = 'upload-';
 /** Longer than any upload may take. */
 const MIN_ORPHAN_AGE_MS = MS_PER_HOUR;
 
-export function deleteDirectory(directoryPath: string): Promise<void> {
+function deleteDirectory(directoryPath: string): Promise<void> {
   return rm(directoryPath, { recursive: true, force: true });
 }
 
@@ -29,8 +32,17 @@ export class MediaDirectory {
     await mkdir(this.#rootPath, { recursive: true });
   }
 
-  createUploadDirectory(): Promise<string> {
-    return mkdtemp(path.join(this.#rootPath, UPLOAD_PREFIX));
+  /** Deletes whatever `storeUpload` does not publish. Rejects with 507 when the disk is full. */
+  async runInUploadDirectory(storeUpload: (uploadPath: string) => Promise<void>): Promise<void> {
+    try {
+      const uploadPath = await mkdtemp(path.join(this.#rootPath, UPLOAD_PREFIX));
+      await storeUpload(uploadPath).finally(() => deleteDirectory(uploadPath));
+    } catch (cause) {
+      const { code = '' } = cause as NodeJS.ErrnoException;
+      if (!DISK_FULL_CODES.includes(code)) throw cause;
+      const message = 'The disk of SHARE_MEDIA_DIRECTORY is full';
+      throw new ApiError(507, { code: 'storage-full', message }, { cause });
+    }
   }
 
   async publishUpload(uploadPath: string, shareId: string): Promise<void> {

@@ -8,7 +8,6 @@ import type { App } from '../http/app.ts';
 import { getInstallKey } from '../installs/install-key.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
 import { getLinkOrigin } from './link-origin.ts';
-import { deleteDirectory } from './media-directory.ts';
 import { receiveUpload } from './receive-upload.ts';
 import type { ShareStore } from './share-store.ts';
 
@@ -52,13 +51,10 @@ export function registerOwnerRoutes(app: App, context: ServerContext, store: Sha
       await rateLimiter.countRequest(NETWORK_UPLOAD_LIMIT, getClientNetwork(request));
       await rateLimiter.countRequest(TOTAL_UPLOAD_LIMIT, 'all');
 
-      const uploadPath = await store.media.createUploadDirectory();
-      try {
+      await store.media.runInUploadDirectory(async (uploadPath) => {
         const upload = await receiveUpload(request, uploadPath);
         await store.addShare({ ...upload, id: shareId, installKey }, uploadPath);
-      } finally {
-        await deleteDirectory(uploadPath);
-      }
+      });
       return { url: getLinkOrigin(settings, request) + getSharePath(shareId) };
     },
   );

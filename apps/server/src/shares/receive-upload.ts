@@ -84,6 +84,8 @@ async function receiveParts(request: FastifyRequest, directoryPath: string) {
       sizesByPart.set(partName, await writePart(part, partName, directoryPath));
     }
   } catch (error) {
+    // Clients read the response only after they have sent the whole body, so the rest is discarded.
+    request.raw.unpipe().resume();
     const isDiskError = error instanceof Error && 'syscall' in error;
     if (error instanceof ApiError || isDiskError) throw error;
     throw createInvalidUploadError('The multipart body is malformed or incomplete', error);
