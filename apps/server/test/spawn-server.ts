@@ -4,11 +4,16 @@ import { createInterface } from 'node:readline';
 
 import { onTestFinished } from 'vitest';
 
-/** Runs the server in a process of its own, on the system clock, until the test ends. */
-export function spawnServer(environment) {
-  const child = spawn(process.execPath, [path.join(import.meta.dirname, '../src/main.ts')], {
+/** Runs the server in a process of its own, on the system clock. */
+export function spawnServerProcess(environment) {
+  return spawn(process.execPath, [path.join(import.meta.dirname, '../src/main.ts')], {
     env: { ...environment, LOG_LEVEL: 'info' },
   });
+}
+
+/** Like `spawnServerProcess`, and kills the process when the test ends. */
+export function spawnServer(environment) {
+  const child = spawnServerProcess(environment);
   onTestFinished(() => void child.kill('SIGKILL'));
   return child;
 }

@@ -1,3 +1,4 @@
+import type { S3Object } from '@tornado/formats/s3-listing';
 import type { Flash } from '@tornado/model/lightning';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
@@ -76,16 +77,22 @@ export class FlashStore {
     const object = await this.#bucket.findObject(address);
     if (!object) return undefined;
 
-    const { signal } = this.#stopController;
-    const flashes = await this.#downloads.add(
-      async () => {
-        signal.throwIfAborted();
-        const bytes = await this.#bucket.downloadObject(address, object);
-        return this.#decoder.run(bytes, { signal });
-      },
+    const loadFile = () => this.#loadFile(address, object);
+    return this.#downloads.add(
+      () => this.#context.locks.loadExclusively(getCacheKey(address), loadFile),
       // Newest first, so that a replay never delays live lightning.
       { priority: address.startTimeMs },
     );
+  }
+
+  async #loadFile(address: GlmFileAddress, object: S3Object): Promise<Flash[]> {
+    const { signal } = this.#stopController;
+    signal.throwIfAborted();
+    const cachedFlashes = await this.#cache.get(getCacheKey(address));
+    if (cachedFlashes) return cachedFlashes;
+
+    const bytes = await this.#bucket.downloadObject(address, object);
+    const flashes = await this.#decoder.run(bytes, { signal });
     await this.#cache.set(getCacheKey(address), flashes);
     return flashes;
   }

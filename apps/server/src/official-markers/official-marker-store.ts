@@ -71,7 +71,9 @@ export class OfficialMarkerStore {
   #lookUpProduct<Kind extends MarkerKind>({ siteId, scanId }: ScanAddress, kind: Kind) {
     const key = `official-markers/${CACHE_VERSION}/${siteId}/${scanId}/${kind}`;
     const query = { siteId, kind, volumeTimeMs: getScanStartTimeMs(scanId) };
-    const lookup = this.#lookups.getOrRequest(key, () => this.#loadProduct(key, query));
+    const lookup = this.#lookups.getOrRequest(key, () =>
+      this.#context.locks.loadExclusively(key, () => this.#loadProduct(key, query)),
+    );
     // A stalled source must not hold back the other products. Its request goes on, for later calls.
     return pTimeout(lookup as Promise<LookupOfKind<Kind>>, {
       milliseconds: this.#context.settings.OFFICIAL_MARKERS_TIMEOUT_MS,

@@ -1,10 +1,11 @@
 // The SDK's own client has a fixed address and no timeout, so only its types and limits are used.
 import type { ExpoPushMessage } from 'expo-server-sdk';
-import { FetchError, ofetch, type $Fetch } from 'ofetch';
+import { ofetch } from 'ofetch';
 import PQueue from 'p-queue';
 import { z } from 'zod';
 
 import type { Settings } from '../settings.ts';
+import { connectRequest, type ConnectedRequest } from './connect-request.ts';
 
 /** At 100 messages each, this is Expo's limit of 600 messages a second. */
 export const MAX_REQUESTS_PER_SECOND = 6;
@@ -17,6 +18,7 @@ const ticketSchema = z.union([
   z.object({ status: z.literal('ok'), id: z.string() }),
   failureSchema,
 ]);
+const ticketsResponseSchema = z.object({ data: z.array(ticketSchema) });
 const receiptSchema = z.union([z.object({ status: z.literal('ok') }), failureSchema]);
 const receiptsResponseSchema = z.object({ data: z.record(z.string(), receiptSchema) });
 
@@ -31,6 +33,7 @@ const mixedProjectsResponseSchema = z.object({
 
 export type PushMessage = ExpoPushMessage & { to: string };
 export type PushTicket = z.infer<typeof ticketSchema>;
+type TicketsByToken = Map<string, PushTicket>;
 type PushReceipt = z.infer<typeof receiptSchema>;
 
 /** Null for success. */
@@ -41,73 +44,99 @@ export function getPushErrorCode(result: PushTicket | PushReceipt): string | nul
 export const DEAD_TOKEN_ERROR_CODE = 'DeviceNotRegistered';
 /** The request reached Expo, which has no idempotency key, so sending it again could repeat it. */
 export const UNCONFIRMED_ERROR_CODE = 'Unconfirmed';
+const CONNECTION_ERROR_CODE = 'ConnectionFailed';
 
 export class ExpoPushClient {
-  readonly #fetch: $Fetch;
+  readonly #baseUrl: string;
+  readonly #headers: Record<string, string>;
+  readonly #timeoutMs: number;
   readonly #requestSlots = new PQueue({
     intervalCap: MAX_REQUESTS_PER_SECOND,
     interval: 1000,
     strict: true,
   });
+  readonly #writeQueue = new PQueue({ concurrency: 1 });
 
   constructor({ EXPO_PUSH_URL, EXPO_ACCESS_TOKEN, UPSTREAM_IDLE_TIMEOUT_MS }: Settings) {
-    this.#fetch = ofetch.create({
-      baseURL: `${EXPO_PUSH_URL}/--/api/v2/push`,
-      method: 'POST',
-      headers: EXPO_ACCESS_TOKEN ? { authorization: `Bearer ${EXPO_ACCESS_TOKEN}` } : {},
-      // ofetch's own timeout does not cover the response body.
-      onRequest: ({ options }) => {
-        options.signal = AbortSignal.timeout(UPSTREAM_IDLE_TIMEOUT_MS);
-      },
-    });
-  }
-
-  /** Resolves when the rate limit allows one more call of `sendMessages`. */
-  waitForRequestSlot(): Promise<void> {
-    return this.#requestSlots.add(() => undefined);
+    this.#baseUrl = `${EXPO_PUSH_URL}/--/api/v2/push`;
+    this.#headers = { 'content-type': 'application/json', accept: 'application/json' };
+    if (EXPO_ACCESS_TOKEN) this.#headers.authorization = `Bearer ${EXPO_ACCESS_TOKEN}`;
+    this.#timeoutMs = UPSTREAM_IDLE_TIMEOUT_MS;
   }
 
   /**
-   * Sends at most 100 messages, each to a different token, and returns the tickets by token. It
-   * never rejects: a failed request gives an error ticket for each of its messages.
+   * Sends the messages that `claimMessages` returns: at most 100, each to a different token.
+   * Resolves to their tickets by token, which are error tickets if the request fails. Rejects if
+   * the connection or the claim fails, and then nothing has been sent.
+   *
+   * A crash loses what is claimed and not yet written. So the claim follows the rate limit and the
+   * handshake, and only one request at a time is between its claim and its write.
    */
-  async sendMessages(messages: PushMessage[]): Promise<Map<string, PushTicket>> {
-    try {
-      const response = await this.#fetch<unknown>('/send', { body: messages });
-      const { data } = z
-        .object({ data: z.array(ticketSchema).length(messages.length) })
-        .parse(response);
-      return new Map(messages.map(({ to }, index) => [to, data[index]!]));
-    } catch (error) {
-      const response = error instanceof FetchError ? error.response : undefined;
-      const groups = groupByProject(messages, response?._data);
-      if (groups.length > 1) {
-        const ticketMaps = await Promise.all(
-          groups.map((group) => this.waitForRequestSlot().then(() => this.sendMessages(group))),
-        );
-        return new Map(ticketMaps.flatMap((tickets) => [...tickets]));
-      }
-      const details = { error: getRequestErrorCode(error) };
-      return new Map(messages.map(({ to }) => [to, { status: 'error', details }]));
-    }
+  async sendMessages(claimMessages: () => Promise<PushMessage[]>): Promise<TicketsByToken> {
+    await this.#requestSlots.add(() => undefined);
+    using request = await connectRequest(new URL(`${this.#baseUrl}/send`), this.#createOptions());
+
+    const messages = await this.#writeQueue.add(async () => {
+      const claimedMessages = await claimMessages();
+      if (claimedMessages.length > 0) await request.writeBody(JSON.stringify(claimedMessages));
+      return claimedMessages;
+    });
+    return messages.length > 0 ? await this.#readTickets(request, messages) : new Map();
   }
 
   /** A receipt that is not ready yet is absent from the result. */
   async getReceipts(ticketIds: string[]): Promise<Partial<Record<string, PushReceipt>>> {
-    const response = await this.#fetch<unknown>('/getReceipts', { body: { ids: ticketIds } });
+    const response = await ofetch<unknown>(`${this.#baseUrl}/getReceipts`, {
+      ...this.#createOptions(),
+      method: 'POST',
+      body: { ids: ticketIds },
+    });
     return receiptsResponseSchema.parse(response).data;
+  }
+
+  #createOptions() {
+    return { headers: this.#headers, signal: AbortSignal.timeout(this.#timeoutMs) };
+  }
+
+  async #readTickets(request: ConnectedRequest, messages: PushMessage[]): Promise<TicketsByToken> {
+    const response = await request.readResponse().catch(() => undefined);
+    if (!response) {
+      const errorCode = request.isWritten ? UNCONFIRMED_ERROR_CODE : CONNECTION_ERROR_CODE;
+      return createErrorTickets(messages, errorCode);
+    }
+
+    const json = parseJson(response.body);
+    const tickets = ticketsResponseSchema.safeParse(json).data?.data;
+    if (tickets?.length === messages.length) {
+      return new Map(messages.map(({ to }, index) => [to, tickets[index]!]));
+    }
+
+    const groups = groupByProject(messages, json);
+    if (groups.length === 1) return createErrorTickets(messages, `HTTP ${response.status}`);
+    const ticketMaps = await Promise.all(groups.map((group) => this.#resendMessages(group)));
+    return new Map(ticketMaps.flatMap((ticketMap) => [...ticketMap]));
+  }
+
+  #resendMessages(messages: PushMessage[]): Promise<TicketsByToken> {
+    return this.sendMessages(() => Promise.resolve(messages)).catch(() =>
+      createErrorTickets(messages, CONNECTION_ERROR_CODE),
+    );
   }
 }
 
-/** Node's own 10-second connection timeout comes before ours, and gives a different error. */
-function getRequestErrorCode(error: unknown): string {
-  // A maintenance page, for example.
-  if (error instanceof z.ZodError) return 'InvalidResponse';
-  // ofetch wraps every failure except one while it reads the response body.
-  if (!(error instanceof FetchError)) return UNCONFIRMED_ERROR_CODE;
-  if (error.response) return `HTTP ${error.response.status}`;
-  const isTimeout = error.cause instanceof Error && error.cause.name === 'TimeoutError';
-  return isTimeout ? UNCONFIRMED_ERROR_CODE : 'ConnectionFailed';
+function createErrorTickets(messages: PushMessage[], errorCode: string): TicketsByToken {
+  return new Map(
+    messages.map(({ to }) => [to, { status: 'error', details: { error: errorCode } }]),
+  );
+}
+
+/** Undefined for a body that is not JSON, such as a maintenance page. */
+function parseJson(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return undefined;
+  }
 }
 
 /** One token of another Expo project fails its whole request, and the response says which. */

@@ -69,7 +69,12 @@ async function sendBatch(context: PushContext, warning: Warning): Promise<boolea
   const recipients = await context.deliveries.listRecipients(warning, BATCH_SIZE);
   const chunks = Map.groupBy(recipients, (_, index) => Math.floor(index / CHUNK_SIZE));
   const failures = await Promise.all(
-    chunks.values().map((chunk) => sendChunk(context, warning, chunk)),
+    chunks.values().map((chunk) =>
+      sendChunk(context, warning, chunk).catch((error: unknown) => {
+        context.logger.error({ err: error, warningId: warning.id }, 'Push request failed');
+        return chunk;
+      }),
+    ),
   );
   return recipients.length === BATCH_SIZE && failures.flat().length < recipients.length;
 }
@@ -80,14 +85,18 @@ async function sendChunk(
   warning: Warning,
   candidates: Recipient[],
 ): Promise<Recipient[]> {
-  // A crash loses what is claimed and not yet sent, so the wait comes before the claim.
-  await client.waitForRequestSlot();
-  const recipients = await deliveries.claimRecipients(warning, candidates, clock.getTimeMs());
-  if (recipients.length === 0) return [];
-
-  const ticketsByToken = await client.sendMessages(
-    recipients.map((recipient) => createPushMessage(warning, recipient, clock.getTimeMs())),
+  // Built first, so that as little as possible runs between the claim and the write.
+  const messagesByRecipient = new Map(
+    candidates.map((recipient) => [
+      recipient,
+      createPushMessage(warning, recipient, clock.getTimeMs()),
+    ]),
   );
+  let recipients: Recipient[] = [];
+  const ticketsByToken = await client.sendMessages(async () => {
+    recipients = await deliveries.claimRecipients(warning, candidates, clock.getTimeMs());
+    return recipients.map((recipient) => messagesByRecipient.get(recipient)!);
+  });
 
   const ticketIdsByInstallKey = new Map<string, string>();
   const deadTokens: string[] = [];

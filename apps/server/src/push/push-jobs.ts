@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '@tornado/model/units';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 
 import type { ServerContext } from '../context.ts';
 import type { Feed } from '../feeds/feed.ts';
@@ -24,6 +24,8 @@ export function addPushJobs(context: ServerContext, warningFeed: Feed<WarningSta
   const deliveryJob = feeds.addFeed<void>({
     name: 'push-delivery',
     intervalMs: MS_PER_MINUTE,
+    // Another process then waits for the lock, and continues as soon as this one dies.
+    retryIntervalMs: MS_PER_SECOND,
     fetchValue: (_previous, signal) => sendWarningPushes(pushContext, signal),
   });
   warningFeed.addPollListener(() => void deliveryJob.pollNow());
