@@ -47,6 +47,16 @@ test("reports the server's error code and details", async () => {
   await expect(api.requestBytes('/')).rejects.toMatchObject({ status: 503, ...body });
 });
 
+test.each([
+  ['the server', '{"code":"busy","message":"Busy"}'],
+  ['a proxy', '<html>Maintenance</html>'],
+])('reports the Retry-After of %s', async (_sender, body) => {
+  const api = await startClient((_request, response) =>
+    response.writeHead(503, { 'retry-after': 7 }).end(body),
+  );
+  await expect(api.requestBytes('/')).rejects.toMatchObject({ retryAfterMs: 7000 });
+});
+
 test.each([200, 502])(
   "reports a proxy's HTML page with status %i as an invalid response",
   async (status) => {

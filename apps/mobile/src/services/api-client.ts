@@ -1,8 +1,13 @@
 import { apiErrorSchema, type ApiErrorBody } from '@tornado/model/api-error';
+import { MS_PER_SECOND } from '@tornado/model/units';
 import { ofetch, type FetchOptions } from 'ofetch';
 import type { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
+
+interface ApiErrorOptions extends ErrorOptions {
+  retryAfterMs?: number;
+}
 
 /** The server refused the request, or sent a response that breaks the API contract. */
 export class ApiError extends Error {
@@ -10,12 +15,15 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly details: ApiErrorBody['details'];
+  /** From the Retry-After header; 0 without one. */
+  readonly retryAfterMs: number;
 
-  constructor(status: number, body: ApiErrorBody, options?: ErrorOptions) {
+  constructor(status: number, body: ApiErrorBody, options?: ApiErrorOptions) {
     super(body.message, options);
     this.status = status;
     this.code = body.code;
     this.details = body.details;
+    this.retryAfterMs = options?.retryAfterMs ?? 0;
   }
 }
 
@@ -56,17 +64,18 @@ export interface ApiClient {
 export interface RawResponse {
   status: number;
   bytes: Uint8Array<ArrayBuffer>;
+  retryAfterMs?: number;
 }
 
 export function parseJsonBody<Value>(
-  { status, bytes }: RawResponse,
+  { status, bytes, retryAfterMs }: RawResponse,
   schema: z.ZodType<Value>,
 ): Value {
   try {
     return schema.parse(bytes.length > 0 ? JSON.parse(new TextDecoder().decode(bytes)) : undefined);
   } catch (cause) {
     const message = `Unexpected response body with HTTP status ${status}`;
-    throw new ApiError(status, { code: 'invalid-response', message }, { cause });
+    throw new ApiError(status, { code: 'invalid-response', message }, { cause, retryAfterMs });
   }
 }
 
@@ -102,6 +111,7 @@ export function createApiClient(serverUrl: string): ApiClient {
       return {
         status: response.status,
         bytes: new Uint8Array(response._data ?? new ArrayBuffer(0)),
+        retryAfterMs: (Number(response.headers.get('retry-after')) || 0) * MS_PER_SECOND,
       };
     } catch (cause) {
       if (signal?.aborted) throw cause;
@@ -120,9 +130,9 @@ export function createApiClient(serverUrl: string): ApiClient {
       const refreshedToken = await provider?.refreshAccessToken();
       if (refreshedToken) response = await sendRequest(path, options, refreshedToken);
     }
-    if (response.status >= 400)
-      throw new ApiError(response.status, parseJsonBody(response, apiErrorSchema));
-    return response;
+    const { status, retryAfterMs } = response;
+    if (status < 400) return response;
+    throw new ApiError(status, parseJsonBody(response, apiErrorSchema), { retryAfterMs });
   }
 
   return {

@@ -1,9 +1,9 @@
 import { SOCKET_HEARTBEAT_INTERVAL_MS } from '@tornado/model/live-api';
 
+import { getReconnectDelayMs } from './retry-policy';
+
 /** A connection that dies in a tunnel or a handover often reports no error. */
 const SILENCE_TIMEOUT_MS = 2 * SOCKET_HEARTBEAT_INTERVAL_MS;
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 15_000;
 
 export interface SocketListener {
   /** Called for the first connection and for each reconnection. */
@@ -59,10 +59,8 @@ export function openSocket(serverUrl: string, path: string, listener: SocketList
   function reconnectLater() {
     closeConnection();
     listener.onDisconnect();
-    const maxDelayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    timer = setTimeout(openConnection, getReconnectDelayMs(failureCount));
     failureCount++;
-    // Random, so that the clients of a restarted server do not all return at once.
-    timer = setTimeout(openConnection, (maxDelayMs * (1 + Math.random())) / 2);
   }
 
   openConnection();

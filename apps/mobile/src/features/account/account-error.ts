@@ -1,6 +1,7 @@
 import { z, ZodError } from 'zod';
 
 import { ApiError, NetworkError } from '../../services/api-client';
+import { describeFailure } from '../../services/describe-failure';
 
 const retryDelaySchema = z.object({ retryAfterSeconds: z.number() });
 
@@ -26,5 +27,5 @@ export function describeAccountError(error: Error): string {
         return 'We couldn’t send the email. Check the address, or try again later.';
     }
   }
-  return 'Something went wrong. Try again in a moment.';
+  return `${describeFailure(error)} Try again in a moment.`;
 }

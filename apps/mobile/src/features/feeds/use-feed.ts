@@ -4,6 +4,7 @@ import { FEED_RETRY_INTERVAL_MS, type FeedEndpoint, type FeedResponse } from '@t
 import { MS_PER_SECOND } from '@tornado/model/units';
 import { useCallback, useMemo } from 'react';
 
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices } from '../../services/services';
 import { useCurrentTimeMs } from '../../services/use-current-time';
 import { useIsOnline } from '../../services/use-device-status';
@@ -69,7 +70,8 @@ export function useFeed<Value>(
     enabled: isEnabled && isFocused && !storedQuery.isPending,
     refetchInterval: ({ state }) => {
       const needsRetry = state.status === 'error' || !state.data?.revision || state.data.hasError;
-      return needsRetry ? Math.min(intervalMs || Infinity, retryIntervalMs) : intervalMs;
+      const retryMs = Math.min(intervalMs || Infinity, retryIntervalMs);
+      return getPollIntervalMs(needsRetry ? retryMs : intervalMs, state.error);
     },
   });
 

@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import type { RootStackParamList } from '../../navigation/routes';
 import { ApiError } from '../../services/api-client';
+import { describeFailure } from '../../services/describe-failure';
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
 import { StateView } from '../../ui/state-view';
@@ -85,7 +86,7 @@ function MissingReplayState({ error, onRetry }: { error: Error | null; onRetry: 
     <StateView
       state="error"
       title="Can’t reach the radar archive"
-      message="Try again in a moment."
+      message={`${describeFailure(error)} We’ll keep trying.`}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 
 import { ApiError } from '../../services/api-client';
+import { describeFailure } from '../../services/describe-failure';
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
 import { Banner } from '../../ui/banner';
@@ -19,14 +20,14 @@ import { useShareQueue } from './use-shares';
 const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   'rate-limited': 'You’ve shared a lot in a short time. Try again later.',
   'share-limit': 'You’ve reached the limit for shares. Delete some under Shared in your Library.',
-  'storage-full': 'Sharing is unavailable right now. Try again later.',
+  'storage-full': 'Our server has no room for new shares. Try again later.',
   'too-large': 'This is too large to upload. Try a shorter video.',
   'share-deleted': 'This share was removed and can’t be uploaded again.',
 };
 
 function describeUploadError(error: unknown): string {
   const message = error instanceof ApiError ? MESSAGES_BY_ERROR_CODE[error.code] : undefined;
-  return message ?? 'Upload failed. Check your connection, then retry.';
+  return message ?? `Upload failed. ${describeFailure(error)}`;
 }
 
 /** A share's link, or the state of its upload, with what the user can do next. */

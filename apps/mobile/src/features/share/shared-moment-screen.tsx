@@ -10,6 +10,7 @@ import {
 
 import type { RootStackParamList } from '../../navigation/routes';
 import { ApiError, NetworkError, type ApiClient } from '../../services/api-client';
+import { describeFailure } from '../../services/describe-failure';
 import { useServices } from '../../services/services';
 import { Page } from '../../ui/page';
 import { StateView } from '../../ui/state-view';
@@ -53,7 +54,7 @@ export function SharedMomentScreen({
       <StateView
         state={error instanceof NetworkError ? 'offline' : 'error'}
         title="This share didn’t load"
-        message="Check your connection, then try again."
+        message={describeFailure(error)}
         action={{ label: 'Try again', onPress: () => void refetch() }}
       />
     );

@@ -7,8 +7,7 @@ import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
 
 /** The server is busy for several seconds while another of its processes decodes the hour. */
-const MAX_BUSY_RETRY_COUNT = 8;
-const RETRY_DELAY_MS = 2000;
+const MAX_BUSY_RETRY_COUNT = 5;
 
 function shouldRetry(failureCount: number, error: Error): boolean {
   if (error instanceof NetworkError) return failureCount === 0;
@@ -24,6 +23,5 @@ export function useSounding(request: SoundingRequest) {
     enabled: useIsOnline(),
     staleTime: MS_PER_MINUTE,
     retry: shouldRetry,
-    retryDelay: RETRY_DELAY_MS,
   });
 }

@@ -4,6 +4,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { NetworkError } from '../../services/api-client';
+import { getPollIntervalMs, isTransientError } from '../../services/retry-policy';
 import { useIsOnline } from '../../services/use-device-status';
 import type { ScanListStatus } from './status/scan-list-status';
 import type { ViewerSession } from './viewer-session';
@@ -24,8 +25,11 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): Sca
     queryKey: ['scans', source.key, siteId],
     queryFn: ({ signal }) => source.fetchScanList(siteId, signal),
     enabled: isEnabled,
-    refetchInterval: ({ state }) =>
-      hasFailed && !state.error ? RETRY_INTERVAL_MS : source.isLive && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => {
+      if (hasFailed && !state.error) return getPollIntervalMs(RETRY_INTERVAL_MS, null);
+      const isPolled = source.isLive || isTransientError(state.error);
+      return isPolled && getPollIntervalMs(POLL_INTERVAL_MS, state.error);
+    },
   });
   const scans = data?.scans;
   // With no list yet, the first failed attempt is reported without waiting for the retries.
@@ -52,7 +56,7 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): Sca
     loader.retryFailedDownloads();
     void refetch();
   };
-  return { status: getStatus(), fetchTimeMs: data?.serverTimeMs ?? 0, retryLoading };
+  return { status: getStatus(), error, fetchTimeMs: data?.serverTimeMs ?? 0, retryLoading };
 }
 
 /** A query without data forgets its failure at each refetch, which would make the banner blink. */

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import { useEffect } from 'react';
 
+import { getPollIntervalMs } from '../../services/retry-policy';
 import type { Scan } from './frames/frame-source';
 import type { FrameState } from './frames/frame-state';
 import type { CreateScanQuery } from './frames/scan-queries';
@@ -51,7 +52,9 @@ export function useScanQuery<Value>(
         ? previousValue
         : undefined,
     refetchInterval: ({ state: { data, error } }) =>
-      error || (data && isProvisional?.(data)) ? RETRY_INTERVAL_MS : false,
+      error || (data && isProvisional?.(data))
+        ? getPollIntervalMs(RETRY_INTERVAL_MS, error)
+        : false,
   });
 }
 

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 export interface ScanListStatus {
   status: 'loading' | 'offline' | 'failed' | 'empty' | 'loaded';
+  error: Error | null;
   /** The server's time at the last successful fetch; 0 before the first. */
   fetchTimeMs: number;
   retryLoading: () => void;
