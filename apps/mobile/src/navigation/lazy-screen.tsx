@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 
 import { Button } from '../ui/button';
 import { StateView } from '../ui/state-view';
+
+type LazyScreen<Props> = ComponentType<Props> & {
+  /** Loads the module ahead of its first use. It never rejects. */
+  prefetchModule: (queryClient: QueryClient) => Promise<void>;
+};
 
 /**
  * Loads a screen's module when the screen is first opened: a separate download on the web, and
@@ -12,14 +17,18 @@ import { StateView } from '../ui/state-view';
 export function createLazyScreen<Name extends string, Props extends object = object>(
   exportName: Name,
   importModule: () => Promise<Record<NoInfer<Name>, (props: never) => unknown>>,
-): ComponentType<Props> {
-  return function LazyScreen(props) {
+): LazyScreen<Props> {
+  const moduleQuery = queryOptions({
+    queryKey: ['screen-module', exportName],
+    queryFn: async () => ({ Screen: (await importModule())[exportName] as ComponentType<Props> }),
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+
+  function LazyScreen(props: Props) {
     const navigation = useNavigation();
     const { data, isPending, refetch } = useQuery({
-      queryKey: ['screen-module', exportName],
-      queryFn: async () => ({ Screen: (await importModule())[exportName] as ComponentType<Props> }),
-      staleTime: 'static',
-      gcTime: Infinity,
+      ...moduleQuery,
       // Anything but a failed download is a defect, which the error boundary reports.
       throwOnError: (error) => error.name !== 'AsyncRequireError',
     });
@@ -39,5 +48,8 @@ export function createLazyScreen<Name extends string, Props extends object = obj
         )}
       </>
     );
-  };
+  }
+
+  LazyScreen.prefetchModule = (queryClient: QueryClient) => queryClient.prefetchQuery(moduleQuery);
+  return LazyScreen;
 }

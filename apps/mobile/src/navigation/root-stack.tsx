@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { MomentScreen } from '../features/library/moment-screen';
 import { ErrorBoundary } from '../ui/error-boundary';
 import { createLazyScreen } from './lazy-screen';
+import { MomentScreen, useOfflineScreenPrefetch } from './offline-screens';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './tabs';
 
@@ -46,6 +46,7 @@ const SharedMomentScreen = createLazyScreen(
 );
 
 export function RootStack() {
+  useOfflineScreenPrefetch();
   return (
     <Stack.Navigator
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}

@@ -10,8 +10,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Wind from 'lucide-react-native/icons/wind';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-// Not lazy, because a browser that has gone offline could not download it.
-import { LibraryScreen } from '../features/library/library-screen';
 import { useNotificationTaps } from '../features/places/use-notification-taps';
 import { RadarScreen } from '../features/radar/radar-screen';
 import { ErrorBoundary } from '../ui/error-boundary';
@@ -19,6 +17,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { FONT_FAMILY } from '../ui/tokens';
 import { createLazyScreen } from './lazy-screen';
+import { LibraryScreen } from './offline-screens';
 import type { TabParamList } from './routes';
 import { TAB_BAR_HEIGHT } from './tab-bar-style';
 
