@@ -1,23 +1,32 @@
-// Everything needed to draw one moment without a server, as a ZIP archive: `moment.json`, and the
-// patch of each entry in its `patchProducts` as `<index>.patch`. The library and links both hold it.
+// Everything needed to draw one moment without a server, as a ZIP archive: `moment.json`, the
+// patch of each entry in its `patchProducts` as `<index>.patch`, and each lightning block as
+// `<index>.lightning`. The library and links both hold it.
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { z } from 'zod';
 
+import { decodeLightningBlock, encodeLightningBlock, type LightningBlock } from './lightning.ts';
 import { decodePatch, encodePatch, type Patch } from './patch.ts';
 import { FormatError } from './problem.ts';
 import { patchProductSchema, type PatchProduct } from './product.ts';
 import { scanDetailSchema } from './radar-api.ts';
 import { radarViewSchema } from './radar-view.ts';
 import { findSite } from './sites.ts';
+import { mapReportSchema } from './storm-report.ts';
 import { BYTES_PER_MB } from './units.ts';
 
 /** Four full sweeps take about 5 MB. */
 const MAX_UNCOMPRESSED_BYTES = 16 * BYTES_PER_MB;
 const MAX_PATCH_COUNT = 8;
+/** The ten minutes of flashes on the map overlap up to three blocks. */
+const MAX_LIGHTNING_BLOCK_COUNT = 3;
+const MAX_ENTRY_COUNT = 1 + MAX_PATCH_COUNT + MAX_LIGHTNING_BLOCK_COUNT;
+/** More than the whole country reports on its worst day. */
+const MAX_REPORT_COUNT = 5000;
 const MANIFEST_NAME = 'moment.json';
 /** Higher levels save little on radar data and take several times longer on a phone. */
 const COMPRESSION_LEVEL = 1;
 
+const timeSchema = z.number().min(0).max(Date.UTC(2200, 0));
 const colorSchema = z.string().max(32);
 const lengthSchema = z.number().min(0).max(100);
 
@@ -39,9 +48,7 @@ const shapeSchema = z.object({
     .optional(),
 });
 
-export const momentViewSchema = radarViewSchema.extend({
-  frameTimeMs: z.number().min(0).max(Date.UTC(2200, 0)),
-});
+export const momentViewSchema = radarViewSchema.extend({ frameTimeMs: timeSchema });
 
 const manifestSchema = z.object({
   view: momentViewSchema.refine(({ siteId }) => findSite(siteId) !== undefined, 'Unknown siteId'),
@@ -56,23 +63,38 @@ const manifestSchema = z.object({
       shapes: z.array(shapeSchema),
     }),
   ),
+  reports: z.array(mapReportSchema.extend({ timeMs: timeSchema })).max(MAX_REPORT_COUNT).optional(),
+  /** Absent if the map showed no flash. The newest live sweep has a later `mapTimeMs` than its own. */
+  lightning: z
+    .object({
+      mapTimeMs: timeSchema,
+      isComplete: z.boolean(),
+      blockCount: z.int().min(0).max(MAX_LIGHTNING_BLOCK_COUNT),
+    })
+    .optional(),
   patchProducts: z.array(patchProductSchema).min(1).max(MAX_PATCH_COUNT),
 });
 
-export interface MomentBundle extends Omit<z.infer<typeof manifestSchema>, 'patchProducts'> {
+export interface MomentBundle extends Omit<z.infer<typeof manifestSchema>, 'lightning' | 'patchProducts'> {
+  lightning?: { mapTimeMs: number; isComplete: boolean; blocks: LightningBlock[] };
   /** Bottom to top for each product: its full sweep, or an overview and a window. */
   patches: { product: PatchProduct; patch: Patch }[];
 }
 
 /** Throws on a manifest that `decodeMomentBundle` would refuse, so that none is ever stored. */
-export function encodeMomentBundle({ patches, ...fields }: MomentBundle): Uint8Array {
+export function encodeMomentBundle({ patches, lightning, ...fields }: MomentBundle): Uint8Array {
   const patchProducts = patches.map(({ product }) => product);
-  const manifest = manifestSchema.parse({ ...fields, patchProducts });
+  const manifest = manifestSchema.parse({ ...fields, patchProducts, lightning: lightning && { ...lightning, blockCount: lightning.blocks.length } });
+  const site = findSite(manifest.view.siteId)!;
+  const blocks = lightning?.blocks ?? [];
   return zipSync(
     {
       [MANIFEST_NAME]: strToU8(JSON.stringify(manifest)),
       ...Object.fromEntries(
         patches.map(({ patch }, index) => [`${index}.patch`, encodePatch(patch)]),
+      ),
+      ...Object.fromEntries(
+        blocks.map((block, index) => [`${index}.lightning`, encodeLightningBlock(block, site)]),
       ),
     },
     { level: COMPRESSION_LEVEL },
@@ -85,12 +107,18 @@ export function decodeMomentBundle(bytes: Uint8Array): MomentBundle {
     const entries = extractEntries(bytes);
     const getEntry = (name: string) => entries[name] ?? new Uint8Array();
     const json: unknown = JSON.parse(strFromU8(getEntry(MANIFEST_NAME)));
-    const { patchProducts, ...manifest } = manifestSchema.parse(json);
+    const { patchProducts, lightning, ...manifest } = manifestSchema.parse(json);
     const patches = patchProducts.map((product, index) => ({
       product,
       patch: decodePatch(getEntry(`${index}.patch`)),
     }));
-    return { ...manifest, patches };
+    if (!lightning) return { ...manifest, patches };
+
+    const { blockCount, ...lightningFields } = lightning;
+    const blocks = Array.from({ length: blockCount }, (_, index) =>
+      decodeLightningBlock(getEntry(`${index}.lightning`)),
+    );
+    return { ...manifest, patches, lightning: { ...lightningFields, blocks } };
   } catch (cause) {
     throw new FormatError(`Invalid moment bundle of ${bytes.length} bytes`, { cause });
   }
@@ -103,7 +131,7 @@ function extractEntries(bytes: Uint8Array): Unzipped {
     filter: ({ size, originalSize }) => {
       entryCount += 1;
       totalBytes += Math.max(size, originalSize);
-      if (entryCount > MAX_PATCH_COUNT + 1 || totalBytes > MAX_UNCOMPRESSED_BYTES) {
+      if (entryCount > MAX_ENTRY_COUNT || totalBytes > MAX_UNCOMPRESSED_BYTES) {
         throw new RangeError(`Archive too large: ${entryCount} entries of ${totalBytes} bytes`);
       }
       return true;

@@ -26,6 +26,18 @@ test('a bundle survives encoding', () => {
   expect(decodeMomentBundle(encodeMomentBundle(bundle))).toEqual(bundle);
 });
 
+test('lightning keeps its flashes, to 500 m, and its gaps', () => {
+  const startTimeMs = Date.parse('2024-04-28T03:00Z');
+  const flash = { lat: 34.51, lon: -96.97, timeMs: startTimeMs + 60_000 };
+  const block = { startTimeMs, flashes: [flash], gapTimesMs: [startTimeMs] };
+  const lightning = { mapTimeMs: startTimeMs + 120_000, isComplete: false, blocks: [block] };
+
+  const bundle = decodeMomentBundle(encodeMomentBundle({ ...createMomentBundle(), lightning }));
+
+  const flashes = [{ ...flash, lat: expect.closeTo(34.51, 2), lon: expect.closeTo(-96.97, 2) }];
+  expect(bundle.lightning).toEqual({ ...lightning, blocks: [{ ...block, flashes }] });
+});
+
 // Libraries and links hold this format. If this fails, change the schema and not the file.
 test('a stored bundle of version 1 decodes', () => {
   const bytes = readFileSync(new URL('test/moment-version-1.zip', import.meta.url));

@@ -27,6 +27,10 @@ const stormReportSchema = latLonSchema.extend({
 });
 export type StormReport = z.infer<typeof stormReportSchema>;
 
+/** A report as one map draws it. */
+export const mapReportSchema = stormReportSchema.extend({ isRecent: z.boolean() });
+export type MapReport = z.infer<typeof mapReportSchema>;
+
 export const STORM_REPORTS_ENDPOINT: FeedEndpoint<StormReport[]> = {
   path: '/storm-reports',
   valueSchema: z.array(stormReportSchema),

@@ -13,6 +13,7 @@ import { useFrameState, useViewerFormat } from '../viewer/viewer-context';
 import { ViewerProvider } from '../viewer/viewer-provider';
 import { createBundleFrameSource } from './bundle-frame-source';
 import { getArchiveFeature } from './moment-access';
+import { useBundleFeatures } from './use-bundle-features';
 
 interface BundleViewerProps {
   /** The id of the moment or of the share. */
@@ -29,7 +30,7 @@ export function BundleViewer({ id, isSaved, title, bundle }: BundleViewerProps) 
   const isOnline = useIsOnline();
   const { runIfUnlocked } = useFeatureGate(getArchiveFeature(view));
   const source = useMemo(() => createBundleFrameSource(id, bundle), [id, bundle]);
-  const layers = useMemo(() => bundle.overlays.map((overlay) => ({ overlay })), [bundle]);
+  const { layers, notices } = useBundleFeatures(bundle);
   const replayAction = {
     label: 'Replay',
     icon: Film,
@@ -42,6 +43,7 @@ export function BundleViewer({ id, isSaved, title, bundle }: BundleViewerProps) 
       <Viewer
         title={<PlayerTitle eventTitle={title} isSiteFixed />}
         layers={layers}
+        notices={notices}
         actions={[replayAction]}
         playback={<MomentTime />}
         momentId={isSaved ? id : undefined}

@@ -25,7 +25,7 @@ import { getAnalysisName } from './bundle-frame-source';
 /** After this, the patches on screen are saved in place of the full sweep. */
 const DOWNLOAD_TIMEOUT_MS = 5000;
 /** A little more than a radar's range. */
-const MAX_OUTLINE_OFFSET_DEG = 6;
+const MAX_SITE_OFFSET_DEG = 6;
 
 /** `view` with the time and tilt of the sweep that is drawn. */
 function getMomentView(view: RadarView, { frame, tiltDeg }: Picture): MomentView {
@@ -69,8 +69,10 @@ export async function collectBundle(
       .filter((layer) => !layer.isScreenOnly)
       .map(({ overlay: { level, shapes = [] } }) => ({
         level,
-        shapes: shapes.filter((shape) => isNearSite(shape, site)),
+        shapes: shapes.filter((shape) => isShapeNearSite(shape, site)),
       })),
+    reports: layers.flatMap(({ bundleContent }) => bundleContent?.reports ?? []).filter((report) => isNearSite(report, site)),
+    lightning: layers.map(({ bundleContent }) => bundleContent?.lightning).find(Boolean),
     patches,
   };
 }
@@ -111,11 +113,10 @@ function getLoadedAnalyses(
   );
 }
 
-function isNearSite({ coordinates }: MapShape, site: LatLon): boolean {
-  return coordinates.some((line) =>
-    line.some(
-      ([lon = NaN, lat = NaN]) =>
-        Math.max(Math.abs(lon - site.lon), Math.abs(lat - site.lat)) < MAX_OUTLINE_OFFSET_DEG,
-    ),
-  );
+function isShapeNearSite({ coordinates }: MapShape, site: LatLon): boolean {
+  return coordinates.some((line) => line.some(([lon = NaN, lat = NaN]) => isNearSite({ lat, lon }, site)));
+}
+
+function isNearSite({ lat, lon }: LatLon, site: LatLon): boolean {
+  return Math.max(Math.abs(lon - site.lon), Math.abs(lat - site.lat)) < MAX_SITE_OFFSET_DEG;
 }

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { encodeLightningBlock } from '@tornado/model/lightning';
+import { decodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 
+import { createMomentStore } from '../library/moment-store';
 import { pressButton, renderViewer, SITE } from '../rotation/test/render-viewer';
 import { createScanDetail, FIRST_SCAN_TIME_MS } from '../viewer/test/manual-frame-source';
 import { Viewer } from '../viewer/viewer';
@@ -10,8 +12,8 @@ const FRAME_TIME_MS = Date.parse('2024-04-26T21:00Z');
 const BLOCK_MS = 300_000;
 
 function LightningViewer() {
-  const { notices, layerOptions } = useLightningFeatures();
-  return <Viewer title={null} notices={notices} layerOptions={layerOptions} />;
+  const { layer, notices, layerOptions } = useLightningFeatures();
+  return <Viewer title={null} layers={[layer]} notices={notices} layerOptions={layerOptions} />;
 }
 
 /** Ages are in seconds before the frame. */
@@ -33,19 +35,21 @@ async function openLayers(
   { tier = 'plus', isLive = false, timeMs = FRAME_TIME_MS } = {},
 ) {
   const details = [createScanDetail((timeMs - FIRST_SCAN_TIME_MS) / BLOCK_MS, { tiltsDeg: [0.5] })];
-  await renderViewer({
+  const services = await renderViewer({
     viewer: <LightningViewer />,
     details,
     isLive,
     serviceOptions: { tier, handleRequest, timeMs: isLive ? timeMs : timeMs + 12 * BLOCK_MS },
   });
   await pressButton('Layers');
+  return services;
 }
 
 async function showLightning(handleRequest, options = {}) {
-  await openLayers(handleRequest, options);
+  const services = await openLayers(handleRequest, options);
   await fireEvent.press(await screen.findByRole('switch', { name: /^Lightning/ }));
   await pressButton('Close');
+  return services;
 }
 
 test.each([
@@ -74,6 +78,19 @@ test('a failed request never reads as no flashes', async () => {
 test('a frame before 2018 says why it has no lightning', async () => {
   await showLightning(createResponder({}), { timeMs: FIRST_SCAN_TIME_MS });
   expect(await screen.findByText('Satellite lightning records start in 2018.')).toBeOnTheScreen();
+});
+
+test('a saved moment keeps the flashes on the map', async () => {
+  const { storage } = await showLightning(createResponder({ flashAges: [2, 598] }));
+  await screen.findByText('2 flashes in 10 min');
+  await pressButton('Save');
+  await fireEvent.press(await screen.findByTestId('submit-moment'));
+  await screen.findByText('Saved to your Library');
+
+  const store = createMomentStore(storage);
+  const [moment] = await store.listMoments();
+  const { lightning } = decodeMomentBundle(await store.getBundle(moment.id));
+  expect(lightning.blocks.flatMap(({ flashes }) => flashes)).toHaveLength(2);
 });
 
 test('Free gets a lock in place of the switch', async () => {

@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { ToggleRow } from '../../ui/toggle-row';
 import { LockBadge } from '../paywall/lock-badge';
 import { useFeatureGate } from '../paywall/use-feature-gate';
+import type { MapLayer } from '../viewer/map-layer';
 import { useViewerSession, useViewerState } from '../viewer/viewer-context';
 import { EXPIRY_CHECK_INTERVAL_MS, useItemsAtMapTime } from '../warnings/use-map-time';
 import { getCoverage } from './coverage';
@@ -41,7 +42,7 @@ export function useLightningFeatures() {
     isVisible,
   );
   const ageGroups = useMemo(() => groupFlashesByAge(blocks, timeMs ?? 0), [blocks, timeMs]);
-  const layer = useMemo(() => ({ overlay: createFlashOverlay(ageGroups) }), [ageGroups]);
+  const overlay = useMemo(() => createFlashOverlay(ageGroups), [ageGroups]);
   const flashCount = ageGroups.reduce((sum, { length }) => sum + length, 0);
 
   function getStatus(mapTimeMs: number): LightningStatus {
@@ -53,11 +54,16 @@ export function useLightningFeatures() {
     return flashCount > 0 ? 'partial' : coverage;
   }
 
+  const status = timeMs === undefined ? undefined : getStatus(timeMs);
+  const layer = useMemo((): MapLayer => {
+    if (timeMs === undefined || flashCount === 0) return { overlay };
+    const lightning = { mapTimeMs: timeMs, isComplete: status === 'complete', blocks };
+    return { overlay, bundleContent: { lightning } };
+  }, [overlay, timeMs, flashCount, status, blocks]);
+
   return {
     layer,
-    notices: timeMs !== undefined && (
-      <LightningNotice status={getStatus(timeMs)} flashCount={flashCount} />
-    ),
+    notices: status && <LightningNotice status={status} flashCount={flashCount} />,
     layerOptions: isUnlocked ? (
       <ToggleRow
         {...ROW_TEXT}

@@ -1,4 +1,4 @@
-import { selectReportsAt, type StormReport } from '@tornado/model/storm-report';
+import { selectReportsAt, type MapReport, type StormReport } from '@tornado/model/storm-report';
 import { MS_PER_HOUR } from '@tornado/model/units';
 import type { MapMarker, MarkerSymbol } from '@tornado/render/overlay';
 import { useMemo } from 'react';
@@ -41,18 +41,18 @@ function createReportSymbol(
   };
 }
 
-function createMarkers(reports: StormReport[], colors: Colors, isRecent: boolean): MapMarker[] {
+function createMarkers(reports: MapReport[], colors: Colors, isRecent: boolean): MapMarker[] {
   return TYPES_BY_PRIORITY.flatMap((type) => {
     const color = colors[isRecent ? REPORT_STYLES[type].color : 'muted'];
     const symbol = createReportSymbol(type, color, colors.surface);
     const minZoom = isRecent ? 0 : MIN_OLDER_REPORT_ZOOM;
     return reports
-      .filter((report) => report.type === type)
+      .filter((report) => report.type === type && report.isRecent === isRecent)
       .map((report) => ({ id: report.id, position: report, symbol, minZoom, isOptional: true }));
   });
 }
 
-/** Older reports are grey, so that an earlier storm's tornado is not taken for the current one. */
+/** The reports at the map's time. */
 export function useReportLayer(
   allReports: StormReport[],
   onSelect: (report: StormReport) => void,
@@ -64,19 +64,26 @@ export function useReportLayer(
   );
 
   return useMemo(() => {
-    const olderReports = reports.filter((report) => !recentReports.includes(report));
-    return {
-      overlay: {
-        markers: [
-          ...createMarkers(recentReports, colors, true),
-          ...createMarkers(olderReports, colors, false),
-        ],
-      },
-      onPress: ({ markerId }) => {
-        const report = reports.find(({ id }) => id === markerId);
-        if (report) onSelect(report);
-        return report !== undefined;
-      },
-    };
+    const mapReports = reports.map((report) => ({ ...report, isRecent: recentReports.includes(report) }));
+    return createReportLayer(mapReports, colors, onSelect);
   }, [reports, recentReports, colors, onSelect]);
+}
+
+/** Older reports are grey, so that an earlier storm's tornado is not taken for the current one. */
+export function createReportLayer(
+  reports: MapReport[],
+  colors: Colors,
+  onSelect: (report: StormReport) => void,
+): MapLayer {
+  return {
+    overlay: {
+      markers: [...createMarkers(reports, colors, true), ...createMarkers(reports, colors, false)],
+    },
+    bundleContent: { reports },
+    onPress: ({ markerId }) => {
+      const report = reports.find(({ id }) => id === markerId);
+      if (report) onSelect(report);
+      return report !== undefined;
+    },
+  };
 }
