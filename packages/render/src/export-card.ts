@@ -13,7 +13,7 @@ import { CLIP_OP_INTERSECT, type SkCanvas, type SkRect } from './skia.ts';
 /** In points. Twice this is a multiple of 16, as hardware video encoders require. */
 export const EXPORT_SIZE: Size = { width: 360, height: 480 };
 
-const APP_NAME = 'Tornado Radar';
+export const APP_NAME = 'Tornado Radar';
 const MARGIN = 12;
 const HEADER_HEIGHT = 48;
 const FOOTER_HEIGHT = 18;
@@ -92,18 +92,19 @@ export function drawExportCard(
         text: theme.text,
       });
     }
-    // On the radar itself, so that cropping the heading does not remove it.
-    if (card.dataLabel) {
-      drawBadge(painter, card.dataLabel, size.height - BADGE_INSET - BADGE_HEIGHT, {
-        background: theme.text,
-        text: theme.page,
-      });
-    }
+    if (card.dataLabel) drawDataLabel(painter, card.dataLabel, size);
     canvas.translate(0, size.height);
     if ('classes' in legend) drawClassLegend(painter, legend);
     else drawScaleLegend(painter, legend);
     canvas.restore();
   });
+}
+
+/** On the picture itself, so that cropping the heading does not remove it. */
+export function drawDataLabel(painter: Painter, text: string, pictureSize: Size): void {
+  const { theme } = painter.context;
+  const top = pictureSize.height - BADGE_INSET - BADGE_HEIGHT;
+  drawBadge(painter, text, top, { background: theme.text, text: theme.page });
 }
 
 function drawHeader(painter: Painter, { site, time }: ExportCard): void {
@@ -172,7 +173,7 @@ function drawClassLegend(painter: Painter, { classes }: ClassLegend): void {
   });
 }
 
-function fillRect({ context, canvas }: Painter, rect: SkRect, color: string, radius = 0): void {
+export function fillRect({ context, canvas }: Painter, rect: SkRect, color: string, radius = 0): void {
   const paint = context.skia.Paint();
   paint.setColor(context.skia.Color(color));
   canvas.drawRRect({ rect, rx: radius, ry: radius }, paint);

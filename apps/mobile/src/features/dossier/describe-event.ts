@@ -11,7 +11,7 @@ import {
 } from '@tornado/model/historic-event';
 import { MPS_PER_KNOT, MPS_PER_MPH } from '@tornado/model/units';
 
-import { formatStates } from '../archive/event-text';
+import { formatEventDate, formatStates } from '../archive/event-text';
 import { DISCREPANCY_NOTES } from './discrepancy-notes';
 import type { EventFormat } from './event-format';
 
@@ -44,6 +44,12 @@ const TORNADO_SOURCES: Record<TornadoEvent['source'], string> = {
   ncei: 'NCEI Storm Events Database',
   dat: 'NWS Damage Assessment Toolkit (preliminary)',
 };
+
+/** "Oklahoma · May 20, 2013 · 39 min". */
+export function formatEventSubtitle(event: HistoricEvent, format: EventFormat): string {
+  const duration = event.endTimeMs !== null && format.formatDuration(event.endTimeMs - event.timeMs);
+  return [formatStates(event), formatEventDate(event), duration].filter(Boolean).join(' · ');
+}
 
 export function describeEvent(
   event: HistoricEvent,

@@ -10,10 +10,9 @@ import { Text } from '../../ui/text';
 import { MAX_FONT_SCALE, SPACING } from '../../ui/tokens';
 import type { Catalogue } from '../archive/catalogue-store';
 import { EventRow } from '../archive/event-row';
-import { formatEventDate, formatStates } from '../archive/event-text';
 import { RatingBadge } from '../archive/rating-badge';
 import { EventBalloonSection } from '../sounding/event-balloon-section';
-import { describeEvent } from './describe-event';
+import { describeEvent, formatEventSubtitle } from './describe-event';
 import { DossierSection } from './dossier-section';
 import type { EventFormat } from './event-format';
 import { FigureRow } from './figure-row';
@@ -36,8 +35,6 @@ interface DossierBodyProps {
 export function DossierBody({ event, catalogue, dossierQuery, format }: DossierBodyProps) {
   const dossier = dossierQuery.data;
   const description = describeEvent(event, dossier?.survey ?? null, format);
-  const duration =
-    event.endTimeMs !== null && format.formatDuration(event.endTimeMs - event.timeMs);
   const outbreak = event.type === 'tornado' && catalogue.findEvent(event.outbreakId);
   return (
     <>
@@ -51,7 +48,7 @@ export function DossierBody({ event, catalogue, dossierQuery, format }: DossierB
             {event.name}
           </Text>
           <Text variant="detail" color="muted">
-            {[formatStates(event), formatEventDate(event), duration].filter(Boolean).join(' · ')}
+            {formatEventSubtitle(event, format)}
           </Text>
         </View>
         <RatingBadge event={event} isLarge />

@@ -1,27 +1,26 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import type { HistoricEvent } from '@tornado/model/historic-event';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Maximize from 'lucide-react-native/icons/maximize-2';
-import Minimize from 'lucide-react-native/icons/minimize-2';
+import { NO_INSETS, type Insets } from '@tornado/render/camera';
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, useTheme } from '../../ui/theme';
 import { MARGIN, SIZE, SPACING } from '../../ui/tokens';
+import { useScreenFit } from '../../ui/use-screen-fit';
 import type { Catalogue } from '../archive/catalogue-store';
-import { FloatingControl, MapArea } from '../map/floating-controls';
+import { MapArea } from '../map/floating-controls';
 import { useFormat } from '../settings/use-format';
+import { FactCardButton } from '../share/fact-card-button';
 import { DossierBody } from './dossier-body';
+import { createDossierCard } from './dossier-card';
+import { DossierTopBar, TOP_BAR_HEIGHT } from './dossier-top-bar';
 import { createEventFormat } from './event-format';
 import { EventMap } from './event-map';
 import { RadarButton } from './radar-button';
 import type { useDossier } from './use-dossier';
 
 const MAP_HEIGHT = 270;
-const TOP_BAR_HEIGHT = SIZE.touchTarget + 2 * SPACING.sm;
 
 interface DossierViewProps {
   event: HistoricEvent;
@@ -31,7 +30,8 @@ interface DossierViewProps {
 
 export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const theme = useTheme();
+  const { isLandscape } = useScreenFit();
   const insets = useSafeAreaInsets();
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   const [isMapScrolledAway, setIsMapScrolledAway] = useState(false);
@@ -42,83 +42,80 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
     () => createEventFormat(unitFormat, event.timeZone),
     [unitFormat, event.timeZone],
   );
-  const importedTrack = dossierQuery.data?.survey?.track;
+  const survey = dossierQuery.data?.survey ?? null;
+  const importedTrack = survey?.track;
   const mappedEvent = useMemo(
     () => (importedTrack?.length ? { ...event, path: importedTrack } : event),
     [event, importedTrack],
   );
 
-  return (
-    <MapArea style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View
-        style={[
-          styles.topBar,
-          { paddingTop: insets.top + SPACING.sm, left: insets.left, right: insets.right },
-          isMapScrolledAway && styles.solidBar,
-        ]}
-      >
-        <FloatingControl>
-          <IconButton
-            icon={ChevronLeft}
-            label="Back"
-            variant="floating"
-            onPress={() => navigation.goBack()}
-          />
-        </FloatingControl>
-        {isMapScrolledAway ? (
-          <Text variant="heading" numberOfLines={1} style={styles.fill}>
-            {event.name}
-          </Text>
-        ) : (
-          <FloatingControl>
-            <IconButton
-              icon={isMapExpanded ? Minimize : Maximize}
-              label={isMapExpanded ? 'Close the full map' : 'Open the full map'}
-              variant="floating"
-              onPress={() => setIsMapExpanded(!isMapExpanded)}
-            />
-          </FloatingControl>
-        )}
-      </View>
+  const renderMap = (mapInsets: Insets) => (
+    <EventMap event={mappedEvent} catalogue={catalogue} format={format} insets={mapInsets} />
+  );
+  const hasSmallMap = !isLandscape && !isMapExpanded;
+  const topBar = (
+    <DossierTopBar
+      title={hasSmallMap && isMapScrolledAway ? event.name : undefined}
+      insets={isLandscape && !isMapExpanded ? { ...insets, right: 0 } : insets}
+      isMapExpanded={isMapExpanded}
+      onToggleMap={() => {
+        setIsMapExpanded(!isMapExpanded);
+        setIsMapScrolledAway(false);
+      }}
+      shareButton={
+        <FactCardButton
+          sheetTitle="Share this storm"
+          fileName={`${event.id}.png`}
+          createCard={() => createDossierCard({ event: mappedEvent, catalogue, survey, format, theme })}
+        />
+      }
+    />
+  );
 
-      {isMapExpanded ? (
-        <EventMap isFullScreen event={mappedEvent} catalogue={catalogue} format={format} />
+  if (isMapExpanded) {
+    return (
+      <MapArea style={styles.page}>
+        {topBar}
+        {renderMap(insets)}
+      </MapArea>
+    );
+  }
+  return (
+    <MapArea style={[styles.page, isLandscape && styles.row, { paddingRight: insets.right }]}>
+      {isLandscape ? (
+        <View style={styles.sideMap}>
+          {topBar}
+          {renderMap({ ...insets, right: 0 })}
+        </View>
       ) : (
-        <>
-          <ScrollView
-            scrollEventThrottle={32}
-            onScroll={({ nativeEvent }) =>
-              setIsMapScrolledAway(nativeEvent.contentOffset.y > MAP_HEIGHT - TOP_BAR_HEIGHT)
-            }
-          >
-            {/* The small map takes no touches, so that a drag on it scrolls the page. */}
+        topBar
+      )}
+      <View style={styles.fill}>
+        <ScrollView
+          tabIndex={0}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) =>
+            setIsMapScrolledAway(nativeEvent.contentOffset.y > MAP_HEIGHT - TOP_BAR_HEIGHT)
+          }
+        >
+          {hasSmallMap && (
+            // It takes no touches, so that a drag on it scrolls the page.
             <View style={[styles.smallMap, { height: MAP_HEIGHT + insets.top }]}>
-              <EventMap event={mappedEvent} catalogue={catalogue} format={format} />
-            </View>
-            <View
-              style={[
-                styles.column,
-                styles.body,
-                !event.isRadarEra && { marginBottom: insets.bottom },
-              ]}
-            >
-              <DossierBody
-                event={event}
-                catalogue={catalogue}
-                dossierQuery={dossierQuery}
-                format={format}
-              />
-            </View>
-          </ScrollView>
-          {event.isRadarEra && (
-            <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
-              <View style={styles.column}>
-                <RadarButton eventId={event.id} />
-              </View>
+              {renderMap({ ...NO_INSETS, top: insets.top })}
             </View>
           )}
-        </>
-      )}
+          <View style={[styles.column, styles.body, !event.isRadarEra && { marginBottom: insets.bottom }]}>
+            <DossierBody event={event} catalogue={catalogue} dossierQuery={dossierQuery} format={format} />
+          </View>
+        </ScrollView>
+        {event.isRadarEra && (
+          <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+            <View style={styles.column}>
+              <RadarButton eventId={event.id} />
+            </View>
+          </View>
+        )}
+      </View>
     </MapArea>
   );
 }
@@ -126,18 +123,8 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  topBar: {
-    position: 'absolute',
-    top: 0,
-    zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-    paddingHorizontal: MARGIN.map,
-    paddingBottom: SPACING.sm,
-  },
-  solidBar: { borderBottomWidth: 1, borderBottomColor: colors.line, backgroundColor: colors.page },
+  row: { flexDirection: 'row' },
+  sideMap: { width: '45%', borderRightWidth: 1, borderRightColor: colors.line },
   smallMap: { pointerEvents: 'none', borderBottomWidth: 1, borderBottomColor: colors.line },
   column: {
     width: '100%',

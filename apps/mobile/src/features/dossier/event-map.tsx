@@ -1,7 +1,7 @@
 import type { HistoricEvent } from '@tornado/model/historic-event';
+import type { Insets } from '@tornado/render/camera';
 import { getPathEnds } from '@tornado/science/catalogue/path-geometry';
 import { useEffect, useMemo } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../ui/theme';
 import type { Catalogue } from '../archive/catalogue-store';
@@ -11,7 +11,7 @@ import { useMapCamera } from '../map/use-map-camera';
 import type { EventFormat } from './event-format';
 import { createEventOverlay } from './event-overlay';
 
-const MAX_FIT_ZOOM = 10;
+export const MAX_FIT_ZOOM = 10;
 const FIT_PADDING = 36;
 const BUTTON_ROW_HEIGHT = 64;
 const SCALE_BAR_HEIGHT = 28;
@@ -20,13 +20,12 @@ interface EventMapProps {
   event: HistoricEvent;
   catalogue: Catalogue;
   format: EventFormat;
-  /** Keeps the scale bar and attribution above the home bar. */
-  isFullScreen?: boolean;
+  /** The system bars that cover the map. */
+  insets: Insets;
 }
 
-export function EventMap({ event, catalogue, format, isFullScreen = false }: EventMapProps) {
+export function EventMap({ event, catalogue, format, insets }: EventMapProps) {
   const theme = useTheme();
-  const insets = useSafeAreaInsets();
   const { lines, bounds } = useMemo(() => getTrackLines(event, catalogue), [event, catalogue]);
   const overlays = useMemo(
     () => [createEventOverlay(event, lines, theme, format)],
@@ -37,18 +36,18 @@ export function EventMap({ event, catalogue, format, isFullScreen = false }: Eve
   useEffect(() => {
     const padding = {
       top: insets.top + BUTTON_ROW_HEIGHT,
-      right: FIT_PADDING,
-      bottom: FIT_PADDING + SCALE_BAR_HEIGHT,
-      left: FIT_PADDING,
+      right: insets.right + FIT_PADDING,
+      bottom: insets.bottom + FIT_PADDING + SCALE_BAR_HEIGHT,
+      left: insets.left + FIT_PADDING,
     };
     camera.fitBounds(bounds, { padding, maxZoom: MAX_FIT_ZOOM });
-  }, [camera, bounds, insets.top]);
+  }, [camera, bounds, insets.top, insets.right, insets.bottom, insets.left]);
 
   return (
     <MapView
       camera={camera}
       overlays={overlays}
-      insets={isFullScreen ? insets : undefined}
+      insets={insets}
       accessibilityLabel={`Map of the path: ${event.name}`}
     />
   );

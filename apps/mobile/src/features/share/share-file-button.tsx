@@ -5,19 +5,27 @@ import { useServices } from '../../services/services';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 
+type GetMedia = () => Promise<Omit<ShareFiles, 'bundle'>>;
+
 interface ShareFileButtonProps {
   label: string;
-  getMedia: () => Promise<Omit<ShareFiles, 'bundle'>>;
+  /** The button is disabled while this is undefined. */
+  getMedia: GetMedia | undefined;
+  /** Defaults to the name that the file has in a share. */
+  fileName?: string;
+  isMainAction?: boolean;
 }
 
 /** Hands the video, or else the image, to the system share sheet. */
-export function ShareFileButton({ label, getMedia }: ShareFileButtonProps) {
+export function ShareFileButton({ label, getMedia, fileName, isMainAction }: ShareFileButtonProps) {
   const { systemShare } = useServices();
   const { mutate, isError } = useMutation({
-    async mutationFn() {
-      const { image, video } = await getMedia();
+    async mutationFn(loadMedia: GetMedia) {
+      const { image, video } = await loadMedia();
+      const part = SHARE_PARTS[video ? 'video' : 'image'];
       await systemShare.shareFile({
-        ...SHARE_PARTS[video ? 'video' : 'image'],
+        ...part,
+        fileName: fileName ?? part.fileName,
         bytes: video ?? image,
       });
     },
@@ -25,7 +33,7 @@ export function ShareFileButton({ label, getMedia }: ShareFileButtonProps) {
   return (
     <>
       {isError && <Banner tone="error" message="The file couldn’t be sent. Try again." />}
-      <Button isCompact variant="secondary" label={label} onPress={() => mutate()} />
+      <Button isCompact={!isMainAction} variant={isMainAction ? 'primary' : 'secondary'} label={label} disabled={!getMedia} onPress={() => getMedia && mutate(getMedia)} />
     </>
   );
 }

@@ -6,7 +6,6 @@ import {
   type EventBalloon,
 } from '@tornado/model/sounding';
 import { MS_PER_MINUTE } from '@tornado/model/units';
-import { formatStp } from '@tornado/science/sounding/stp';
 import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +16,8 @@ import { SPACING } from '../../ui/tokens';
 import { DossierSection } from '../dossier/dossier-section';
 import { LockBadge } from '../paywall/lock-badge';
 import { useFormat } from '../settings/use-format';
-import { formatIngredients } from './ingredients';
+import { IngredientValue } from './ingredient-value';
+import { listIndexFigures } from './ingredients';
 import { describeSource } from './source-text';
 import { useOpenSounding } from './use-open-sounding';
 
@@ -56,24 +56,15 @@ function BalloonFigures({ balloon }: { balloon: EventBalloon }) {
   const format = useFormat();
   const openSounding = useOpenSounding();
   const { focus } = balloon;
-  const figures = [
-    { label: 'STP', value: formatStp(balloon.stp), unit: '' },
-    ...Object.values(formatIngredients(balloon, format)),
-  ];
   return (
     <>
       <View style={styles.grid}>
-        {figures.map(({ label, value, unit }) => (
+        {listIndexFigures(balloon, format).map(({ label, value, unit }) => (
           <View key={label} accessible style={styles.figure}>
             <Text variant="caption" color="muted">
               {label}
             </Text>
-            <Text variant="bodyStrong">
-              {value}{' '}
-              <Text variant="caption" color="muted">
-                {unit}
-              </Text>
-            </Text>
+            <IngredientValue variant="bodyStrong" value={value} unit={unit} />
           </View>
         ))}
       </View>

@@ -28,7 +28,7 @@ import { InflowStrands } from './inflow-strands';
 import { useChartPicture, useChartTheme } from './use-chart-picture';
 import { useInflowSpin } from './use-inflow-spin';
 
-const SPEED_UNITS = {
+export const SPEED_UNITS = {
   imperial: { symbol: 'kt', sizeKt: 1, ringInterval: 20 },
   metric: { symbol: 'm/s', sizeKt: 1 / MPS_PER_KNOT, ringInterval: 10 },
 };

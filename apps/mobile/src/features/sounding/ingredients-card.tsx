@@ -11,6 +11,7 @@ import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useFormat } from '../settings/use-format';
+import { IngredientValue } from './ingredient-value';
 import { formatIngredients } from './ingredients';
 import { StpSheet } from './stp-sheet';
 import { useChartTheme } from './use-chart-picture';
@@ -45,12 +46,7 @@ export function IngredientsCard({ indices }: { indices: SoundingIndices }) {
           >
             {label}
           </Text>
-          <Text variant="label" isTabular style={styles.value}>
-            {value}{' '}
-            <Text variant="caption" color="muted">
-              {unit}
-            </Text>
-          </Text>
+          <IngredientValue variant="label" value={value} unit={unit} style={styles.value} />
         </View>
       ))}
       <StpSheet indices={indices} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

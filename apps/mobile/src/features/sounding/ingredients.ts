@@ -1,6 +1,7 @@
 import type { SoundingIndices } from '@tornado/model/sounding';
 import { MPS_PER_KNOT } from '@tornado/model/units';
 import type { LayerTopKm } from '@tornado/render/sounding/chart-theme';
+import { formatStp } from '@tornado/science/sounding/stp';
 
 import type { Format } from '../settings/use-format';
 
@@ -10,6 +11,14 @@ interface FormattedIngredient {
   unit: string;
   /** The layer of the hodograph whose colour the label takes. */
   layerTopKm?: LayerTopKm;
+}
+
+/** STP, then its ingredients. */
+export function listIndexFigures(indices: SoundingIndices, format: Format): FormattedIngredient[] {
+  return [
+    { label: 'STP', value: formatStp(indices.stp), unit: '' },
+    ...Object.values(formatIngredients(indices, format)),
+  ];
 }
 
 /** In display order. The LCL stays in metres for everyone, as forecasters and the formula give it. */

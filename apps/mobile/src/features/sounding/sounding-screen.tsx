@@ -10,11 +10,12 @@ import { StateView } from '../../ui/state-view';
 import { LockedState } from '../paywall/locked-state';
 import { useFeatureGate } from '../paywall/use-feature-gate';
 import { useFormat } from '../settings/use-format';
+import { FactCardButton } from '../share/fact-card-button';
+import { createSoundingCard } from './sounding-card';
 import { SoundingDetails } from './sounding-details';
-import { describeSource, formatPosition } from './source-text';
+import { describeSource, formatPosition, formatSoundingTitles } from './source-text';
+import { useChartTheme } from './use-chart-picture';
 import { useSounding } from './use-sounding';
-
-const SOURCE_NAMES = { model: 'RAP model', balloon: 'Observed' };
 
 export function SoundingScreen({ route }: { route: RouteProp<RootStackParamList, 'Sounding'> }) {
   const navigation = useNavigation();
@@ -22,7 +23,7 @@ export function SoundingScreen({ route }: { route: RouteProp<RootStackParamList,
   if (useFeatureGate('soundings').isUnlocked)
     return <SoundingPage request={route.params} onBack={goBack} />;
   return (
-    <Page title="Sounding" isScrollable={false} onBack={goBack}>
+    <Page title="Sounding" onBack={goBack}>
       <LockedState feature="soundings" />
     </Page>
   );
@@ -30,6 +31,7 @@ export function SoundingScreen({ route }: { route: RouteProp<RootStackParamList,
 
 function SoundingPage({ request, onBack }: { request: SoundingRequest; onBack: () => void }) {
   const { clock } = useServices();
+  const chartTheme = useChartTheme();
   const { data: sounding, error, refetch } = useSounding(request);
   const format = useFormat(sounding?.timeZone, { isHistoric: request.timeMs !== undefined });
 
@@ -38,7 +40,6 @@ function SoundingPage({ request, onBack }: { request: SoundingRequest; onBack: (
       <Page
         title="Sounding"
         subtitle={formatPosition(request)}
-        isScrollable={false}
         onBack={onBack}
       >
         <SoundingStatus error={error} onRetry={() => void refetch()} />
@@ -48,8 +49,8 @@ function SoundingPage({ request, onBack }: { request: SoundingRequest; onBack: (
   const sourceText = describeSource(sounding, request.timeMs ?? clock.getTimeMs(), format);
   return (
     <Page
-      title={sounding.placeName ?? formatPosition(sounding)}
-      subtitle={`${format.formatDateTime(sounding.validTimeMs)} · ${SOURCE_NAMES[sounding.source.kind]}`}
+      {...formatSoundingTitles(sounding, format)}
+      trailing={<FactCardButton sheetTitle="Share this sounding" fileName="sounding.png" createCard={() => createSoundingCard(sounding, format, chartTheme)} />}
       onBack={onBack}
     >
       <SoundingDetails sounding={sounding} sourceText={sourceText} />

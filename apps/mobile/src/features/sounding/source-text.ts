@@ -6,9 +6,18 @@ import type { Format } from '../settings/use-format';
 
 type SoundingOrigin = Pick<Sounding, 'source' | 'placeName' | 'validTimeMs' | 'isTruncated'>;
 
+const SOURCE_NAMES = { model: 'RAP model', balloon: 'Observed' };
+
 export function formatPosition({ lat, lon }: LatLon): string {
   const latText = `${Math.abs(lat).toFixed(1)}°${lat < 0 ? 'S' : 'N'}`;
   return `${latText}, ${Math.abs(lon).toFixed(1)}°${lon < 0 ? 'W' : 'E'}`;
+}
+
+export function formatSoundingTitles(sounding: Sounding, format: Format) {
+  return {
+    title: sounding.placeName ?? formatPosition(sounding),
+    subtitle: `${format.formatDateTime(sounding.validTimeMs)} · ${SOURCE_NAMES[sounding.source.kind]}`,
+  };
 }
 
 /** Says where the profile is from and, for a balloon, how far that is from what was asked for. */

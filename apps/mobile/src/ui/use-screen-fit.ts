@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+
+/** In points at the default text size. */
+const MIN_ROW_WIDTH = 280;
+const MIN_TALL_HEIGHT = 500;
+
+export function useScreenFit() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    /** Large text leaves no room for two texts side by side. */
+    isNarrow: width / fontScale < MIN_ROW_WIDTH,
+    /** A phone in landscape. */
+    isShort: height < MIN_TALL_HEIGHT && width > height,
+    isLandscape: width > height,
+  };
+}
