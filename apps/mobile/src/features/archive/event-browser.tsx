@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { HistoricEvent } from '@tornado/model/historic-event';
 import { createEventSearch } from '@tornado/science/catalogue/search';
 import {
@@ -12,10 +12,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { RecyclingList } from '../../ui/recycling-list';
 import { SearchField } from '../../ui/search-field';
 import { StateView } from '../../ui/state-view';
 import { Text } from '../../ui/text';
 import { MARGIN, SPACING } from '../../ui/tokens';
+import { useScreenFit } from '../../ui/use-screen-fit';
 import { useFormat } from '../settings/use-format';
 import type { Catalogue } from './catalogue-store';
 import { EventRow } from './event-row';
@@ -25,6 +27,7 @@ import { SortPicker, type EventSort } from './sort-picker';
 
 export function EventBrowser({ catalogue }: { catalogue: Catalogue }) {
   const { events } = catalogue;
+  const { isShort } = useScreenFit();
   const { formatNumber } = useFormat();
   const [typedQuery, setTypedQuery] = useState('');
   const [filters, setFilters] = useState<EventFilters>({});
@@ -59,16 +62,22 @@ export function EventBrowser({ catalogue }: { catalogue: Catalogue }) {
 
   return (
     <>
-      <SearchField
-        label="Search storms"
-        placeholder="Name, town, state or year"
-        maxLength={80}
-        value={typedQuery}
-        onChangeText={setTypedQuery}
-      />
-      <FilterBar events={events} filters={filters} onChange={setFilters} />
+      <View style={isShort && styles.searchRow}>
+        <View style={isShort && styles.searchField}>
+          <SearchField
+            label="Search storms"
+            placeholder="Name, town, state or year"
+            maxLength={80}
+            value={typedQuery}
+            onChangeText={setTypedQuery}
+          />
+        </View>
+        <View style={isShort && styles.filters}>
+          <FilterBar events={events} filters={filters} onChange={setFilters} />
+        </View>
+      </View>
       <View style={styles.list}>
-        <FlashList
+        <RecyclingList
           ref={listRef}
           data={results}
           keyExtractor={({ id }) => id}
@@ -111,6 +120,9 @@ export function EventBrowser({ catalogue }: { catalogue: Catalogue }) {
 }
 
 const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: MARGIN.page },
+  searchField: { flex: 3 },
+  filters: { flex: 4 },
   list: { flex: 1, marginHorizontal: -MARGIN.page },
   listContent: { paddingHorizontal: MARGIN.page },
   header: { gap: SPACING.xs, paddingTop: SPACING.xxs },

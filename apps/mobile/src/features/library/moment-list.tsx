@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { SavedMoment } from '@tornado/model/saved-moment';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { RecyclingList } from '../../ui/recycling-list';
 import { SearchField } from '../../ui/search-field';
 import { StateView } from '../../ui/state-view';
 import { MomentRow } from './moment-row';
@@ -27,16 +28,18 @@ export function MomentList({ onEdit }: { onEdit: (moment: SavedMoment) => void }
   if (!moments) return <StateView state="loading" title="Opening your library" />;
   if (moments.length === 0) {
     return (
-      <StateView
-        state="empty"
-        icon={Bookmark}
-        title="No saved moments yet"
-        message="Tap Save on any radar view to keep it here. Saved moments open without a connection."
-        action={{
-          label: 'Go to Radar',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Radar' }),
-        }}
-      />
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <StateView
+          state="empty"
+          icon={Bookmark}
+          title="No saved moments yet"
+          message="Tap Save on any radar view to keep it here. Saved moments open without a connection."
+          action={{
+            label: 'Go to Radar',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Radar' }),
+          }}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -47,7 +50,7 @@ export function MomentList({ onEdit }: { onEdit: (moment: SavedMoment) => void }
         value={query}
         onChangeText={setQuery}
       />
-      <FlashList
+      <RecyclingList
         data={matches}
         keyExtractor={(moment) => moment.id}
         renderItem={({ item }) => <MomentRow moment={item} onEdit={() => onEdit(item)} />}
@@ -61,3 +64,5 @@ export function MomentList({ onEdit }: { onEdit: (moment: SavedMoment) => void }
     </>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { ShareKind } from '@tornado/model/share-api';
 import Share from 'lucide-react-native/icons/share';
@@ -11,6 +10,7 @@ import { Banner } from '../../ui/banner';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
+import { RecyclingList } from '../../ui/recycling-list';
 import { StateView } from '../../ui/state-view';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
@@ -41,7 +41,7 @@ export function ShareList() {
   return (
     <>
       {deletion.isError && <Banner tone="error" message="That couldn’t be deleted. Try again." />}
-      <FlashList
+      <RecyclingList
         data={shares}
         keyExtractor={(share) => share.id}
         maintainVisibleContentPosition={{ disabled: true }}
