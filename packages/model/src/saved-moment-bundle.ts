@@ -63,7 +63,10 @@ const manifestSchema = z.object({
       shapes: z.array(shapeSchema),
     }),
   ),
-  reports: z.array(mapReportSchema.extend({ timeMs: timeSchema })).max(MAX_REPORT_COUNT).optional(),
+  reports: z
+    .array(mapReportSchema.extend({ timeMs: timeSchema }))
+    .max(MAX_REPORT_COUNT)
+    .optional(),
   /** Absent if the map showed no flash. The newest live sweep has a later `mapTimeMs` than its own. */
   lightning: z
     .object({
@@ -75,7 +78,10 @@ const manifestSchema = z.object({
   patchProducts: z.array(patchProductSchema).min(1).max(MAX_PATCH_COUNT),
 });
 
-export interface MomentBundle extends Omit<z.infer<typeof manifestSchema>, 'lightning' | 'patchProducts'> {
+export interface MomentBundle extends Omit<
+  z.infer<typeof manifestSchema>,
+  'lightning' | 'patchProducts'
+> {
   lightning?: { mapTimeMs: number; isComplete: boolean; blocks: LightningBlock[] };
   /** Bottom to top for each product: its full sweep, or an overview and a window. */
   patches: { product: PatchProduct; patch: Patch }[];
@@ -84,7 +90,11 @@ export interface MomentBundle extends Omit<z.infer<typeof manifestSchema>, 'ligh
 /** Throws on a manifest that `decodeMomentBundle` would refuse, so that none is ever stored. */
 export function encodeMomentBundle({ patches, lightning, ...fields }: MomentBundle): Uint8Array {
   const patchProducts = patches.map(({ product }) => product);
-  const manifest = manifestSchema.parse({ ...fields, patchProducts, lightning: lightning && { ...lightning, blockCount: lightning.blocks.length } });
+  const manifest = manifestSchema.parse({
+    ...fields,
+    patchProducts,
+    lightning: lightning && { ...lightning, blockCount: lightning.blocks.length },
+  });
   const site = findSite(manifest.view.siteId)!;
   const blocks = lightning?.blocks ?? [];
   return zipSync(

@@ -173,7 +173,12 @@ function drawClassLegend(painter: Painter, { classes }: ClassLegend): void {
   });
 }
 
-export function fillRect({ context, canvas }: Painter, rect: SkRect, color: string, radius = 0): void {
+export function fillRect(
+  { context, canvas }: Painter,
+  rect: SkRect,
+  color: string,
+  radius = 0,
+): void {
   const paint = context.skia.Paint();
   paint.setColor(context.skia.Color(color));
   canvas.drawRRect({ rect, rx: radius, ry: radius }, paint);

@@ -41,9 +41,13 @@ export function drawFactCard(
   card: FactCard,
   dataLabel: string | undefined,
 ): void {
-  const painter = new Painter({ ...context, theme: { ...context.theme, halo: context.theme.page } }, canvas);
+  const painter = new Painter(
+    { ...context, theme: { ...context.theme, halo: context.theme.page } },
+    canvas,
+  );
   const figuresHeight = Math.ceil(card.figures.length / MAX_COLUMN_COUNT) * FIGURE_ROW_HEIGHT;
-  const figuresTop = EXPORT_SIZE.height - FOOTER_HEIGHT - (card.note ? NOTE_HEIGHT : 0) - figuresHeight;
+  const figuresTop =
+    EXPORT_SIZE.height - FOOTER_HEIGHT - (card.note ? NOTE_HEIGHT : 0) - figuresHeight;
   const pictureSize = { width: EXPORT_SIZE.width, height: figuresTop - TEXT_GAP - HEADER_HEIGHT };
 
   fillRect(painter, { x: 0, y: 0, ...EXPORT_SIZE }, context.theme.page);
@@ -64,8 +68,18 @@ export function drawFactCard(
 function drawHeader(painter: Painter, { title, subtitle, rating }: FactCard): void {
   const { context } = painter;
   const maxWidth = CONTENT_WIDTH - (rating ? RATING_SIZE.width + TEXT_GAP : 0);
-  drawFittedText(painter, title, { x: MARGIN, y: 30 }, { color: context.theme.text, size: 21, maxWidth });
-  drawFittedText(painter, subtitle, { x: MARGIN, y: 47 }, { color: context.theme.mutedText, size: 11, maxWidth });
+  drawFittedText(
+    painter,
+    title,
+    { x: MARGIN, y: 30 },
+    { color: context.theme.text, size: 21, maxWidth },
+  );
+  drawFittedText(
+    painter,
+    subtitle,
+    { x: MARGIN, y: 47 },
+    { color: context.theme.mutedText, size: 11, maxWidth },
+  );
   if (!rating) return;
 
   const left = EXPORT_SIZE.width - MARGIN - RATING_SIZE.width;
@@ -96,11 +110,20 @@ function drawFooter(painter: Painter, { note, attribution }: FactCard): void {
   const { text, mutedText } = painter.context.theme;
   const y = EXPORT_SIZE.height - 9;
   const noteStyle = { color: text, size: 11, maxWidth: CONTENT_WIDTH };
-  const creditStyle = { color: mutedText, size: 7, maxWidth: CONTENT_WIDTH - APP_NAME_WIDTH - TEXT_GAP };
+  const creditStyle = {
+    color: mutedText,
+    size: 7,
+    maxWidth: CONTENT_WIDTH - APP_NAME_WIDTH - TEXT_GAP,
+  };
   const appNameStyle = { color: text, size: 9, maxWidth: APP_NAME_WIDTH };
   if (note) drawFittedText(painter, note, { x: MARGIN, y: y - NOTE_HEIGHT }, noteStyle);
   drawFittedText(painter, attribution, { x: MARGIN, y }, creditStyle);
-  drawFittedText(painter, APP_NAME, { x: MARGIN + CONTENT_WIDTH - APP_NAME_WIDTH, y }, appNameStyle);
+  drawFittedText(
+    painter,
+    APP_NAME,
+    { x: MARGIN + CONTENT_WIDTH - APP_NAME_WIDTH, y },
+    appNameStyle,
+  );
 }
 
 /** Shrinks text that is wider than `maxWidth`. Returns the drawn width. */

@@ -10,6 +10,7 @@ import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SIZE, SPACING } from './tokens';
 import { Touchable } from './touchable';
+import { useScreenFit } from './use-screen-fit';
 
 const TONES = {
   info: { icon: Info, color: 'muted' },
@@ -29,19 +30,22 @@ interface BannerProps {
 /** A status message beside content that stays usable. It is opaque, so it can lie over a map. */
 export function Banner({ message, tone = 'info', icon, action }: BannerProps) {
   const styles = useStyles();
+  const { isNarrow } = useScreenFit();
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.banner}>
       <Icon icon={icon ?? TONES[tone].icon} color={TONES[tone].color} size={SIZE.smallIcon} />
-      <Text variant="detail" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable style={styles.action} onPress={action.onPress}>
-          <Text variant="label" color="accent">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={[styles.content, isNarrow ? styles.column : styles.row]}>
+        <Text variant="detail" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable style={styles.action} onPress={action.onPress}>
+            <Text variant="label" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -57,6 +61,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  content: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  column: { alignItems: 'flex-start' },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   action: { alignItems: 'center' },
 }));

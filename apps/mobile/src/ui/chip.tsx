@@ -46,7 +46,13 @@ export function Chip({
   return (
     <Touchable {...getToggleStateProps(isSelected ?? isOn)} {...props}>
       <View
-        style={[styles.shape, styles[variant], isOn && styles.on, isSelected && styles.selected]}
+        style={[
+          styles.shape,
+          styles[variant],
+          trailingIcon && styles.shapeWithTrailingIcon,
+          isOn && styles.on,
+          isSelected && styles.selected,
+        ]}
       >
         {icon && <Icon icon={icon} color={stateColor} size={SIZE.smallIcon} />}
         {leading}
@@ -78,6 +84,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
   },
+  // The icon has a margin of its own.
+  shapeWithTrailingIcon: { gap: SPACING.xxs, paddingRight: SPACING.sm },
   control: { backgroundColor: colors.control },
   floating: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
   unavailable: { borderWidth: 1, borderColor: colors.line, paddingHorizontal: SPACING.sm },

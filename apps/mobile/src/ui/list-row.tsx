@@ -10,6 +10,10 @@ import { createThemedStyles } from './theme';
 import { TitleBlock } from './title-block';
 import { SIZE, SPACING } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
+import { useScreenFit } from './use-screen-fit';
+
+/** With large text, a longer value moves under the title. */
+const MAX_SHORT_VALUE_LENGTH = 6;
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -37,13 +41,17 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  const isValueBelow = useScreenFit().isNarrow && (value?.length ?? 0) > MAX_SHORT_VALUE_LENGTH;
   const rowStyle = [styles.row, hasDivider && styles.divider, style];
   const content = (
     <>
       {icon && <Icon icon={icon} color="muted" />}
       {leading}
-      <TitleBlock title={title} subtitle={subtitle} />
-      {value ? (
+      <TitleBlock
+        title={title}
+        subtitle={isValueBelow ? [subtitle, value].filter(Boolean).join('\n') : subtitle}
+      />
+      {value && !isValueBelow ? (
         <Text color="muted" isTabular style={styles.value}>
           {value}
         </Text>

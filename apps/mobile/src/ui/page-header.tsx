@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { TitleBlock } from './title-block';
 import { MAX_FONT_SCALE, SIZE, SPACING } from './tokens';
+import { useScreenFit } from './use-screen-fit';
 
 export interface PageHeaderProps {
   title: string;
@@ -15,16 +16,17 @@ export interface PageHeaderProps {
 }
 
 export function PageHeader({ title, subtitle, onBack, trailing }: PageHeaderProps) {
+  const { isNarrow, isShort } = useScreenFit();
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" variant="floating" onPress={onBack} />}
       <TitleBlock
         title={title}
         subtitle={subtitle}
+        maxFontScale={MAX_FONT_SCALE.control}
         titleProps={{
           role: 'heading',
-          variant: onBack ? 'title' : 'display',
-          maxFontSizeMultiplier: MAX_FONT_SCALE.control,
+          variant: onBack || isNarrow || isShort ? 'title' : 'display',
         }}
       />
       {trailing}

@@ -5,12 +5,13 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
 import { PageHeader, type PageHeaderProps } from './page-header';
 import { createThemedStyles } from './theme';
-import { MARGIN, SIZE, SPACING } from './tokens';
+import { PAGE_COLUMN, SPACING } from './tokens';
+import { useScreenFit } from './use-screen-fit';
 
 const EDGES_ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
 
 interface PageProps extends PageHeaderProps {
-  /** Pass `false` when a child, such as a FlashList, does the scrolling. */
+  /** Pass `false` when a child, such as a `RecyclingList`, does the scrolling. */
   isScrollable?: boolean;
   /** Stays below the content and above the keyboard, for the main action. */
   footer?: ReactNode;
@@ -21,14 +22,18 @@ interface PageProps extends PageHeaderProps {
 export function Page({ isScrollable = true, footer, children, ...headerProps }: PageProps) {
   const styles = useStyles();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const { isShort } = useScreenFit();
+  const barStyle = [styles.column, styles.bar, isShort && styles.shortBar];
   return (
     <SafeAreaView edges={hasTabBar ? EDGES_ABOVE_TAB_BAR : undefined} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.column, styles.bar]}>
+        <View style={barStyle}>
           <PageHeader {...headerProps} />
         </View>
         {isScrollable ? (
           <ScrollView
+            // Lets a keyboard scroll a page that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.scrollContent]}
           >
@@ -37,7 +42,7 @@ export function Page({ isScrollable = true, footer, children, ...headerProps }: 
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[styles.column, styles.bar]}>{footer}</View>}
+        {footer && <View style={barStyle}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -46,12 +51,13 @@ export function Page({ isScrollable = true, footer, children, ...headerProps }: 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: MARGIN.page,
-  },
+  column: PAGE_COLUMN,
   bar: { paddingVertical: SPACING.md, gap: SPACING.sm },
-  scrollContent: { paddingTop: SPACING.xxs, paddingBottom: SPACING.xl, gap: SPACING.xl },
+  shortBar: { paddingVertical: SPACING.xxs },
+  scrollContent: {
+    flexGrow: 1,
+    paddingTop: SPACING.xxs,
+    paddingBottom: SPACING.xl,
+    gap: SPACING.xl,
+  },
 }));

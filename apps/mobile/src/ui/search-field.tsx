@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { TextInput, type TextInputProps } from './text-input';
-import { RADIUS, SIZE, SPACING } from './tokens';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from './tokens';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** Read by screen readers. */
@@ -24,8 +24,9 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
         {...props}
-        style={styles.input}
+        style={[styles.input, props.value === '' && styles.emptyInput]}
       />
       <View style={styles.searchIcon}>
         <Icon icon={Search} color="muted" />
@@ -45,6 +46,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: { paddingHorizontal: SIZE.touchTarget, borderRadius: RADIUS.pill },
+  emptyInput: { paddingRight: SPACING.sm },
   searchIcon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

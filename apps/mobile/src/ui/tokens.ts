@@ -49,6 +49,14 @@ export const SIZE = {
   maxContentWidth: 640,
 } as const;
 
+/** The centred column that holds a page's content. */
+export const PAGE_COLUMN = {
+  width: '100%',
+  maxWidth: SIZE.maxContentWidth,
+  alignSelf: 'center',
+  paddingHorizontal: MARGIN.page,
+} as const;
+
 /** One family per weight, because Android cannot select a weight of a font loaded at run time. */
 export const FONT_FAMILY = {
   regular: 'Inter_400Regular',

@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useScreenFit } from '../../ui/use-screen-fit';
 import { LockBadge } from '../paywall/lock-badge';
 import { useFeatureGate } from '../paywall/use-feature-gate';
 import { useFormat } from '../settings/use-format';
@@ -44,6 +45,7 @@ export const EventRow = memo(function EventRow({
 }: EventRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { isNarrow } = useScreenFit();
   const format = useFormat();
   const feature = getDossierFeature(event.id);
   const gate = useFeatureGate(feature);
@@ -70,17 +72,18 @@ export const EventRow = memo(function EventRow({
         <TrackPicture event={event} catalogue={catalogue} layout={THUMBNAIL_LAYOUT} />
       </View>
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+        <View style={[styles.titleLine, isNarrow && styles.wrappingLine]}>
+          <Text variant="bodyStrong" style={styles.title}>
             {title}
           </Text>
           <RatingBadge event={event} />
+          {isNarrow && <LockBadge feature={feature} />}
         </View>
         <Text variant="detail" color="muted">
           {subtitle}
         </Text>
       </View>
-      <LockBadge feature={feature} />
+      {!isNarrow && <LockBadge feature={feature} />}
     </Touchable>
   );
 });
@@ -97,5 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   text: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  wrappingLine: { flexWrap: 'wrap' },
   title: { flexShrink: 1 },
 }));

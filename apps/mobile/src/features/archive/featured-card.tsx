@@ -42,7 +42,7 @@ export function FeaturedCard({ event, catalogue, onPress }: FeaturedCardProps) {
   return (
     <ThemeNameContext value="dark">
       <Touchable
-        aria-label={`Featured: ${event.name}, ${event.rating}, ${subtitle}`}
+        aria-label={`Featured: ${event.name}, ${subtitle}, ${event.rating}`}
         style={styles.card}
         onPress={onPress}
       >
@@ -54,7 +54,6 @@ export function FeaturedCard({ event, catalogue, onPress }: FeaturedCardProps) {
             renderLabels={renderLabels}
           />
         </View>
-        <RatingBadge event={event} />
         <View style={styles.caption}>
           <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
             {event.name}
@@ -63,6 +62,7 @@ export function FeaturedCard({ event, catalogue, onPress }: FeaturedCardProps) {
             {subtitle}
           </Text>
         </View>
+        <RatingBadge event={event} />
       </Touchable>
     </ThemeNameContext>
   );
@@ -124,6 +124,7 @@ function placeTownLabels(event: HistoricEvent, { camera, size }: PictureView) {
 const styles = StyleSheet.create({
   card: {
     ...FEATURED_CARD_SIZE,
+    flexDirection: 'column-reverse',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     padding: SPACING.md,

@@ -47,7 +47,8 @@ const TORNADO_SOURCES: Record<TornadoEvent['source'], string> = {
 
 /** "Oklahoma · May 20, 2013 · 39 min". */
 export function formatEventSubtitle(event: HistoricEvent, format: EventFormat): string {
-  const duration = event.endTimeMs !== null && format.formatDuration(event.endTimeMs - event.timeMs);
+  const duration =
+    event.endTimeMs !== null && format.formatDuration(event.endTimeMs - event.timeMs);
   return [formatStates(event), formatEventDate(event), duration].filter(Boolean).join(' · ');
 }
 

@@ -13,7 +13,10 @@ import type { EventFormat } from './event-format';
 import { MAX_FIT_ZOOM } from './event-map';
 import { createEventOverlay } from './event-overlay';
 
-const FIT_OPTIONS = { padding: { top: 40, right: 40, bottom: 48, left: 40 }, maxZoom: MAX_FIT_ZOOM };
+const FIT_OPTIONS = {
+  padding: { top: 40, right: 40, bottom: 48, left: 40 },
+  maxZoom: MAX_FIT_ZOOM,
+};
 
 interface DossierCardInputs {
   event: HistoricEvent;
@@ -24,7 +27,13 @@ interface DossierCardInputs {
 }
 
 /** The picture that a dossier shares: its map and headline figures. */
-export function createDossierCard({ event, catalogue, survey, format, theme }: DossierCardInputs): FactCard {
+export function createDossierCard({
+  event,
+  catalogue,
+  survey,
+  format,
+  theme,
+}: DossierCardInputs): FactCard {
   const { figures, source } = describeEvent(event, survey, format);
   const { lines, bounds } = getTrackLines(event, catalogue);
   const overlays = [createEventOverlay(event, lines, theme, format)];
@@ -32,9 +41,18 @@ export function createDossierCard({ event, catalogue, survey, format, theme }: D
   return {
     title: event.name,
     subtitle: formatEventSubtitle(event, format),
-    rating: magnitude === null ? undefined : { text: event.rating, color: getIntensityColors(magnitude).light },
+    rating:
+      magnitude === null
+        ? undefined
+        : { text: event.rating, color: getIntensityColors(magnitude).light },
     drawPicture: (context, canvas, size) =>
-      drawMapSnapshot(context, canvas, { overlays }, getCameraForBounds(bounds, size, FIT_OPTIONS), size),
+      drawMapSnapshot(
+        context,
+        canvas,
+        { overlays },
+        getCameraForBounds(bounds, size, FIT_OPTIONS),
+        size,
+      ),
     figures,
     attribution: source,
   };

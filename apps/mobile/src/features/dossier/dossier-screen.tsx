@@ -23,7 +23,7 @@ export function DossierScreen({
   if (catalogue && event)
     return <GatedDossier key={event.id} event={event} catalogue={catalogue} />;
   return (
-    <Page title="Dossier" isScrollable={false} onBack={() => navigation.goBack()}>
+    <Page title="Dossier" onBack={() => navigation.goBack()}>
       {catalogue ? (
         <StateView
           state="empty"
@@ -46,7 +46,7 @@ function GatedDossier({ event, catalogue }: { event: HistoricEvent; catalogue: C
     return <DossierView event={event} catalogue={catalogue} dossierQuery={dossierQuery} />;
   }
   return (
-    <Page title={event.name} isScrollable={false} onBack={() => navigation.goBack()}>
+    <Page title={event.name} onBack={() => navigation.goBack()}>
       <LockedState feature={feature} />
     </Page>
   );

@@ -23,7 +23,13 @@ interface DossierTopBarProps {
   shareButton: ReactNode;
 }
 
-export function DossierTopBar({ title, insets, isMapExpanded, onToggleMap, shareButton }: DossierTopBarProps) {
+export function DossierTopBar({
+  title,
+  insets,
+  isMapExpanded,
+  onToggleMap,
+  shareButton,
+}: DossierTopBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOverMap = title === undefined;
@@ -36,7 +42,12 @@ export function DossierTopBar({ title, insets, isMapExpanded, onToggleMap, share
       ]}
     >
       <FloatingControl>
-        <IconButton icon={ChevronLeft} label="Back" variant="floating" onPress={() => navigation.goBack()} />
+        <IconButton
+          icon={ChevronLeft}
+          label="Back"
+          variant="floating"
+          onPress={() => navigation.goBack()}
+        />
       </FloatingControl>
       <View style={styles.title}>
         {!isOverMap && (

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '../../ui/theme';
-import { MARGIN, SIZE, SPACING } from '../../ui/tokens';
+import { PAGE_COLUMN, SPACING } from '../../ui/tokens';
 import { useScreenFit } from '../../ui/use-screen-fit';
 import type { Catalogue } from '../archive/catalogue-store';
 import { MapArea } from '../map/floating-controls';
@@ -66,7 +66,9 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
         <FactCardButton
           sheetTitle="Share this storm"
           fileName={`${event.id}.png`}
-          createCard={() => createDossierCard({ event: mappedEvent, catalogue, survey, format, theme })}
+          createCard={() =>
+            createDossierCard({ event: mappedEvent, catalogue, survey, format, theme })
+          }
         />
       }
     />
@@ -104,8 +106,19 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
               {renderMap({ ...NO_INSETS, top: insets.top })}
             </View>
           )}
-          <View style={[styles.column, styles.body, !event.isRadarEra && { marginBottom: insets.bottom }]}>
-            <DossierBody event={event} catalogue={catalogue} dossierQuery={dossierQuery} format={format} />
+          <View
+            style={[
+              styles.column,
+              styles.body,
+              !event.isRadarEra && { marginBottom: insets.bottom },
+            ]}
+          >
+            <DossierBody
+              event={event}
+              catalogue={catalogue}
+              dossierQuery={dossierQuery}
+              format={format}
+            />
           </View>
         </ScrollView>
         {event.isRadarEra && (
@@ -126,12 +139,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   sideMap: { width: '45%', borderRightWidth: 1, borderRightColor: colors.line },
   smallMap: { pointerEvents: 'none', borderBottomWidth: 1, borderBottomColor: colors.line },
-  column: {
-    width: '100%',
-    maxWidth: SIZE.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: MARGIN.page,
-  },
+  column: PAGE_COLUMN,
   body: { gap: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xl },
   footer: {
     paddingTop: SPACING.md,

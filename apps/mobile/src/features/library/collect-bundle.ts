@@ -71,7 +71,9 @@ export async function collectBundle(
         level,
         shapes: shapes.filter((shape) => isShapeNearSite(shape, site)),
       })),
-    reports: layers.flatMap(({ bundleContent }) => bundleContent?.reports ?? []).filter((report) => isNearSite(report, site)),
+    reports: layers
+      .flatMap(({ bundleContent }) => bundleContent?.reports ?? [])
+      .filter((report) => isNearSite(report, site)),
     lightning: layers.map(({ bundleContent }) => bundleContent?.lightning).find(Boolean),
     patches,
   };
@@ -114,7 +116,9 @@ function getLoadedAnalyses(
 }
 
 function isShapeNearSite({ coordinates }: MapShape, site: LatLon): boolean {
-  return coordinates.some((line) => line.some(([lon = NaN, lat = NaN]) => isNearSite({ lat, lon }, site)));
+  return coordinates.some((line) =>
+    line.some(([lon = NaN, lat = NaN]) => isNearSite({ lat, lon }, site)),
+  );
 }
 
 function isNearSite({ lat, lon }: LatLon, site: LatLon): boolean {

@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useScreenFit } from '../../ui/use-screen-fit';
 import { useFormat } from '../settings/use-format';
 import { describeView } from './moment-text';
 import { useMomentStore } from './use-moments';
@@ -19,6 +20,7 @@ const THUMBNAIL_SIZE = 84;
 export function MomentRow({ moment, onEdit }: { moment: SavedMoment; onEdit: () => void }) {
   const { id, title, note, view } = moment;
   const styles = useStyles();
+  const { isNarrow } = useScreenFit();
   const openMoment = useOpenMoment(moment);
   const store = useMomentStore();
   const { formatDateTime } = useFormat(findSite(view.siteId)?.timeZone, { isHistoric: true });
@@ -29,15 +31,17 @@ export function MomentRow({ moment, onEdit }: { moment: SavedMoment; onEdit: () 
   });
 
   return (
-    <View style={styles.row}>
-      <Touchable testID="moment-row" style={styles.content} onPress={() => void openMoment()}>
+    <View style={[styles.row, isNarrow && styles.stackedRow]}>
+      <Touchable
+        testID="moment-row"
+        style={[styles.content, !isNarrow && styles.sideBySide]}
+        onPress={() => void openMoment()}
+      >
         <View style={styles.thumbnail}>
           {uri ? <Image aria-hidden source={{ uri }} style={styles.fill} /> : null}
         </View>
-        <View style={styles.fill}>
-          <Text variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
+        <View style={!isNarrow && styles.fill}>
+          <Text variant="heading">{title}</Text>
           <Text variant="detail" color="muted">
             {describeView(view)}
           </Text>
@@ -58,7 +62,9 @@ export function MomentRow({ moment, onEdit }: { moment: SavedMoment; onEdit: () 
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedRow: { alignItems: 'flex-start' },
+  content: { flex: 1, gap: SPACING.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   thumbnail: {
     width: THUMBNAIL_SIZE,

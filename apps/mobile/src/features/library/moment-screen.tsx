@@ -28,7 +28,7 @@ export function MomentScreen({
 
   if (bundle) return <BundleViewer id={momentId} isSaved title={title} bundle={bundle} />;
   return (
-    <Page title={title} isScrollable={false} onBack={() => navigation.goBack()}>
+    <Page title={title} onBack={() => navigation.goBack()}>
       {isError ? (
         <StateView
           state="error"

@@ -11,7 +11,7 @@ import { useSessionState } from '../account/use-session';
 import { PurchaseBanner } from './purchase-banner';
 import { useHasStorePurchase, useStoreOffers, type PurchaseMutation } from './use-store';
 
-interface PaywallFooterProps {
+interface PaywallActionProps {
   selectedTier: Tier;
   purchase: PurchaseMutation;
 }
@@ -25,7 +25,7 @@ interface MainAction {
 
 const RENEWAL_NOTE = 'Renews until you cancel in your store account.';
 
-function useMainAction({ selectedTier, purchase }: PaywallFooterProps): MainAction {
+function useMainAction({ selectedTier, purchase }: PaywallActionProps): MainAction {
   const navigation = useNavigation();
   const { store } = useServices();
   const { tier, email } = useSessionState();
@@ -66,42 +66,45 @@ function useMainAction({ selectedTier, purchase }: PaywallFooterProps): MainActi
   };
 }
 
-export function PaywallFooter({ selectedTier, purchase }: PaywallFooterProps) {
-  const navigation = useNavigation();
-  const { store } = useServices();
+export function PaywallAction({ selectedTier, purchase }: PaywallActionProps) {
   const { note, ...buttonProps } = useMainAction({ selectedTier, purchase });
   return (
-    <>
-      <View style={styles.action}>
-        <PurchaseBanner purchase={purchase} />
-        <Button {...buttonProps} />
-        <Text
-          variant="caption"
-          color="muted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-          style={styles.note}
-        >
-          {note}
-        </Text>
-      </View>
-      <View style={styles.links}>
-        {store && (
-          <FooterLink
-            label="Restore purchases"
-            disabled={purchase.isPending}
-            onPress={() => purchase.mutate('restore')}
-          />
-        )}
+    <View style={styles.action}>
+      <PurchaseBanner purchase={purchase} />
+      <Button {...buttonProps} />
+      <Text
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        style={styles.note}
+      >
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+export function PaywallLinks({ purchase }: { purchase: PurchaseMutation }) {
+  const navigation = useNavigation();
+  const { store } = useServices();
+  return (
+    <View style={styles.links}>
+      {store && (
         <FooterLink
-          label="Terms"
-          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+          label="Restore purchases"
+          disabled={purchase.isPending}
+          onPress={() => purchase.mutate('restore')}
         />
-        <FooterLink
-          label="Privacy"
-          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
-        />
-      </View>
-    </>
+      )}
+      <FooterLink
+        label="Terms"
+        onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+      />
+      <FooterLink
+        label="Privacy"
+        onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+      />
+    </View>
   );
 }
 

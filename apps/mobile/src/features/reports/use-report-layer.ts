@@ -64,7 +64,10 @@ export function useReportLayer(
   );
 
   return useMemo(() => {
-    const mapReports = reports.map((report) => ({ ...report, isRecent: recentReports.includes(report) }));
+    const mapReports = reports.map((report) => ({
+      ...report,
+      isRecent: recentReports.includes(report),
+    }));
     return createReportLayer(mapReports, colors, onSelect);
   }, [reports, recentReports, colors, onSelect]);
 }

@@ -30,7 +30,13 @@ export function FactCardButton({ sheetTitle, ...props }: FactCardProps & { sheet
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon={Share} label="Share" variant="floating" disabled={!isOnline} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={Share}
+        label="Share"
+        variant="floating"
+        disabled={!isOnline}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet title={sheetTitle} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <FactCardPreview {...props} />
       </Sheet>
@@ -41,7 +47,11 @@ export function FactCardButton({ sheetTitle, ...props }: FactCardProps & { sheet
 function FactCardPreview({ fileName, createCard }: FactCardProps) {
   const { dataLabel } = useServices();
   const context = useRenderContext();
-  const { data: image, isError, refetch } = useQuery({
+  const {
+    data: image,
+    isError,
+    refetch,
+  } = useQuery({
     queryKey: ['fact-card', useId()],
     async queryFn({ signal }) {
       await waitUntilDrawable(signal);
@@ -57,7 +67,11 @@ function FactCardPreview({ fileName, createCard }: FactCardProps) {
 
   if (isError) {
     return (
-      <Banner tone="error" message="The image couldn’t be drawn." action={{ label: 'Try again', onPress: () => void refetch() }} />
+      <Banner
+        tone="error"
+        message="The image couldn’t be drawn."
+        action={{ label: 'Try again', onPress: () => void refetch() }}
+      />
     );
   }
   return (

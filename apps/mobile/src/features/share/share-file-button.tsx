@@ -33,7 +33,13 @@ export function ShareFileButton({ label, getMedia, fileName, isMainAction }: Sha
   return (
     <>
       {isError && <Banner tone="error" message="The file couldn’t be sent. Try again." />}
-      <Button isCompact={!isMainAction} variant={isMainAction ? 'primary' : 'secondary'} label={label} disabled={!getMedia} onPress={() => getMedia && mutate(getMedia)} />
+      <Button
+        isCompact={!isMainAction}
+        variant={isMainAction ? 'primary' : 'secondary'}
+        label={label}
+        disabled={!getMedia}
+        onPress={() => getMedia && mutate(getMedia)}
+      />
     </>
   );
 }

@@ -1,6 +1,10 @@
 import { Text, type TextProps } from '../../ui/text';
 
-export function IngredientValue({ value, unit, ...props }: TextProps & { value: string; unit: string }) {
+export function IngredientValue({
+  value,
+  unit,
+  ...props
+}: TextProps & { value: string; unit: string }) {
   return (
     <Text isTabular {...props}>
       {value}{' '}

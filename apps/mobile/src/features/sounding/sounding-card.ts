@@ -26,7 +26,11 @@ const ATTRIBUTIONS = {
 };
 
 /** The picture that a sounding shares: its skew-T, hodograph, ingredients and rating. */
-export function createSoundingCard(sounding: Sounding, format: Format, theme: ChartTheme): FactCard {
+export function createSoundingCard(
+  sounding: Sounding,
+  format: Format,
+  theme: ChartTheme,
+): FactCard {
   const { levels } = sounding;
   const unit = SPEED_UNITS[format.unitSystem];
   return {
@@ -36,7 +40,10 @@ export function createSoundingCard(sounding: Sounding, format: Format, theme: Ch
     attribution: ATTRIBUTIONS[sounding.source.kind],
     drawPicture(context, canvas, { width, height }) {
       /** Leaves the origin where the next panel starts. */
-      function drawPanel(widthFraction: number, drawChart: (chart: ChartPainter, size: Size) => void) {
+      function drawPanel(
+        widthFraction: number,
+        drawChart: (chart: ChartPainter, size: Size) => void,
+      ) {
         const size = { width: (widthFraction * width) / CHART_SCALE, height: height / CHART_SCALE };
         const picture = recordChart(context, theme, size, (chart) => drawChart(chart, size));
         canvas.save();
@@ -49,7 +56,9 @@ export function createSoundingCard(sounding: Sounding, format: Format, theme: Ch
       }
 
       canvas.scale(CHART_SCALE, CHART_SCALE);
-      drawPanel(SKEW_T_WIDTH_FRACTION, (chart, size) => drawSkewT(chart, createSkewTAxes(size, levels), levels));
+      drawPanel(SKEW_T_WIDTH_FRACTION, (chart, size) =>
+        drawSkewT(chart, createSkewTAxes(size, levels), levels),
+      );
       drawPanel(1 - SKEW_T_WIDTH_FRACTION, (chart, size) => {
         const view = createHodographView(levels, OVERHEAD_CAMERA, size);
         drawHodograph(chart, view, unit);

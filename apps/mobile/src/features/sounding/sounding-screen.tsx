@@ -37,11 +37,7 @@ function SoundingPage({ request, onBack }: { request: SoundingRequest; onBack: (
 
   if (!sounding) {
     return (
-      <Page
-        title="Sounding"
-        subtitle={formatPosition(request)}
-        onBack={onBack}
-      >
+      <Page title="Sounding" subtitle={formatPosition(request)} onBack={onBack}>
         <SoundingStatus error={error} onRetry={() => void refetch()} />
       </Page>
     );
@@ -50,7 +46,13 @@ function SoundingPage({ request, onBack }: { request: SoundingRequest; onBack: (
   return (
     <Page
       {...formatSoundingTitles(sounding, format)}
-      trailing={<FactCardButton sheetTitle="Share this sounding" fileName="sounding.png" createCard={() => createSoundingCard(sounding, format, chartTheme)} />}
+      trailing={
+        <FactCardButton
+          sheetTitle="Share this sounding"
+          fileName="sounding.png"
+          createCard={() => createSoundingCard(sounding, format, chartTheme)}
+        />
+      }
       onBack={onBack}
     >
       <SoundingDetails sounding={sounding} sourceText={sourceText} />
