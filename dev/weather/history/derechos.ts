@@ -1,4 +1,5 @@
 import type { DerechoRecord } from '@tornado/model/historic-records';
+import { MS_PER_MINUTE } from '@tornado/model/units';
 
 import { readHistoryCsv, type CsvRow } from './recorded-files.ts';
 
@@ -9,7 +10,7 @@ function hasSuspectUnit({ id, kt }: CsvRow): boolean {
   return id === 'definitive-069' && kt === '126';
 }
 
-/** The catalogue of Squitieri, Wade and Jirak, with the strongest NCEI gust in each swath. */
+/** The catalogue of Squitieri, Wade and Jirak, with the NCEI gust reports in each swath. */
 export function readDerechos(): DerechoRecord[] {
   const swathReports = readHistoryCsv('derechos/derecho_wind_reports.csv.gz').filter(
     (report) => report.in_swath === '1' && !hasSuspectUnit(report),
@@ -19,17 +20,24 @@ export function readDerechos(): DerechoRecord[] {
   return readHistoryCsv('derechos/spc_derecho_catalogue_1956-2025.csv').map((row) => {
     const confidence = CONFIDENCES.find((name) => row.tier?.startsWith(name.toLowerCase()));
     if (!confidence) throw new Error(`Unknown tier "${row.tier}"`);
-    const gustsKt = reportsById.get(row.id)?.map(({ kt }) => Number(kt));
+    const startTimeMs = Date.parse(`${row.start_utc}Z`);
     return {
       confidence,
-      startTimeMs: Date.parse(`${row.start_utc}Z`),
+      startTimeMs,
       endTimeMs: Date.parse(`${row.end_utc}Z`),
       path: [
         { lat: Number(row.start_lat), lon: Number(row.start_lon) },
         { lat: Number(row.end_lat), lon: Number(row.end_lon) },
       ],
       lengthM: Number(row.track_km) * 1000,
-      peakGustKt: gustsKt ? Math.max(...gustsKt) : null,
+      gusts: (reportsById.get(row.id) ?? []).map((report) => ({
+        lat: Number(report.lat),
+        lon: Number(report.lon),
+        timeMs: startTimeMs + Number(report.minutes_after_start) * MS_PER_MINUTE,
+        gustKt: Number(report.kt),
+        isMeasured: report.measured === '1',
+        isCountyCenter: report.county_centroid === '1',
+      })),
     };
   });
 }

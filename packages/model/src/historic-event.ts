@@ -61,11 +61,21 @@ export interface OutbreakEvent extends EventFacts {
   injuryCount: number;
 }
 
+export interface GustReport extends TrackPoint {
+  gustKt: number;
+  /** False does not prove an estimate: no record before 2003 says which it is. */
+  isMeasured: boolean;
+  /** True when the record names only the county. */
+  isCountyCenter: boolean;
+}
+
 export interface DerechoEvent extends EventFacts {
   type: 'derecho';
   lengthM: number;
-  /** The strongest gust reported in the swath, measured or estimated. Null without reports. */
-  peakGustKt: number | null;
+  /** The reports of 50 kt or more in the swath. 0 when none is held. */
+  gustReportCount: number;
+  /** Up to five of them, strongest first. */
+  strongestGusts: GustReport[];
 }
 
 export interface Landfall extends TrackPoint {
@@ -87,6 +97,8 @@ export interface HurricaneEvent extends EventFacts {
   type: 'hurricane';
   /** The sustained wind at each point of `path`. */
   pathWindsKt: (number | null)[];
+  /** From `timeMs` to each point of `path`. */
+  pathOffsetsHours: number[];
   /** At hurricane strength, in time order. Never empty. */
   landfalls: Landfall[];
   /** Over the storm's whole life, at sea included. */

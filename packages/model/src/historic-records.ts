@@ -1,6 +1,6 @@
 // What the providers' files hold, before it is joined into events.
 import type { LatLon } from './geo.ts';
-import type { TrackPoint } from './historic-event.ts';
+import type { GustReport, TrackPoint } from './historic-event.ts';
 
 /** A whole tornado, or the part of one that a provider files separately. Null means not recorded. */
 export interface TornadoRecord {
@@ -53,7 +53,7 @@ export interface DerechoRecord {
   endTimeMs: number;
   path: LatLon[];
   lengthM: number;
-  peakGustKt: number | null;
+  gusts: GustReport[];
 }
 
 export interface HistorySources {

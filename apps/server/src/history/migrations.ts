@@ -27,4 +27,10 @@ export const historyMigrations: Record<string, Migration> = {
       `.execute(database);
     },
   },
+  // Its events lack the hurricanes' times and the derechos' gusts. Start-up imports a new one.
+  'history-002-clear-catalogue': {
+    async up(database) {
+      await sql`delete from history_catalogue`.execute(database);
+    },
+  },
 };

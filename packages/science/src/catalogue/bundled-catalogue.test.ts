@@ -9,6 +9,7 @@ import { describe, expect, it } from 'vitest';
 
 import { KNOWN_NAMES } from './known-names.ts';
 import { getRadarTarget } from './radar-target.ts';
+import { listConcurrentTornadoes, listNearbyHurricanes } from './related-events.ts';
 
 const events = decodeEvents(BUNDLED_CATALOGUE.tables);
 const eventsById = new Map(events.map((event) => [event.id, event]));
@@ -105,12 +106,30 @@ describe('derechos', () => {
     expect(listEvents('derecho')).toHaveLength(184);
   });
 
-  it('has the peak report of 2012-06-29', () => {
-    expect(findEvent('Mid-Atlantic Derecho', 2012).peakGustKt).toBe(92);
+  it('has the peak report and the peak measured gust of 2012-06-29', () => {
+    const { strongestGusts } = findEvent('Mid-Atlantic Derecho', 2012);
+    expect(strongestGusts[0].gustKt).toBe(92);
+    expect(strongestGusts.find(({ isMeasured }) => isMeasured).gustKt).toBe(81);
+  });
+
+  it('relates the Super Derecho to its EF3 tornado in Missouri', () => {
+    expect(listConcurrentTornadoes(findEvent('Super Derecho', 2009), events)).toMatchObject([
+      { rating: 'EF3', states: ['MO'] },
+    ]);
   });
 });
 
 describe('hurricanes', () => {
+  it('has Katrina’s peak of 150 kt 17 hours before its Louisiana landfall', () => {
+    const { pathWindsKt, pathOffsetsHours } = findEvent('Hurricane Katrina', 2005);
+    expect(pathOffsetsHours[pathWindsKt.indexOf(150)]).toBeCloseTo(-17, 0);
+  });
+
+  it('relates Katrina to Ida and Betsy, the strongest on that coast', () => {
+    const [first, second] = listNearbyHurricanes(findEvent('Hurricane Katrina', 2005), events);
+    expect([first.name, second.name]).toEqual(['Hurricane Ida', 'Hurricane Betsy']);
+  });
+
   it('has Katrina’s three landfalls', () => {
     expect(findEvent('Hurricane Katrina', 2005).landfalls).toMatchObject([
       { timeMs: Date.parse('2005-08-25T22:30Z'), windKt: 70, state: 'FL' },

@@ -7,6 +7,7 @@ import { findNearbyTowns, joinStateNames, listTownNames } from './place-names.ts
 import { listStatesAlong } from './state-shapes.ts';
 
 const SWATH_HALF_WIDTH_M = 100_000;
+const MAX_GUST_COUNT = 5;
 const MAX_NEARBY_TOWNS = 8;
 
 export function createDerechoEvent(derecho: DerechoRecord): DerechoEvent {
@@ -24,6 +25,9 @@ export function createDerechoEvent(derecho: DerechoRecord): DerechoEvent {
     nearbyTowns: listTownNames(findNearbyTowns(path, SWATH_HALF_WIDTH_M), MAX_NEARBY_TOWNS),
     isRadarEra: false,
     lengthM: derecho.lengthM,
-    peakGustKt: derecho.peakGustKt,
+    gustReportCount: derecho.gusts.length,
+    strongestGusts: [...derecho.gusts]
+      .sort((first, second) => second.gustKt - first.gustKt || first.timeMs - second.timeMs)
+      .slice(0, MAX_GUST_COUNT),
   };
 }

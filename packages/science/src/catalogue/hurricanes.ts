@@ -4,7 +4,7 @@ import {
   type Landfall,
 } from '@tornado/model/historic-event';
 import type { Cyclone } from '@tornado/model/historic-records';
-import { MS_PER_DAY } from '@tornado/model/units';
+import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
 
 import { findLandfalls } from './landfalls.ts';
 import { getLocalDate } from './local-time.ts';
@@ -52,6 +52,9 @@ export function createHurricaneEvent({ id, name, fixes }: Cyclone): HurricaneEve
     states: [...new Set(landfalls.map(({ state }) => state))],
     path: pathFixes.map(({ lat, lon }) => ({ lat, lon })),
     pathWindsKt: pathFixes.map(({ windKt }) => windKt),
+    pathOffsetsHours: pathFixes.map(({ timeMs }) =>
+      Number(((timeMs - strongest.timeMs) / MS_PER_HOUR).toFixed(1)),
+    ),
     nearbyTowns: [...new Set(townNames)],
     isRadarEra: false,
     landfalls,

@@ -10,6 +10,7 @@ import {
   type TornadoEvent,
 } from '@tornado/model/historic-event';
 import { MPS_PER_KNOT, MPS_PER_MPH } from '@tornado/model/units';
+import { getStrongestLandfall } from '@tornado/science/catalogue/related-events';
 
 import { formatEventDate, formatStates } from '../archive/event-text';
 import { DISCREPANCY_NOTES } from './discrepancy-notes';
@@ -147,7 +148,8 @@ function describeOutbreak(event: OutbreakEvent, format: EventFormat): EventDescr
 }
 
 function describeDerecho(event: DerechoEvent, format: EventFormat): EventDescription {
-  const { peakGustKt, lengthM, timeMs } = event;
+  const { lengthM, timeMs, nearbyTowns } = event;
+  const peakGustKt = event.strongestGusts[0]?.gustKt ?? null;
   const durationMs = (event.endTimeMs ?? timeMs) - timeMs;
   return {
     figures: [
@@ -160,6 +162,8 @@ function describeDerecho(event: DerechoEvent, format: EventFormat): EventDescrip
     ].filter((figure) => figure !== false),
     text: joinSentences([
       `Its swath of damaging wind began at ${format.formatTime(timeMs)} and ran ${format.formatDistance(lengthM)} in ${format.formatDuration(durationMs)}.`,
+      nearbyTowns.length > 0 &&
+        `Places near its path include ${joinNames(nearbyTowns.slice(0, 4))}.`,
       peakGustKt === null
         ? 'No gust reports are held for it.'
         : `The strongest gust reported along it was ${format.formatSpeed(peakGustKt * MPS_PER_KNOT)}, which may be an estimate.`,
@@ -171,8 +175,7 @@ function describeDerecho(event: DerechoEvent, format: EventFormat): EventDescrip
 }
 
 function describeHurricane(event: HurricaneEvent, format: EventFormat): EventDescription {
-  const landfall = event.landfalls.find(({ timeMs }) => timeMs === event.timeMs);
-  if (!landfall) throw new Error(`Hurricane ${event.id} has no landfall at its timeMs`);
+  const landfall = getStrongestLandfall(event);
   const isClosePass = landfall.kind === 'closePass';
   const place = formatLandfallPlace(landfall);
   const strength = landfall.isPostTropical

@@ -16,11 +16,14 @@ import { describeEvent, formatEventSubtitle } from './describe-event';
 import { DossierSection } from './dossier-section';
 import type { EventFormat } from './event-format';
 import { FigureRow } from './figure-row';
+import { GustCard } from './gust-card';
 import { LandfallCard } from './landfall-card';
 import { ObservationsSection } from './observations-section';
-import { OutbreakTornadoes, RatingChart } from './outbreak-sections';
 import { Passage } from './passage';
+import { RatingChart } from './rating-chart';
+import { RelatedEvents } from './related-events';
 import { TornadoNotes, TornadoSections } from './tornado-sections';
+import { WindChart } from './wind-chart';
 
 /** A longer name takes the smaller title size. */
 const MAX_DISPLAY_NAME_LENGTH = 18;
@@ -61,12 +64,14 @@ export function DossierBody({ event, catalogue, dossierQuery, format }: DossierB
       )}
       {event.type === 'outbreak' && <RatingChart event={event} />}
       {event.type === 'hurricane' && <LandfallCard event={event} format={format} />}
+      {event.type === 'hurricane' && <WindChart event={event} format={format} />}
+      {event.type === 'derecho' && <GustCard event={event} format={format} />}
       <DossierSection title="On record">
         <Passage text={description.text} source={description.source} />
       </DossierSection>
       {event.type !== 'tornado' && <EventBalloonSection eventId={event.id} />}
-      {event.type === 'outbreak' && <OutbreakTornadoes event={event} catalogue={catalogue} />}
       <ObservationsSection event={event} format={format} />
+      <RelatedEvents event={event} catalogue={catalogue} format={format} />
       {outbreak && (
         <DossierSection title="Part of an outbreak">
           <EventRow event={outbreak} catalogue={catalogue} hasDivider={false} />

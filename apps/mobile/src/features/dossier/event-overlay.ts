@@ -2,8 +2,10 @@ import type { LatLon } from '@tornado/model/geo';
 import {
   getHurricaneCategory,
   getMagnitude,
+  type DerechoEvent,
   type HistoricEvent,
 } from '@tornado/model/historic-event';
+import { MPS_PER_KNOT } from '@tornado/model/units';
 import type { MapMarker, MapOverlay } from '@tornado/render/overlay';
 import { getPathEnds } from '@tornado/science/catalogue/path-geometry';
 
@@ -84,26 +86,37 @@ export function createEventOverlay(
     markers: [
       ...createMarkers(),
       ...(event.type === 'tornado' ? createTownMarkers(event, theme) : []),
+      ...(event.type === 'derecho' ? createGustMarkers(event, theme, format) : []),
     ],
   };
 }
 
 /** At the zoom of a long path, the base map would leave out the small town that it is known for. */
-function createTownMarkers(event: HistoricEvent, { colors }: Theme): MapMarker[] {
+function createTownMarkers(event: HistoricEvent, theme: Theme): MapMarker[] {
   return listEventTowns(event)
     .slice(0, MAX_TOWN_COUNT)
-    .map((town) => ({
-      position: town,
-      isOptional: true,
-      symbol: {
-        radius: 4,
-        draw(painter) {
-          painter.drawCircle(4, { color: colors.surface });
-          painter.drawCircle(2.5, { color: colors.text });
-        },
+    .map((town) => createDotMarker(town, town.name, theme));
+}
+
+function createGustMarkers(event: DerechoEvent, theme: Theme, format: EventFormat): MapMarker[] {
+  return event.strongestGusts.map((gust) =>
+    createDotMarker(gust, format.formatSpeed(gust.gustKt * MPS_PER_KNOT), theme),
+  );
+}
+
+function createDotMarker(position: LatLon, text: string, { colors }: Theme): MapMarker {
+  return {
+    position,
+    isOptional: true,
+    symbol: {
+      radius: 4,
+      draw(painter) {
+        painter.drawCircle(4, { color: colors.surface });
+        painter.drawCircle(2.5, { color: colors.text });
       },
-      label: { lines: [{ text: town.name }], sides: ['above', 'below'] },
-    }));
+    },
+    label: { lines: [{ text }], sides: ['above', 'below'] },
+  };
 }
 
 function getCoordinates({ path }: TrackLine): number[][] {
