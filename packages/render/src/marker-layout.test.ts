@@ -79,6 +79,13 @@ describe('markers', () => {
     expect(markers.map(getName)).toEqual(['first', 'required']);
   });
 
+  test('a required label without a free side takes the least covered one', () => {
+    const label = { lines: [{ text: 'required' }], sides: ['right', 'left'], isRequired: true };
+    const obstacles = [70, 125, 145].map((x) => createMarker('obstacle', x));
+    const { markers } = layOut([createMarker('required', 100, { label }), ...obstacles]);
+    expect(markers[0].labelPlacement.side).toBe('left');
+  });
+
   test('a marker is hidden below its minZoom', () => {
     expect(layOut([createMarker('first', 100, { minZoom: 9 })]).markers).toEqual([]);
   });

@@ -48,6 +48,16 @@ class CollisionIndex {
     return !this.tree.collides(this.translateBox(anchor, box));
   }
 
+  /** The area of `box` that is taken, in square points. */
+  measureOverlap(anchor: Point, box: Box): number {
+    const { minX, minY, maxX, maxY } = this.translateBox(anchor, box);
+    return this.tree.search({ minX, minY, maxX, maxY }).reduce((area, other) => {
+      const width = Math.min(maxX, other.maxX) - Math.max(minX, other.minX);
+      const height = Math.min(maxY, other.maxY) - Math.max(minY, other.minY);
+      return area + width * height;
+    }, 0);
+  }
+
   reserveBox(anchor: Point, box: Box): void {
     this.tree.insert(this.translateBox(anchor, box));
   }
@@ -78,7 +88,11 @@ export function layOutMarkers(
     const freeSide = sides.find((side) =>
       collisions.isFree(anchor, getLabelBox(side, size, radius)),
     );
-    const side = freeSide ?? (label.isRequired ? sides[0] : undefined);
+    const findLeastCoveredSide = () => {
+      const areas = sides.map((side) => collisions.measureOverlap(anchor, getLabelBox(side, size, radius)));
+      return sides[areas.indexOf(Math.min(...areas))];
+    };
+    const side = freeSide ?? (label.isRequired ? findLeastCoveredSide() : undefined);
     if (!side) return undefined;
     const box = getLabelBox(side, size, radius);
     collisions.reserveBox(anchor, box);
