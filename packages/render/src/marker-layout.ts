@@ -89,7 +89,9 @@ export function layOutMarkers(
       collisions.isFree(anchor, getLabelBox(side, size, radius)),
     );
     const findLeastCoveredSide = () => {
-      const areas = sides.map((side) => collisions.measureOverlap(anchor, getLabelBox(side, size, radius)));
+      const areas = sides.map((side) =>
+        collisions.measureOverlap(anchor, getLabelBox(side, size, radius)),
+      );
       return sides[areas.indexOf(Math.min(...areas))];
     };
     const side = freeSide ?? (label.isRequired ? findLeastCoveredSide() : undefined);

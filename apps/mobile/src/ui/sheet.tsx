@@ -12,11 +12,12 @@ import { useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { MaxFontScaleContext } from './max-font-scale';
 import { IsInsideSheetContext } from './sheet-context';
 import { SheetPortal } from './sheet-host';
 import { createThemedStyles } from './theme';
 import { TitleBlock } from './title-block';
-import { MARGIN, RADIUS, SIZE, SPACING } from './tokens';
+import { MARGIN, MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from './tokens';
 import { useDismissKey } from './use-dismiss-key';
 import { useFocusRestoration } from './use-focus-restoration';
 
@@ -98,16 +99,18 @@ function SheetSurface({
 
   const titleRow = (
     <View style={styles.top}>
-      {header ?? (
-        <View style={styles.header}>
-          <TitleBlock
-            title={title}
-            subtitle={subtitle}
-            titleProps={{ variant: 'title', role: 'heading', 'aria-level': 2 }}
-          />
-          <IconButton icon={X} label="Close" onPress={onClose} />
-        </View>
-      )}
+      <MaxFontScaleContext value={MAX_FONT_SCALE.control}>
+        {header ?? (
+          <View style={styles.header}>
+            <TitleBlock
+              title={title}
+              subtitle={subtitle}
+              titleProps={{ variant: 'title', role: 'heading', 'aria-level': 2 }}
+            />
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+        )}
+      </MaxFontScaleContext>
       <View style={styles.handle} />
     </View>
   );

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from './max-font-scale';
 import { useTheme } from './theme';
-import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from './tokens';
+import { TYPOGRAPHY, type ColorName } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -12,11 +14,19 @@ export interface TextProps extends NativeTextProps {
   'aria-level'?: number;
 }
 
-export function Text({ variant = 'body', color = 'text', isTabular, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isTabular,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier ?? maxFontScale, maxFontScale)}
       {...props}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
     />

@@ -3,9 +3,9 @@ import type { OrbitCamera } from '@tornado/model/grid-view';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import { movePoint } from '@tornado/science/gridding/radar-plane';
 
-import type { Size } from '../camera.ts';
-import { getTargetMetersPerPoint } from './orbit-camera.ts';
-import { HEIGHT_EXAGGERATION, type ScenePoint } from './scene-space.ts';
+import type { Insets, Size } from '../camera.ts';
+import { getPlaneToClipMatrix, getTargetMetersPerPoint } from './orbit-camera.ts';
+import { HEIGHT_EXAGGERATION, projectScenePoint, type ScenePoint } from './scene-space.ts';
 import type { LabelImage, VolumeScene } from './volume-scene.ts';
 
 /** From a steeper view, heights are too foreshortened to read. */
@@ -23,24 +23,34 @@ export interface RulerTick {
   image: LabelImage;
 }
 
-/** Adds a ruler at the left edge of the view. It is true at the distance of the camera's target. */
+/**
+ * Adds a ruler at the left edge of the view, up to the last tick whose label clears `insets.top`. It
+ * is true at the distance of the camera's target.
+ */
 export function addHeightRuler(
   scene: VolumeScene,
   ticks: readonly RulerTick[],
   camera: OrbitCamera,
   viewport: Size,
+  insets: Insets,
 ): VolumeScene {
   if (Math.abs(camera.pitchDeg) > MAX_PITCH_DEG) return scene;
+  const { box } = scene.reflectivity.grid;
   const getPoint = (heightM: number, x: number) =>
-    getRulerPoint({ heightM, x }, camera, scene.reflectivity.grid.box, viewport);
-  const heightsM = [0, ...ticks.map((tick) => tick.heightM)];
+    getRulerPoint({ heightM, x: insets.left + x }, camera, box, viewport);
+  const planeToClip = getPlaneToClipMatrix(camera, box, viewport);
+  const visibleTicks = ticks.filter(({ heightM, image }) => {
+    const point = projectScenePoint(getPoint(heightM, LEFT_MARGIN), planeToClip, viewport);
+    return point !== null && point.y + image.bounds.minY >= insets.top;
+  });
+  const heightsM = [0, ...visibleTicks.map((tick) => tick.heightM)];
   const paths = [
     heightsM.map((heightM) => getPoint(heightM, LEFT_MARGIN)),
     ...heightsM.map((heightM) =>
       [LEFT_MARGIN, LEFT_MARGIN + TICK_LENGTH].map((x) => getPoint(heightM, x)),
     ),
   ];
-  const labels = ticks.map(({ heightM, image }) => ({
+  const labels = visibleTicks.map(({ heightM, image }) => ({
     position: getPoint(heightM, LEFT_MARGIN + TICK_LENGTH),
     image,
     isOptional: true,

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { ArCameraViewProps, ArSession } from '../../services/ar-service';
 import { useServices } from '../../services/services';
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../ui/max-font-scale';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { OVERLAY_TEXT_PROPS } from '../storm-3d/controls/overlay-text';
@@ -78,25 +79,27 @@ export function ArStage({ session, title, banner, notices, layers, onError, onEn
         />
       </GestureDetector>
       {anchorPosition && <LoadingIndicator />}
-      <ArOverlay title={title} onClose={onEnd}>
-        <View style={styles.row}>
-          {banner}
-          {scene && <SceneCaptions scene={scene} />}
-        </View>
-        <View style={styles.column}>
-          <ViewerNotice />
-          {notices}
-        </View>
-        <View style={[styles.column, styles.bottom]}>
-          {anchorPosition && scene?.attribution ? (
-            <View style={styles.attribution}>
-              <Text {...OVERLAY_TEXT_PROPS}>{scene.attribution}</Text>
-            </View>
-          ) : null}
-          <Coaching store={store} />
-          <ArDock store={store} onPlace={placeStorm} />
-        </View>
-      </ArOverlay>
+      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+        <ArOverlay title={title} onClose={onEnd}>
+          <View style={styles.row}>
+            {banner}
+            {scene && <SceneCaptions scene={scene} />}
+          </View>
+          <View style={styles.column}>
+            <ViewerNotice />
+            {notices}
+          </View>
+          <View style={[styles.column, styles.bottom]}>
+            {anchorPosition && scene?.attribution ? (
+              <View style={styles.attribution}>
+                <Text {...OVERLAY_TEXT_PROPS}>{scene.attribution}</Text>
+              </View>
+            ) : null}
+            <Coaching store={store} />
+            <ArDock store={store} onPlace={placeStorm} />
+          </View>
+        </ArOverlay>
+      </MaxFontScaleContext>
     </>
   );
 }
@@ -104,6 +107,8 @@ export function ArStage({ session, title, banner, notices, layers, onError, onEn
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'flex-start',
     gap: SPACING.sm,
     pointerEvents: 'box-none',

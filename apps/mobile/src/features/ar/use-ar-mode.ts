@@ -32,7 +32,8 @@ export function useArMode(): { actions: ViewerAction[]; mode: ArMode | null } {
   const { source, viewerStore } = useViewerSession();
   const isSupported = useIsArSupported();
   const hasScans = useFrameState((frameState) => frameState.scans.length > 0);
-  const { isUnlocked, runIfUnlocked } = useFeatureGate(source.isLive ? 'liveAr' : 'archivedAr');
+  const feature = source.isLive ? 'liveAr' : 'archivedAr';
+  const { isUnlocked, runIfUnlocked } = useFeatureGate(feature);
   const { state, startSession, failSession, closeSession } = useArSession();
 
   const openAr = () => {
@@ -49,9 +50,10 @@ export function useArMode(): { actions: ViewerAction[]; mode: ArMode | null } {
   // AR closes when another screen covers the viewer, and when the subscription lapses.
   useFocusEffect(useCallback(() => (isUnlocked ? closeAr : undefined), [closeAr, isUnlocked]));
 
-  const action = {
+  const action: ViewerAction = {
     label: 'AR',
     icon: ViewIcon,
+    feature,
     isDisabled: !hasScans,
     onPress: () => runIfUnlocked(openAr),
   };

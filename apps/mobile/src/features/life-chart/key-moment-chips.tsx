@@ -16,6 +16,7 @@ import { useTheme } from '../../ui/theme';
 import { MARGIN, RADIUS, SPACING } from '../../ui/tokens';
 import { DEBRIS_TEXT_COLORS } from '../rotation/rotation-colors';
 import { findFrameIndex } from '../viewer/frames/timeline';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { useFrameState } from '../viewer/viewer-context';
 
 const LABELS: Record<KeyMomentKind, string> = {
@@ -64,6 +65,12 @@ export function KeyMomentChips({ keyMoments, onSelect }: KeyMomentChipsProps) {
   );
 }
 
+/** With their icons, the three chips need the width of a regular phone. */
+function useHasIcons(): boolean {
+  const { isNarrow, hasSidePanel } = useViewerLayout();
+  return !isNarrow && !hasSidePanel;
+}
+
 interface MomentChipProps extends Pick<KeyMomentChipsProps, 'onSelect'> {
   kind: KeyMomentKind;
   timeMs: number;
@@ -71,6 +78,7 @@ interface MomentChipProps extends Pick<KeyMomentChipsProps, 'onSelect'> {
 
 function MomentChip({ kind, timeMs, onSelect }: MomentChipProps) {
   const { name: themeName, colors } = useTheme();
+  const hasIcons = useHasIcons();
   const isSelected = useFrameState(
     ({ frames, selectedIndex }) =>
       frames.length > 0 && findFrameIndex(frames, timeMs) === selectedIndex,
@@ -83,7 +91,11 @@ function MomentChip({ kind, timeMs, onSelect }: MomentChipProps) {
   return (
     <Chip
       label={LABELS[kind]}
-      leading={<View style={[styles.dot, { backgroundColor: isSelected ? colors.page : color }]} />}
+      leading={
+        hasIcons && (
+          <View style={[styles.dot, { backgroundColor: isSelected ? colors.page : color }]} />
+        )
+      }
       isSelected={isSelected}
       style={styles.chip}
       onPress={() => onSelect(timeMs)}
@@ -93,6 +105,7 @@ function MomentChip({ kind, timeMs, onSelect }: MomentChipProps) {
 
 /** An outline in the moment's place, which explains its absence when tapped. */
 function AbsentMomentChip({ kind, reason }: { kind: KeyMomentKind; reason: AbsenceReason }) {
+  const hasIcons = useHasIcons();
   const [isExplaining, setIsExplaining] = useState(false);
   const title = `${LABELS[kind]}: ${reason === 'pending' ? 'not ready' : 'not available'}`;
   return (
@@ -101,7 +114,7 @@ function AbsentMomentChip({ kind, reason }: { kind: KeyMomentKind; reason: Absen
         label={LABELS[kind]}
         aria-label={title}
         variant="unavailable"
-        icon={Info}
+        icon={hasIcons ? Info : undefined}
         style={styles.chip}
         onPress={() => setIsExplaining(true)}
       />

@@ -8,6 +8,7 @@ import { MARGIN } from '../../ui/tokens';
 import { KeyMomentChips } from '../life-chart/key-moment-chips';
 import { LifeChart } from '../life-chart/life-chart';
 import { TimelineSlider } from '../viewer/controls/timeline-slider';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { useScanListStatus } from '../viewer/status/scan-list-status';
 import { useFrameState, useViewerSession, useViewerState } from '../viewer/viewer-context';
 import { useLifeChart } from './archive-queries';
@@ -18,13 +19,21 @@ const EMPTY_CHART: Pick<LifeChartData, 'samples' | 'warningPeriods'> = {
   warningPeriods: [],
 };
 
-/** A tornado's life chart, which is the scrubber, and its key moments. 3D has no room for the chart. */
+/** A tornado's life chart, which is the scrubber, and its key moments. Without room, a plain slider. */
 export function EventTimeline({ replay }: { replay: EventReplay }) {
   const { viewerStore, is3d } = useViewerSession();
   const isFocused = useIsFocused();
   const hasNoScans = useScanListStatus().status === 'empty';
   const isOtherSite = useViewerState((state) => state.site.id !== replay.siteId);
   const isCoupletCharted = useViewerState((state) => state.chartedCouplet !== null);
+  const { isShort } = useViewerLayout();
+  const isToolOpen = useViewerState(({ view, tool, isAdjustingMotion }) =>
+    is3d
+      ? Boolean(view.gridView?.sectionLine)
+      : tool !== null || isAdjustingMotion || Boolean(view.secondProduct),
+  );
+  const isCrowded = isShort && isToolOpen;
+  const hasSlider = is3d || isCrowded;
   // The analysis starts after the first picture, so that it cannot delay it.
   const hasPicture = useFrameState((state) => state.picture !== null);
   const { data: chart, isError } = useLifeChart(replay.eventId, hasPicture && isFocused);
@@ -41,12 +50,12 @@ export function EventTimeline({ replay }: { replay: EventReplay }) {
   const title = isOtherSite ? `Rotation by height, from ${replay.siteId}` : 'Rotation by height';
   return (
     <>
-      {is3d && (
+      {hasSlider && (
         <View style={styles.slider}>
           <TimelineSlider />
         </View>
       )}
-      {!is3d && !isCoupletCharted && (
+      {!hasSlider && !isCoupletCharted && (
         <LifeChart
           title={describeProgress(chart, isError) ?? title}
           span={replay}
@@ -54,7 +63,7 @@ export function EventTimeline({ replay }: { replay: EventReplay }) {
           warningPeriods={hasWarningArchive(replay) ? warningPeriods : undefined}
         />
       )}
-      <KeyMomentChips keyMoments={chart?.keyMoments} onSelect={jumpToMoment} />
+      {!isCrowded && <KeyMomentChips keyMoments={chart?.keyMoments} onSelect={jumpToMoment} />}
     </>
   );
 }

@@ -7,13 +7,11 @@ import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../ui/tokens';
+import { RADIUS, SIZE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useFeatureGate } from '../paywall/use-feature-gate';
 import { SitePicker } from '../sites/site-picker';
 import { useViewerFormat, useViewerSession, useViewerState } from '../viewer/viewer-context';
-
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.control };
 
 interface PlayerTitleProps {
   eventTitle: string | undefined;
@@ -35,10 +33,10 @@ export function PlayerTitle({ eventTitle, isSiteFixed }: PlayerTitleProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = (
     <>
-      <Text variant="bodyStrong" {...TEXT_PROPS}>
+      <Text variant="bodyStrong" numberOfLines={2}>
         {eventTitle ?? 'Archive'}
       </Text>
-      <Text variant="caption" color="muted" {...TEXT_PROPS}>
+      <Text variant="caption" color="muted">
         {`${date} · ${site.id}`}
       </Text>
     </>
@@ -78,7 +76,7 @@ export function NoWarningArchiveBadge() {
   const styles = useStyles();
   return (
     <View style={[styles.pill, styles.badge]}>
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+      <Text variant="caption" color="muted">
         {'Warnings not\narchived'}
       </Text>
     </View>
@@ -90,13 +88,13 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
   title: { flexShrink: 1 },
-  text: { flexShrink: 1, paddingRight: SPACING.md },
-  textAlone: { paddingHorizontal: SPACING.lg },
+  text: { flexShrink: 1, paddingVertical: SPACING.xxs, paddingRight: SPACING.md },
+  textAlone: { paddingLeft: SPACING.md },
   badge: { paddingHorizontal: SPACING.lg },
 }));

@@ -1,7 +1,7 @@
 import { hasWarningArchive, type EventReplay, type SiteSpan } from '@tornado/model/archive-api';
 import type { RadarView } from '@tornado/model/radar-view';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
@@ -20,9 +20,6 @@ import { SpanTimeline } from './span-timeline';
 import { TransportBar } from './transport-bar';
 import { useArchiveWarningSource } from './use-archive-warning-source';
 import { useTrackLayer } from './use-track-layer';
-
-/** In a narrower window the warning pill goes under the title. */
-const MIN_INLINE_BANNER_WIDTH = 390;
 
 interface PlayerProps {
   /** Absent for a date and site. */
@@ -70,28 +67,20 @@ function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
   );
   const soundingAction = useSoundingAction();
   const hasWarnings = hasWarningArchive(span);
-  const banner = hasWarnings ? warnings.banner : <NoWarningArchiveBadge />;
-  const isBannerInline = useWindowDimensions().width >= MIN_INLINE_BANNER_WIDTH;
 
   return (
     <Viewer
       title={<PlayerTitle eventTitle={replay?.title} />}
-      banner={isBannerInline && <View style={styles.inlineBanner}>{banner}</View>}
+      banner={hasWarnings ? warnings.banner : <NoWarningArchiveBadge />}
       layers={layers}
       actions={[soundingAction]}
-      notices={
-        <>
-          {!isBannerInline && <View style={styles.bannerRow}>{banner}</View>}
-          {lightning.notices}
-        </>
-      }
+      notices={lightning.notices}
       layerOptions={
         <View>
           {hasWarnings && warnings.layerOptions}
           {lightning.layerOptions}
         </View>
       }
-      hasTallDock
       playback={
         <>
           {replay?.hasLifeChart ? (
@@ -116,9 +105,3 @@ function OfflinePage() {
     </PlayerPage>
   );
 }
-
-const styles = StyleSheet.create({
-  // It does not shrink, so a long title is truncated before the warning wraps.
-  inlineBanner: { maxWidth: '60%' },
-  bannerRow: { flexDirection: 'row', pointerEvents: 'box-none' },
-});

@@ -4,11 +4,12 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../ui/max-font-scale';
 import { Sheet } from '../../ui/sheet';
 import { Slider } from '../../ui/slider';
 import { createThemedStyles } from '../../ui/theme';
@@ -21,21 +22,22 @@ import { useFrameState, useViewerSession, useViewerState } from '../viewer/viewe
 import { FrameReadout } from './frame-readout';
 
 const FRAMES_PER_SECOND = { min: 1, max: 10 };
-/** In a narrower bar the loop switch is only in the speed sheet. */
-const MIN_FULL_BAR_WIDTH = 370;
 
 /** The time on the map, frame step, play, loop and speed. */
 export function TransportBar() {
   const styles = useStyles();
-  const { hasSidePanel } = useViewerLayout();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_BAR_WIDTH || hasSidePanel;
+  const { hasSidePanel, isNarrow } = useViewerLayout();
+  // The speed sheet has a loop switch too.
+  const hasLoopButton = !isNarrow && !hasSidePanel;
   return (
     <View style={styles.bar}>
-      <FrameReadout />
+      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+        <FrameReadout />
+      </MaxFontScaleContext>
       <StepButton stepCount={-1} />
       <PlayButton />
       <StepButton stepCount={1} />
-      {!isNarrow && <LoopButton />}
+      {hasLoopButton && <LoopButton />}
       <SpeedChip />
     </View>
   );

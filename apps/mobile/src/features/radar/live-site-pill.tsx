@@ -4,10 +4,16 @@ import { useState } from 'react';
 import { useCurrentTimeMs } from '../../services/use-current-time';
 import { SitePicker } from '../sites/site-picker';
 import { getLastSweepTimeMs } from '../viewer/frames/timeline';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { getFreshness } from '../viewer/status/freshness';
 import { useIsLoading } from '../viewer/status/use-is-loading';
 import { useScanListStatus } from '../viewer/status/scan-list-status';
-import { useFrameState, useViewerFormat, useViewerState } from '../viewer/viewer-context';
+import {
+  useFrameState,
+  useViewerFormat,
+  useViewerSession,
+  useViewerState,
+} from '../viewer/viewer-context';
 import { SitePill } from './site-pill';
 
 const INDICATORS = {
@@ -38,6 +44,8 @@ export function LiveSitePill() {
 }
 
 function SweepAgePill({ onPress }: { onPress: () => void }) {
+  const { is3d } = useViewerSession();
+  const { isNarrow } = useViewerLayout();
   const { formatAge } = useViewerFormat();
   const site = useViewerState((state) => state.site);
   const isFollowingLive = useViewerState((state) => state.view.frameTimeMs === 'live');
@@ -64,7 +72,8 @@ function SweepAgePill({ onPress }: { onPress: () => void }) {
       status={status}
       dotColor={indicator.color}
       isLoading={isLoading}
-      aria-label={`Radar site: ${site.id}, ${site.name}. ${indicator.description}. ${status}`}
+      hasChevron={!isNarrow || !is3d}
+      aria-label={`Radar site: ${site.name}, ${site.id}, ${status}. ${indicator.description}`}
       onPress={onPress}
     />
   );

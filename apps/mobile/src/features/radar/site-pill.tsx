@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useTheme } from '../../ui/theme';
-import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING, type ColorName } from '../../ui/tokens';
+import { RADIUS, SIZE, SPACING, type ColorName } from '../../ui/tokens';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
 
 interface SitePillProps extends Omit<TouchableProps, 'children'> {
@@ -12,9 +12,18 @@ interface SitePillProps extends Omit<TouchableProps, 'children'> {
   status: string;
   dotColor: ColorName;
   isLoading: boolean;
+  /** False where the row is too full for it. */
+  hasChevron?: boolean;
 }
 
-export function SitePill({ title, status, dotColor, isLoading, ...props }: SitePillProps) {
+export function SitePill({
+  title,
+  status,
+  dotColor,
+  isLoading,
+  hasChevron = true,
+  ...props
+}: SitePillProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -27,28 +36,22 @@ export function SitePill({ title, status, dotColor, isLoading, ...props }: SiteP
         )}
       </View>
       <View style={styles.text}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
-          {title}
-        </Text>
-        <Text
-          variant="caption"
-          color={dotColor === 'fresh' ? 'muted' : dotColor}
-          isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-        >
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color={dotColor === 'fresh' ? 'muted' : dotColor} isTabular>
           {status}
         </Text>
       </View>
-      <Icon icon={ChevronDown} color="muted" size={SIZE.smallIcon} />
+      {hasChevron && <Icon icon={ChevronDown} color="muted" size={SIZE.smallIcon} />}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   pill: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.xxs,
     paddingHorizontal: 10,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
@@ -59,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
   spinner: { transform: [{ scale: 0.7 }] },
   // Wide enough for "59 min ago", so that the pill keeps its size while the loop plays.
-  text: { minWidth: 62, paddingBottom: 2 },
+  text: { flexShrink: 1, minWidth: 62, paddingBottom: 2 },
 }));

@@ -56,7 +56,7 @@ export function describeDebris({ possibleDebris }: Circulation, format: Format):
   return (
     `Correlation falls to ${lowest.minCorrelation.toFixed(2)} in echo of up to ` +
     `${Math.round(lowest.maxReflectivityDbz)} dBZ, seen as high as ` +
-    `${format.formatHeight(highest.beamHeightM)}. A tornado may be lofting debris.`
+    `${format.formatBeamHeight(highest.beamHeightM)}. A tornado may be lofting debris.`
   );
 }
 
@@ -122,7 +122,7 @@ function describeMesocyclone(mesocyclone: OfficialMesocyclone, format: Format): 
   if (!attributes) return { title, facts: [], evidence: [...evidence, UNREADABLE_TABLE_TEXT] };
 
   const { baseHeight, depth } = attributes;
-  const { formatVelocity, formatHeight } = format;
+  const { formatVelocity, formatBeamHeight } = format;
   return {
     title,
     facts: [
@@ -134,12 +134,12 @@ function describeMesocyclone(mesocyclone: OfficialMesocyclone, format: Format): 
       { label: 'Width', value: format.formatDistance(2 * mesocyclone.radiusM) },
       { label: 'Sense', value: 'Cyclonic' },
       { label: 'Base', value: formatBoundedHeight(baseHeight, format) },
-      { label: 'Top', value: formatHeight(baseHeight.valueM + depth.valueM) },
+      { label: 'Top', value: formatBeamHeight(baseHeight.valueM + depth.valueM) },
     ],
     evidence: [
       ...evidence,
       `Strength rank ${attributes.strengthRank} of 25. Rotation peaks at ` +
-        `${formatVelocity(attributes.maxRotationalVelocityMps)}, ${formatHeight(attributes.maxRotationHeightM)} up.`,
+        `${formatVelocity(attributes.maxRotationalVelocityMps)}, ${formatBeamHeight(attributes.maxRotationHeightM)} up.`,
     ],
     motion: attributes.motion,
   };
@@ -150,7 +150,7 @@ function describeTvs({ isElevated, attributes }: OfficialTvs, format: Format): M
   const evidence = ['Flagged by the radar’s Tornado Detection Algorithm.'];
   if (!attributes) return { title, facts: [], evidence: [...evidence, UNREADABLE_TABLE_TEXT] };
 
-  const { formatVelocity, formatHeight } = format;
+  const { formatVelocity, formatBeamHeight } = format;
   return {
     title,
     facts: [
@@ -163,7 +163,7 @@ function describeTvs({ isElevated, attributes }: OfficialTvs, format: Format): M
     ],
     evidence: [
       ...evidence,
-      `ΔV peaks at ${formatVelocity(attributes.maxDeltaVMps)}, ${formatHeight(attributes.maxDeltaVHeightM)} up.`,
+      `ΔV peaks at ${formatVelocity(attributes.maxDeltaVMps)}, ${formatBeamHeight(attributes.maxDeltaVHeightM)} up.`,
     ],
   };
 }
@@ -180,5 +180,5 @@ function describeStormTrack(track: OfficialStormTrack, format: Format): MarkerDe
 }
 
 function formatBoundedHeight({ valueM, bound }: BoundedLength, format: Format): string {
-  return BOUND_PREFIXES[bound] + format.formatHeight(valueM);
+  return BOUND_PREFIXES[bound] + format.formatBeamHeight(valueM);
 }

@@ -3,7 +3,7 @@ import { formatAzimuth, getCompassPoint } from '@tornado/science/compass';
 import { getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/section';
@@ -32,6 +32,9 @@ const MARKER_ZOOM = 10;
 /** The width of a large mesocyclone. */
 const MAX_NEARBY_DISTANCE_M = 6000;
 
+/** At the default text size. */
+const MIN_THREE_COLUMN_WIDTH = 340;
+
 /** Marker detail. It keeps the marker that was tapped, also when a newer sweep arrives. */
 export function MarkerSheet() {
   const { viewerStore } = useViewerSession();
@@ -55,6 +58,8 @@ function MarkerDetail({ marker }: { marker: RotationMarker }) {
   const { viewerStore } = useViewerSession();
   const hasOtherScans = useFrameState(({ scans }) => scans[0]?.revision !== BUNDLE_REVISION);
   const format = useViewerFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const factWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.3%';
   const debrisColor = DEBRIS_TEXT_COLORS[useTheme().name];
   const positionFacts = usePositionFacts(marker);
   const { facts, evidence, motion } = describeMarker(marker, format);
@@ -84,7 +89,7 @@ function MarkerDetail({ marker }: { marker: RotationMarker }) {
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={styles.fact}
+            style={[styles.fact, { width: factWidth }]}
           >
             <Text variant="caption" color="muted">
               {label}
@@ -95,24 +100,28 @@ function MarkerDetail({ marker }: { marker: RotationMarker }) {
           </View>
         ))}
       </View>
-      <Button
-        label="Zoom to marker"
-        icon={ZoomIn}
-        variant="secondary"
-        isCompact
-        onPress={zoomToMarker}
-      />
-      {marker.type === 'couplet' && hasOtherScans && (
+      <View style={styles.buttons}>
         <Button
-          label="Show life chart"
-          icon={ChartColumn}
+          label="Zoom to marker"
+          icon={ZoomIn}
           variant="secondary"
           isCompact
-          onPress={() =>
-            viewerStore.setState({ chartedCouplet: marker.feature, selectedMarker: null })
-          }
+          style={styles.button}
+          onPress={zoomToMarker}
         />
-      )}
+        {marker.type === 'couplet' && hasOtherScans && (
+          <Button
+            label="Show life chart"
+            icon={ChartColumn}
+            variant="secondary"
+            isCompact
+            style={styles.button}
+            onPress={() =>
+              viewerStore.setState({ chartedCouplet: marker.feature, selectedMarker: null })
+            }
+          />
+        )}
+      </View>
       <TownsAheadSection marker={marker} officialMotion={motion} />
       <Section
         title="Evidence"
@@ -128,7 +137,7 @@ function MarkerDetail({ marker }: { marker: RotationMarker }) {
 }
 
 function usePositionFacts({ type, feature }: RotationMarker): MarkerFact[] {
-  const { formatDistance, formatHeight } = useViewerFormat();
+  const { formatDistance, formatBeamHeight } = useViewerFormat();
   const site = useViewerState((state) => state.site);
   const lowestTiltDeg =
     useFrameState((state) => getPictureScan(state)?.detail?.cuts[0]?.tiltDeg) ?? NaN;
@@ -141,7 +150,7 @@ function usePositionFacts({ type, feature }: RotationMarker): MarkerFact[] {
   return [
     { label: `Range from ${site.id}`, value: formatDistance(rangeM) },
     { label: 'Azimuth', value: `${formatAzimuth(azimuthDeg)} ${getCompassPoint(azimuthDeg)}` },
-    { label: 'Beam height', value: formatHeight(beamHeightM) },
+    { label: 'Beam height', value: formatBeamHeight(beamHeightM) },
   ];
 }
 
@@ -174,6 +183,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.page,
   },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  fact: { width: '33.3%', paddingRight: SPACING.xxs },
+  fact: { paddingRight: SPACING.xxs },
 }));

@@ -51,7 +51,9 @@ export function RotationSummary() {
 function SummaryChip({ onPress }: { onPress: () => void }) {
   const format = useViewerFormat();
   const hasPicture = useFrameState((state) => state.picture !== null);
-  const isSplit = useViewerState(hasTwoPanes);
+  const isMapCrowded = useViewerState(
+    (state) => hasTwoPanes(state) || state.tool !== null || state.isAdjustingMotion,
+  );
   const isOffline = useScanListStatus().status === 'offline';
   const couplets = useCouplets();
   const official = useOfficialMarkers();
@@ -61,8 +63,8 @@ function SummaryChip({ onPress }: { onPress: () => void }) {
     [official.tvs, official.mesocyclones].some(({ status }) => status === 'sourceFailed');
   const isOff = couplets.status === 'off';
   if (!hasPicture || (isOff && !hasOfficialFailed)) return null;
-  // The chip would cover the upper pane's crosshair, and the rings already show what was found.
-  if (isSplit && couplets.markers.length > 0 && !hasOfficialFailed) return null;
+  // The chip could cover a crosshair or an arrow, and the rings already show what was found.
+  if (isMapCrowded && couplets.markers.length > 0 && !hasOfficialFailed) return null;
 
   const hasProblem = hasOfficialFailed || ['failed', 'noVelocity'].includes(couplets.status);
   return (

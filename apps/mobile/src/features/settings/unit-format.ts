@@ -100,6 +100,11 @@ export function createUnitFormat(unitSystem: UnitSystem) {
     formatQuantityParts,
     formatDistance: (distanceM: number) => formatQuantity('distance', distanceM),
     formatHeight: (heightM: number) => formatQuantity('height', heightM),
+    /** A beam is hundreds of metres thick, so its height is rounded to 100 ft or 100 m. */
+    formatBeamHeight: (heightM: number) => {
+      const stepM = 100 * getUnit('height').size;
+      return formatQuantity('height', Math.round(heightM / stepM) * stepM);
+    },
     formatVelocity: (velocityMps: number) => formatQuantity('velocity', velocityMps),
     formatSpeed: (speedMps: number) => formatQuantity('speed', speedMps),
     formatTemperature: (temperatureC: number) => formatQuantity('temperature', temperatureC),

@@ -31,7 +31,13 @@ interface SitePickerProps extends SiteSearchProps {
 
 export function SitePicker({ isOpen, selectedSite, onSelect, onClose }: SitePickerProps) {
   return (
-    <Sheet title="Choose a radar" layout="list" isOpen={isOpen} onClose={onClose}>
+    <Sheet
+      title="Choose a radar"
+      subtitle={selectedSite ? undefined : 'The nearest one sees your storms best.'}
+      layout="list"
+      isOpen={isOpen}
+      onClose={onClose}
+    >
       <SiteSearch
         selectedSite={selectedSite}
         onSelect={(site, center) => {
@@ -64,7 +70,6 @@ function SiteSearch({ selectedSite, onSelect }: SiteSearchProps) {
             if (match) onSelect(match.site, match.town ?? match.site);
           }}
         />
-        {query === '' && <NearestSiteButton onSelect={onSelect} />}
       </View>
       <SheetList
         data={matches}
@@ -78,6 +83,8 @@ function SiteSearch({ selectedSite, onSelect }: SiteSearchProps) {
             onPress={() => onSelect(match.site, match.town ?? match.site)}
           />
         )}
+        ListHeaderComponent={query === '' ? <NearestSiteButton onSelect={onSelect} /> : undefined}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <StateView
             state="empty"
@@ -116,4 +123,4 @@ function NearestSiteButton({ onSelect }: Pick<SiteSearchProps, 'onSelect'>) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.sm, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.sm } });

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
+import { DENSE_MAX_FONT_SCALE } from '../../ui/max-font-scale';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { MAX_FONT_SCALE, SPACING } from '../../ui/tokens';
+import { getToggleStateProps } from '../../ui/toggle-state';
+import { SPACING } from '../../ui/tokens';
 import { useFormat } from '../settings/use-format';
 import type { SiteMatch } from './site-search';
 
@@ -49,7 +51,7 @@ export function SiteRow({ match, isSelected, showsDistance, ...props }: SiteRowP
   return (
     <ListRow
       {...props}
-      aria-selected={isSelected}
+      {...getToggleStateProps(isSelected || undefined)}
       title={site.name}
       subtitle={notes.filter(Boolean).join(' · ')}
       value={showsDistance ? distance : undefined}
@@ -58,7 +60,7 @@ export function SiteRow({ match, isSelected, showsDistance, ...props }: SiteRowP
           <Text
             variant="label"
             color={isSelected ? 'page' : 'text'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+            maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
           >
             {site.id}
           </Text>
@@ -71,6 +73,6 @@ export function SiteRow({ match, isSelected, showsDistance, ...props }: SiteRowP
 
 const useStyles = createThemedStyles((colors) => ({
   leading: { minWidth: 58, alignItems: 'center' },
-  badge: { padding: SPACING.xs, borderRadius: 8, backgroundColor: colors.control },
+  badge: { paddingVertical: SPACING.xs, borderRadius: 8, backgroundColor: colors.control },
   selectedBadge: { backgroundColor: colors.text },
 }));

@@ -12,6 +12,7 @@ export function useSoundingAction(): ViewerAction {
   return {
     label: 'Sounding',
     icon: Wind,
+    feature: 'soundings',
     isDisabled: !openSounding || !hasPicture,
     onPress: () => {
       const { picture } = frameStore.getState();

@@ -18,12 +18,12 @@ export interface Storm3dViewProps extends StormStageProps {
 /** Replaces a viewer's map and dock. The storm is translucent, so its sky is dark in both themes. */
 export function Storm3dView({ playback, ...stageProps }: Storm3dViewProps) {
   const { isVisible } = useViewerSession();
-  const { hasSidePanel } = useViewerLayout();
+  const { has3dSidePanel } = useViewerLayout();
   useHiddenTabBar();
 
   return (
     <Storm3dProvider>
-      <View style={[styles.screen, hasSidePanel && styles.row]}>
+      <View style={[styles.screen, has3dSidePanel && styles.row]}>
         {isVisible && <StatusBar style="light" />}
         <ThemeNameContext value="dark">
           <StormStage {...stageProps} />

@@ -1,14 +1,16 @@
 import type { ColumnRing } from '@tornado/render/volume/rotation-column';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../ui/icon-button';
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../ui/max-font-scale';
 import { Text } from '../../ui/text';
-import { MARGIN, SPACING } from '../../ui/tokens';
+import { MARGIN, SIZE, SPACING } from '../../ui/tokens';
 import { useDismissKey } from '../../ui/use-dismiss-key';
 import { ActionStack, type ViewerAction } from '../viewer/layout/action-stack';
+import { TopRow } from '../viewer/layout/top-row';
 import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import type { MapLayer } from '../viewer/map-layer';
 import { LoadingIndicator } from '../viewer/status/loading-indicator';
@@ -19,6 +21,10 @@ import { Compass } from './controls/compass';
 import { RingReadout } from './controls/ring-readout';
 import { SceneCaptions } from './controls/scene-captions';
 import { useStormScene, type RingSelection } from './scene/use-storm-scene';
+
+/** Keeps captions and notices clear of the height ruler and its labels. */
+const RULER_WIDTH = 56;
+const READOUT_HEIGHT = 60;
 
 /** The viewer's slots of the same names. */
 export interface StormStageProps {
@@ -34,8 +40,13 @@ export function StormStage({ title, banner, notices, layers, actions }: StormSta
   const { isVisible, drawnContent } = useViewerSession();
   const updateView = useViewerState((state) => state.updateView);
   const { top, left, bottom } = useSafeAreaInsets();
-  const { hasSidePanel } = useViewerLayout();
+  const { has3dSidePanel } = useViewerLayout();
   const [selection, setSelection] = useState<RingSelection>();
+  const [topRowHeight, setTopRowHeight] = useState<number>(SIZE.touchTarget);
+  const insets = useMemo(
+    () => ({ top: top + MARGIN.map + topRowHeight, right: 0, bottom: READOUT_HEIGHT, left }),
+    [top, left, topRowHeight],
+  );
   const scene = useStormScene(layers, selection);
   useEffect(() => drawnContent.setStorm(scene, layers), [drawnContent, scene, layers]);
 
@@ -48,37 +59,53 @@ export function StormStage({ title, banner, notices, layers, actions }: StormSta
 
   return (
     <View style={styles.stage}>
-      {scene && <OrbitArea scene={scene} onSelectRing={selectRing} />}
+      {scene && <OrbitArea scene={scene} insets={insets} onSelectRing={selectRing} />}
       <LoadingIndicator />
-      <View style={[styles.controls, { top, left, bottom: hasSidePanel ? bottom : 0 }]}>
-        <View style={styles.row}>
-          <IconButton icon={ChevronLeft} label="Back to map" variant="floating" onPress={leave3d} />
-          <View style={styles.flexible}>{title}</View>
-          <Compass />
-        </View>
-        <View style={styles.row}>
-          {banner}
-          {scene && <SceneCaptions scene={scene} />}
-        </View>
-        <View style={styles.notices}>
-          <ViewerNotice />
-          {notices}
-        </View>
-        <View style={[styles.row, styles.bottomRow]}>
-          <View style={styles.flexible}>
-            {scene && <RingReadout scene={scene} onSelectRing={selectRing} />}
+      <View style={[styles.controls, { top, left, bottom: has3dSidePanel ? bottom : 0 }]}>
+        <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+          <TopRow
+            title={
+              <>
+                <IconButton
+                  icon={ChevronLeft}
+                  label="Back to map"
+                  variant="floating"
+                  onPress={leave3d}
+                />
+                {title}
+              </>
+            }
+            banner={banner}
+          />
+          <View
+            style={styles.row}
+            onLayout={(event) => setTopRowHeight(event.nativeEvent.layout.y)}
+          >
+            <View style={styles.notes}>
+              {scene && <SceneCaptions scene={scene} />}
+              <View style={styles.notices}>
+                <ViewerNotice />
+                {notices}
+              </View>
+            </View>
+            <Compass />
           </View>
-          {actions.length > 0 && <ActionStack actions={actions} isHorizontal />}
-        </View>
-        <Text
-          testID="road-attribution"
-          color="muted"
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={styles.attribution}
-        >
-          {scene?.attribution}
-        </Text>
+          <View style={[styles.row, styles.bottomRow]}>
+            <View style={styles.flexible}>
+              {scene && <RingReadout scene={scene} onSelectRing={selectRing} />}
+            </View>
+            {actions.length > 0 && <ActionStack actions={actions} isHorizontal />}
+          </View>
+          <Text
+            testID="road-attribution"
+            color="muted"
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={styles.attribution}
+          >
+            {scene?.attribution}
+          </Text>
+        </MaxFontScaleContext>
       </View>
     </View>
   );
@@ -103,5 +130,12 @@ const styles = StyleSheet.create({
   bottomRow: { marginTop: 'auto', alignItems: 'flex-end' },
   flexible: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   attribution: { marginTop: -SPACING.sm, fontSize: 9, lineHeight: 12, textAlign: 'right' },
-  notices: { maxWidth: 420, gap: SPACING.sm, pointerEvents: 'box-none' },
+  notes: {
+    flex: 1,
+    alignItems: 'flex-end',
+    gap: 2,
+    marginLeft: RULER_WIDTH,
+    pointerEvents: 'box-none',
+  },
+  notices: { maxWidth: '100%', gap: SPACING.xxs, pointerEvents: 'box-none' },
 });

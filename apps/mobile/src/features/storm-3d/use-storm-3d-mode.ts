@@ -26,6 +26,7 @@ export function useStorm3dMode(): { is3d: boolean; action: ViewerAction } {
     action: {
       label: '3D',
       icon: Box,
+      feature,
       isDisabled: !hasScans,
       onPress: () => runIfUnlocked(enter3d),
     },

@@ -4,18 +4,17 @@ import { getBeamHeightM, getSlantRangeM } from '@tornado/science/beam-geometry';
 import { formatAzimuth } from '@tornado/science/compass';
 import { getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
 import { getStormRelativeVelocityMps } from '@tornado/science/storm-motion/storm-relative';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../ui/max-font-scale';
 import { Text } from '../../ui/text';
-import { MARGIN, MAX_FONT_SCALE, SPACING } from '../../ui/tokens';
+import { MARGIN, SPACING } from '../../ui/tokens';
 import { useStormMotion } from '../storm-motion/use-storm-motion';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { useFrameState, useViewerFormat, useViewerState } from '../viewer/viewer-context';
 import { formatReading, type ReadingText } from './reading-text';
 import { useCrosshair } from './use-crosshair';
 import { useGateReading, type InspectedPoint } from './use-gate-reading';
-
-/** What the columns need at the default text size. With less room they scroll sideways. */
-const MIN_WIDTH = 390;
 
 /** Every product's value under the crosshair, with the range and the height of the beam. */
 export function InspectorReadout() {
@@ -24,7 +23,8 @@ export function InspectorReadout() {
   const isDealiased = useViewerState((state) => state.view.isDealiased);
   const elevationDeg = useFrameState((state) => state.picture?.patchesByPane[0]?.[0]?.elevationDeg);
   const { position, isMoving } = useCrosshair();
-  const minWidth = MIN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.control);
+  const { isNarrow, hasSidePanel } = useViewerLayout();
+  const hasFourColumns = isNarrow || hasSidePanel;
 
   const groundRangeM = getDistanceM(site, position);
   const point = { azimuthDeg: getBearingDeg(site, position), groundRangeM, isMoving };
@@ -33,47 +33,52 @@ export function InspectorReadout() {
     ? getBeamHeightM(getSlantRangeM(groundRangeM, elevationDeg), elevationDeg)
     : NaN;
   const range = formatQuantityParts('distance', groundRangeM);
+  const rangeText = { ...range, unit: `${range.unit} at ${formatAzimuth(point.azimuthDeg)}` };
 
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label="Inspector readings"
-      alwaysBounceHorizontal={false}
-      style={styles.scroller}
-      contentContainerStyle={[styles.readout, { minWidth }]}
-    >
-      <View style={styles.narrowColumn}>
-        <ProductCell label={isDealiased ? 'Velocity' : 'Raw vel.'} product="VEL" point={point} />
-        <ProductCell label="Width" product="SW" point={point} />
+    <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+      <View role="group" aria-label="Inspector readings" style={styles.readout}>
+        <View style={styles.narrowColumn}>
+          <ProductCell label={isDealiased ? 'Velocity' : 'Raw vel.'} product="VEL" point={point} />
+          <ProductCell label="Width" product="SW" point={point} />
+        </View>
+        <View style={styles.narrowColumn}>
+          <StormRelativeCell point={point} />
+          <ProductCell label="ZDR" product="ZDR" point={point} />
+        </View>
+        <View style={styles.narrowColumn}>
+          <ProductCell label="CC" product="CC" point={point} />
+          <ProductCell label="KDP" product="KDP" point={point} />
+        </View>
+        <View style={styles.column}>
+          <ProductCell label="Reflectivity" product="REF" point={point} />
+          <Cell label="Beam height" text={formatQuantityParts('height', beamHeightM)} />
+        </View>
+        <View style={hasFourColumns ? styles.lastRow : styles.wideColumn}>
+          <ProductCell label="Class" product="HCA" point={point} isInline={hasFourColumns} />
+          <Cell label="Range" text={rangeText} isInline={hasFourColumns} />
+        </View>
       </View>
-      <View style={styles.narrowColumn}>
-        <StormRelativeCell point={point} />
-        <ProductCell label="ZDR" product="ZDR" point={point} />
-      </View>
-      <View style={styles.narrowColumn}>
-        <ProductCell label="CC" product="CC" point={point} />
-        <ProductCell label="KDP" product="KDP" point={point} />
-      </View>
-      <View style={styles.column}>
-        <ProductCell label="Reflectivity" product="REF" point={point} />
-        <Cell label="Beam height" text={formatQuantityParts('height', beamHeightM)} />
-      </View>
-      <View style={styles.wideColumn}>
-        <ProductCell label="Class" product="HCA" point={point} />
-        <Cell
-          label="Range"
-          text={{ ...range, unit: `${range.unit} at ${formatAzimuth(point.azimuthDeg)}` }}
-        />
-      </View>
-    </ScrollView>
+    </MaxFontScaleContext>
   );
 }
 
-function ProductCell(props: { label: string; product: Product; point: InspectedPoint }) {
-  const { label, product, point } = props;
+interface CellProps {
+  label: string;
+  text: ReadingText;
+  isCompact?: boolean;
+  /** Puts the label beside the value. */
+  isInline?: boolean;
+}
+
+interface ProductCellProps extends Pick<CellProps, 'label' | 'isInline'> {
+  product: Product;
+  point: InspectedPoint;
+}
+
+function ProductCell({ product, point, ...cellProps }: ProductCellProps) {
   const text = formatReading(product, useGateReading(product, point), useViewerFormat());
-  return <Cell label={label} text={text} isCompact={product === 'HCA'} />;
+  return <Cell {...cellProps} text={text} isCompact={product === 'HCA'} />;
 }
 
 function StormRelativeCell({ point }: { point: InspectedPoint }) {
@@ -90,28 +95,16 @@ function StormRelativeCell({ point }: { point: InspectedPoint }) {
   return <Cell label="Storm-rel." text={formatReading('SRV', getReading(), format)} />;
 }
 
-function Cell({
-  label,
-  text,
-  isCompact,
-}: {
-  label: string;
-  text: ReadingText;
-  isCompact?: boolean;
-}) {
+function Cell({ label, text, isCompact, isInline }: CellProps) {
   const { value, unit, reason } = text;
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${reason ?? `${value} ${unit ?? ''}`.trim()}`}
+      style={isInline && styles.inlineCell}
     >
-      <Text
-        variant="caption"
-        color="muted"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-      >
+      <Text variant="caption" color="muted" numberOfLines={1}>
         {label}
       </Text>
       <Text
@@ -119,12 +112,11 @@ function Cell({
         color={reason ? 'muted' : 'text'}
         isTabular
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
         style={styles.value}
       >
         {value}
         {unit ? (
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+          <Text variant="caption" color="muted">
             {` ${unit}`}
           </Text>
         ) : null}
@@ -135,10 +127,22 @@ function Cell({
 
 /** A column's flex is the width of its longest text on a 390-point phone. */
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  readout: { flexGrow: 1, paddingLeft: MARGIN.map, paddingTop: SPACING.xs },
+  readout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingLeft: MARGIN.map,
+    paddingTop: SPACING.xs,
+  },
   narrowColumn: { flex: 63, gap: SPACING.xxs },
   column: { flex: 80, gap: SPACING.xxs },
   wideColumn: { flex: 109, gap: SPACING.xxs },
+  lastRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingRight: MARGIN.map,
+  },
+  inlineCell: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   value: { lineHeight: 20 },
 });

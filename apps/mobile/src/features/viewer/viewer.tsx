@@ -55,8 +55,6 @@ interface ViewerProps {
   chips?: ReactNode;
   /** Replaces the play button, timeline and time. */
   playback?: ReactNode;
-  /** Set when `playback` has several rows. The actions then lie flat. */
-  hasTallDock?: boolean;
   /** Removes 3D and AR, for a source that holds one sweep. */
   is2dOnly?: boolean;
   /** The saved moment on screen. Its shares are deleted with it. */
@@ -110,13 +108,11 @@ function MapViewer({
   readouts,
   chips,
   playback,
-  hasTallDock = false,
 }: ViewerProps) {
   const styles = useStyles();
   const { hasSidePanel, isShort, mapInsets } = useViewerLayout();
   const Panel = hasSidePanel ? SidePanel : Dock;
   const chartedCouplet = useViewerState((state) => state.chartedCouplet);
-  const isMapShortened = !hasSidePanel && (hasTallDock || chartedCouplet !== null);
   const isSplit = useViewerState(hasTwoPanes);
   const isStormRelative = useViewerState(({ view }) => getPaneProducts(view).includes('SRV'));
   const session = useViewerSession();
@@ -148,12 +144,12 @@ function MapViewer({
               </LayersButton>
             </>
           }
-          actions={actions}
-          isCompact={isSplit || (isMapShortened && isShort)}
-          isFlat={isMapShortened}
+          actions={hasSidePanel && isShort ? [] : actions}
+          isCompact={isSplit}
         />
       </MapArea>
       <Panel
+        actions={actions}
         readouts={
           <>
             <ToolReadout />

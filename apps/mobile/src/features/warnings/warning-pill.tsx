@@ -7,9 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../ui/tokens';
+import { RADIUS, SIZE, SPACING } from '../../ui/tokens';
 import { Touchable, type TouchableProps } from '../../ui/touchable';
 import type { FeedState } from '../feeds/use-feed';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { useViewerFormat, useViewerSession } from '../viewer/viewer-context';
 import { WarningIcon } from './warning-icon';
 import { getWarningStyle } from './warning-style';
@@ -29,7 +30,8 @@ interface WarningPillProps {
 
 /** Names the worst warning in view. */
 export function WarningPill({ warning, isStale, onPress }: WarningPillProps) {
-  const { isLive } = useViewerSession().source;
+  const { source, is3d } = useViewerSession();
+  const hasIcon = !useViewerLayout().isNarrow && !is3d;
   const { formatTime, formatTimeParts } = useViewerFormat();
   const { fillColor, onFillColor } = getWarningStyle(warning);
   const levelLabel = LEVEL_LABELS[warning.level];
@@ -41,9 +43,9 @@ export function WarningPill({ warning, isStale, onPress }: WarningPillProps) {
   const replaySubtitle = `Archive · ${levelLabel ?? `until ${formatTimeParts(warning.expiryTimeMs).clock}`}`;
   return (
     <Pill
-      icon={<WarningIcon event={warning.event} color={onFillColor} />}
+      icon={hasIcon && <WarningIcon event={warning.event} color={onFillColor} />}
       title={title.replace('Thunderstorm', 'T-storm')}
-      subtitle={isLive ? liveSubtitle : replaySubtitle}
+      subtitle={source.isLive ? liveSubtitle : replaySubtitle}
       textColor={onFillColor}
       style={{ backgroundColor: fillColor, borderColor: fillColor }}
       onPress={onPress}
@@ -96,7 +98,7 @@ interface PillProps extends Pick<TouchableProps, 'style' | 'onPress'> {
 }
 
 function Pill({ icon, title, subtitle, textColor, style, onPress }: PillProps) {
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.control, style: { color: textColor } };
+  const textProps = { style: { color: textColor } };
   return (
     <Touchable
       testID="warning-pill"

@@ -1,5 +1,5 @@
 import type { OrbitCamera } from '@tornado/model/grid-view';
-import type { Size } from '@tornado/render/camera';
+import type { Insets, Size } from '@tornado/render/camera';
 import { rotateOrbitCamera, zoomOrbitCamera } from '@tornado/render/volume/orbit-camera';
 import type { ColumnRing } from '@tornado/render/volume/rotation-column';
 import { useRef, useState } from 'react';
@@ -34,11 +34,13 @@ const ACCESSIBILITY_ACTIONS = [
 
 interface OrbitAreaProps {
   scene: StormScene;
+  /** The edges that floating controls cover. */
+  insets: Insets;
   onSelectRing: (ring: ColumnRing | undefined) => void;
 }
 
 /** The storm, with touch, wheel, keyboard and screen reader input. It fills its parent. */
-export function OrbitArea({ scene, onSelectRing }: OrbitAreaProps) {
+export function OrbitArea({ scene, insets, onSelectRing }: OrbitAreaProps) {
   const { controller } = useStorm3dSession();
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const viewRef = useRef(null);
@@ -74,7 +76,7 @@ export function OrbitArea({ scene, onSelectRing }: OrbitAreaProps) {
           onAccessibilityAction={(event) => handleKey(event.nativeEvent.actionName)}
           onKeyDown={(event) => handleKey(event.nativeEvent.key)}
         />
-        {viewport.height > 0 && <StormCanvas scene={scene} viewport={viewport} />}
+        {viewport.height > 0 && <StormCanvas scene={scene} viewport={viewport} insets={insets} />}
       </View>
     </GestureDetector>
   );

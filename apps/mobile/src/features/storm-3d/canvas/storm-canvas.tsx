@@ -1,10 +1,9 @@
-import { NO_INSETS, type Size } from '@tornado/render/camera';
+import type { Insets, Size } from '@tornado/render/camera';
 import { VolumeRenderer } from '@tornado/render/volume/volume-renderer';
 import type { VolumeFrame } from '@tornado/render/volume/volume-scene';
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../../services/services';
 import { useIsGlSuspended } from '../../../services/use-is-gl-suspended';
@@ -14,15 +13,17 @@ import { composeOrbitFrame, type StormScene } from '../scene/storm-scene';
 import { useStorm3dSession } from '../storm-3d-context';
 import { FrameScheduler } from './frame-scheduler';
 
-/** The parts of the view that the floating controls cover. */
-const TOP_CONTROLS_HEIGHT = 108;
-const READOUT_HEIGHT = 60;
-
 /** The renderer smooths its own lines. The first prop is for iOS and the second for the web. */
 const NO_MULTISAMPLING_PROPS = {
   msaaSamples: 0,
   webglContextAttributes: { antialias: false, depth: false },
 };
+
+interface StormCanvasProps {
+  scene: StormScene;
+  viewport: Size;
+  insets: Insets;
+}
 
 interface Surface {
   gl: ExpoWebGLRenderingContext;
@@ -33,13 +34,12 @@ interface Surface {
  * Draws `scene` in the top left `viewport` of its parent, which must clip it. A phone's drawing
  * buffer cannot be resized, so it has the window's size, and only a new window size replaces it.
  */
-export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: Size }) {
+export function StormCanvas({ scene, viewport, insets }: StormCanvasProps) {
   const { controller } = useStorm3dSession();
   const { isVisible } = useViewerSession();
   const canDraw = !useIsGlSuspended() && isVisible;
   const { diagnostics } = useServices();
   const { width, height, scale } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
   const isLooping = useViewerState((state) => state.isPlaying || state.isScrubbing);
   const [surface, setSurface] = useState<Surface>();
   const [failedSurface, setFailedSurface] = useState<Surface>();
@@ -54,7 +54,7 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
     const pixelRatio = gl.drawingBufferWidth / width;
     const pixelWidth = Math.ceil(viewport.width * pixelRatio);
     const pixelHeight = Math.ceil(viewport.height * pixelRatio);
-    const { volumeScene, matrices } = composeOrbitFrame(scene, camera, viewport);
+    const { volumeScene, matrices } = composeOrbitFrame(scene, camera, viewport, insets);
     try {
       // Waits for the GL thread, so that frames cannot queue up behind a slow GPU.
       if (Platform.OS !== 'web') gl.flushEXP();
@@ -68,7 +68,7 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
           height: pixelHeight,
         },
         pixelRatio,
-        labelInsets: { ...NO_INSETS, top: top + TOP_CONTROLS_HEIGHT, bottom: READOUT_HEIGHT },
+        labelInsets: insets,
         background: 'sky',
         quality,
       });
@@ -91,7 +91,7 @@ export function StormCanvas({ scene, viewport }: { scene: StormScene; viewport: 
       schedulerRef.current?.requestFrame(isLooping || controller.store.getState().isMoving);
     requestFrame();
     return controller.store.subscribe(requestFrame);
-  }, [controller, canDraw, isLooping, surface, scene, viewport]);
+  }, [controller, canDraw, isLooping, surface, scene, viewport, insets]);
 
   return (
     <>

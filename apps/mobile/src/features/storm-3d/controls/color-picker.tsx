@@ -1,7 +1,7 @@
 import type { GridProduct } from '@tornado/model/grid';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '../../../ui/chip';
 import { PRODUCT_INFO } from '../../viewer/products';
@@ -19,11 +19,13 @@ export function ColorPicker() {
   const { viewerStore } = useViewerSession();
   const colorProduct = useViewerState((state) => state.view.gridView?.colorProduct ?? 'REF');
   const [isOpen, setIsOpen] = useState(false);
+  const hasRoomForName = useWindowDimensions().fontScale <= 1 && colorProduct === 'REF';
+  const label = hasRoomForName ? PRODUCT_INFO.REF.shortName : colorProduct;
   return (
     <>
       <Chip
-        label={colorProduct === 'REF' ? PRODUCT_INFO.REF.shortName : colorProduct}
-        aria-label={`Color by: ${PRODUCT_INFO[colorProduct].name}`}
+        label={label}
+        aria-label={`Color by: ${label}`}
         trailingIcon={ChevronDown}
         style={styles.chip}
         onPress={() => setIsOpen(true)}
@@ -42,4 +44,4 @@ export function ColorPicker() {
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1 } });
+const styles = StyleSheet.create({ chip: { flex: 1 } });

@@ -28,7 +28,7 @@ export function Compass() {
   };
   return (
     <Touchable
-      aria-label={`Facing ${getCompassPoint(facingDeg)}. Face north`}
+      aria-label={`Facing ${getCompassPoint(facingDeg)}. Face N`}
       style={styles.button}
       onPress={faceNorth}
     >

@@ -7,7 +7,6 @@ import { createThemedStyles } from '../../../ui/theme';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { useViewerFormat, useViewerState } from '../../viewer/viewer-context';
-import { formatBeamHeight } from '../scene/annotations';
 import type { StormScene } from '../scene/storm-scene';
 import { useVolumePicture } from '../storm-3d-context';
 import { OVERLAY_TEXT_PROPS } from './overlay-text';
@@ -49,7 +48,7 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
     );
   const ringIndex = column.indexOf(ring);
   const deltaV = format.formatVelocity(ring.deltaVMps);
-  const height = formatBeamHeight(ring.center.heightM, format);
+  const height = format.formatBeamHeight(ring.center.heightM);
   return (
     <View
       style={styles.space}

@@ -22,5 +22,5 @@ export function SceneCaptions({ scene }: { scene: StormScene }) {
 }
 
 const styles = StyleSheet.create({
-  captions: { flex: 1, alignItems: 'flex-end', gap: 2, pointerEvents: 'none' },
+  captions: { alignItems: 'flex-end', gap: 2, pointerEvents: 'none' },
 });

@@ -138,5 +138,5 @@ export function StormControls() {
 
 const styles = StyleSheet.create({
   presets: { marginTop: SPACING.sm, marginBottom: SPACING.xxs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxs },
+  chips: { flexDirection: 'row', columnGap: SPACING.xxs },
 });

@@ -13,14 +13,8 @@ const SECTION_STROKES = [
   { color: '#F2F6FA', width: 1.5 },
 ];
 
-/** A beam is hundreds of metres thick, so its height is rounded to 100 ft or 100 m. */
-export function formatBeamHeight(heightM: number, format: Format): string {
-  const stepM = 100 * format.getUnit('height').size;
-  return format.formatHeight(Math.round(heightM / stepM) * stepM);
-}
-
 export function buildRingLabel(ring: ColumnRing, images: LabelImages, format: Format): SceneLabel {
-  const height = formatBeamHeight(ring.center.heightM, format);
+  const height = format.formatBeamHeight(ring.center.heightM);
   const text = `${format.formatVelocity(ring.deltaVMps)} · ${height}`;
   return {
     position: ring.center,

@@ -1,7 +1,7 @@
 import type { SectionLine } from '@tornado/model/cross-section';
 import type { PlanePoint } from '@tornado/model/grid';
 import type { OrbitCamera } from '@tornado/model/grid-view';
-import type { Size } from '@tornado/render/camera';
+import { NO_INSETS, type Size } from '@tornado/render/camera';
 import { addHeightRuler, type RulerTick } from '@tornado/render/volume/height-ruler';
 import { getCameraMatrices } from '@tornado/render/volume/orbit-camera';
 import type { ColumnRing } from '@tornado/render/volume/rotation-column';
@@ -30,10 +30,15 @@ export function getSceneCamera({ driftOffset }: StormScene, camera: OrbitCamera)
 }
 
 /** The arguments of `VolumeRenderer.drawFrame` or `renderBitmap` for a view's camera. */
-export function composeOrbitFrame(scene: StormScene, camera: OrbitCamera, viewport: Size) {
+export function composeOrbitFrame(
+  scene: StormScene,
+  camera: OrbitCamera,
+  viewport: Size,
+  insets = NO_INSETS,
+) {
   const sceneCamera = getSceneCamera(scene, camera);
   return {
-    volumeScene: addHeightRuler(scene, scene.rulerTicks, sceneCamera, viewport),
+    volumeScene: addHeightRuler(scene, scene.rulerTicks, sceneCamera, viewport, insets),
     matrices: getCameraMatrices(sceneCamera, scene.reflectivity.grid.box, viewport),
   };
 }

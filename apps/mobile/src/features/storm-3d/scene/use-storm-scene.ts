@@ -12,12 +12,7 @@ import { useViewerFormat, useViewerState } from '../../viewer/viewer-context';
 import { listCoverageNotes } from '../controls/coverage-notes';
 import { applyDrift, getSectionLineAt } from '../grid-view';
 import { useVolumePicture } from '../storm-3d-context';
-import {
-  buildRingLabel,
-  buildSectionDashes,
-  buildSectionHandles,
-  formatBeamHeight,
-} from './annotations';
+import { buildRingLabel, buildSectionDashes, buildSectionHandles } from './annotations';
 import { getHeightTicks } from './height-ticks';
 import type { StormScene } from './storm-scene';
 import { useGroundMap } from './use-ground-map';
@@ -77,7 +72,7 @@ export function useStormScene(layers: MapLayer[], selection?: RingSelection): St
         image: images.getTextImage(label),
       })),
       coverageNotes: listCoverageNotes(picture, gridView.colorProduct, (heightM) =>
-        formatBeamHeight(heightM, format),
+        format.formatBeamHeight(heightM),
       ),
       attribution: ground.attribution,
     };

@@ -72,15 +72,19 @@ export function TiltOptions({ onSelect }: { onSelect?: () => void }) {
   );
 }
 
+/** Nearer the radar, the lowest beam's height would round to zero. */
+const MIN_RANGE_M = 6000;
+
 function BeamHeightNote({ tiltDeg }: { tiltDeg: number }) {
-  const { formatHeight } = useViewerFormat();
+  const { formatBeamHeight } = useViewerFormat();
   const distanceM = useViewerState((state) => getDistanceM(state.site, state.view.camera));
-  if (distanceM > MAX_RADAR_RANGE_M) return null;
+  const hasBeam = distanceM >= MIN_RANGE_M && distanceM <= MAX_RADAR_RANGE_M;
   const heightM = getBeamHeightM(getSlantRangeM(distanceM, tiltDeg), tiltDeg);
   return (
     <Text variant="detail" color="muted">
-      Low tilts look nearest the ground. At the center of the map, this one is{' '}
-      {formatHeight(heightM)} above the radar.
+      Low tilts look nearest the ground.
+      {hasBeam &&
+        ` At the center of the map, this one is ${formatBeamHeight(heightM)} above the radar.`}
     </Text>
   );
 }

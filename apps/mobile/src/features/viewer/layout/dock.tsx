@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MaxFontScaleContext } from '../../../ui/max-font-scale';
 import { createThemedStyles } from '../../../ui/theme';
-import { MARGIN, SPACING } from '../../../ui/tokens';
+import { MARGIN, MAX_FONT_SCALE, SPACING } from '../../../ui/tokens';
 import { Legend } from '../controls/legend';
 import { ProductChip } from '../controls/product-picker';
 import { TiltChip } from '../controls/tilt-picker';
@@ -19,14 +20,16 @@ export function Dock({ readouts, chips, playback }: PanelProps) {
   const styles = useStyles();
   return (
     <View style={[styles.dock, { paddingBottom: useBottomInset() }]}>
-      <Legend />
-      {readouts}
-      <View style={styles.chips}>
-        <ProductChip />
-        <TiltChip />
-        {chips}
-      </View>
-      {playback}
+      <MaxFontScaleContext value={MAX_FONT_SCALE.control}>
+        <Legend />
+        {readouts}
+        <View style={styles.chips}>
+          <ProductChip />
+          <TiltChip />
+          {chips}
+        </View>
+        {playback}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -4,77 +4,97 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../ui/icon-button';
-import { MARGIN, SPACING } from '../../../ui/tokens';
+import { MaxFontScaleContext } from '../../../ui/max-font-scale';
+import { MARGIN, MAX_FONT_SCALE, SIZE, SPACING } from '../../../ui/tokens';
 import { FloatingControl } from '../../map/floating-controls';
 import { ActionStack, type ViewerAction } from './action-stack';
+import { arrangeControls, SCALE_BAR_CLEARANCE } from './control-arrangement';
+import { TopRow } from './top-row';
 
-/** A row of actions is wide enough to cover the scale bar and the map's attribution. */
-const SCALE_BAR_CLEARANCE = 36;
+const ROW_PITCH = SIZE.touchTarget + SPACING.sm;
 
-interface MapControlsProps {
+interface LowerControlsProps {
+  mapButtons?: ReactNode;
+  actions?: ViewerAction[];
+  /** Folds the buttons and actions behind one button, even where they would fit. */
+  isCompact?: boolean;
+}
+
+interface MapControlsProps extends LowerControlsProps {
   title: ReactNode;
   banner?: ReactNode;
   notices?: ReactNode;
-  mapButtons?: ReactNode;
-  actions?: ViewerAction[];
-  /** Folds the buttons and actions behind one button, to leave a small map uncovered. */
-  isCompact?: boolean;
-  /** Lays the actions in a row, for a map that a tall dock has shortened. */
-  isFlat?: boolean;
 }
 
 /** Positions the controls that float over the map. Touches between them reach the map. */
-export function MapControls({
-  title,
-  banner,
-  notices,
-  mapButtons,
-  actions = [],
-  isCompact,
-  isFlat,
-}: MapControlsProps) {
+export function MapControls({ title, banner, notices, ...lowerProps }: MapControlsProps) {
   const { top, left } = useSafeAreaInsets();
   return (
     <View style={[styles.controls, { top, left }]}>
-      <FloatingControl style={styles.topRow}>
-        {title}
-        {banner}
+      <TopRow title={title} banner={banner} />
+      <FloatingControl style={styles.notices}>
+        <MaxFontScaleContext value={MAX_FONT_SCALE.control}>{notices}</MaxFontScaleContext>
       </FloatingControl>
-      <FloatingControl style={styles.notices}>{notices}</FloatingControl>
-      {isCompact ? (
-        <FoldedControls mapButtons={mapButtons} actions={actions} />
-      ) : (
-        <>
-          <FloatingControl style={styles.mapButtons}>{mapButtons}</FloatingControl>
-          <FloatingControl style={[styles.actions, isFlat && styles.flatActions]}>
-            {actions.length > 0 && <ActionStack actions={actions} isHorizontal={isFlat} />}
-          </FloatingControl>
-        </>
-      )}
+      <LowerControls {...lowerProps} />
     </View>
   );
 }
 
-function FoldedControls({
-  mapButtons,
-  actions,
-}: {
-  mapButtons: ReactNode;
-  actions: ViewerAction[];
-}) {
+/** Every arrangement has the same tree, so that a change of arrangement closes no button's sheet. */
+function LowerControls({ mapButtons, actions = [], isCompact }: LowerControlsProps) {
+  const [freeHeight, setFreeHeight] = useState(Infinity);
+  const [buttonsLength, setButtonsLength] = useState(0);
   const [isOpen, setIsOpen] = useState(false);
+  const arrangement = isCompact
+    ? 'folded'
+    : arrangeControls({ freeHeight, buttonsLength, actionCount: actions.length });
+  const isFolded = arrangement === 'folded';
+  const hasButtonRow = isFolded || arrangement === 'buttonRow';
+  const hasActionRow = isFolded || arrangement === 'actionRow';
+  const hiddenStyle = isFolded && !isOpen && styles.hidden;
+
   return (
-    <FloatingControl style={[styles.actions, styles.folded]}>
-      {isOpen && actions.length > 0 && <ActionStack actions={actions} isHorizontal />}
-      {isOpen && <View style={styles.buttonRow}>{mapButtons}</View>}
-      <IconButton
-        icon={Ellipsis}
-        label="More controls"
-        variant="floating"
-        isOn={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-      />
-    </FloatingControl>
+    <View
+      style={styles.lower}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0) setFreeHeight(layout.height);
+      }}
+    >
+      <FloatingControl
+        style={[
+          isFolded ? styles.foldedButtons : [styles.left, hasButtonRow && styles.raised],
+          hiddenStyle,
+        ]}
+      >
+        <View
+          style={[styles.buttons, hasButtonRow && styles.row]}
+          onLayout={({ nativeEvent: { layout } }) => {
+            if (layout.width > 0) setButtonsLength(Math.max(layout.width, layout.height));
+          }}
+        >
+          {mapButtons}
+        </View>
+      </FloatingControl>
+      <FloatingControl
+        style={[
+          isFolded ? styles.foldedActions : [styles.right, hasActionRow && styles.raised],
+          hiddenStyle,
+        ]}
+      >
+        {actions.length > 0 && <ActionStack actions={actions} isHorizontal={hasActionRow} />}
+      </FloatingControl>
+      {isFolded && (
+        <FloatingControl style={styles.right}>
+          <IconButton
+            icon={Ellipsis}
+            label="More controls"
+            variant="floating"
+            isOn={isOpen}
+            onPress={() => setIsOpen(!isOpen)}
+          />
+        </FloatingControl>
+      )}
+    </View>
   );
 }
 
@@ -84,20 +104,17 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     margin: MARGIN.map,
-    gap: SPACING.sm,
+    gap: SPACING.xxs,
     pointerEvents: 'box-none',
   },
-  topRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
-  notices: { maxWidth: 420, gap: SPACING.sm, pointerEvents: 'box-none' },
-  mapButtons: { position: 'absolute', bottom: 0, left: 0, gap: SPACING.sm },
-  actions: { position: 'absolute', right: 0, bottom: 0 },
-  flatActions: { bottom: SCALE_BAR_CLEARANCE },
-  folded: { alignItems: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
-  buttonRow: { flexDirection: 'row', gap: SPACING.sm },
+  notices: { maxWidth: 420, gap: SPACING.xxs, pointerEvents: 'box-none' },
+  lower: { flex: 1, pointerEvents: 'box-none' },
+  left: { position: 'absolute', left: 0, bottom: 0 },
+  right: { position: 'absolute', right: 0, bottom: 0 },
+  raised: { bottom: SCALE_BAR_CLEARANCE },
+  foldedButtons: { position: 'absolute', right: 0, bottom: ROW_PITCH },
+  foldedActions: { position: 'absolute', right: 0, bottom: 2 * ROW_PITCH },
+  hidden: { display: 'none' },
+  buttons: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
 });

@@ -13,9 +13,11 @@ const MIN_REGULAR_HEIGHT = 700;
 interface ViewerLayout {
   /** Tablets and landscape phones get a side panel in place of the dock. */
   hasSidePanel: boolean;
+  /** A storm is wider than it is tall, so an upright tablet keeps the dock in 3D. */
+  has3dSidePanel: boolean;
   /** A small phone, or any phone in landscape. */
   isShort: boolean;
-  /** A small phone or large text: the dock's chips drop their icons and long names. */
+  /** A small phone, a phone in landscape, or large text: controls drop icons and long names. */
   isNarrow: boolean;
   /** The edges of the map that floating controls cover. */
   mapInsets: Insets;
@@ -29,6 +31,8 @@ export function useViewerLayout(): ViewerLayout {
     return { top: top + controlSize, right: 0, bottom: 0, left: left + controlSize };
   }, [top, left]);
   const hasSidePanel = width >= (width > height ? MIN_LANDSCAPE_WIDTH : MIN_TABLET_WIDTH);
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
-  return { hasSidePanel, isShort: height < MIN_REGULAR_HEIGHT, isNarrow, mapInsets };
+  const has3dSidePanel = hasSidePanel && width > height;
+  const isShort = height < MIN_REGULAR_HEIGHT;
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH || (hasSidePanel && isShort);
+  return { hasSidePanel, has3dSidePanel, isShort, isNarrow, mapInsets };
 }
