@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { colorTableSchema, type ColorTable } from './color-table.ts';
 import { colorSetSchema, getColorTable, type ColorScheme } from './color-tables.ts';
-import type { Product } from './product.ts';
+import { isCustomProduct, type BuiltInProduct, type Product } from './product.ts';
 
 export const MAX_COLOR_TABLE_COUNT = 200;
 export const MAX_COLOR_TABLE_NAME_LENGTH = 60;
@@ -52,7 +52,7 @@ export function getViewColors(settings: ColorSettings): ViewColors {
 /** Storm-relative velocity follows velocity unless it has an entry of its own. */
 export function getProductEntry<Value>(
   valueByProduct: Record<string, Value>,
-  product: Product,
+  product: BuiltInProduct,
 ): Value | undefined {
   return valueByProduct[product] ?? (product === 'SRV' ? valueByProduct.VEL : undefined);
 }
@@ -62,5 +62,6 @@ export function selectColorTable(
   product: Product,
   scheme: ColorScheme,
 ): ColorTable {
+  if (isCustomProduct(product)) return product.colorTable;
   return getProductEntry(tableByProduct, product) ?? getColorTable(product, colorSet, scheme);
 }

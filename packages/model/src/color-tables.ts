@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { ColorTable } from './color-table.ts';
 import { HYDROMETEOR_CLASSES, type HydrometeorClass } from './hydrometeor.ts';
-import type { Product } from './product.ts';
+import type { BuiltInProduct } from './product.ts';
 import { MPS_PER_KNOT } from './units.ts';
 
 export const colorSetSchema = z.enum(['default', 'classic']);
@@ -11,7 +11,7 @@ export type ColorSet = z.infer<typeof colorSetSchema>;
 
 export type ColorScheme = 'dark' | 'light';
 /** Storm-relative velocity uses the table of velocity. */
-type ProductTables = Record<Exclude<Product, 'SRV'>, ColorTable>;
+type ProductTables = Record<Exclude<BuiltInProduct, 'SRV'>, ColorTable>;
 
 const RANGE_FOLDED_COLOR = '#7A5C99B3';
 
@@ -174,7 +174,7 @@ const COLOR_SETS: Record<ColorSet, Record<ColorScheme, ProductTables>> = {
 
 /** Returns the same object for the same arguments, so the result can be a cache key. */
 export function getColorTable(
-  product: Product,
+  product: BuiltInProduct,
   colorSet: ColorSet,
   scheme: ColorScheme,
 ): ColorTable {

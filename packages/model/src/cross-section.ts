@@ -2,14 +2,12 @@ import { z } from 'zod';
 
 import { decodeBinaryMessage } from './binary-message.ts';
 import { planePointSchema } from './grid.ts';
-import { productSchema } from './product.ts';
 
 /** From end A to end B. */
 export const sectionLineSchema = z.object({ start: planePointSchema, end: planePointSchema });
 export type SectionLine = z.infer<typeof sectionLineSchema>;
 
 const crossSectionHeaderSchema = z.object({
-  product: productSchema,
   line: sectionLineSchema,
   columnCount: z.int().positive(),
   levelCount: z.int().positive(),

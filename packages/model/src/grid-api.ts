@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { SectionLine } from './cross-section.ts';
+import { getFormulaQuery } from './formula-api.ts';
 import {
   GRID_WIDTHS_M,
   type GridBox,
@@ -9,7 +10,7 @@ import {
   type GridResolution,
   type PlanePoint,
 } from './grid.ts';
-import type { Product } from './product.ts';
+import { isCustomProduct, type Product } from './product.ts';
 import { getRevisionPath, scanIdSchema, type RevisionAddress } from './radar-api.ts';
 import type { StormMotion } from './storm-motion.ts';
 import { MS_PER_MINUTE } from './units.ts';
@@ -47,6 +48,13 @@ export const sectionQuerySchema = volumeQuerySchema.extend({
   endEastM: createCoordinateSchema(SECTION_STEP_M),
   endNorthM: createCoordinateSchema(SECTION_STEP_M),
 });
+
+export function getSectionLine(query: z.infer<typeof sectionQuerySchema>): SectionLine {
+  return {
+    start: { eastM: query.startEastM, northM: query.startNorthM },
+    end: { eastM: query.endEastM, northM: query.endNorthM },
+  };
+}
 
 export interface VolumeAddress extends RevisionAddress {
   /** Shifts every sweep to the start time of the scan. */
@@ -99,5 +107,8 @@ export function getCrossSectionPath(
     endEastM: end.eastM,
     endNorthM: end.northM,
   });
-  return `${getRevisionPath(volume)}/cross-sections/${product}?${query}`;
+  const basePath = `${getRevisionPath(volume)}/cross-sections`;
+  return isCustomProduct(product)
+    ? `${basePath}/formula?${getFormulaQuery(product)}&${query}`
+    : `${basePath}/${product}?${query}`;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { patchProductSchema, type PatchProduct } from './product.ts';
+import { isFormulaQuery } from './formula-api.ts';
+import { patchProductSchema, type SweepProduct } from './product.ts';
 
 /** The number of volumes in the live loop. */
 export const LIVE_SCAN_COUNT = 12;
@@ -33,6 +34,8 @@ export const cutSummarySchema = z.object({
   tiltDeg: z.number(),
   /** The start time of the sweep behind each product that this cut has. */
   sweepTimesMs: z.partialRecord(patchProductSchema, z.number()),
+  /** In a saved moment: the time of each custom product that it holds, by FormulaQuery. */
+  formulaTimesMs: z.record(z.string(), z.number()).optional(),
 });
 export type CutSummary = z.infer<typeof cutSummarySchema>;
 
@@ -87,7 +90,7 @@ export interface CutAddress extends RevisionAddress {
 }
 
 export interface PatchAddress extends CutAddress {
-  product: PatchProduct;
+  product: SweepProduct;
   /** `overview`, `full`, or a window name. */
   region: string;
 }
@@ -101,5 +104,12 @@ export function getCutPath(address: CutAddress): string {
 }
 
 export function getPatchPath(address: PatchAddress): string {
-  return `${getCutPath(address)}/${address.product}/${address.region}`;
+  const { product, region } = address;
+  return isFormulaQuery(product)
+    ? `${getCutPath(address)}/formula/${region}?${product}`
+    : `${getCutPath(address)}/${product}/${region}`;
+}
+
+export function getFormulaSummaryPath(address: CutAddress, expression: string): string {
+  return `${getCutPath(address)}/formula-summary?expression=${encodeURIComponent(expression)}`;
 }

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { decodeLightningBlock, encodeLightningBlock, type LightningBlock } from './lightning.ts';
 import { decodePatch, encodePatch, type Patch } from './patch.ts';
 import { FormatError } from './problem.ts';
-import { patchProductSchema, type PatchProduct } from './product.ts';
+import { sweepProductSchema, type SweepProduct } from './product.ts';
 import { scanDetailSchema } from './radar-api.ts';
 import { radarViewSchema } from './radar-view.ts';
 import { findSite } from './sites.ts';
@@ -75,7 +75,7 @@ const manifestSchema = z.object({
       blockCount: z.int().min(0).max(MAX_LIGHTNING_BLOCK_COUNT),
     })
     .optional(),
-  patchProducts: z.array(patchProductSchema).min(1).max(MAX_PATCH_COUNT),
+  patchProducts: z.array(sweepProductSchema).min(1).max(MAX_PATCH_COUNT),
 });
 
 export interface MomentBundle extends Omit<
@@ -84,7 +84,7 @@ export interface MomentBundle extends Omit<
 > {
   lightning?: { mapTimeMs: number; isComplete: boolean; blocks: LightningBlock[] };
   /** Bottom to top for each product: its full sweep, or an overview and a window. */
-  patches: { product: PatchProduct; patch: Patch }[];
+  patches: { product: SweepProduct; patch: Patch }[];
 }
 
 /** Throws on a manifest that `decodeMomentBundle` would refuse, so that none is ever stored. */

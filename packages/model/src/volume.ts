@@ -2,8 +2,8 @@ import type { LatLon } from './geo.ts';
 
 /** The moments that a Level II file can hold. */
 export const MOMENT_NAMES = ['REF', 'VEL', 'SW', 'ZDR', 'PHI', 'RHO', 'CFP'] as const;
-/** KDP and HCA, the hydrometeor classes, are computed from those. */
-export type MomentName = (typeof MOMENT_NAMES)[number] | 'KDP' | 'HCA';
+/** KDP, HCA (the hydrometeor classes) and FORMULA (a custom product) are computed from those. */
+export type MomentName = (typeof MOMENT_NAMES)[number] | 'KDP' | 'HCA' | 'FORMULA';
 
 /** Gate codes shared by Level II moments and patches. */
 export const CODE_BELOW_THRESHOLD = 0;

@@ -1,6 +1,6 @@
 import { gridProductSchema, gridResolutionSchema } from '@tornado/model/grid';
-import { gridQuerySchema, sectionQuerySchema } from '@tornado/model/grid-api';
-import { productSchema } from '@tornado/model/product';
+import { getSectionLine, gridQuerySchema, sectionQuerySchema } from '@tornado/model/grid-api';
+import { builtInProductSchema, getPatchProduct, type BuiltInProduct } from '@tornado/model/product';
 import type { RevisionAddress } from '@tornado/model/radar-api';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -11,11 +11,11 @@ import type { App } from '../http/app.ts';
 import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
 import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
 import type { Radar } from '../radar/radar.ts';
-import { cutParamsSchema } from '../radar/route-params.ts';
+import { revisionParamsSchema } from '../radar/route-params.ts';
 import { getScanKey, getScanPriority, type Scan } from '../radar/scan.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
 import type { RateLimit } from '../rate-limit/rate-limiter.ts';
-import { createTiltStackReader } from './tilt-stack.ts';
+import { createTiltStackReader, type SweepSource } from './tilt-stack.ts';
 
 /** These count only responses that are not cached yet. */
 const RATE_LIMITS = {
@@ -24,15 +24,22 @@ const RATE_LIMITS = {
   section: { name: 'cross-sections', maxCount: 900, windowMs: MS_PER_MINUTE },
 };
 
-const revisionParamsSchema = cutParamsSchema.omit({ cutIndex: true });
-
 export function registerGridRoutes(
   app: App,
   { responseCache, workerPool, rateLimiter }: ServerContext,
   radar: Radar,
   analysis: VolumeAnalysis,
 ): void {
-  const readTiltStack = createTiltStackReader(radar, analysis);
+  const readTiltStack = createTiltStackReader(radar);
+
+  function getSweepSource<Name extends BuiltInProduct>(product: Name): SweepSource<Name> {
+    const patchProduct = getPatchProduct(product);
+    return {
+      product,
+      inputProducts: [patchProduct],
+      readSweep: ({ scan, cutIndex }) => analysis.getProductSweep(scan, cutIndex, patchProduct),
+    };
+  }
 
   async function sendCachedBody(
     request: FastifyRequest<{ Params: RevisionAddress }>,
@@ -70,7 +77,7 @@ export function registerGridRoutes(
       const { product, resolution } = request.params;
       const { eastM, northM, widthM } = request.query;
       return sendCachedBody(request, reply, RATE_LIMITS[resolution], async (scan, encoding) => {
-        const stack = await readTiltStack(scan, product, request.query);
+        const stack = await readTiltStack(scan, request.query, getSweepSource(product));
         const input = { stack, box: { eastM, northM, widthM }, resolution, encoding };
         // A grid takes as long as many patches, so it queues behind them, with the decoding.
         return workerPool.runTask('renderGrid', input, getScanPriority(scan, 'decode'));
@@ -83,20 +90,17 @@ export function registerGridRoutes(
     {
       schema: {
         summary: 'A vertical slice through all tilts of one product',
-        params: revisionParamsSchema.extend({ product: productSchema }),
+        params: revisionParamsSchema.extend({ product: builtInProductSchema }),
         querystring: sectionQuerySchema,
         response: BINARY_MESSAGE_RESPONSES,
       },
       compress: false,
     },
     (request, reply) => {
-      const { startEastM, startNorthM, endEastM, endNorthM } = request.query;
-      const line = {
-        start: { eastM: startEastM, northM: startNorthM },
-        end: { eastM: endEastM, northM: endNorthM },
-      };
+      const line = getSectionLine(request.query);
+      const source = getSweepSource(request.params.product);
       return sendCachedBody(request, reply, RATE_LIMITS.section, async (scan, encoding) => {
-        const stack = await readTiltStack(scan, request.params.product, request.query);
+        const stack = await readTiltStack(scan, request.query, source);
         const priority = getScanPriority(scan, 'response');
         return workerPool.runTask('renderCrossSection', { stack, line, encoding }, priority);
       });

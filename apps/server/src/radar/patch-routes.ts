@@ -1,6 +1,7 @@
 import { parsePatchRegion, patchRegionNameSchema } from '@tornado/model/patch-window';
 import { patchProductSchema } from '@tornado/model/product';
-import { getPatchPath, type PatchAddress } from '@tornado/model/radar-api';
+import { getPatchPath } from '@tornado/model/radar-api';
+import type { z } from 'zod';
 
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import type { ServerContext } from '../context.ts';
@@ -26,7 +27,10 @@ export function registerPatchRoutes(
 ): void {
   const { responseCache, workerPool } = context;
 
-  async function createPatchBody(address: PatchAddress & Scan, encoding: ContentEncoding) {
+  async function createPatchBody(
+    address: z.infer<typeof schema.params> & Scan,
+    encoding: ContentEncoding,
+  ) {
     const { cutIndex, product, region, ...scan } = address;
     const sweep = await analysis.getProductSweep(scan, cutIndex, product);
     if (!sweep) {

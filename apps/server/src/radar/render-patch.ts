@@ -1,10 +1,9 @@
 import { encodePatch, type Patch } from '@tornado/model/patch';
 import type { PatchRegion } from '@tornado/model/patch-window';
-import type { PatchProduct } from '@tornado/model/product';
 import { cropPatch } from '@tornado/science/patches/crop';
 import { downsamplePatch, type PatchResolution } from '@tornado/science/patches/downsample';
 import { createFullPatch } from '@tornado/science/patches/full-patch';
-import { PRODUCT_DEFINITIONS } from '@tornado/science/patches/products';
+import { PRODUCT_DEFINITIONS, type RenderedProduct } from '@tornado/science/patches/products';
 
 import { compressBody, type ContentEncoding } from '../http/content-encoding.ts';
 import { unpackSweep, type PackedSweep } from './packed-sweep.ts';
@@ -22,7 +21,7 @@ const COARSEST_RESOLUTION: PatchResolution = { azimuthStepDeg: 1.5, gateSpacingM
 
 export interface RenderPatchInput {
   sweep: PackedSweep;
-  product: PatchProduct;
+  product: RenderedProduct;
   region: PatchRegion;
   encoding: ContentEncoding;
 }
@@ -33,13 +32,13 @@ export function renderPatch({ sweep, product, region, encoding }: RenderPatchInp
   return compressBody(encodePatch(patch), encoding);
 }
 
-function selectRegion(fullPatch: Patch, product: PatchProduct, region: PatchRegion): Patch {
+function selectRegion(fullPatch: Patch, product: RenderedProduct, region: PatchRegion): Patch {
   if (region === 'full') return fullPatch;
   return region === 'overview' ? createOverview(fullPatch, product) : cropPatch(fullPatch, region);
 }
 
 /** Sized by gzip, the weaker encoding, so that every client gets the same patch from one URL. */
-function createOverview(fullPatch: Patch, product: PatchProduct): Patch {
+function createOverview(fullPatch: Patch, product: RenderedProduct): Patch {
   const { downsamplingMethod } = PRODUCT_DEFINITIONS[product];
   for (const resolution of OVERVIEW_RESOLUTIONS) {
     const overview = downsamplePatch(fullPatch, resolution, downsamplingMethod);

@@ -9,7 +9,10 @@ export const siteParamsSchema = z.object({
 
 export const scanParamsSchema = siteParamsSchema.extend({ scanId: scanIdSchema });
 
-export const cutParamsSchema = scanParamsSchema.extend({
+export const revisionParamsSchema = scanParamsSchema.extend({
   revision: z.string().regex(/^[\w-]{1,32}$/),
+});
+
+export const cutParamsSchema = revisionParamsSchema.extend({
   cutIndex: z.coerce.number().int().min(0).max(99),
 });

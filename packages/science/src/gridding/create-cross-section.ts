@@ -1,7 +1,6 @@
 import type { CrossSection, SectionLine } from '@tornado/model/cross-section';
 import { GRID_HEIGHT_M } from '@tornado/model/grid';
 import { CODE_NOT_SCANNED, MAX_VALUE_CODE } from '@tornado/model/patch';
-import { getPatchProduct } from '@tornado/model/product';
 import { CODE_BELOW_THRESHOLD, MIN_VALUE_CODE, type GateEncoding } from '@tornado/model/volume';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
@@ -24,7 +23,7 @@ const VELOCITY_ENCODING: GateEncoding = { scale: 1, offset: 128 };
 export function createCrossSection(stack: TiltStack, line: SectionLine): CrossSection {
   const midpoint = interpolatePoint(line.start, line.end, 0.5);
   const samplers = stack.sweeps.map((sweep) => new TiltSampler(sweep, stack, midpoint));
-  const isVelocity = getPatchProduct(stack.product) === 'VEL';
+  const isVelocity = stack.product === 'VEL' || stack.product === 'SRV';
   const { scale, offset } = isVelocity ? VELOCITY_ENCODING : samplers[0]!.patch;
   const readColumn = stack.product === 'REF' ? readInterpolatedColumn : readNearestColumn;
 
@@ -44,7 +43,6 @@ export function createCrossSection(stack: TiltStack, line: SectionLine): CrossSe
     });
   }
   return {
-    product: stack.product,
     line,
     columnCount: COLUMN_COUNT,
     levelCount: LEVEL_COUNT,

@@ -1,6 +1,6 @@
 import type { PlanePoint } from '@tornado/model/grid';
 import { CODE_NOT_SCANNED, MAX_VALUE_CODE, type Patch } from '@tornado/model/patch';
-import { getPatchProduct, type Product } from '@tornado/model/product';
+import { getPatchProduct, type BuiltInProduct } from '@tornado/model/product';
 import type { StormMotion } from '@tornado/model/storm-motion';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import { MIN_VALUE_CODE, type Sweep } from '@tornado/model/volume';
@@ -15,7 +15,7 @@ const CUBIC_TAP_COUNT = 4;
 
 /** The sweeps of one product, to be shown as they were at one instant. */
 export interface TiltStack {
-  product: Product;
+  product: BuiltInProduct | 'FORMULA';
   /** One for each tilt, lowest first. Velocity must be dealiased. */
   sweeps: Sweep[];
   timeMs: number;
@@ -46,7 +46,10 @@ export class TiltSampler {
 
   /** The sweep's time is taken at the azimuth of `center`, as one turn lasts up to 30 s. */
   constructor(sweep: Sweep, { product, timeMs, motion }: TiltStack, center: PlanePoint) {
-    const patch = createFullPatch(sweep, getPatchProduct(product));
+    const patch = createFullPatch(
+      sweep,
+      product === 'FORMULA' ? product : getPatchProduct(product),
+    );
     this.patch = patch;
     this.shift = advectPoint(RADAR_ORIGIN, motion, getBeamTimeMs(sweep, center) - timeMs);
     this.sourceRows = findSourceRows(patch);

@@ -1,8 +1,7 @@
 import { CODE_NOT_SCANNED, MAX_VALUE_CODE, type Patch } from '@tornado/model/patch';
-import type { PatchProduct } from '@tornado/model/product';
 import { MIN_VALUE_CODE, type GateEncoding, type Moment, type Sweep } from '@tornado/model/volume';
 
-import { PRODUCT_DEFINITIONS } from './products.ts';
+import { PRODUCT_DEFINITIONS, type RenderedProduct } from './products.ts';
 
 /** Above 0.5 to bridge uneven radials; below 1 so that a lost radial leaves a visible gap. */
 const MAX_RADIAL_DISTANCE_SPACINGS = 0.85;
@@ -15,7 +14,7 @@ const MAX_FITTED_SCALE = 2;
 /** Every gate of one product, on azimuth bins that start at north. `sweep` must have the product. */
 export function createFullPatch(
   sweep: Sweep,
-  product: PatchProduct,
+  product: RenderedProduct,
   encoding = PRODUCT_DEFINITIONS[product].encoding,
 ): Patch {
   const { momentName } = PRODUCT_DEFINITIONS[product];
@@ -83,7 +82,7 @@ function createCodeTable(moment: Moment, target: GateEncoding): Uint8Array {
  * Older radars scan about 367 radials at arbitrary azimuths. Bins of 1° would drop some of them,
  * perhaps one side of a couplet, so those sweeps get finer bins.
  */
-function chooseAzimuthStepDeg({ azimuthsDeg, azimuthSpacingDeg }: Sweep): number {
+export function chooseAzimuthStepDeg({ azimuthsDeg, azimuthSpacingDeg }: Sweep): number {
   const isIndexed = azimuthsDeg.every(
     (azimuthDeg) =>
       Math.abs((azimuthDeg % azimuthSpacingDeg) - azimuthSpacingDeg / 2) <
@@ -93,7 +92,7 @@ function chooseAzimuthStepDeg({ azimuthsDeg, azimuthSpacingDeg }: Sweep): number
 }
 
 /** The index of the radial nearest to the centre of each row, or -1 when none is close enough. */
-function findNearestRadials(sweep: Sweep, azimuthStepDeg: number): Int32Array {
+export function findNearestRadials(sweep: Sweep, azimuthStepDeg: number): Int32Array {
   const rowCount = Math.round(360 / azimuthStepDeg);
   const maxDistanceRows = (MAX_RADIAL_DISTANCE_SPACINGS * sweep.azimuthSpacingDeg) / azimuthStepDeg;
   const radialIndexByRow = new Int32Array(rowCount).fill(-1);

@@ -19,7 +19,10 @@ interface ProductDefinition {
 
 const DUAL_POL_MOMENT_NAMES: MomentName[] = ['REF', 'ZDR', 'PHI', 'RHO'];
 
-export const PRODUCT_DEFINITIONS: Record<PatchProduct, ProductDefinition> = {
+/** FORMULA stands for any custom product, once `createFormulaSweep` has evaluated it. */
+export type RenderedProduct = PatchProduct | 'FORMULA';
+
+export const PRODUCT_DEFINITIONS: Record<RenderedProduct, ProductDefinition> = {
   REF: { momentName: 'REF', downsamplingMethod: 'maximum' },
   VEL: { momentName: 'VEL', encoding: 'fitted', downsamplingMethod: 'maximum-magnitude' },
   RAW_VEL: { momentName: 'VEL', downsamplingMethod: 'maximum-magnitude' },
@@ -41,6 +44,8 @@ export const PRODUCT_DEFINITIONS: Record<PatchProduct, ProductDefinition> = {
     encoding: { scale: 1, offset: 2 },
     downsamplingMethod: 'maximum',
   },
+  // Either end of a formula's range may be the one of interest, so neither is favoured.
+  FORMULA: { momentName: 'FORMULA', downsamplingMethod: 'mean' },
 };
 
 /** The measured sweep behind a product, with only the moments that the product needs. */

@@ -1,7 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ViewColors } from '@tornado/model/color-settings';
+import { isFormulaQuery } from '@tornado/model/formula-api';
 import type { LatLon } from '@tornado/model/geo';
-import { getPatchProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
+import { getSweepProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import type { MomentView } from '@tornado/model/saved-moment';
 import type { MomentBundle } from '@tornado/model/saved-moment-bundle';
@@ -49,11 +50,16 @@ export async function collectBundle(
   const patches = (await Promise.all(sweeps.map((sweep) => loadPatches(session, sweep)))).flat();
   // The timeline finds measured velocity by the time of the dealiased product.
   const products: string[] = [
-    getPatchProduct(view.product),
+    getSweepProduct(view.product),
     ...patches.map(({ product }) => product),
   ];
   const sweepTimesMs = Object.fromEntries(
     Object.entries(cut.sweepTimesMs).filter(([product]) => products.includes(product)),
+  );
+  const formulaTimesMs = Object.fromEntries(
+    patches
+      .filter(({ product }) => isFormulaQuery(product))
+      .map(({ product, patch }) => [product, patch.sweepTimeMs]),
   );
 
   return {
@@ -61,7 +67,7 @@ export async function collectBundle(
     scan: {
       ...detail,
       revision: BUNDLE_REVISION,
-      cuts: [{ ...cut, sweepTimesMs }],
+      cuts: [{ ...cut, sweepTimesMs, formulaTimesMs }],
       completeCutCount: undefined,
     },
     analyses: getLoadedAnalyses(session, picture.frame, queryClient),

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import {
-  countCharacters,
   MAX_MOMENT_COUNT,
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
   momentTextSchema,
   type MomentText,
 } from '@tornado/model/saved-moment';
+import { countCharacters } from '@tornado/model/user-text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';

@@ -3,7 +3,7 @@ import type { MomentView, SavedMoment } from '@tornado/model/saved-moment';
 import { findSite } from '@tornado/model/sites';
 
 import { createTimeFormat } from '../settings/time-format';
-import { PRODUCT_INFO } from '../viewer/products';
+import { getProductInfo, PRODUCT_INFO } from '../viewer/products';
 
 /** Used when the title is left empty. */
 export function getDefaultTitle({ siteId }: Pick<MomentView, 'siteId'>): string {
@@ -15,7 +15,7 @@ export function describeView(view: MomentView): string {
   if (view.mode === '3d') {
     return `${view.siteId} · ${PRODUCT_INFO[view.gridView?.colorProduct ?? 'REF'].shortName} · 3D`;
   }
-  const productNames = getPaneProducts(view).map((product) => PRODUCT_INFO[product].shortName);
+  const productNames = getPaneProducts(view).map((product) => getProductInfo(product).shortName);
   return `${view.siteId} · ${productNames.join(' + ')} · ${view.tiltDeg.toFixed(1)}°`;
 }
 
@@ -31,7 +31,7 @@ function foldText(text: string): string {
 function getSearchText({ title, note, view }: SavedMoment): string {
   const site = findSite(view.siteId);
   const date = createTimeFormat(site?.timeZone).formatDate(view.frameTimeMs);
-  const productName = PRODUCT_INFO[view.product].name;
+  const productName = getProductInfo(view.product).name;
   return foldText([title, note, site?.name, describeView(view), productName, date].join(' '));
 }
 

@@ -5,7 +5,7 @@ import {
   type Subscription,
 } from '@tornado/model/live-api';
 import { formatPatchRegion } from '@tornado/model/patch-window';
-import { getPatchProduct, type PatchProduct } from '@tornado/model/product';
+import { getPatchProduct, isCustomProduct, type PatchProduct } from '@tornado/model/product';
 import { getPaneProducts } from '@tornado/model/radar-view';
 
 import type { OpenSocket } from '../../services/socket';
@@ -91,7 +91,10 @@ function getSubscription({ viewerStore, frameStore }: ViewerSession): Subscripti
 
   const visibleWindow = getVisibleWindow(site, view.tiltDeg, view.camera, viewport);
   const wedges = {
-    products: getPaneProducts(view).map((product) => getPatchProduct(product, view.isDealiased)),
+    // A formula can need both sweeps of a split cut, so it arrives as whole sweeps.
+    products: getPaneProducts(view).flatMap((product) =>
+      isCustomProduct(product) ? [] : getPatchProduct(product, view.isDealiased),
+    ),
     tiltDeg: picture.tiltDeg,
     region: formatPatchRegion(visibleWindow ?? 'overview'),
   };

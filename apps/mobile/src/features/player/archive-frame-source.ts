@@ -1,5 +1,6 @@
 import { getSpanFeature } from '@tornado/model/archive-access';
 import { getSiteSpanPath, type SiteSpan } from '@tornado/model/archive-api';
+import { isFormulaQuery } from '@tornado/model/formula-api';
 import { decodePatch } from '@tornado/model/patch';
 import { getPatchPath, scanDetailSchema, scanListSchema } from '@tornado/model/radar-api';
 import type { z } from 'zod';
@@ -27,7 +28,8 @@ export function createArchiveFrameSource(api: ApiClient, span: SiteSpan): FrameS
       fetchJson(`/sites/${siteId}/scans/${scanId}`, scanDetailSchema, signal),
     async fetchPatch(address, signal) {
       const path = getPatchPath(address);
-      return decodePatch(await api.requestBytes(path, getOptions(path, signal)));
+      const options = isFormulaQuery(address.product) ? { signal } : getOptions(path, signal);
+      return decodePatch(await api.requestBytes(path, options));
     },
     fetchAnalysis: fetchJson,
   };

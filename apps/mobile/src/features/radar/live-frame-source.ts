@@ -1,3 +1,4 @@
+import { isFormulaQuery } from '@tornado/model/formula-api';
 import { decodePatch } from '@tornado/model/patch';
 import { getPatchPath, scanDetailSchema, scanListSchema } from '@tornado/model/radar-api';
 
@@ -13,15 +14,15 @@ function isForeignResponse(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'invalid-response';
 }
 
-/** A site's newest scans, through the device's cache. They are free, so requests are anonymous. */
+/** A site's newest scans, through the device's cache. Only custom products need a token. */
 export function createLiveFrameSource(api: ApiClient, cache: RadarCache): FrameSource {
   /** Set while the last request for a list did not reach the server. */
   let networkError: NetworkError | undefined;
 
   /** Fails at once while offline, so that cached frames do not queue behind requests that hang. */
-  function getRequestOptions(signal: AbortSignal) {
+  function getRequestOptions(signal: AbortSignal, isAnonymous = true) {
     if (networkError) throw networkError;
-    return { signal, isAnonymous: true };
+    return { signal, isAnonymous };
   }
 
   return {
@@ -50,7 +51,8 @@ export function createLiveFrameSource(api: ApiClient, cache: RadarCache): FrameS
       const cachedBytes = await cache.getPatchBytes(path);
       if (cachedBytes) return decodePatch(cachedBytes);
 
-      const bytes = await api.requestBytes(path, getRequestOptions(signal));
+      const isAnonymous = !isFormulaQuery(address.product);
+      const bytes = await api.requestBytes(path, getRequestOptions(signal, isAnonymous));
       const patch = decodePatch(bytes);
       void cache.putPatchBytes(path, bytes);
       return patch;

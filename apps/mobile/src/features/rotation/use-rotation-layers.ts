@@ -1,4 +1,4 @@
-import { getPatchProduct, type Product } from '@tornado/model/product';
+import { isVelocityProduct, type Product } from '@tornado/model/product';
 import { getMetersPerPoint } from '@tornado/render/camera';
 import type { MapOverlay } from '@tornado/render/overlay';
 import { useMemo } from 'react';
@@ -38,7 +38,7 @@ function createLayer(
 /** The official markers, then ours. A layer without markers is left out. */
 export function useRotationLayers(product: Product): MapLayer[] {
   const officialLayer = useOfficialLayer();
-  const coupletLayer = useCoupletLayer(getPatchProduct(product) !== 'VEL');
+  const coupletLayer = useCoupletLayer(!isVelocityProduct(product));
   return useMemo(
     () => [officialLayer, coupletLayer].filter((layer) => layer !== null),
     [officialLayer, coupletLayer],

@@ -1,8 +1,11 @@
+import { getColorTableRange } from '@tornado/model/color-table';
+import type { CustomProduct } from '@tornado/model/custom-product';
+import { getFormulaEncoding } from '@tornado/model/formula/encoding';
 import { HYDROMETEOR_CLASSES } from '@tornado/model/hydrometeor';
-import { getPatchProduct, type Product } from '@tornado/model/product';
+import { isCustomProduct, isVelocityProduct, type Product } from '@tornado/model/product';
 
 import type { Format } from '../settings/use-format';
-import { getDisplayUnit, PRODUCT_INFO } from '../viewer/products';
+import { getDisplayUnit, getProductInfo } from '../viewer/products';
 import type { GateReading } from './use-gate-reading';
 
 export interface ReadingText {
@@ -29,9 +32,23 @@ export function formatReading(product: Product, reading: GateReading, format: Fo
     );
     return { value: (hydrometeor ?? HYDROMETEOR_CLASSES.unknown).label };
   }
+  return isCustomProduct(product)
+    ? formatFormulaValue(product, reading.value, format)
+    : formatValue(product, reading.value, format);
+}
+
+/** A value beyond the encoded range is known only as a bound. */
+function formatFormulaValue(product: CustomProduct, value: number, format: Format): ReadingText {
+  const { min, max } = getFormulaEncoding(getColorTableRange(product.colorTable));
+  if (value < min) return { value: `Under ${formatValue(product, min, format).value}` };
+  if (value > max) return { value: `Over ${formatValue(product, max, format).value}` };
+  return formatValue(product, value, format);
+}
+
+function formatValue(product: Product, value: number, format: Format): ReadingText {
   const { symbol, factor } = getDisplayUnit(product, format);
-  const magnitude = Math.abs(reading.value * factor).toFixed(PRODUCT_INFO[product].fractionDigits);
-  const positiveSign = getPatchProduct(product) === 'VEL' ? '+' : '';
-  const sign = reading.value < 0 ? '−' : positiveSign;
+  const magnitude = Math.abs(value * factor).toFixed(getProductInfo(product).fractionDigits);
+  const positiveSign = isVelocityProduct(product) ? '+' : '';
+  const sign = value < 0 ? '−' : positiveSign;
   return { value: Number(magnitude) === 0 ? magnitude : sign + magnitude, unit: symbol };
 }

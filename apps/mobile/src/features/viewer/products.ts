@@ -1,4 +1,11 @@
-import { getPatchProduct, type Product } from '@tornado/model/product';
+import { getColorTableRange } from '@tornado/model/color-table';
+import { getFormulaEncoding } from '@tornado/model/formula/encoding';
+import {
+  isCustomProduct,
+  listInputProducts,
+  type BuiltInProduct,
+  type Product,
+} from '@tornado/model/product';
 
 import type { Format } from '../settings/use-format';
 import { BUNDLE_REVISION, type Scan } from './frames/frame-source';
@@ -15,7 +22,7 @@ interface ProductInfo {
   isDualPol: boolean;
 }
 
-export const PRODUCT_INFO: Record<Product, ProductInfo> = {
+export const PRODUCT_INFO: Record<BuiltInProduct, ProductInfo> = {
   REF: {
     name: 'Reflectivity',
     shortName: 'Reflectivity',
@@ -82,12 +89,29 @@ export const PRODUCT_INFO: Record<Product, ProductInfo> = {
   },
 };
 
+export function getProductInfo(product: Product): ProductInfo {
+  if (!isCustomProduct(product)) return PRODUCT_INFO[product];
+  return {
+    name: product.name,
+    shortName: product.name,
+    description: product.expression,
+    unit: '',
+    fractionDigits: getFormulaEncoding(getColorTableRange(product.colorTable)).fractionDigits,
+    isDualPol: listInputProducts(product).some((input) => PRODUCT_INFO[input].isDualPol),
+  };
+}
+
+/** The label at the start of a legend. */
+export function getLegendUnit(product: Product, format: Format): string {
+  return isCustomProduct(product) ? 'Value' : getDisplayUnit(product, format).symbol || product;
+}
+
 /** The unit in which the user reads `product`, and the factor that converts a gate's value to it. */
 export function getDisplayUnit(
   product: Product,
   format: Format,
 ): { symbol: string; factor: number } {
-  const { unit } = PRODUCT_INFO[product];
+  const { unit } = getProductInfo(product);
   if (unit !== 'velocity') return { symbol: unit, factor: 1 };
   return { symbol: format.getUnit(unit).symbol, factor: format.convertQuantity(unit, 1) };
 }
@@ -95,9 +119,9 @@ export function getDisplayUnit(
 /** Why `scan` cannot show `product`; null if it can, or if its cuts are not all known yet. */
 export function getUnavailableReason(product: Product, scan: Scan | undefined): string | null {
   if (!scan?.detail || scan.detail.completeCutCount !== undefined) return null;
-  if (getTiltsDeg(scan, getPatchProduct(product)).length > 0) return null;
+  if (getTiltsDeg(scan, product).length > 0) return null;
   if (scan.revision === BUNDLE_REVISION) return 'Not saved with this moment';
-  return PRODUCT_INFO[product].isDualPol
+  return getProductInfo(product).isDualPol
     ? 'Needs dual polarization, which this scan lacks'
     : 'Not recorded in this scan';
 }

@@ -12,7 +12,7 @@ import { useStormMotion } from '../storm-motion/use-storm-motion';
 import { ToolOverlay } from '../tools/tool-overlay';
 import { PaneControls } from './layout/pane-controls';
 import type { MapLayer } from './map-layer';
-import { PRODUCT_INFO } from './products';
+import { getProductInfo } from './products';
 import { useIsLoading } from './status/use-is-loading';
 import { useColorTable } from './use-color-table';
 import { useFrozenValue } from './use-frozen-value';
@@ -95,7 +95,7 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
     <View style={styles.fill} onLayout={handleLayout}>
       <MapView
         testID="radar-map"
-        accessibilityLabel={`${PRODUCT_INFO[product].name} radar map from ${site.name}`}
+        accessibilityLabel={`${getProductInfo(product).name} radar map from ${site.name}`}
         camera={camera}
         radar={shownContent.radar}
         draggedMotion={draggedMotion}

@@ -10,7 +10,7 @@ import type { ExportLegend } from '@tornado/render/export-card';
 
 import type { Format } from '../../settings/use-format';
 import { getLegendTicks } from '../../viewer/controls/legend-ticks';
-import { getDisplayUnit, PRODUCT_INFO } from '../../viewer/products';
+import { getDisplayUnit, getLegendUnit, getProductInfo } from '../../viewer/products';
 
 export function createExportLegend(
   product: Product,
@@ -25,14 +25,14 @@ export function createExportLegend(
       })),
     };
   }
-  const { symbol, factor } = getDisplayUnit(product, format);
+  const { factor } = getDisplayUnit(product, format);
   const { min, max } = getColorTableRange(colorTable);
   return {
     colorTable,
-    unit: symbol || product,
+    unit: getLegendUnit(product, format),
     ticks: getLegendTicks(min * factor, max * factor).map(({ value, position }) => ({
       position,
-      label: format.formatNumber(value, PRODUCT_INFO[product].fractionDigits),
+      label: format.formatNumber(value, getProductInfo(product).fractionDigits),
     })),
   };
 }

@@ -9,7 +9,7 @@ import { formatMotion } from '../../storm-motion/motion-text';
 import { getSweepAddress } from '../../viewer/frames/picture';
 import type { Frame } from '../../viewer/frames/timeline';
 import { getVisibleWindow } from '../../viewer/frames/visible-window';
-import { PRODUCT_INFO } from '../../viewer/products';
+import { getProductInfo } from '../../viewer/products';
 import { roundMapCamera } from '../public-view';
 import type { ExportContext, ExportFrame, VideoOptions } from './export-context';
 import { createExportLegend } from './export-legend';
@@ -37,7 +37,7 @@ export function captureMapFrame(context: ExportContext): ExportFrame {
     panes: session.drawnContent.panes
       .filter((pane) => pane !== undefined)
       .map(({ product, colorTable, radar, layers }) => ({
-        label: `${PRODUCT_INFO[product].name} · ${picture.tiltDeg.toFixed(1)}°`,
+        label: `${getProductInfo(product).name} · ${picture.tiltDeg.toFixed(1)}°`,
         notes: listPaneNotes(product, radar?.stormMotion, format),
         legend: createExportLegend(product, colorTable, format),
         draw(canvas, size) {

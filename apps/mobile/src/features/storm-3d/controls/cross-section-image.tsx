@@ -1,5 +1,6 @@
 import { AlphaType, Canvas, ColorType, Image, Skia } from '@shopify/react-native-skia';
 import type { CrossSection } from '@tornado/model/cross-section';
+import type { Product } from '@tornado/model/product';
 import { drawCrossSection } from '@tornado/render/volume/section-image';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { useColorTable } from '../../viewer/use-color-table';
 
 /** Fills its parent. */
-export function CrossSectionImage({ section }: { section: CrossSection }) {
-  const colorTable = useColorTable(section.product);
+export function CrossSectionImage({
+  product,
+  section,
+}: {
+  product: Product;
+  section: CrossSection;
+}) {
+  const colorTable = useColorTable(product);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const image = useMemo(() => {
     const { width, height, pixels } = drawCrossSection(section, colorTable);

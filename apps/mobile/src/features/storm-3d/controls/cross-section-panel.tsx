@@ -1,6 +1,6 @@
 import type { SectionLine } from '@tornado/model/cross-section';
 import { GRID_HEIGHT_M } from '@tornado/model/grid';
-import { productSchema, type Product } from '@tornado/model/product';
+import { builtInProductSchema, getProductKey, type Product } from '@tornado/model/product';
 import { getPlaneDistanceM } from '@tornado/science/gridding/radar-plane';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { ProductLegend } from '../../viewer/controls/legend';
-import { getUnavailableReason, PRODUCT_INFO } from '../../viewer/products';
+import { getProductInfo, getUnavailableReason } from '../../viewer/products';
 import { useViewerFormat, useViewerSession } from '../../viewer/viewer-context';
 import { useCrossSection } from '../loading/use-cross-section';
 import type { VolumePicture } from '../loading/volume-picture';
@@ -24,9 +24,9 @@ import { ProductSheet } from './product-sheet';
 const PLOT_HEIGHT = 84;
 const AXIS_WIDTH = 44;
 const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
-const PRODUCT_OPTIONS = productSchema.options.map((product) => ({
+const PRODUCT_OPTIONS = builtInProductSchema.options.map((product) => ({
   product,
-  description: PRODUCT_INFO[product].description,
+  description: getProductInfo(product).description,
 }));
 
 interface CrossSectionPanelProps {
@@ -42,7 +42,7 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
   const { viewerStore } = useViewerSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data, isError, refetch } = useCrossSection(picture, product, line);
-  const section = data?.product === product ? data : undefined;
+  const section = data?.productKey === getProductKey(product) ? data.section : undefined;
   const unavailableReason = getUnavailableReason(product, picture.scan);
   const canRetry = isError && !unavailableReason;
   const status = unavailableReason ?? (canRetry ? 'Didn’t load. Tap to try again.' : 'Loading…');
@@ -53,13 +53,13 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
     <>
       <Touchable
         testID="cross-section"
-        aria-label={`Cross-section of ${PRODUCT_INFO[product].name}, ${length}. ${section ? 'Change product' : status}`}
+        aria-label={`Cross-section of ${getProductInfo(product).name}, ${length}. ${section ? 'Change product' : status}`}
         style={styles.panel}
         onPress={() => (canRetry ? void refetch() : setIsSheetOpen(true))}
       >
         <View style={styles.plot}>
           {section ? (
-            <CrossSectionImage section={section} />
+            <CrossSectionImage product={product} section={section} />
           ) : (
             <Text variant="detail" color="muted" style={styles.status}>
               {status}
@@ -80,7 +80,7 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
           <Text {...LABEL_PROPS}>A</Text>
           <View style={styles.product}>
             <Text {...LABEL_PROPS} color="accent">
-              {PRODUCT_INFO[product].shortName}
+              {getProductInfo(product).shortName}
             </Text>
             <Icon icon={ChevronDown} color="accent" size={12} />
           </View>

@@ -1,10 +1,10 @@
-import type { Product } from '@tornado/model/product';
+import { getProductKey, type Product } from '@tornado/model/product';
 import { View } from 'react-native';
 
 import { OptionRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { getSelectedScan } from '../../viewer/frames/frame-state';
-import { getUnavailableReason, PRODUCT_INFO } from '../../viewer/products';
+import { getProductInfo, getUnavailableReason } from '../../viewer/products';
 import { useFrameState } from '../../viewer/viewer-context';
 
 interface ProductSheetProps<Option extends Product> {
@@ -31,10 +31,10 @@ export function ProductSheet<Option extends Product>({
           const unavailableReason = getUnavailableReason(product, scan);
           return (
             <OptionRow
-              key={product}
-              title={PRODUCT_INFO[product].name}
+              key={getProductKey(product)}
+              title={getProductInfo(product).name}
               subtitle={unavailableReason ?? description}
-              isSelected={product === selectedProduct}
+              isSelected={getProductKey(product) === getProductKey(selectedProduct)}
               disabled={unavailableReason !== null}
               hasDivider={index > 0}
               onPress={() => {

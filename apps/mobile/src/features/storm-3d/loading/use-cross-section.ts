@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { decodeCrossSection, type SectionLine } from '@tornado/model/cross-section';
 import { getCrossSectionPath } from '@tornado/model/grid-api';
-import type { Product } from '@tornado/model/product';
+import { getProductKey, isCustomProduct, type Product } from '@tornado/model/product';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 import { useState } from 'react';
 
@@ -15,19 +15,29 @@ export function useCrossSection(picture: VolumePicture, product: Product, line: 
   const { api } = useServices();
   const { source } = useViewerSession();
   const latestRequest = {
+    product,
     path: getCrossSectionPath(picture.address, product, line),
     scan: { siteId: picture.address.siteId, startTimeMs: picture.scan.startTimeMs },
   };
-  const [{ path, scan }, setRequest] = useState(latestRequest);
+  const [request, setRequest] = useState(latestRequest);
+  const { path, scan } = request;
+  const productKey = getProductKey(request.product);
+  const fetchBytes = (signal: AbortSignal) =>
+    isCustomProduct(request.product)
+      ? api.requestBytes(path, { signal })
+      : fetchVolumeBytes({ api, source }, scan, path, signal);
   const query = useQuery({
-    queryKey: ['cross-section', path],
-    queryFn: async ({ signal }) =>
-      decodeCrossSection(await fetchVolumeBytes({ api, source }, scan, path, signal)),
+    queryKey: ['cross-section', path, productKey],
+    queryFn: async ({ signal }) => ({
+      productKey,
+      section: decodeCrossSection(await fetchBytes(signal)),
+    }),
     staleTime: Infinity,
     gcTime: MS_PER_MINUTE,
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
-  if (!query.isFetching && path !== latestRequest.path) setRequest(latestRequest);
+  const isOutdated = path !== latestRequest.path || productKey !== getProductKey(product);
+  if (!query.isFetching && isOutdated) setRequest(latestRequest);
   return query;
 }

@@ -2,7 +2,6 @@ import { findLastVelocityCutIndex } from '@tornado/model/analysis-api';
 import { getScanFeature } from '@tornado/model/archive-access';
 import type { Grid, GridProduct, GridResolution } from '@tornado/model/grid';
 import { getGridPath, MAX_EARLIER_SCAN_AGE_MS, type VolumeAddress } from '@tornado/model/grid-api';
-import { getPatchProduct } from '@tornado/model/product';
 import type { ScanDetail } from '@tornado/model/radar-api';
 import type { RadarView } from '@tornado/model/radar-view';
 import type { RotationFrame } from '@tornado/model/rotation';
@@ -101,8 +100,7 @@ export function planVolume(
   if (!gridView) return { ...plan, address };
 
   const { colorProduct } = gridView;
-  const hasColorGrid =
-    colorProduct !== 'REF' && getTiltsDeg(scan, getPatchProduct(colorProduct)).length > 0;
+  const hasColorGrid = colorProduct !== 'REF' && getTiltsDeg(scan, colorProduct).length > 0;
   const products: GridProduct[] = hasColorGrid ? ['REF', colorProduct] : ['REF'];
   const box = applyDrift(gridView.box, gridView, scan.startTimeMs);
   const planGrids = (resolution: GridResolution) =>

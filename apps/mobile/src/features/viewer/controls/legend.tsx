@@ -1,11 +1,11 @@
 import { getColorTableRange } from '@tornado/model/color-table';
-import { getPatchProduct, type Product } from '@tornado/model/product';
+import { isVelocityProduct, type Product } from '@tornado/model/product';
 import { getPaneProducts } from '@tornado/model/radar-view';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/text';
 import { MARGIN, SPACING } from '../../../ui/tokens';
-import { getDisplayUnit, PRODUCT_INFO } from '../products';
+import { getDisplayUnit, getLegendUnit, getProductInfo } from '../products';
 import { useColorTable } from '../use-color-table';
 import { useViewerFormat, useViewerState } from '../viewer-context';
 import { ClassLegend } from './class-legend';
@@ -35,9 +35,9 @@ function ScaleLegend({ product }: { product: Product }) {
   const ticks = getLegendTicks(min * factor, max * factor);
 
   const formatValue = (value: number) =>
-    format.formatNumber(value, PRODUCT_INFO[product].fractionDigits);
+    format.formatNumber(value, getProductInfo(product).fractionDigits);
   const formatTick = (value: number, index: number) => {
-    if (getPatchProduct(product) !== 'VEL') return formatValue(value);
+    if (!isVelocityProduct(product)) return formatValue(value);
     const speed = formatValue(Math.abs(value));
     if (index === 0 && value < 0) return `${speed} toward`;
     return index === ticks.length - 1 && value > 0 ? `${speed} away` : speed;
@@ -49,14 +49,14 @@ function ScaleLegend({ product }: { product: Product }) {
       <ColorBar colorTable={colorTable} height={BAR_HEIGHT} />
       <View style={styles.labels}>
         <Text {...LABEL_PROPS} style={styles.unit}>
-          {symbol || product}
+          {getLegendUnit(product, format)}
         </Text>
         {ticks.map(({ value, position }, index) => (
           <Text key={index} {...LABEL_PROPS} style={[styles.tick, { left: `${position * 100}%` }]}>
             {formatTick(value, index)}
           </Text>
         ))}
-        {getPatchProduct(product) === 'VEL' && (
+        {isVelocityProduct(product) && (
           <View style={styles.rangeFolded}>
             <View style={[styles.swatch, { backgroundColor: colorTable.rangeFoldedColor }]} />
             <Text {...LABEL_PROPS}>RF</Text>

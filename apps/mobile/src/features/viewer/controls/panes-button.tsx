@@ -1,4 +1,4 @@
-import { getPatchProduct, type Product } from '@tornado/model/product';
+import { isVelocityProduct, type Product } from '@tornado/model/product';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 
 import { IconButton } from '../../../ui/icon-button';
@@ -10,7 +10,7 @@ import { hasTwoPanes } from '../viewer-store';
 
 /** Velocity is checked against CC for debris; every other product against rotation. */
 function chooseSecondProduct(product: Product, scan: Scan | undefined): Product {
-  if (getPatchProduct(product) !== 'VEL') return 'SRV';
+  if (!isVelocityProduct(product)) return 'SRV';
   return getUnavailableReason('CC', scan) === null ? 'CC' : 'REF';
 }
 

@@ -1,4 +1,9 @@
-import { productSchema, type Product } from '@tornado/model/product';
+import {
+  builtInProductSchema,
+  getProductKey,
+  isCustomProduct,
+  type Product,
+} from '@tornado/model/product';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useCallback, useState } from 'react';
@@ -10,7 +15,7 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { getSelectedScan } from '../frames/frame-state';
 import { useViewerLayout } from '../layout/use-viewer-layout';
 import { ViewerSheet } from '../layout/viewer-sheet';
-import { getUnavailableReason, PRODUCT_INFO } from '../products';
+import { getProductInfo, getUnavailableReason } from '../products';
 import { useColorTable } from '../use-color-table';
 import { useFrameState, useViewerState } from '../viewer-context';
 import { hasTwoPanes } from '../viewer-store';
@@ -23,7 +28,7 @@ const PANE_OPTIONS = [
 ] as const;
 
 function getShortName(product: Product, { isDealiased }: RadarView): string {
-  return product === 'VEL' && !isDealiased ? 'Raw velocity' : PRODUCT_INFO[product].shortName;
+  return product === 'VEL' && !isDealiased ? 'Raw velocity' : getProductInfo(product).shortName;
 }
 
 /** The dock's chip, which covers both panes. */
@@ -41,12 +46,14 @@ function SelectedProductChip({ onPress }: { onPress: () => void }) {
   const { isNarrow } = useViewerLayout();
   const label = useViewerState(({ view }) =>
     view.secondProduct || isNarrow
-      ? getPaneProducts(view).join(' + ')
+      ? getPaneProducts(view)
+          .map((product) => (isCustomProduct(product) ? product.name : product))
+          .join(' + ')
       : getShortName(view.product, view),
   );
   const names = useViewerState(({ view }) =>
     getPaneProducts(view)
-      .map((product) => PRODUCT_INFO[product].name)
+      .map((product) => getProductInfo(product).name)
       .join(' and '),
   );
   return (
@@ -69,7 +76,7 @@ export function PaneProductChip({ paneIndex, product }: { paneIndex: number; pro
       <Chip
         variant="floating"
         label={label}
-        aria-label={`${PANE_OPTIONS[paneIndex]?.label}: ${PRODUCT_INFO[product].name}`}
+        aria-label={`${PANE_OPTIONS[paneIndex]?.label}: ${getProductInfo(product).name}`}
         trailingIcon={ChevronDown}
         onPress={() => setOpenPaneIndex(paneIndex)}
       />
@@ -112,7 +119,7 @@ export function ProductOptions({
   const scan = useFrameState(getSelectedScan);
   return (
     <View role="radiogroup" aria-label="Product">
-      {productSchema.options.map((product, index) => (
+      {builtInProductSchema.options.map((product, index) => (
         <ProductOption
           key={product}
           paneIndex={paneIndex}
@@ -136,12 +143,15 @@ interface ProductOptionProps {
 
 const ProductOption = memo(function ProductOption(props: ProductOptionProps) {
   const { paneIndex, product, unavailableReason, hasDivider, onSelect } = props;
-  const isSelected = useViewerState(({ view }) => getPaneProducts(view)[paneIndex] === product);
+  const isSelected = useViewerState(
+    ({ view }) =>
+      getProductKey(getPaneProducts(view)[paneIndex] ?? view.product) === getProductKey(product),
+  );
   const updateView = useViewerState((state) => state.updateView);
   return (
     <OptionRow
-      title={PRODUCT_INFO[product].name}
-      subtitle={unavailableReason ?? PRODUCT_INFO[product].description}
+      title={getProductInfo(product).name}
+      subtitle={unavailableReason ?? getProductInfo(product).description}
       leading={<ProductSwatch product={product} />}
       isSelected={isSelected}
       disabled={unavailableReason !== null}

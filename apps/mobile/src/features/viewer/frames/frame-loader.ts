@@ -1,6 +1,6 @@
 import type { Patch } from '@tornado/model/patch';
 import { formatPatchRegion, type PatchRegion, type PatchWindow } from '@tornado/model/patch-window';
-import { getPatchProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
+import { getSweepProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import { getPatchPath, type ScanDetail } from '@tornado/model/radar-api';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import { createStore } from 'zustand/vanilla';
@@ -130,7 +130,7 @@ export class FrameLoader {
     const drawnIndex = view.frameTimeMs === 'live' ? statuses.lastIndexOf('loaded') : selectedIndex;
     const frame = statuses[drawnIndex] === 'loaded' ? frames[drawnIndex] : previous.picture?.frame;
     const scan = findRepresentativeScan(this.catalog.scans, frames[selectedIndex]?.scan);
-    const tiltsDeg = scan ? getTiltsDeg(scan, getPatchProduct(view.product)) : [];
+    const tiltsDeg = scan ? getTiltsDeg(scan, view.product) : [];
 
     this.frameStore.setState({
       scans: this.catalog.scans,
@@ -148,12 +148,12 @@ export class FrameLoader {
   /** Memoised, so that a frame step does not render the timeline's track again. */
   private getFrames({ product, secondProduct, tiltDeg }: RadarView): Frame[] {
     const { scans } = this.catalog;
-    const inputs = [scans, getPatchProduct(product), secondProduct, tiltDeg];
+    const inputs = [scans, getSweepProduct(product), secondProduct, tiltDeg];
     if (inputs.some((input, index) => input !== this.frameInputs[index])) {
       this.frameInputs = inputs;
       // A new frame waits for both panes, so that the second one does not go blank.
-      this.frames = buildFrames(scans, getPatchProduct(product), tiltDeg).filter(
-        (frame) => !secondProduct || !isAwaitingProduct(frame, getPatchProduct(secondProduct)),
+      this.frames = buildFrames(scans, product, tiltDeg).filter(
+        (frame) => !secondProduct || !isAwaitingProduct(frame, secondProduct),
       );
     }
     return this.frames;

@@ -1,5 +1,11 @@
 import type { Patch } from '@tornado/model/patch';
-import { getPatchProduct, isDimmedInWeakEcho, type Product } from '@tornado/model/product';
+import {
+  getSweepProduct,
+  isCustomProduct,
+  isDimmedInWeakEcho,
+  type Product,
+} from '@tornado/model/product';
+import type { CutSummary } from '@tornado/model/radar-api';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import { isSameTilt } from '@tornado/science/cuts';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -7,7 +13,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Picture } from './frame-state';
 import type { LiveSweep } from './live-sweep';
 import type { SweepAddress, SweepCache } from './sweep-cache';
-import { findCut, type Frame } from './timeline';
+import { findCut, getSweepTimeMs, type Frame } from './timeline';
 
 /** Null if the frame's cut is not known yet, or is known to lack `product`. */
 export function getSweepAddress(
@@ -16,10 +22,14 @@ export function getSweepAddress(
   product: Product,
 ): SweepAddress | null {
   const { scan, cutIndex } = frame;
-  const patchProduct = getPatchProduct(product, isDealiased);
+  const sweepProduct = getSweepProduct(product, isDealiased);
+  const hasProduct = (cut: CutSummary) =>
+    isCustomProduct(product)
+      ? getSweepTimeMs(scan, cut, product) !== undefined
+      : sweepProduct in cut.sweepTimesMs;
   const cut = findCut(frame);
-  if (cutIndex === null || (cut && !(patchProduct in cut.sweepTimesMs))) return null;
-  return { siteId, scanId: scan.scanId, revision: scan.revision, cutIndex, product: patchProduct };
+  if (cutIndex === null || (cut && !hasProduct(cut))) return null;
+  return { siteId, scanId: scan.scanId, revision: scan.revision, cutIndex, product: sweepProduct };
 }
 
 /**
@@ -71,7 +81,7 @@ function findLiveSweep(liveSweeps: LiveSweep[], view: RadarView, patch: Patch | 
   return liveSweeps.find(
     (sweep) =>
       sweep.siteId === view.siteId &&
-      sweep.product === getPatchProduct(view.product, view.isDealiased) &&
+      sweep.product === getSweepProduct(view.product, view.isDealiased) &&
       isSameTilt(sweep.tiltDeg, view.tiltDeg) &&
       sweep.patch.sweepTimeMs > patch.sweepTimeMs,
   );

@@ -1,7 +1,13 @@
-import type { PatchProduct } from '@tornado/model/product';
+import { getFormulaQuery } from '@tornado/model/formula-api';
+import {
+  getPatchProduct,
+  isCustomProduct,
+  listInputProducts,
+  type Product,
+} from '@tornado/model/product';
 import type { CutSummary } from '@tornado/model/radar-api';
 
-import type { Scan } from './frame-source';
+import { BUNDLE_REVISION, type Scan } from './frame-source';
 
 /** No scan plan starts above this angle, so a tilt up to it is shown by cut 0. */
 const MAX_BASE_TILT_DEG = 0.6;
@@ -21,7 +27,7 @@ export interface Frame {
  * Lists the frames of `scans` in time order, with every SAILS and MRLE repeat. Each volume
  * contributes its tilt nearest `tiltDeg`; one that ended below that tilt or lacks `product` is a gap.
  */
-export function buildFrames(scans: Scan[], product: PatchProduct, tiltDeg: number): Frame[] {
+export function buildFrames(scans: Scan[], product: Product, tiltDeg: number): Frame[] {
   const allTiltsDeg = scans.flatMap((scan) => getTiltsDeg(scan, product));
   const targetTiltDeg = findNearest(allTiltsDeg, tiltDeg) ?? tiltDeg;
 
@@ -34,7 +40,7 @@ export function buildFrames(scans: Scan[], product: PatchProduct, tiltDeg: numbe
     if (Math.max(...tiltsDeg) < targetTiltDeg - SAME_TILT_TOLERANCE_DEG) return [];
     const scanTiltDeg = findNearest(tiltsDeg, tiltDeg);
     return scan.detail.cuts.flatMap((cut) => {
-      const timeMs = cut.sweepTimesMs[product];
+      const timeMs = getSweepTimeMs(scan, cut, product);
       const isMatch = timeMs !== undefined && cut.tiltDeg === scanTiltDeg;
       return isMatch ? [{ scan, cutIndex: cut.cutIndex, timeMs }] : [];
     });
@@ -61,9 +67,19 @@ export function findNearestFrameIndex(frames: Frame[], timeMs: number): number {
   return offsetsMs.indexOf(Math.min(...offsetsMs));
 }
 
+/** Undefined if `cut` lacks `product`. A custom product is as old as its oldest input. */
+export function getSweepTimeMs(scan: Scan, cut: CutSummary, product: Product): number | undefined {
+  if (!isCustomProduct(product)) return cut.sweepTimesMs[getPatchProduct(product)];
+  // A bundle cannot evaluate a formula, so it has only the custom products that it lists.
+  if (scan.revision === BUNDLE_REVISION) return cut.formulaTimesMs?.[getFormulaQuery(product)];
+  const timesMs = listInputProducts(product).map((input) => cut.sweepTimesMs[input]);
+  return timesMs.every((timeMs) => timeMs !== undefined) ? Math.min(...timesMs) : undefined;
+}
+
 /** The distinct tilts at which `scan` has `product`, ascending. */
-export function getTiltsDeg(scan: Scan, product: PatchProduct): number[] {
-  const cuts = scan.detail?.cuts.filter((cut) => product in cut.sweepTimesMs) ?? [];
+export function getTiltsDeg(scan: Scan, product: Product): number[] {
+  const cuts =
+    scan.detail?.cuts.filter((cut) => getSweepTimeMs(scan, cut, product) !== undefined) ?? [];
   return [...new Set(cuts.map((cut) => cut.tiltDeg))].sort((first, second) => first - second);
 }
 
@@ -82,8 +98,9 @@ export function isGrowing(scan: Scan): boolean {
 }
 
 /** Whether the frame's volume is still to supply `product` for it. */
-export function isAwaitingProduct(frame: Frame, product: PatchProduct): boolean {
-  return isGrowing(frame.scan) && findCut(frame)?.sweepTimesMs[product] === undefined;
+export function isAwaitingProduct(frame: Frame, product: Product): boolean {
+  const cut = findCut(frame);
+  return isGrowing(frame.scan) && (!cut || getSweepTimeMs(frame.scan, cut, product) === undefined);
 }
 
 /** A growing volume lacks tilts and products that it will have, so its predecessor stands in. */

@@ -7,7 +7,7 @@ import { MARGIN, SPACING } from '../../../ui/tokens';
 import { FloatingControl } from '../../map/floating-controls';
 import { PaneProductChip } from '../controls/product-picker';
 import { getSweepAddress } from '../frames/picture';
-import { PRODUCT_INFO } from '../products';
+import { getProductInfo } from '../products';
 import { useFrameState, useViewerState } from '../viewer-context';
 
 /** What each of two panes shows over its map: its product, and the reason if it is blank. */
@@ -22,7 +22,7 @@ export function PaneControls({ paneIndex, product }: { paneIndex: number; produc
   });
   return (
     <View style={[styles.controls, { left }]}>
-      {blankReason && <Banner message={`${PRODUCT_INFO[product].name} ${blankReason}.`} />}
+      {blankReason && <Banner message={`${getProductInfo(product).name} ${blankReason}.`} />}
       <FloatingControl>
         <PaneProductChip paneIndex={paneIndex} product={product} />
       </FloatingControl>

@@ -1,7 +1,7 @@
 import { Banner } from '../../../ui/banner';
 import { findNearestSite } from '../../sites/nearest-site';
 import type { FrameState } from '../frames/frame-state';
-import { PRODUCT_INFO } from '../products';
+import { getProductInfo } from '../products';
 import {
   useFrameState,
   useViewerFormat,
@@ -70,7 +70,7 @@ function OfflineBanner({ onRetry }: { onRetry: () => void }) {
 }
 
 function MissingProductBanner() {
-  const productName = useViewerState((state) => PRODUCT_INFO[state.view.product].name);
+  const productName = useViewerState((state) => getProductInfo(state.view.product).name);
   const updateView = useViewerState((state) => state.updateView);
   return (
     <Banner
