@@ -1,4 +1,4 @@
-// Writes Level III marker products, big-endian, as in NOAA's interface control document 2620001.
+// Writes Level III products, big-endian, as in NOAA's interface control document 2620001.
 import { MARKER_PRODUCTS, type MarkerKind } from '@tornado/formats/level3/marker-products';
 import { BLOCK_DIVIDER, HEADER_BYTES } from '@tornado/formats/level3/message';
 import type { RadarSite } from '@tornado/model/site';
@@ -12,10 +12,13 @@ const LINE_LENGTH = 80;
 export interface ProductBody {
   packets: Buffer[];
   tableLines: string[];
+  /** Sets the product-dependent halfwords of the header. */
+  writeParameters?: (header: Buffer) => void;
 }
 
 export interface ProductIdentity {
-  kind: MarkerKind;
+  productId: string;
+  productCode: number;
   site: RadarSite;
   volumeTimeMs: number;
 }
@@ -73,8 +76,7 @@ function writeTime(header: Buffer, timeMs: number, offset: number): void {
   header.writeUInt32BE(Math.floor((timeMs % MS_PER_DAY) / MS_PER_SECOND), offset + 2);
 }
 
-function writeHeader({ kind, site, volumeTimeMs }: ProductIdentity): Buffer {
-  const { productCode } = MARKER_PRODUCTS[kind];
+function writeHeader({ productCode, site, volumeTimeMs }: ProductIdentity): Buffer {
   const generationTimeMs = volumeTimeMs + VOLUME_INTERVAL_MS;
   const header = Buffer.alloc(HEADER_BYTES);
   header.writeInt16BE(productCode, 0);
@@ -90,14 +92,22 @@ function writeHeader({ kind, site, volumeTimeMs }: ProductIdentity): Buffer {
   return header;
 }
 
-function writeWmoHeading({ kind, site, volumeTimeMs }: ProductIdentity): Buffer {
+function writeWmoHeading({ productId, site, volumeTimeMs }: ProductIdentity): Buffer {
   const dayHourMinute = new Date(volumeTimeMs).toISOString().slice(8, 16).replace(/\D/g, '');
-  const productName = MARKER_PRODUCTS[kind].productId + site.id.slice(1);
+  const productName = productId + site.id.slice(1);
   return Buffer.from(`SDUS34 ${site.id} ${dayHourMinute}\r\r\n${productName}\r\r\n`);
 }
 
-export function writeMarkerProduct(identity: ProductIdentity, body: ProductBody): Buffer {
+export function writeMarkerProduct(
+  { kind, site, volumeTimeMs }: { kind: MarkerKind; site: RadarSite; volumeTimeMs: number },
+  body: ProductBody,
+): Buffer {
+  return writeProduct({ ...MARKER_PRODUCTS[kind], site, volumeTimeMs }, body);
+}
+
+export function writeProduct(identity: ProductIdentity, body: ProductBody): Buffer {
   const header = writeHeader(identity);
+  body.writeParameters?.(header);
   const symbology = writeSymbologyBlock(body.packets);
   const table = writeTabularBlock(header, body.tableLines);
   header.writeUInt32BE(HEADER_BYTES + symbology.length + table.length, 8);

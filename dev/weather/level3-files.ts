@@ -54,24 +54,21 @@ function listRecordedFiles(site: RadarSite, kind: MarkerKind): Level3File[] {
     }));
 }
 
-function listSimulatedFiles(
-  simulator: Simulator,
-  site: RadarSite,
-  kind: MarkerKind,
+/** One file for each multiple of `intervalMs` in the 24 hours from `startTimeMs`. */
+export function listSimulatedFiles(
   startTimeMs: number,
+  intervalMs: number,
+  simulateProduct: (volumeTimeMs: number) => Buffer,
 ): Level3File[] {
-  const firstVolumeIndex = Math.ceil(startTimeMs / VOLUME_INTERVAL_MS);
-  const length = MS_PER_DAY / VOLUME_INTERVAL_MS;
-  return Array.from({ length }, (_, offset) => (firstVolumeIndex + offset) * VOLUME_INTERVAL_MS)
+  const firstIndex = Math.ceil(startTimeMs / intervalMs);
+  const length = MS_PER_DAY / intervalMs;
+  return Array.from({ length }, (_, offset) => (firstIndex + offset) * intervalMs)
     .filter((volumeTimeMs) => !isNearRecordedDay(volumeTimeMs))
     .map((volumeTimeMs) => ({
       volumeTimeMs,
       lastModifiedMs: volumeTimeMs + VOLUME_INTERVAL_MS,
       sizeBytes: ESTIMATED_PRODUCT_BYTES,
-      readBody() {
-        const scene = simulator.getScene(site, volumeTimeMs);
-        return Promise.resolve(simulateMarkerProduct(scene, volumeTimeMs, kind));
-      },
+      readBody: () => Promise.resolve(simulateProduct(volumeTimeMs)),
     }));
 }
 
@@ -88,7 +85,7 @@ export function createLevel3FileLister(clock: Clock, simulator: Simulator): List
           volumeTimeMs >= startTimeMs && volumeTimeMs < startTimeMs + MS_PER_DAY,
       )
       .filter((file) => isIssued(file) || file.volumeTimeMs <= replayStartMs);
-    const simulatedFiles = listSimulatedFiles(simulator, site, kind, startTimeMs).filter(isIssued);
+    const simulatedFiles = listSimulatedFiles(startTimeMs, VOLUME_INTERVAL_MS, (timeMs) => simulateMarkerProduct(simulator.getScene(site, timeMs), timeMs, kind)).filter(isIssued);
     return [...recordedFiles, ...simulatedFiles].sort(
       (first, second) => first.volumeTimeMs - second.volumeTimeMs,
     );

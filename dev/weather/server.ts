@@ -7,6 +7,8 @@ import { registerIemWarningArchive } from './alerts/iem-warning-archive.ts';
 import { NWS_API_PATH, registerNwsApi } from './alerts/nws-api.ts';
 import { createChunkBucket } from './chunk-bucket.ts';
 import { registerFaults } from './faults.ts';
+import { registerIemGuidance } from './flood/iem-guidance.ts';
+import { createRainfallFileLister } from './flood/rainfall-files.ts';
 import { getHistoryEnvironment, registerHistoryProviders } from './history/providers.ts';
 import { createLevel2Bucket } from './level2-bucket.ts';
 import { createLevel3Bucket } from './level3-bucket.ts';
@@ -45,7 +47,8 @@ export async function startWeatherServer(options: WeatherServerOptions) {
   const { bucket: chunkBucket, ...chunks } = createChunkBucket(clock, simulator);
   registerBucket(app, '/chunks', chunkBucket);
   const listLevel3Files = createLevel3FileLister(clock, simulator);
-  registerBucket(app, '/level3', createLevel3Bucket(listLevel3Files));
+  const listRainfallFiles = createRainfallFileLister(clock, simulator);
+  registerBucket(app, '/level3', createLevel3Bucket(listLevel3Files, listRainfallFiles));
   registerNwsFileServer(app, clock, listLevel3Files);
   const { addAlerts, clearAddedAlerts } = registerNwsApi(app, { clock, simulator, watchedSites });
   const { addReports } = registerIemApi(app, { clock, simulator, watchedSites });
@@ -53,6 +56,7 @@ export async function startWeatherServer(options: WeatherServerOptions) {
   const { setHistoryFiles } = registerHistoryProviders(app);
   registerBucket(app, '/rap', createRapBucket(clock));
   registerIemBalloons(app, clock);
+  registerIemGuidance(app, clock);
   registerOutlookProviders(app, { clock, watchedSites });
   const { setAddedFlashes } = registerGoesBuckets(app, { clock, simulator, watchedSites });
   await app.register(registerTiles);

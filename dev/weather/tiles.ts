@@ -10,7 +10,7 @@ import GeoJsonTileIndex, { type TileCoord } from 'geojson-vt';
 
 import { getRecordingPath, hasRecordings } from '../recordings.ts';
 import { readRecordedHighways } from './recorded-highways.ts';
-import { createGridRoads } from './road-grid.ts';
+import { createGridRoads, createGridStreams } from './road-grid.ts';
 
 export const TILE_JSON_PATH = '/tiles/planet';
 /** The version segment keeps a client from mixing cached tiles of the two kinds. */
@@ -38,7 +38,7 @@ export async function registerTiles(app: FastifyInstance): Promise<void> {
     attribution: hasRecordings
       ? '© OpenMapTiles © OpenStreetMap, Natural Earth'
       : 'Synthetic roads',
-    vector_layers: ['transportation', 'transportation_name'].map((id) => ({ id, fields: {} })),
+    vector_layers: ['transportation', 'transportation_name', 'waterway'].map((id) => ({ id, fields: {} })),
   }));
 
   app.get<{ Params: TileCoord }>(
@@ -57,21 +57,27 @@ let highwayIndex: GeoJsonTileIndex | undefined;
 
 /** Returns null for a tile with nothing in it. */
 function getTileBytes(tile: TileCoord): Uint8Array | null {
-  if (!hasRecordings) return encodeRoadTile(indexRoads(createGridRoads(tile)), tile);
+  if (!hasRecordings) return createGridTile(tile);
 
   const recordedPath = getRecordingPath(`feeds/basemap/tiles/${tile.z}/${tile.x}/${tile.y}.pbf`);
   if (existsSync(recordedPath)) return readFileSync(recordedPath);
-  highwayIndex ??= indexRoads(readRecordedHighways());
-  return encodeRoadTile(highwayIndex, tile);
+  highwayIndex ??= indexLines(readRecordedHighways());
+  return encodeTile(tile, highwayIndex);
 }
 
-function indexRoads(features: Feature[]): GeoJsonTileIndex {
+/** Returns null for a tile with nothing in it. */
+export function createGridTile(tile: TileCoord): Uint8Array | null {
+  return encodeTile(tile, indexLines(createGridRoads(tile)), indexLines(createGridStreams(tile)));
+}
+
+function indexLines(features: Feature[]): GeoJsonTileIndex {
   return new GeoJsonTileIndex({ type: 'FeatureCollection', features }, { maxZoom: MAX_ZOOM });
 }
 
-function encodeRoadTile(index: GeoJsonTileIndex, { z, x, y }: TileCoord): Uint8Array | null {
-  const roads = index.getTile(z, x, y);
+function encodeTile({ z, x, y }: TileCoord, roadIndex: GeoJsonTileIndex, streamIndex?: GeoJsonTileIndex): Uint8Array | null {
+  const roads = roadIndex.getTile(z, x, y);
   if (!roads?.features.length) return null;
-  const layers = { transportation: roads, transportation_name: roads };
-  return fromGeojsonVt(layers, { version: 2, extent: index.options.extent });
+  const waterway = streamIndex?.getTile(z, x, y);
+  const layers = { transportation: roads, transportation_name: roads, ...(waterway && { waterway }) };
+  return fromGeojsonVt(layers, { version: 2, extent: roadIndex.options.extent });
 }

@@ -27,6 +27,7 @@ import { registerPatchRoutes } from './radar/patch-routes.ts';
 import { createRadar } from './radar/radar.ts';
 import { registerScanRoutes } from './radar/scan-routes.ts';
 import { registerReportFeed } from './reports/report-feed.ts';
+import { registerRoadFloodRoutes } from './road-flood/routes.ts';
 import { registerShares } from './shares/shares.ts';
 import { registerSoundings } from './soundings/soundings.ts';
 import { registerWarningRoutes } from './warnings/routes.ts';
@@ -49,7 +50,8 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   registerWarningRoutes(app, context, warningFeed);
   addPushJobs(context, warningFeed);
   registerPushRoutes(app, context);
-  registerReportFeed(app, context);
+  const reportFeed = registerReportFeed(app, context);
+  registerRoadFloodRoutes(app, context, { warningFeed, reportFeed });
 
   registerHistoryRoutes(app, context);
   await scheduleHistoryImport(context);

@@ -15,6 +15,7 @@ import { purchaseSettings } from './purchases/settings.ts';
 import { pushSettings } from './push/settings.ts';
 import { radarSettings } from './radar/settings.ts';
 import { rateLimitSettings } from './rate-limit/settings.ts';
+import { roadFloodSettings } from './road-flood/settings.ts';
 import { shareSettings } from './shares/settings.ts';
 import { soundingSettings } from './soundings/settings.ts';
 import { upstreamSettings } from './upstream/settings.ts';
@@ -41,6 +42,7 @@ export const providerSettings = {
   ...outlookSettings,
   ...pushSettings,
   ...radarSettings,
+  ...roadFloodSettings,
   ...soundingSettings,
   ...upstreamSettings,
   ...warningSettings,

@@ -4,9 +4,12 @@ import { getBearingDeg, getDestination, getDistanceM } from '@tornado/science/ge
 import { findNearestTown } from '@tornado/science/nearest-town';
 import { LRUCache } from 'lru-cache';
 
+import { getRainCore } from '../../simulation/rainfall.ts';
 import { getStormPosition, type Supercell } from '../../simulation/storm.ts';
 
 const REPORT_INTERVAL_MS = 12 * MS_PER_MINUTE;
+const FLOOD_DELAY_MS = 25 * MS_PER_MINUTE;
+const FLOOD_FIELDS = { type: 'F', typetext: 'FLASH FLOOD', magf: null };
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 /** Reported in turn, each at its offset from the tornado. */
 const REPORT_KINDS = [
@@ -46,21 +49,27 @@ function createReports(storm: Supercell) {
     const timeMs = storm.tornadoStartTimeMs + index * REPORT_INTERVAL_MS;
     const { bearingDeg, distanceM, fields } = REPORT_KINDS[index % REPORT_KINDS.length]!;
     const position = getDestination(getStormPosition(storm, timeMs), bearingDeg, distanceM);
-    const [lon, lat] = [position.lon, position.lat].map((degrees) => Number(degrees.toFixed(2)));
-    return {
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [lon, lat] },
-      properties: {
-        ...fields,
-        ...describePosition(position),
-        lat,
-        lon,
-        valid: new Date(timeMs).toISOString(),
-        source: 'Simulation',
-        remark: 'This report was written for a simulated storm. It is not real.',
-      },
-    };
-  });
+    const report = createReport(position, timeMs, fields);
+    if (fields.type !== 'T') return [report];
+    return [report, createReport(getRainCore(storm, timeMs), timeMs + FLOOD_DELAY_MS, FLOOD_FIELDS)];
+  }).flat();
+}
+
+function createReport(position: LatLon, timeMs: number, fields: object) {
+  const [lon, lat] = [position.lon, position.lat].map((degrees) => Number(degrees.toFixed(2)));
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+    properties: {
+      ...fields,
+      ...describePosition(position),
+      lat,
+      lon,
+      valid: new Date(timeMs).toISOString(),
+      source: 'Simulation',
+      remark: 'This report was written for a simulated storm. It is not real.',
+    },
+  };
 }
 
 function describePosition(position: LatLon) {

@@ -30,7 +30,7 @@ const WARNING_LEVELS = [
 export type WarningLevel = (typeof WARNING_LEVELS)[number];
 
 /** One version of a warning or watch. Each update by the issuing office starts a new version. */
-const warningSchema = z.object({
+export const warningSchema = z.object({
   /** The VTEC event, shared by all its versions: `2024-OAX-TO-W-0038`, or `2024-SPC-TO-A-0140`. */
   id: z.string(),
   event: warningEventSchema,

@@ -1,5 +1,6 @@
 // The entry point of every worker thread.
 import { FormatError } from '@tornado/model/problem';
+import { findRiskAreas } from '@tornado/science/flood/risk-areas';
 
 import {
   computeClassSweep,
@@ -12,6 +13,7 @@ import { createWedgePatch, renderWedge } from '../live/wedge-tasks.ts';
 import { renderCrossSection, renderGrid } from '../grids/grid-tasks.ts';
 import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
 import { renderPatch } from '../radar/render-patch.ts';
+import { decodeRainfall } from '../road-flood/rainfall-task.ts';
 import { decodeRapMessage } from '../soundings/decode-task.ts';
 
 /** Every function that can run on a worker. Its one argument and its result must be cloneable. */
@@ -29,6 +31,8 @@ const tasks = {
   computeClassSweep,
   trackCells,
   decodeRapMessage,
+  decodeRainfall,
+  findRiskAreas,
 };
 
 export type TaskName = keyof typeof tasks;

@@ -9,6 +9,7 @@ import {
 } from './marker-products.ts';
 import { readMessage, type Level3Header, type Level3Message } from './message.ts';
 import { RADIAL_FORMATS, readRadialContent, type RadialContent } from './radial-product.ts';
+import { readRainfallContent, type RainfallContent } from './rainfall-product.ts';
 
 export type Level3RadialProduct = Level3Header & RadialContent;
 export type Level3MarkerProduct = Level3Header & MarkerContent;
@@ -25,19 +26,31 @@ function readContent(message: Level3Message): RadialContent | MarkerContent {
   throw new FormatError(`Level III product code ${productCode} is not supported`);
 }
 
-/**
- * Decodes one Level III product. A damaged table costs markers only their attributes, and is listed
- * in `problems`. Any other fault throws FormatError, so a partial list never passes for a whole one.
- */
-export function decodeLevel3(file: Uint8Array): Level3Product {
+function decodeProduct<Content>(
+  file: Uint8Array,
+  readProductContent: (message: Level3Message) => Content,
+): Level3Header & Content {
   const message = readMessage(file);
   try {
-    return { ...message.header, ...readContent(message) };
+    return { ...message.header, ...readProductContent(message) };
   } catch (error) {
     // Buffer throws RangeError for a read past its end.
     if (!(error instanceof RangeError)) throw error;
     throw new FormatError('Level III product is truncated or corrupt', { cause: error });
   }
+}
+
+/**
+ * Decodes one Level III product. A damaged table costs markers only their attributes, and is listed
+ * in `problems`. Any other fault throws FormatError, so a partial list never passes for a whole one.
+ */
+export function decodeLevel3(file: Uint8Array): Level3Product {
+  return decodeProduct(file, readContent);
+}
+
+/** Decodes a product that must be an accumulation, which has no radials in dry weather. */
+export function decodeLevel3Rainfall(file: Uint8Array): Level3Header & RainfallContent {
+  return decodeProduct(file, readRainfallContent);
 }
 
 /** Decodes a product that must be a radial one. */

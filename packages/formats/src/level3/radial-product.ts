@@ -1,12 +1,15 @@
 // Radial products: packet 16 (one byte per gate) and packet 0xAF1F (run-length encoded).
 import { FormatError } from '@tornado/model/problem';
-import { MPS_PER_KNOT } from '@tornado/model/units';
+import { METERS_PER_INCH, MPS_PER_KNOT } from '@tornado/model/units';
 import { MIN_VALUE_CODE, type PolarField } from '@tornado/model/volume';
 
 import { MAX_PRODUCT_BYTES, readSymbologyLayers, type Level3Message } from './message.ts';
 
-/** Units: REF dBZ; VEL and SRV m/s; ZDR dB; RHO a fraction; KDP °/km; HCA the class level / 10. */
-export type Level3Quantity = 'REF' | 'VEL' | 'SRV' | 'ZDR' | 'RHO' | 'KDP' | 'HCA';
+/**
+ * Units: REF dBZ; VEL and SRV m/s; ZDR dB; RHO a fraction; KDP °/km; HCA the class level / 10;
+ * RAIN metres.
+ */
+export type Level3Quantity = 'REF' | 'VEL' | 'SRV' | 'ZDR' | 'RHO' | 'KDP' | 'HCA' | 'RAIN';
 
 export interface RadialContent {
   kind: 'radial';
@@ -35,12 +38,18 @@ const decodeIncrementLevel: LevelDecoder = (level, header) => {
   return (minimumTenths + (level - MIN_VALUE_CODE) * incrementTenths) / 10;
 };
 
-const decodeScaledLevel: LevelDecoder = (level, header) => {
-  if (level < MIN_VALUE_CODE) return NaN;
+const applyScale: LevelDecoder = (level, header) => {
   const scale = header.readFloatBE(THRESHOLDS_OFFSET);
   const offset = header.readFloatBE(THRESHOLDS_OFFSET + 4);
   return (level - offset) / scale;
 };
+
+const decodeScaledLevel: LevelDecoder = (level, header) =>
+  level < MIN_VALUE_CODE ? NaN : applyScale(level, header);
+
+/** Scaled to hundredths of an inch. Level 0, no rain, is the only flag. */
+const decodeRainLevel: LevelDecoder = (level, header) =>
+  level === 0 ? NaN : (applyScale(level, header) / 100) * METERS_PER_INCH;
 
 const decodeClassLevel: LevelDecoder = (level) =>
   level === 0 || level === RANGE_FOLDED_CLASS_LEVEL ? NaN : level / 10;
@@ -75,6 +84,9 @@ export const RADIAL_FORMATS: Partial<Record<number, RadialFormat>> = {
   161: { quantity: 'RHO', gateSpacingM: 250, decodeLevel: decodeScaledLevel },
   163: { quantity: 'KDP', gateSpacingM: 250, decodeLevel: decodeScaledLevel },
   165: { quantity: 'HCA', gateSpacingM: 250, decodeLevel: decodeClassLevel },
+  170: { quantity: 'RAIN', gateSpacingM: 250, decodeLevel: decodeRainLevel },
+  172: { quantity: 'RAIN', gateSpacingM: 250, decodeLevel: decodeRainLevel },
+  173: { quantity: 'RAIN', gateSpacingM: 250, decodeLevel: decodeRainLevel },
   177: { quantity: 'HCA', gateSpacingM: 250, decodeLevel: decodeClassLevel },
 };
 

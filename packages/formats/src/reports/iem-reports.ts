@@ -1,17 +1,22 @@
 // The Iowa Environmental Mesonet's local storm reports, /geojson/lsr.geojson.
 import { latLonSchema } from '@tornado/model/geo';
+import type { FloodReport } from '@tornado/model/road-flood';
 import type { StormReport } from '@tornado/model/storm-report';
 import { METERS_PER_INCH, MPS_PER_KNOT, MPS_PER_MPH } from '@tornado/model/units';
 import { z } from 'zod';
 
 import { parseFeatures, timeMsSchema, type ParsedFeatures } from '../feature-collection.ts';
 
-/** G is a thunderstorm gust, and D is thunderstorm wind damage. */
-const TYPES_BY_CODE = new Map<string, StormReport['type']>([
+type LocalReport = StormReport | FloodReport;
+
+/** G is a thunderstorm gust, D thunderstorm wind damage, F a flash flood and E any other flood. */
+const TYPES_BY_CODE = new Map<string, LocalReport['type']>([
   ['T', 'tornado'],
   ['H', 'hail'],
   ['G', 'wind'],
   ['D', 'wind'],
+  ['F', 'flood'],
+  ['E', 'flood'],
 ]);
 const UNIT_SIZES = new Map([
   ['inch', METERS_PER_INCH],
@@ -42,6 +47,11 @@ const reportSchema = z.object({
 
 /** Returns the tornado, hail and wind reports, newest first. A repeated report is listed once. */
 export function parseIemReports(json: unknown): ParsedFeatures<StormReport> {
+  const { items, problems } = parseIemReportsWithFloods(json);
+  return { items: items.filter((report) => report.type !== 'flood'), problems };
+}
+
+export function parseIemReportsWithFloods(json: unknown): ParsedFeatures<LocalReport> {
   const { items, problems } = parseFeatures(json, parseReport);
   const uniqueReports = [...new Map(items.map((report) => [report.id, report])).values()];
   return {
@@ -52,7 +62,7 @@ export function parseIemReports(json: unknown): ParsedFeatures<StormReport> {
   };
 }
 
-function parseReport(feature: unknown): StormReport | null {
+function parseReport(feature: unknown): LocalReport | null {
   const typeCode = envelopeSchema.parse(feature).properties.type ?? '';
   const type = TYPES_BY_CODE.get(typeCode);
   if (!type) return null;

@@ -1,0 +1,105 @@
+import { isFeedStale, type FeedStatus } from '@tornado/model/feed';
+import {
+  FLOOD_RANGE_M,
+  MAX_FLOOD_DATA_AGE_MS,
+  type FloodEstimate,
+  type FloodInput,
+} from '@tornado/model/road-flood';
+import type { RadarSite } from '@tornado/model/site';
+import { RADAR_SITES } from '@tornado/model/sites';
+import { selectActiveWarnings } from '@tornado/model/warning';
+import { getCircleBounds } from '@tornado/science/flood/cells';
+import { getDistanceM } from '@tornado/science/geodesy';
+import { doPolygonsIntersectBounds } from '@tornado/science/polygons';
+
+import type { ServerContext } from '../context.ts';
+import type { Feed, FeedSnapshot } from '../feeds/feed.ts';
+import { RequestMemo } from '../official-markers/request-memo.ts';
+import type { ReportState } from '../reports/report-feed.ts';
+import type { WarningState } from '../warnings/warning-feeds.ts';
+import { GuidanceSource } from './guidance-source.ts';
+import { RainfallSource } from './rainfall-source.ts';
+import { FLOOD_TASK_PRIORITY } from './rainfall-task.ts';
+
+export interface FloodFeeds {
+  warningFeed: Feed<WarningState>;
+  reportFeed: Feed<ReportState>;
+}
+
+/** Estimates the flood risk around a radar, once for all of its viewers. */
+export class FloodEstimator {
+  readonly #context: ServerContext;
+  readonly #feeds: FloodFeeds;
+  readonly #rainfall: RainfallSource;
+  readonly #guidance: GuidanceSource;
+  readonly #snapshots: RequestMemo<FeedSnapshot<FloodEstimate>>;
+
+  constructor(context: ServerContext, feeds: FloodFeeds) {
+    this.#context = context;
+    this.#feeds = feeds;
+    this.#rainfall = new RainfallSource(context);
+    this.#guidance = new GuidanceSource(context);
+    this.#snapshots = new RequestMemo(context.clock);
+  }
+
+  /** A failed provider does not reject the call: it is reported in the estimate's `inputs`. */
+  getSnapshot(site: RadarSite): Promise<FeedSnapshot<FloodEstimate>> {
+    return this.#snapshots.getOrRequest(site.id, async () => ({
+      value: await this.#createEstimate(findRainSite(site)),
+      lastSuccessTimeMs: this.#context.clock.getTimeMs(),
+      hasError: false,
+    }));
+  }
+
+  async #createEstimate(site: RadarSite): Promise<FloodEstimate> {
+    const rainfalls = await Promise.all([
+      this.#rainfall.getRainfall(site.id, 1),
+      this.#rainfall.getRainfall(site.id, 3),
+    ]);
+    const guidance = await this.#guidance.getGuidance(rainfalls.flatMap(({ cells }) => cells));
+    const [warningSnapshot, reportSnapshot] = await Promise.all([
+      this.#feeds.warningFeed.getSnapshot(),
+      this.#feeds.reportFeed.getSnapshot(),
+    ]);
+
+    const nowMs = this.#context.clock.getTimeMs();
+    const bounds = getCircleBounds(site, FLOOD_RANGE_M);
+    const warnings = selectActiveWarnings(warningSnapshot.value?.unendedVersions ?? [], nowMs)
+      .filter(({ event }) => event === 'flashFloodWarning')
+      .filter(({ polygons }) => doPolygonsIntersectBounds(polygons, bounds));
+    const reports = (reportSnapshot.value?.floodReports ?? [])
+      .filter(({ timeMs }) => nowMs - timeMs < MAX_FLOOD_DATA_AGE_MS)
+      .filter((report) => getDistanceM(site, report) <= FLOOD_RANGE_M);
+
+    return {
+      rainSiteId: site.id,
+      inputs: {
+        oneHourRain: rainfalls[0].input,
+        threeHourRain: rainfalls[1].input,
+        guidance: guidance.input,
+        warnings: describeFeed(warningSnapshot, nowMs),
+        reports: describeFeed(reportSnapshot, nowMs),
+      },
+      areas: await this.#context.workerPool.runTask(
+        'findRiskAreas',
+        { rainfalls, guidanceDepthsM: guidance.depthsM, warnings, reports },
+        FLOOD_TASK_PRIORITY,
+      ),
+    };
+  }
+}
+
+/** Only a WSR-88D has dual-polarization rainfall products. */
+function findRainSite(site: RadarSite): RadarSite {
+  if (site.type === 'NEXRAD') return site;
+  return RADAR_SITES.filter(({ type, isOperational }) => type === 'NEXRAD' && isOperational).reduce(
+    (nearest, other) => (getDistanceM(site, other) < getDistanceM(site, nearest) ? other : nearest),
+  );
+}
+
+function describeFeed(feedStatus: FeedStatus, nowMs: number): FloodInput {
+  const timeMs = feedStatus.lastSuccessTimeMs;
+  if (feedStatus.hasError) return { status: 'failed', timeMs };
+  if (timeMs === null) return { status: 'missing', timeMs };
+  return { status: isFeedStale(feedStatus, nowMs) ? 'stale' : 'current', timeMs };
+}

@@ -1,0 +1,120 @@
+import { parseIemGuidance, type PointGuidance } from '@tornado/formats/flood/iem-guidance';
+import type { LatLon } from '@tornado/model/geo';
+import type { FloodInput } from '@tornado/model/road-flood';
+import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
+import { getCellCenter, getCellKey, getGuidanceCell, type Cell } from '@tornado/science/flood/cells';
+import type { RainCell } from '@tornado/science/flood/rain-cells';
+import type { RiskInputs } from '@tornado/science/flood/risk-areas';
+import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
+
+import { ObjectCache } from '../cache/object-cache.ts';
+import type { ServerContext } from '../context.ts';
+import { UpstreamError } from '../upstream/upstream-error.ts';
+import { InputCache, type InputSnapshot } from './input-cache.ts';
+
+const REFRESH_INTERVAL_MS = MS_PER_HOUR;
+/** Every River Forecast Center issues guidance at least twice a day. */
+const STALE_AGE_MS = 18 * MS_PER_HOUR;
+const MAX_AGE_MS = 2 * MS_PER_DAY;
+/** IEM is a university service, and opens a GRIB file for each request. */
+const MAX_CONCURRENT_REQUESTS = 4;
+/** More than the contiguous United States has. */
+const MAX_BLOCKS_IN_MEMORY = 20_000;
+const MAX_RESPONSE_BYTES = 100_000;
+
+/** Resolves to null when IEM has no grid from the last 24 hours. */
+async function fetchGuidance(
+  { httpClient, settings }: Pick<ServerContext, 'httpClient' | 'settings'>,
+  { lat, lon }: LatLon,
+): Promise<PointGuidance | null> {
+  try {
+    const body = await httpClient.getBytes(`${settings.IEM_URL}/api/1/ffg_bypoint.json`, {
+      query: { lat, lon },
+      maxBytes: MAX_RESPONSE_BYTES,
+    });
+    return parseIemGuidance(JSON.parse(body.toString()));
+  } catch (error) {
+    if (error instanceof UpstreamError && error.upstreamStatus === 404) return null;
+    throw error;
+  }
+}
+
+/** Flash flood guidance, requested only where heavy rain has fallen. All radars share it. */
+export class GuidanceSource {
+  readonly #context: ServerContext;
+  readonly #requestQueue = new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS });
+  readonly #responses: ObjectCache<PointGuidance>;
+  readonly #blocks: InputCache<PointGuidance | null>;
+
+  constructor(context: ServerContext) {
+    const { settings, cacheTable, clock, logger, cleanup } = context;
+    this.#context = context;
+    this.#responses = new ObjectCache(cacheTable, new LRUCache({ max: MAX_BLOCKS_IN_MEMORY }));
+    this.#blocks = new InputCache({
+      clock,
+      logger,
+      refreshIntervalMs: REFRESH_INTERVAL_MS,
+      timeoutMs: settings.ROAD_FLOOD_TIMEOUT_MS,
+      maxEntryCount: MAX_BLOCKS_IN_MEMORY,
+    });
+    cleanup.defer(() => this.#requestQueue.clear());
+  }
+
+  /** Never rejects. `input` describes the worst block. */
+  async getGuidance(rainCells: RainCell[]) {
+    const nowMs = this.#context.clock.getTimeMs();
+    const depthsM: RiskInputs['guidanceDepthsM'] = new Map();
+    const snapshots = await Promise.all(
+      listGuidanceCells(rainCells).map(async (cell) => {
+        const key = `guidance/${getCellKey(cell)}`;
+        const { value, hasError } = await this.#blocks.getSnapshot(key, () =>
+          this.#loadGuidance(key, cell),
+        );
+        if (!value || nowMs - value.issueTimeMs > MAX_AGE_MS) return { value: null, hasError };
+        depthsM.set(getCellKey(cell), value.depthsM);
+        return { value, hasError };
+      }),
+    );
+    return { depthsM, input: describeGuidance(snapshots, nowMs) };
+  }
+
+  async #loadGuidance(key: string, cell: Cell): Promise<PointGuidance | null> {
+    const cacheKey = `${key}/${Math.floor(this.#context.clock.getTimeMs() / REFRESH_INTERVAL_MS)}`;
+    const cachedGuidance = await this.#responses.get(cacheKey);
+    if (cachedGuidance) return cachedGuidance;
+
+    const guidance = await this.#requestQueue.add(() =>
+      fetchGuidance(this.#context, getCellCenter(cell)),
+    );
+    if (guidance) await this.#responses.set(cacheKey, guidance);
+    return guidance;
+  }
+}
+
+/** Heaviest rain first, so that a slow provider answers for the worst blocks before the timeout. */
+function listGuidanceCells(rainCells: RainCell[]): Cell[] {
+  const wettestCellsByKey = new Map<number, RainCell>();
+  for (const cell of rainCells) {
+    const key = getCellKey(getGuidanceCell(cell));
+    if (cell.depthM > (wettestCellsByKey.get(key)?.depthM ?? 0)) wettestCellsByKey.set(key, cell);
+  }
+  return [...wettestCellsByKey.values()]
+    .sort((first, second) => second.depthM - first.depthM)
+    .map(getGuidanceCell);
+}
+
+function describeGuidance(
+  snapshots: InputSnapshot<PointGuidance | null>[],
+  nowMs: number,
+): FloodInput {
+  if (snapshots.length === 0) return { status: 'notNeeded', timeMs: null };
+  // Blocks at sea have no values, so guidance is missing only when no block has one.
+  const issueTimesMs = snapshots.flatMap(({ value }) =>
+    value && Object.values(value.depthsM).some((depthM) => depthM !== null) ? value.issueTimeMs : [],
+  );
+  const timeMs = issueTimesMs.length > 0 ? Math.min(...issueTimesMs) : null;
+  if (snapshots.some(({ hasError }) => hasError)) return { status: 'failed', timeMs };
+  if (timeMs === null) return { status: 'missing', timeMs };
+  return { status: nowMs - timeMs > STALE_AGE_MS ? 'stale' : 'current', timeMs };
+}

@@ -1,0 +1,23 @@
+import { createRoadFloodEndpoint } from '@tornado/model/road-flood';
+import { findSite } from '@tornado/model/sites';
+
+import type { ServerContext } from '../context.ts';
+import { registerFeedRoute } from '../feeds/feed-route.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { App } from '../http/app.ts';
+import { siteParamsSchema } from '../radar/route-params.ts';
+import { FloodEstimator, type FloodFeeds } from './flood-estimator.ts';
+
+export function registerRoadFloodRoutes(app: App, context: ServerContext, feeds: FloodFeeds): void {
+  const estimator = new FloodEstimator(context, feeds);
+  registerFeedRoute(app, {
+    endpoint: createRoadFloodEndpoint(':siteId'),
+    summary: 'The estimated flood risk areas around a radar, with the state of each input',
+    getSnapshot: async (request) => {
+      await context.access.requireFeature(request, 'roadFlood');
+      const params = siteParamsSchema.safeParse(request.params).data;
+      if (!params) throw new ApiError(404, { code: 'not-found', message: 'Unknown siteId' });
+      return estimator.getSnapshot(findSite(params.siteId)!);
+    },
+  });
+}
