@@ -17,9 +17,14 @@ const RAIN_DURATIONS_HOURS = [1, 3] as const;
  * The Level III bucket's markers and rainfall, for prefixes that name a site, a product and a day.
  * Unlike the real bucket it has days before 2020, so that older recordings can be replayed.
  */
-export function createLevel3Bucket(listMarkerFiles: ListLevel3Files, listRainfallFiles: ListRainfallFiles): Bucket {
+export function createLevel3Bucket(
+  listMarkerFiles: ListLevel3Files,
+  listRainfallFiles: ListRainfallFiles,
+): Bucket {
   function listFiles(site: RadarSite, productId: string | undefined, dayStartMs: number) {
-    const durationHours = RAIN_DURATIONS_HOURS.find((hours) => RAINFALL_PRODUCTS[hours].productId === productId);
+    const durationHours = RAIN_DURATIONS_HOURS.find(
+      (hours) => RAINFALL_PRODUCTS[hours].productId === productId,
+    );
     if (durationHours) return listRainfallFiles(site, durationHours, dayStartMs);
 
     const kind = MARKER_KINDS.find((name) => MARKER_PRODUCTS[name].productId === productId);

@@ -85,7 +85,9 @@ export function createLevel3FileLister(clock: Clock, simulator: Simulator): List
           volumeTimeMs >= startTimeMs && volumeTimeMs < startTimeMs + MS_PER_DAY,
       )
       .filter((file) => isIssued(file) || file.volumeTimeMs <= replayStartMs);
-    const simulatedFiles = listSimulatedFiles(startTimeMs, VOLUME_INTERVAL_MS, (timeMs) => simulateMarkerProduct(simulator.getScene(site, timeMs), timeMs, kind)).filter(isIssued);
+    const simulatedFiles = listSimulatedFiles(startTimeMs, VOLUME_INTERVAL_MS, (timeMs) =>
+      simulateMarkerProduct(simulator.getScene(site, timeMs), timeMs, kind),
+    ).filter(isIssued);
     return [...recordedFiles, ...simulatedFiles].sort(
       (first, second) => first.volumeTimeMs - second.volumeTimeMs,
     );

@@ -98,10 +98,12 @@ export function createGridStreams(tile: TileCoord): Feature<LineString>[] {
   return listIntegers(south * LINES_PER_DEGREE, north * LINES_PER_DEGREE)
     .filter((street) => street % STREAM_LINE_INTERVAL === 0)
     .map((street) => {
-      const coordinates = listIntegers(west * pointsPerDegree, east * pointsPerDegree).map((index) => {
-        const meander = MEANDER_AMPLITUDE * Math.sin((Math.PI * index) / STREAM_POINTS_PER_LINE);
-        return [index / pointsPerDegree, (street + 0.5 + meander) / LINES_PER_DEGREE];
-      });
+      const coordinates = listIntegers(west * pointsPerDegree, east * pointsPerDegree).map(
+        (index) => {
+          const meander = MEANDER_AMPLITUDE * Math.sin((Math.PI * index) / STREAM_POINTS_PER_LINE);
+          return [index / pointsPerDegree, (street + 0.5 + meander) / LINES_PER_DEGREE];
+        },
+      );
       return createLine({ class: 'stream', name: `Grid Creek ${Math.abs(street)}` }, coordinates);
     });
 }

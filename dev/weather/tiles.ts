@@ -38,7 +38,10 @@ export async function registerTiles(app: FastifyInstance): Promise<void> {
     attribution: hasRecordings
       ? '© OpenMapTiles © OpenStreetMap, Natural Earth'
       : 'Synthetic roads',
-    vector_layers: ['transportation', 'transportation_name', 'waterway'].map((id) => ({ id, fields: {} })),
+    vector_layers: ['transportation', 'transportation_name', 'waterway'].map((id) => ({
+      id,
+      fields: {},
+    })),
   }));
 
   app.get<{ Params: TileCoord }>(
@@ -74,10 +77,18 @@ function indexLines(features: Feature[]): GeoJsonTileIndex {
   return new GeoJsonTileIndex({ type: 'FeatureCollection', features }, { maxZoom: MAX_ZOOM });
 }
 
-function encodeTile({ z, x, y }: TileCoord, roadIndex: GeoJsonTileIndex, streamIndex?: GeoJsonTileIndex): Uint8Array | null {
+function encodeTile(
+  { z, x, y }: TileCoord,
+  roadIndex: GeoJsonTileIndex,
+  streamIndex?: GeoJsonTileIndex,
+): Uint8Array | null {
   const roads = roadIndex.getTile(z, x, y);
   if (!roads?.features.length) return null;
   const waterway = streamIndex?.getTile(z, x, y);
-  const layers = { transportation: roads, transportation_name: roads, ...(waterway && { waterway }) };
+  const layers = {
+    transportation: roads,
+    transportation_name: roads,
+    ...(waterway && { waterway }),
+  };
   return fromGeojsonVt(layers, { version: 2, extent: roadIndex.options.extent });
 }

@@ -51,7 +51,10 @@ function createReports(storm: Supercell) {
     const position = getDestination(getStormPosition(storm, timeMs), bearingDeg, distanceM);
     const report = createReport(position, timeMs, fields);
     if (fields.type !== 'T') return [report];
-    return [report, createReport(getRainCore(storm, timeMs), timeMs + FLOOD_DELAY_MS, FLOOD_FIELDS)];
+    return [
+      report,
+      createReport(getRainCore(storm, timeMs), timeMs + FLOOD_DELAY_MS, FLOOD_FIELDS),
+    ];
   }).flat();
 }
 

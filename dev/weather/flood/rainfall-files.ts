@@ -44,7 +44,8 @@ export function createRainfallFileLister(clock: Clock, simulator: Simulator): Li
       ISSUE_INTERVALS_MS[durationHours],
       (timeMs) => simulateRainfallProduct(simulator.getScene(site, timeMs), timeMs, durationHours),
     );
-    const files = simulatedFiles.length > 0 ? simulatedFiles : listRecordedFiles(site, durationHours);
+    const files =
+      simulatedFiles.length > 0 ? simulatedFiles : listRecordedFiles(site, durationHours);
     return files
       .filter(({ volumeTimeMs }) => volumeTimeMs - (volumeTimeMs % MS_PER_DAY) === dayStartMs)
       .filter(({ lastModifiedMs }) => lastModifiedMs <= clock.getTimeMs());

@@ -3,20 +3,12 @@ import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 
 import type { Point } from './camera.ts';
+import { ROAD_CLASSES, type RoadClass } from './road-classes.ts';
 import type { SkiaApi, SkPath } from './skia.ts';
 import { TILE_EXTENT } from './tile-address.ts';
 import { createPath, PATH_BYTES_PER_POINT } from './world-path.ts';
 
-export type FeatureClass = 'ocean' | 'lake' | 'river' | 'minorRoad' | 'majorRoad' | 'motorway';
-
-const ROAD_CLASSES = new Map<unknown, FeatureClass>([
-  ['motorway', 'motorway'],
-  ['trunk', 'majorRoad'],
-  ['primary', 'majorRoad'],
-  ['secondary', 'minorRoad'],
-  ['tertiary', 'minorRoad'],
-  ['minor', 'minorRoad'],
-]);
+export type FeatureClass = 'ocean' | 'lake' | 'river' | RoadClass;
 
 type Classifier = (properties: VectorTileFeature['properties']) => FeatureClass | undefined;
 
@@ -31,6 +23,8 @@ const CLASSIFIERS_BY_LAYER: Record<string, Classifier> = {
 
 export interface DecodedTile {
   paths: Map<FeatureClass, SkPath>;
+  /** The encoded tile, for layers that need more than its paths. */
+  bytes: Uint8Array;
   byteCount: number;
 }
 
@@ -57,7 +51,7 @@ export function readTileLines(bytes: Uint8Array): Map<FeatureClass, Point[][]> {
 
 /** Empty `bytes` are an empty tile. Throws on malformed input. Release with disposeTile. */
 export function decodeTile(skia: SkiaApi, bytes: Uint8Array): DecodedTile {
-  const tile: DecodedTile = { paths: new Map(), byteCount: 0 };
+  const tile: DecodedTile = { paths: new Map(), bytes, byteCount: bytes.length };
   for (const [featureClass, lines] of readTileLines(bytes)) {
     const path = createPath(skia, lines);
     tile.paths.set(featureClass, path);

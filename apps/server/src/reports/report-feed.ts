@@ -55,7 +55,12 @@ export function registerReportFeed(app: App, context: ServerContext): Feed<Repor
       const nowMs = context.clock.getTimeMs();
       const startTimeMs = nowMs - REPORT_DISPLAY_DURATION_MS - LIVE_LOOP_DURATION_MS;
       const endTimeMs = nowMs + MS_PER_MINUTE;
-      const reports = await fetchReports(context, startTimeMs, endTimeMs, parseIemReportsWithFloods);
+      const reports = await fetchReports(
+        context,
+        startTimeMs,
+        endTimeMs,
+        parseIemReportsWithFloods,
+      );
       return {
         stormReports: reports.filter((report) => report.type !== 'flood'),
         floodReports: reports.filter((report) => report.type === 'flood'),

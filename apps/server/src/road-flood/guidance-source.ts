@@ -2,7 +2,12 @@ import { parseIemGuidance, type PointGuidance } from '@tornado/formats/flood/iem
 import type { LatLon } from '@tornado/model/geo';
 import type { FloodInput } from '@tornado/model/road-flood';
 import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
-import { getCellCenter, getCellKey, getGuidanceCell, type Cell } from '@tornado/science/flood/cells';
+import {
+  getCellCenter,
+  getCellKey,
+  getGuidanceCell,
+  type Cell,
+} from '@tornado/science/flood/cells';
 import type { RainCell } from '@tornado/science/flood/rain-cells';
 import type { RiskInputs } from '@tornado/science/flood/risk-areas';
 import { LRUCache } from 'lru-cache';
@@ -111,7 +116,9 @@ function describeGuidance(
   if (snapshots.length === 0) return { status: 'notNeeded', timeMs: null };
   // Blocks at sea have no values, so guidance is missing only when no block has one.
   const issueTimesMs = snapshots.flatMap(({ value }) =>
-    value && Object.values(value.depthsM).some((depthM) => depthM !== null) ? value.issueTimeMs : [],
+    value && Object.values(value.depthsM).some((depthM) => depthM !== null)
+      ? value.issueTimeMs
+      : [],
   );
   const timeMs = issueTimesMs.length > 0 ? Math.min(...issueTimesMs) : null;
   if (snapshots.some(({ hasError }) => hasError)) return { status: 'failed', timeMs };

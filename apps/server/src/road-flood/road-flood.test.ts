@@ -25,7 +25,8 @@ async function fetchEstimate(siteId = 'KTLX') {
   return { ...value, index: new FloodAreaIndex(value.areas) };
 }
 
-const listFloodRequests = () => backend.weather.requestUrls.filter((url) => /_DAA_|_DU3_|ffg/.test(url));
+const listFloodRequests = () =>
+  backend.weather.requestUrls.filter((url) => /_DAA_|_DU3_|ffg/.test(url));
 
 beforeAll(async () => {
   backend = await startBackend({
@@ -61,7 +62,10 @@ describe('the simulated storm', () => {
   });
 
   test('each input has its own time', () => {
-    const createInput = (time: string) => ({ status: 'current', timeMs: Date.parse(`2026-05-12T${time}Z`) });
+    const createInput = (time: string) => ({
+      status: 'current',
+      timeMs: Date.parse(`2026-05-12T${time}Z`),
+    });
     expect(estimate.inputs).toEqual({
       oneHourRain: createInput('22:00'),
       threeHourRain: createInput('22:00'),
@@ -72,7 +76,9 @@ describe('the simulated storm', () => {
   });
 
   test('its core and the previous storm’s leave 2.4 inches each in three hours', () => {
-    expect(estimate.index.findArea(getRainCore(STORM, Date.parse('2026-05-12T21:35Z')))).toMatchObject({
+    expect(
+      estimate.index.findArea(getRainCore(STORM, Date.parse('2026-05-12T21:35Z'))),
+    ).toMatchObject({
       level: 'veryHigh',
       rain: { durationHours: 3, maxDepthM: expect.closeTo(0.122, 2), isDefaultGuidance: false },
     });
@@ -80,8 +86,12 @@ describe('the simulated storm', () => {
 
   test('its flash flood warning and flood report are reasons', () => {
     const passageTimeMs = Date.parse('2026-05-12T21:16Z');
-    expect(estimate.index.findArea(getStormPosition(STORM, passageTimeMs)).warning.level).toBe('base');
-    expect(estimate.index.findArea(getRainCore(STORM, passageTimeMs)).report.timeMs).toBe(Date.parse('2026-05-12T21:41Z'));
+    expect(estimate.index.findArea(getStormPosition(STORM, passageTimeMs)).warning.level).toBe(
+      'base',
+    );
+    expect(estimate.index.findArea(getRainCore(STORM, passageTimeMs)).report.timeMs).toBe(
+      Date.parse('2026-05-12T21:41Z'),
+    );
   });
 
   test('dry ground is in no area', () => {
@@ -120,5 +130,8 @@ test('rainfall over three hours old is dropped', async () => {
 test("just after midnight, the previous day's products are used", async () => {
   timeMs = Date.parse('2026-05-14T00:02Z');
   const { inputs } = await fetchEstimate();
-  expect(inputs.oneHourRain).toEqual({ status: 'current', timeMs: Date.parse('2026-05-13T23:55Z') });
+  expect(inputs.oneHourRain).toEqual({
+    status: 'current',
+    timeMs: Date.parse('2026-05-13T23:55Z'),
+  });
 });

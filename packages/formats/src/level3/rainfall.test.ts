@@ -8,8 +8,18 @@ import { describe, expect, test } from 'vitest';
 
 import { decodeLevel3Rainfall } from './decode.ts';
 
-function writeNullProduct({ flag = 2, productCode = 173, volumeTime = '2026-05-12T22:08Z', endMinute = 0 }) {
-  const identity = { productId: 'DU3', productCode, site: findSite('KTLX'), volumeTimeMs: Date.parse(volumeTime) };
+function writeNullProduct({
+  flag = 2,
+  productCode = 173,
+  volumeTime = '2026-05-12T22:08Z',
+  endMinute = 0,
+}) {
+  const identity = {
+    productId: 'DU3',
+    productCode,
+    site: findSite('KTLX'),
+    volumeTimeMs: Date.parse(volumeTime),
+  };
   const writeParameters = (header: Buffer) => {
     header.writeUInt16BE(endMinute, 52);
     header.writeUInt8(flag, 59);
@@ -60,7 +70,9 @@ describe.skipIf(!hasRecordings)('Moore, 2013-05-20', () => {
       maxInches: expect.closeTo(maxInches, 3),
       gatesOver1Inch: inches.filter((depth) => depth > 1.00001).length,
     });
-    expect(inches[expected.maxAt.radialIndex * expected.gates + expected.maxAt.gateIndex]).toBe(maxInches);
+    expect(inches[expected.maxAt.radialIndex * expected.gates + expected.maxAt.gateIndex]).toBe(
+      maxInches,
+    );
     expect(endTimeMs).toBe(Date.parse(`2013-05-20T${endTime}Z`));
   });
 });

@@ -68,7 +68,13 @@ export class FloodAreaIndex {
         west ??= firstColumn / CELLS_PER_DEGREE;
         if (runs[index + 1]?.firstColumn === lastColumn + 1) return;
         const east = (lastColumn + 1) / CELLS_PER_DEGREE;
-        rings.push([[west, south], [east, south], [east, north], [west, north], [west, south]]);
+        rings.push([
+          [west, south],
+          [east, south],
+          [east, north],
+          [west, north],
+          [west, south],
+        ]);
         west = undefined;
       });
     }

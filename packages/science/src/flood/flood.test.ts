@@ -8,7 +8,17 @@ import { findRainCells } from './rain-cells.ts';
 import { findRiskAreas } from './risk-areas.ts';
 
 const POSITION = { lat: 35.305, lon: -97.505 };
-const SQUARE = [[[[-97.553, 35.257], [-97.457, 35.257], [-97.457, 35.353], [-97.553, 35.353], [-97.553, 35.257]]]];
+const SQUARE = [
+  [
+    [
+      [-97.553, 35.257],
+      [-97.457, 35.257],
+      [-97.457, 35.353],
+      [-97.553, 35.353],
+      [-97.553, 35.257],
+    ],
+  ],
+];
 const GUIDANCE = new Map([[getCellKey(getGuidanceCell(getCell(POSITION))), { 1: 0.04, 3: 0.06 }]]);
 
 function createIndex(inputs) {
@@ -39,8 +49,14 @@ describe('findRiskAreas', () => {
   });
 
   test('a default replaces missing guidance, and is flagged', () => {
-    const index = createIndex({ rainfalls: [createRainfall(1, 0.045)], guidanceDepthsM: new Map() });
-    expect(index.findArea(POSITION).rain).toMatchObject({ guidanceM: 0.0508, isDefaultGuidance: true });
+    const index = createIndex({
+      rainfalls: [createRainfall(1, 0.045)],
+      guidanceDepthsM: new Map(),
+    });
+    expect(index.findArea(POSITION).rain).toMatchObject({
+      guidanceM: 0.0508,
+      isDefaultGuidance: true,
+    });
   });
 
   test.each([
@@ -61,26 +77,32 @@ describe('findRiskAreas', () => {
     expect(index.findArea(POSITION).level).toBe('veryHigh');
   });
 
-  test.each([0, 45, 90, 180, 270])('a report reaches 1 km and not 2.5 km toward %i°', (bearingDeg) => {
-    const report = { lat: 35.3, lon: -97.5 };
-    const index = createIndex({ reports: [report] });
-    expect(index.findArea(getDestination(report, bearingDeg, 1000)).level).toBe('veryHigh');
-    expect(index.findArea(getDestination(report, bearingDeg, 2500))).toBeUndefined();
-  });
+  test.each([0, 45, 90, 180, 270])(
+    'a report reaches 1 km and not 2.5 km toward %i°',
+    (bearingDeg) => {
+      const report = { lat: 35.3, lon: -97.5 };
+      const index = createIndex({ reports: [report] });
+      expect(index.findArea(getDestination(report, bearingDeg, 1000)).level).toBe('veryHigh');
+      expect(index.findArea(getDestination(report, bearingDeg, 2500))).toBeUndefined();
+    },
+  );
 
   test('runs cover exactly the cells at risk', () => {
     fc.assert(
-      fc.property(fc.array(fc.constantFrom(0.013, 0.04, 0.2), { minLength: 36, maxLength: 36 }), (depthsM) => {
-        const cells = depthsM.map((depthM, index) => ({
-          row: 3497 + Math.floor(index / 6),
-          column: -9703 + (index % 6),
-          depthM,
-        }));
-        const index = createIndex({ rainfalls: [{ durationHours: 1, cells }] });
-        expect(cells.map((cell) => index.findArea(getCellCenter(cell))?.level)).toEqual(
-          depthsM.map((depthM) => ({ 0.04: 'elevated', 0.2: 'veryHigh' })[depthM]),
-        );
-      }),
+      fc.property(
+        fc.array(fc.constantFrom(0.013, 0.04, 0.2), { minLength: 36, maxLength: 36 }),
+        (depthsM) => {
+          const cells = depthsM.map((depthM, index) => ({
+            row: 3497 + Math.floor(index / 6),
+            column: -9703 + (index % 6),
+            depthM,
+          }));
+          const index = createIndex({ rainfalls: [{ durationHours: 1, cells }] });
+          expect(cells.map((cell) => index.findArea(getCellCenter(cell))?.level)).toEqual(
+            depthsM.map((depthM) => ({ 0.04: 'elevated', 0.2: 'veryHigh' })[depthM]),
+          );
+        },
+      ),
     );
   });
 });
@@ -90,9 +112,16 @@ test('findRainCells places a sector of rain at its azimuth and range', () => {
   const azimuthsDeg = Float32Array.from({ length: 360 }, (_, index) => (index + 100.5) % 360);
   const values = new Float32Array(360 * gateCount).fill(NaN);
   // 120° to 130°, from 50 to 60 km: 96 km², and a cell here has 1.01 km².
-  for (let index = 20; index < 30; index++) values.fill(0.03, index * gateCount + 200, index * gateCount + 240);
+  for (let index = 20; index < 30; index++)
+    values.fill(0.03, index * gateCount + 200, index * gateCount + 240);
 
-  const cells = findRainCells(POSITION, { azimuthsDeg, gateCount, firstGateM: 125, gateSpacingM: 250, values });
+  const cells = findRainCells(POSITION, {
+    azimuthsDeg,
+    gateCount,
+    firstGateM: 125,
+    gateSpacingM: 250,
+    values,
+  });
 
   expect(cells.length).toBeCloseTo(96, -1);
   for (const center of cells.map(getCellCenter)) {

@@ -12,6 +12,7 @@ import { decodeTile, disposeTile, type DecodedTile } from '@tornado/render/vecto
 import { LRUCache } from 'lru-cache';
 
 import { DownloadQueue, type Download } from '../../services/download-queue';
+import { createEmitter } from '../../services/emitter';
 import type { TileClient, TileMetadata } from './tile-client';
 
 const MAX_MEMORY_BYTES = 24 * 1024 * 1024;
@@ -24,12 +25,18 @@ export interface TileView {
   viewport: Size;
 }
 
+export type TileViewStatus = 'loaded' | 'loading' | 'failed';
+
 /** Loads the vector tiles that the mounted maps need, and keeps them decoded in memory. */
 export class TileStore {
   private readonly skia: SkiaApi;
   private readonly client: TileClient;
   private readonly viewsByListener = new Map<() => void, TileView>();
-  private readonly queue = new DownloadQueue(() => this.updateDownloads());
+  private readonly settledDownloads = createEmitter<void>();
+  private readonly queue = new DownloadQueue(() => {
+    this.updateDownloads();
+    this.settledDownloads.emitEvent();
+  });
   private readonly tiles = new LRUCache<string, DecodedTile>({
     max: MAX_TILE_COUNT,
     maxSize: MAX_MEMORY_BYTES,
@@ -63,6 +70,23 @@ export class TileStore {
   removeView(listener: () => void): void {
     this.viewsByListener.delete(listener);
     this.updateDownloads();
+  }
+
+  /** Calls `listener` when any download succeeds or fails. Returns an unsubscribe function. */
+  subscribe(listener: () => void): () => void {
+    return this.settledDownloads.subscribe(listener);
+  }
+
+  /** The worst state among the tiles that `view` shows at its own zoom. Loads nothing. */
+  getViewStatus({ camera, viewport }: TileView): TileViewStatus {
+    const { metadata, queue, tiles } = this;
+    if (!metadata) return queue.hasFailed('metadata') ? 'failed' : 'loading';
+    const z = getTileZoom(camera.zoom, metadata.maxZoom);
+    const missingKeys = getCoveringTiles(getVisibleWorldBox(camera, viewport), z)
+      .map(getTileKey)
+      .filter((key) => !tiles.has(key));
+    if (missingKeys.some((key) => queue.hasFailed(key))) return 'failed';
+    return missingKeys.length > 0 ? 'loading' : 'loaded';
   }
 
   /** Also reloads the metadata, since tiles fail when their URL template has been retired. */

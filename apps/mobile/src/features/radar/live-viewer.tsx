@@ -5,6 +5,7 @@ import { useOutlookFeatures } from '../environment/use-outlook-features';
 import { useLightningFeatures } from '../lightning/use-lightning-features';
 import { useBeamLayer } from '../live/use-beam-layer';
 import { useLiveConnection } from '../live/use-live-connection';
+import { useRoadFloodFeatures } from '../road-flood/use-road-flood-features';
 import { Viewer } from '../viewer/viewer';
 import { useLiveWarningSource } from '../warnings/use-live-warning-source';
 import { useWarningFeatures } from '../warnings/use-warning-features';
@@ -27,9 +28,26 @@ export function LiveViewer({ cache }: { cache: RadarCache }) {
   const warnings = useWarningFeatures(warningSource);
   const outlooks = useOutlookFeatures();
   const lightning = useLightningFeatures();
+  const flood = useRoadFloodFeatures();
   const layers = useMemo(
-    () => [beamLayer, ...outlooks.layers, lightning.layer, ...warnings.layers, siteLayer],
-    [beamLayer, outlooks.layers, lightning.layer, warnings.layers, siteLayer],
+    () => [
+      beamLayer,
+      ...outlooks.layers,
+      ...flood.layers,
+      lightning.layer,
+      ...warnings.layers,
+      ...flood.pressLayers,
+      siteLayer,
+    ],
+    [
+      beamLayer,
+      outlooks.layers,
+      flood.layers,
+      lightning.layer,
+      warnings.layers,
+      flood.pressLayers,
+      siteLayer,
+    ],
   );
   return (
     <>
@@ -41,12 +59,14 @@ export function LiveViewer({ cache }: { cache: RadarCache }) {
           <>
             {lightning.notices}
             {outlooks.notices}
+            {flood.notices}
           </>
         }
         layerOptions={
           <View>
             {warnings.layerOptions}
             {lightning.layerOptions}
+            {flood.layerOptions}
             {outlooks.layerOptions}
           </View>
         }

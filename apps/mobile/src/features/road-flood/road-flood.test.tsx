@@ -1,0 +1,151 @@
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MS_PER_MINUTE } from '@tornado/model/units';
+import { unprojectFromWorld } from '@tornado/render/camera';
+import { getCell } from '@tornado/science/flood/cells';
+
+import { pressButton, renderViewer } from '../rotation/test/render-viewer';
+import { createScanDetails } from '../viewer/test/manual-frame-source';
+import { Viewer } from '../viewer/viewer';
+import { useRoadFloodFeatures } from './use-road-flood-features';
+
+const DETAILS = createScanDetails(2);
+const NOW_MS = DETAILS.at(-1).startTimeMs;
+/** The middle of tile 13/1877/3236. */
+const CAMERA = { ...unprojectFromWorld({ x: 1877.5 / 2 ** 13, y: 3236.5 / 2 ** 13 }), zoom: 13 };
+const CELL = getCell(CAMERA);
+const AREA = {
+  level: 'high',
+  rain: {
+    durationHours: 1,
+    minDepthM: 0.0508,
+    maxDepthM: 0.0635,
+    guidanceM: 0.0457,
+    isDefaultGuidance: false,
+  },
+  runs: [[CELL.row, CELL.column, 1]],
+};
+
+/** Every tile has one ford through its middle. */
+function createTile() {
+  const tags = { class: 'minor', brunnel: 'ford', name: 'Mill Road' };
+  const layer = {
+    features: [
+      {
+        type: 2,
+        tags,
+        geometry: [
+          [
+            [2000, 2048],
+            [2096, 2048],
+          ],
+        ],
+      },
+    ],
+  };
+  return fromGeojsonVt({ transportation: layer, transportation_name: layer });
+}
+
+function createResponder({
+  areas = [AREA],
+  inputs = {},
+  ageMinutes = 0,
+  failedPath = 'none',
+} = {}) {
+  const current = { status: 'current', timeMs: NOW_MS - 4 * MS_PER_MINUTE };
+  const inputNames = ['oneHourRain', 'threeHourRain', 'guidance', 'warnings', 'reports'];
+  const allInputs = { ...Object.fromEntries(inputNames.map((name) => [name, current])), ...inputs };
+  return jest.fn((path: string) => {
+    if (path.endsWith(failedPath)) return undefined;
+    if (path.endsWith('.pbf')) return createTile();
+    return {
+      '/map-config': { tileJsonUrl: 'http://127.0.0.1/tiles' },
+      'http://127.0.0.1/tiles': new TextEncoder().encode('{"tiles":["/{z}/{x}/{y}.pbf"]}'),
+      '/sites/KTLX/road-flood': {
+        lastSuccessTimeMs: NOW_MS - ageMinutes * MS_PER_MINUTE,
+        hasError: false,
+        revision: '1',
+        value: { rainSiteId: 'KTLX', inputs: allInputs, areas },
+      },
+    }[path];
+  });
+}
+
+function FloodViewer() {
+  const { layers, notices, layerOptions } = useRoadFloodFeatures();
+  return <Viewer title={null} {...{ layers, notices, layerOptions }} />;
+}
+
+async function openLayers(handleRequest, { tier = 'ultra', view = {} } = {}) {
+  const services = await renderViewer({
+    viewer: <FloodViewer />,
+    details: DETAILS,
+    view: { camera: CAMERA, ...view },
+    serviceOptions: { tier, handleRequest },
+  });
+  const layout = { x: 0, y: 0, width: 390, height: 600 };
+  await fireEvent(screen.getByTestId('radar-map'), 'layout', { nativeEvent: { layout } });
+  await pressButton('Layers');
+  return services;
+}
+
+async function showFloodRisk(responseOptions = {}, view = {}) {
+  const services = await openLayers(createResponder(responseOptions), { view });
+  await fireEvent.press(await screen.findByRole('switch', { name: /^Road flood risk/ }));
+  await pressButton('Close');
+  return services;
+}
+
+test('a listed road opens with its level, its reasons and the age of the data', async () => {
+  await showFloodRisk();
+  await pressButton(/^Road flood estimate ·/);
+  await pressButton(/^Mill Road/);
+
+  expect(await screen.findByText('Very high estimated flood risk')).toBeOnTheScreen();
+  expect(screen.getByText('2 to 2.5 in of rain in 1 hour')).toBeOnTheScreen();
+  expect(screen.getByText('The road runs through a stream bed here.')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('flood-input-oneHourRain').at(-1)).toHaveTextContent(/4 min ago/);
+});
+
+test.each([
+  [{ inputs: { guidance: { status: 'missing', timeMs: null } } }, 'Missing: flash flood guidance.'],
+  [{ inputs: { reports: { status: 'failed', timeMs: NOW_MS } } }, 'Out of date: flood reports.'],
+  [{ failedPath: '.pbf' }, /^Can’t load the road map/],
+  [{ failedPath: 'road-flood' }, 'Can’t get the estimate. Roads may be flooded.'],
+  [{ ageMinutes: 25 }, 'Stale: last updated 25 min ago.'],
+  [{ ageMinutes: 181 }, 'Can’t get the estimate. Roads may be flooded.'],
+])('with %j the legend reads %s', async (responseOptions, expectedText) => {
+  await showFloodRisk(responseOptions);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('offline, the last estimate stays and shows its age', async () => {
+  const { network } = await showFloodRisk({ ageMinutes: 2 });
+  await screen.findByText(/^Road flood estimate ·/);
+  await act(() => network.setStatus(false));
+  await pressButton(/Offline: last updated 2 min ago/);
+  expect(await screen.findByText('Mill Road')).toBeOnTheScreen();
+});
+
+test('an empty list says when its data is incomplete', async () => {
+  await showFloodRisk({ areas: [], inputs: { oneHourRain: { status: 'failed', timeMs: null } } });
+  await pressButton(/^Road flood estimate ·/);
+  expect(
+    await screen.findByText('No road is marked, but the data is incomplete.'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['an older frame', { frameTimeMs: DETAILS[0].startTimeMs }, /not this radar frame/],
+  ['a view out of range', { camera: { ...CAMERA, lat: 38 } }, /^No estimate beyond 143 mi/],
+])('the legend qualifies %s', async (_, view, expectedText) => {
+  await showFloodRisk({}, view);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Pro gets a lock in place of the switch, and requests nothing', async () => {
+  const handleRequest = createResponder();
+  await openLayers(handleRequest, { tier: 'pro' });
+  expect(await screen.findByRole('button', { name: /^Road flood risk/ })).toBeOnTheScreen();
+  expect(handleRequest.mock.calls.flat()).not.toContain('/sites/KTLX/road-flood');
+});

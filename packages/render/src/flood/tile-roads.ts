@@ -1,0 +1,168 @@
+// Reads one OpenMapTiles tile's roads, with their names and what crosses them, in world units.
+import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
+import { PbfReader } from 'pbf';
+import RBush from 'rbush';
+
+import type { Box, Point } from '../camera.ts';
+import { ROAD_CLASSES } from '../road-classes.ts';
+import { TILE_EXTENT } from '../tile-address.ts';
+import {
+  findIntersection,
+  getAngleSine,
+  getDistanceToSegment,
+  getPointAt,
+  getSegmentBox,
+  listSegments,
+  type Segment,
+} from './segments.ts';
+
+/** Smaller scales lack streams and short bridges, so a bridged crossing would look unbridged. */
+export const MIN_CROSSING_ZOOM = 13;
+
+const LINE_FEATURE_TYPE = 2;
+/** In tile units. The name layer repeats each road's line, simplified differently. */
+const NAME_TOLERANCE = 10;
+/** 45°: a line at a larger angle belongs to a cross street. */
+const MAX_NAME_ANGLE_SINE = Math.SQRT1_2;
+/** In tile units. A road that meets a bridge this near its end joins it, and does not pass under. */
+const BRIDGE_END_TOLERANCE = 2;
+
+const ROUTE_PREFIXES = new Map<unknown, string>([
+  ['us-interstate', 'I-'],
+  ['us-highway', 'US '],
+  ['us-state', 'State Highway '],
+]);
+
+export interface TileLine {
+  points: Point[];
+  properties: VectorTileFeature['properties'];
+}
+
+/** A place where water collects on a road, or flows across it. */
+export interface LowSpot {
+  kind: 'ford' | 'underpass' | 'streamCrossing';
+  streamName?: string;
+}
+
+type IndexedSegment = Segment & Box & { line: TileLine };
+
+function indexSegments(lines: TileLine[]): RBush<IndexedSegment> {
+  return new RBush<IndexedSegment>().load(
+    lines.flatMap((line) =>
+      listSegments(line.points).map((segment) => ({ ...segment, ...getSegmentBox(segment), line })),
+    ),
+  );
+}
+
+/** "Main Street", "I-35" or "Main Street (US 77)". */
+function formatName({ name, ref, network }: TileLine['properties']): string | undefined {
+  const prefix = /^\d/.test(String(ref)) ? (ROUTE_PREFIXES.get(network) ?? 'Route ') : '';
+  const route = ref ? `${prefix}${ref}` : undefined;
+  if (!name) return route;
+  return route ? `${name} (${route})` : String(name);
+}
+
+export class TileRoads {
+  /** The roads that the base map draws. */
+  readonly roads: TileLine[];
+
+  private readonly tile: VectorTile;
+  private readonly box: Box;
+  /** World units per tile unit. */
+  private readonly unitSize: number;
+  private readonly streams: RBush<IndexedSegment> | undefined;
+  private readonly bridges: RBush<IndexedSegment> | undefined;
+  private names: RBush<IndexedSegment> | undefined;
+
+  /** `box` is the tile's extent in world units. */
+  constructor(bytes: Uint8Array, box: Box) {
+    const size = box.maxX - box.minX;
+    this.tile = new VectorTile(new PbfReader(bytes));
+    this.box = box;
+    this.unitSize = size / TILE_EXTENT;
+
+    const ways = this.readLines(
+      'transportation',
+      (properties) => ROAD_CLASSES.has(properties.class) || properties.brunnel === 'bridge',
+    );
+    this.roads = ways.filter(({ properties }) => ROAD_CLASSES.has(properties.class));
+    if (size > 2 ** -MIN_CROSSING_ZOOM) return;
+    this.bridges = indexSegments(
+      // A road does not dip to pass under a footbridge.
+      ways.filter(({ properties }) => properties.brunnel === 'bridge' && !isFootpath(properties)),
+    );
+    this.streams = indexSegments(this.readLines('waterway', ({ brunnel }) => brunnel !== 'bridge'));
+  }
+
+  /** Undefined when the tile does not name `road` along `segment`. */
+  findName(road: TileLine, segment: Segment): string | undefined {
+    this.names ??= indexSegments(
+      this.readLines('transportation_name', ({ name, ref }) => Boolean(name) || Boolean(ref)),
+    );
+    const middle = getPointAt(segment, 0.5);
+    let nearestLine: TileLine | undefined;
+    let nearestDistance = NAME_TOLERANCE * this.unitSize;
+    const searchBox = getSegmentBox({ start: middle, end: middle }, nearestDistance);
+    for (const candidate of this.names.search(searchBox)) {
+      if (candidate.line.properties.class !== road.properties.class) continue;
+      const distance = getDistanceToSegment(middle, candidate);
+      if (distance > nearestDistance || getAngleSine(segment, candidate) > MAX_NAME_ANGLE_SINE)
+        continue;
+      nearestLine = candidate.line;
+      nearestDistance = distance;
+    }
+    return nearestLine && formatName(nearestLine.properties);
+  }
+
+  /** Where a segment at ground level meets a stream or culvert, or passes under a bridge. */
+  findCrossings(segment: Segment): { fraction: number; lowSpot: LowSpot }[] {
+    const crossings: { fraction: number; lowSpot: LowSpot }[] = [];
+    if (!this.streams || !this.bridges) return crossings;
+
+    const box = getSegmentBox(segment);
+    for (const stream of this.streams.search(box)) {
+      const fraction = findIntersection(segment, stream);
+      if (fraction === undefined) continue;
+      const streamName = formatName(stream.line.properties);
+      crossings.push({ fraction, lowSpot: { kind: 'streamCrossing', streamName } });
+    }
+    for (const bridge of this.bridges.search(box)) {
+      const fraction = findIntersection(segment, bridge);
+      if (fraction === undefined || this.isNearEnd(getPointAt(segment, fraction), bridge.line))
+        continue;
+      crossings.push({ fraction, lowSpot: { kind: 'underpass' } });
+    }
+    return crossings;
+  }
+
+  private isNearEnd({ x, y }: Point, { points }: TileLine): boolean {
+    return [points[0]!, points.at(-1)!].some(
+      (end) => Math.hypot(x - end.x, y - end.y) <= BRIDGE_END_TOLERANCE * this.unitSize,
+    );
+  }
+
+  private readLines(
+    layerName: string,
+    isIncluded: (properties: TileLine['properties']) => boolean,
+  ): TileLine[] {
+    const lines: TileLine[] = [];
+    const layer = this.tile.layers[layerName];
+    if (!layer) return lines;
+    const { minX, minY, maxX } = this.box;
+    const scale = (maxX - minX) / layer.extent;
+    for (let index = 0; index < layer.length; index++) {
+      const feature = layer.feature(index);
+      const { properties } = feature;
+      if (feature.type !== LINE_FEATURE_TYPE || !isIncluded(properties)) continue;
+      for (const line of feature.loadGeometry()) {
+        const points = line.map(({ x, y }) => ({ x: minX + x * scale, y: minY + y * scale }));
+        lines.push({ points, properties });
+      }
+    }
+    return lines;
+  }
+}
+
+function isFootpath(properties: TileLine['properties']): boolean {
+  return properties.class === 'path' || properties.class === 'footway';
+}
