@@ -21,12 +21,12 @@ export async function postJson(url: string, body: object, headers = {}) {
 }
 
 /** A backend with an adjustable clock, a captured log, and clients that act as devices. */
-export async function startAccountBackend() {
+export async function startAccountBackend(environment = {}) {
   const clock = createClockStartingAt(Date.parse('2026-05-12T22:00Z'));
   const logLines: string[] = [];
   const backend = await startBackend({
     clock,
-    environment: { LOG_LEVEL: 'debug', WORKER_THREADS: '1', SERVER_ROLE: 'api' },
+    environment: { LOG_LEVEL: 'debug', WORKER_THREADS: '1', SERVER_ROLE: 'api', ...environment },
     logDestination: { write: (line) => logLines.push(line) },
   });
   const post = (path: string, body: object, headers?: object) =>

@@ -1,5 +1,6 @@
 import type { Session } from '@tornado/model/account-api';
 import { MS_PER_DAY } from '@tornado/model/units';
+import { sql } from 'kysely';
 
 import type { ServerContext } from '../context.ts';
 import { enforceDeviceLimit, transferSubscriptions } from '../purchases/ownership.ts';
@@ -103,6 +104,7 @@ export class SessionStore {
   async deleteIdleSessions(): Promise<void> {
     const cutoff = new Date(this.#context.clock.getTimeMs() - SESSION_IDLE_LIFETIME_MS);
     await this.#database.deleteFrom('sessions').where('rotatedAt', '<', cutoff).execute();
+    await this.#deleteExcessAnonymousSessions();
     await this.#database
       .deleteFrom('users')
       .where('email', 'is', null)
@@ -114,6 +116,19 @@ export class SessionStore {
         ),
       )
       .execute();
+  }
+
+  /** These hold no address and no purchase, so the app loses nothing when it starts another. */
+  async #deleteExcessAnonymousSessions(): Promise<void> {
+    await sql`
+      delete from sessions where id in (
+        select sessions.id from sessions join users on users.id = sessions.user_id
+        where email is null
+          and not exists (select from subscription_holders where user_id = users.id)
+        order by rotated_at desc
+        offset ${this.#context.settings.MAX_ANONYMOUS_SESSIONS}
+      )
+    `.execute(this.#database);
   }
 
   #insertSession(transaction: AccountDatabase, userId: string): Promise<SessionRow> {

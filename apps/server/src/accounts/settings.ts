@@ -9,4 +9,5 @@ export const accountSettings = {
   HASH_SECRET: secretSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
+  MAX_ANONYMOUS_SESSIONS: z.coerce.number().int().positive().default(10_000_000),
 };

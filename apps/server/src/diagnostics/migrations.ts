@@ -18,4 +18,11 @@ export const diagnosticMigrations: Record<string, Migration> = {
       `.execute(database);
     },
   },
+  'diagnostics-002-create-days': {
+    async up(database) {
+      await sql`
+        create table diagnostic_days (received_on date primary key, size_bytes bigint not null)
+      `.execute(database);
+    },
+  },
 };

@@ -12,13 +12,15 @@ import {
 import { ApiError, handleError } from './api-error.ts';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
+/** Longer than a share upload may take. By default, an unfinished body holds its socket forever. */
+const REQUEST_TIMEOUT_MS = 660_000;
 
 export type App = ReturnType<typeof createApp>;
 
 export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]) {
   // Fastify's request log holds each URL and client address, which must not be recorded.
   const logController = new LogController({ disableRequestLogging: true });
-  const app = Fastify({ loggerInstance: logger, logController, trustProxy: trustedProxies });
+  const app = Fastify({ loggerInstance: logger, logController, trustProxy: trustedProxies, requestTimeout: REQUEST_TIMEOUT_MS });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

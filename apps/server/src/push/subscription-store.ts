@@ -1,4 +1,5 @@
 import type { PushSubscription } from '@tornado/model/places';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/connection.ts';
 import type { PushTables } from './tables.ts';
@@ -8,6 +9,18 @@ export class SubscriptionStore {
 
   constructor(database: Database) {
     this.#database = database.$extendTables<PushTables>();
+  }
+
+  /** Uses the row count that autovacuum maintains, because counting millions of rows is slow. */
+  async hasCapacityFor(installKey: string, maxCount: number): Promise<boolean> {
+    const { rows } = await sql`
+      select from pg_class
+      where oid = 'push_subscriptions'::regclass and (
+        reltuples < ${maxCount}
+        or exists (select from push_subscriptions where install_key = ${installKey})
+      )
+    `.execute(this.#database);
+    return rows.length > 0;
   }
 
   async saveSubscription(

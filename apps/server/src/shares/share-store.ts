@@ -7,6 +7,7 @@ import { MediaDirectory } from './media-directory.ts';
 
 /** For this long, a late or retried upload cannot bring a deleted share back. */
 const TOMBSTONE_LIFETIME_MS = 30 * MS_PER_DAY;
+const MAX_TOMBSTONE_COUNT = 1_000_000;
 
 export interface Share {
   id: string;
@@ -80,6 +81,8 @@ export class ShareStore {
   async deleteExpiredData(): Promise<void> {
     const time = new Date(this.#context.clock.getTimeMs());
     await this.#database.deleteFrom('deletedShares').where('expiresAt', '<', time).execute();
+    const excessIds = this.#database.selectFrom('deletedShares').select('id').orderBy('expiresAt', 'desc').offset(MAX_TOMBSTONE_COUNT);
+    await this.#database.deleteFrom('deletedShares').where('id', 'in', excessIds).execute();
     const rows = await this.#database.selectFrom('shares').select('id').execute();
     await this.media.deleteOrphans(new Set(rows.map(({ id }) => id)));
   }

@@ -9,6 +9,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '@tornado/model/units';
 import type PQueue from 'p-queue';
 
 import type { ResponseCache } from '../cache/response-cache.ts';
+import { BusyError } from '../http/busy-error.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
 import type { ProviderContext } from '../upstream/provider-context.ts';
 import { UpstreamError } from '../upstream/upstream-error.ts';
@@ -17,6 +18,7 @@ import { UpstreamError } from '../upstream/upstream-error.ts';
 const RECENT_MAX_AGE_MS = 10 * MS_PER_MINUTE;
 /** Every usable flight reports this level, so asking for it alone lists a time's launches. */
 const LISTING_PRESSURE_HPA = 500;
+const MAX_WAITING_REQUESTS = 100;
 
 export interface BalloonContext extends ProviderContext {
   responseCache: Pick<ResponseCache, 'getOrCreate'>;
@@ -73,6 +75,7 @@ export class BalloonClient {
     const { settings, responseCache } = this.#context;
     const url = settings.IEM_URL + path;
     const json = await responseCache.getOrCreate(`balloons/${version}${path}`, async () => {
+      if (this.#requestQueue.size >= MAX_WAITING_REQUESTS) throw new BusyError();
       try {
         return Buffer.from(JSON.stringify(await this.#requestQueue.add(() => fetchValue(url))));
       } catch (error) {

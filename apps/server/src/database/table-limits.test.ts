@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+
+import { MS_PER_DAY } from '@tornado/model/units';
+import { pino } from 'pino';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { createEmail, startAccountBackend } from '../../test/account-backend.ts';
+import { deleteExpiredData } from '../accounts/retention-job.ts';
+import { createServerContext } from '../context.ts';
+import { parseSettings } from '../settings.ts';
+
+let backend;
+beforeAll(async () => {
+  backend = await startAccountBackend({
+    DIAGNOSTICS_MB_PER_DAY: '0.01',
+    MAX_ANONYMOUS_SESSIONS: '1',
+    MAX_PUSH_SUBSCRIPTIONS: '1',
+  });
+});
+afterAll(() => backend.stop());
+
+const createInstallHeaders = () => ({ 'x-install-id': randomUUID(), 'x-device-secret': randomUUID() });
+
+test('each day stores diagnostics up to DIAGNOSTICS_MB_PER_DAY', async () => {
+  const events = [{ kind: 'error', detail: 'x '.repeat(2000) }];
+  const sendBatch = () =>
+    backend.post('/diagnostics', { appVersion: '1', platform: 'ios', events }, createInstallHeaders());
+  await Promise.all([sendBatch(), sendBatch(), sendBatch(), sendBatch()]);
+  backend.clock.advanceTime(MS_PER_DAY);
+  await sendBatch();
+
+  expect(
+    await backend.queryRows('select count(*)::int from diagnostic_events group by received_on order by received_on'),
+  ).toEqual([{ count: 2 }, { count: 1 }]);
+});
+
+test('past MAX_ANONYMOUS_SESSIONS, the oldest sessions with no address or purchase end', async () => {
+  const signedIn = await backend.createDevice(createEmail());
+  const subscriber = await backend.createDevice();
+  await subscriber.submitReceipt('google', backend.accounts.googlePlay.createSubscription('pro'));
+  const devices = [signedIn, subscriber, await backend.createDevice(), await backend.createDevice()];
+
+  await using cleanup = new AsyncDisposableStack();
+  const settings = parseSettings(backend.environment);
+  const logger = pino({ level: 'silent' });
+  await deleteExpiredData(await createServerContext({ settings, clock: backend.clock, logger, cleanup }));
+
+  const responses = await Promise.all(devices.map((device) => device.refreshSession()));
+  expect(responses.map(({ status }) => status)).toEqual([200, 200, 401, 200]);
+});
