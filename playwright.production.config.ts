@@ -2,4 +2,4 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from './playwright.config.ts';
 
-export default defineConfig({ ...baseConfig, globalSetup: [], testMatch: '*.production.ts' });
+export default defineConfig({ ...baseConfig, globalSetup: './e2e/support/production-setup.ts', testMatch: '*.production.ts' });

@@ -2,10 +2,12 @@ import { spawn } from 'node:child_process';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { assertNoDefaultAddress } from '@tornado/dev/default-addresses';
 import { onTestFinished } from 'vitest';
 
 /** Runs the server in a process of its own, on the system clock. */
 export function spawnServerProcess(environment) {
+  assertNoDefaultAddress(environment);
   return spawn(process.execPath, [path.join(import.meta.dirname, '../src/main.ts')], {
     env: { ...environment, LOG_LEVEL: 'info' },
   });

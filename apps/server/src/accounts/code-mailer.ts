@@ -7,8 +7,8 @@ import type { Settings } from '../settings.ts';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
-export function createCodeMailer({ SMTP_URL, MAIL_FROM, UPSTREAM_IDLE_TIMEOUT_MS }: Settings) {
-  const transport = createTransport({
+export function createMailTransport({ SMTP_URL, UPSTREAM_IDLE_TIMEOUT_MS }: Pick<Settings, 'SMTP_URL' | 'UPSTREAM_IDLE_TIMEOUT_MS'>) {
+  return createTransport({
     url: SMTP_URL,
     // Codes and the SMTP password must not cross a network in clear text.
     requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(SMTP_URL).hostname),
@@ -16,6 +16,11 @@ export function createCodeMailer({ SMTP_URL, MAIL_FROM, UPSTREAM_IDLE_TIMEOUT_MS
     greetingTimeout: UPSTREAM_IDLE_TIMEOUT_MS,
     socketTimeout: UPSTREAM_IDLE_TIMEOUT_MS,
   });
+}
+
+export function createCodeMailer(settings: Settings) {
+  const { MAIL_FROM, UPSTREAM_IDLE_TIMEOUT_MS } = settings;
+  const transport = createMailTransport(settings);
 
   return async function sendCode(email: string, code: string): Promise<void> {
     try {

@@ -6,9 +6,9 @@ import type { LatLon } from '@tornado/model/geo';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 import type { Warning } from '@tornado/model/warning';
 
-import type { ServerContext } from '../context.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
 import type { RequestOptions } from '../upstream/http-client.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 import { UpstreamError } from '../upstream/upstream-error.ts';
 
 const POLYGONS_PATH = '/geojson/sbw.geojson';
@@ -16,11 +16,9 @@ const SNAPSHOT_INTERVAL_MS = 5 * MS_PER_MINUTE;
 /** A product starts with a letter or digit, unlike an error in HTML or JSON. */
 const PRODUCT_TEXT_PATTERN = /^[\s\p{Control}]*\w/u;
 
-type IemContext = Pick<ServerContext, 'httpClient' | 'logger' | 'settings'>;
-
 /** Every version of the warnings that cross the line between the ends of `path`. One request. */
 export async function fetchWarningsAlongPath(
-  context: IemContext,
+  context: ProviderContext,
   path: readonly LatLon[],
   { startTimeMs, endTimeMs }: TimeSpan,
 ): Promise<Warning[]> {
@@ -43,7 +41,7 @@ export async function fetchWarningsAlongPath(
  * only first issues for a span, so updates are collected from snapshots, one request at a time.
  */
 export async function fetchNationalWarnings(
-  context: IemContext,
+  context: ProviderContext,
   { startTimeMs, endTimeMs }: TimeSpan,
 ): Promise<Warning[]> {
   const fetchSnapshot = (timeMs: number) =>
@@ -62,7 +60,7 @@ export async function fetchNationalWarnings(
   return removeDuplicateVersions(versions);
 }
 
-export async function fetchWarningText(context: IemContext, productId: string): Promise<Buffer> {
+export async function fetchWarningText(context: ProviderContext, productId: string): Promise<Buffer> {
   const url = `${context.settings.IEM_URL}/api/1/nwstext/${productId}`;
   const body = await context.httpClient.getBytes(url);
   if (!PRODUCT_TEXT_PATTERN.test(body.toString())) {
@@ -83,7 +81,7 @@ function listMissedUpdateTimesMs(versions: Warning[]): Set<number> {
   );
 }
 
-async function fetchVersions(context: IemContext, path: string, query: RequestOptions['query']) {
+async function fetchVersions(context: ProviderContext, path: string, query: RequestOptions['query']) {
   const url = context.settings.IEM_URL + path;
   return (await fetchFeatures(context, url, { query }, parseIemWarnings)).items;
 }

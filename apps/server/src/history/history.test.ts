@@ -1,18 +1,15 @@
-import { gzipSync } from 'node:zlib';
-
 import { startBackend } from '@tornado/dev/backend';
 import { createClockStartingAt } from '@tornado/dev/clock';
 import { hasRecordings } from '@tornado/dev/recordings';
-import { createSpcDirectory } from '@tornado/dev/weather/history/provider-files';
 import { readHistoryFile } from '@tornado/dev/weather/history/recorded-files';
 import { startMemoryBucket } from '@tornado/dev/weather/memory-bucket';
-import { STORM_EVENT_COLUMNS } from '@tornado/formats/history/storm-events';
 import { decodeEvents } from '@tornado/model/catalogue-encoding';
 import { FEATURED_STORMS } from '@tornado/model/catalogue-featured';
 import { CATALOGUE_PATH, getDossierPath } from '@tornado/model/dossier';
 import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { createHistoryFiles, SPC_HEADER } from '../../test/history-files.ts';
 import { connectDatabase } from '../database/connection.ts';
 import { parseSettings } from '../settings.ts';
 import { HttpClient } from '../upstream/http-client.ts';
@@ -21,7 +18,6 @@ import { importHistory } from './import-history.ts';
 
 const MOORE_ID = 'tornado-20130520-1956-ok';
 const XENIA_ID = 'tornado-19740403-1930-oh';
-const SPC_HEADER = 'om,yr,date,time,tz,st,mag,inj,fat,slat,slon,elat,elon,len,wid,ns,sg';
 const FIRST_ROW = '1,1980,1980-02-03,12:00:00,3,KS,3,0,0,38,-99,38,-98.9,5,100,1,1';
 const SECOND_ROW = '1,2024,2024-02-03,12:00:00,3,KS,4,0,0,38,-99,38,-98.9,5,100,1,1';
 const EARLY_RADAR_ROW = '1,1993,1993-02-03,12:00:00,3,KS,3,0,0,38,-99,38,-98.9,5,100,1,1';
@@ -70,21 +66,8 @@ beforeEach(async () => {
   }
 });
 
-function createFiles(editionYear, spcLines, stormEventsCsv = STORM_EVENT_COLUMNS.join()) {
-  return {
-    directories: {
-      spc: createSpcDirectory(editionYear, spcLines.join('\n')),
-      'storm-events': new Map([
-        ['StormEvents_details-ftp_v1.0_d2013_c20250520.csv.gz', gzipSync(stormEventsCsv)],
-      ]),
-      hurdat: new Map([['hurdat2-1851-2024-040425.txt', Buffer.from('AL011851, UNNAMED, 0,')]]),
-    },
-    damageLines: [],
-  };
-}
-
 function importEdition(editionYear, ...rows) {
-  backend.weather.setHistoryFiles(createFiles(editionYear, [SPC_HEADER, ...rows]));
+  backend.weather.setHistoryFiles(createHistoryFiles(editionYear, [SPC_HEADER, ...rows]));
   return importHistory(context, []);
 }
 
@@ -197,7 +180,7 @@ describe('importHistory', () => {
 
   it('clears isRadarEra for lack of scans only while the network was being built', async () => {
     const settings = { ...context.settings, LEVEL2_BUCKET_URL: emptyBucket.url };
-    backend.weather.setHistoryFiles(createFiles(2024, [SPC_HEADER, EARLY_RADAR_ROW, SECOND_ROW]));
+    backend.weather.setHistoryFiles(createHistoryFiles(2024, [SPC_HEADER, EARLY_RADAR_ROW, SECOND_ROW]));
     await importHistory({ ...context, settings }, []);
     expect(await fetchEvents()).toMatchObject([{ isRadarEra: false }, { isRadarEra: true }]);
   });
@@ -210,7 +193,7 @@ describe('importHistory', () => {
 
   it('keeps the bundle’s surveyed tornadoes when the damage surveys have never loaded', async () => {
     const bundledEvents = (await loadBundledEvents()).filter(({ source }) => source === 'dat');
-    backend.weather.setHistoryFiles(createFiles(2023, [SPC_HEADER, FIRST_ROW]));
+    backend.weather.setHistoryFiles(createHistoryFiles(2023, [SPC_HEADER, FIRST_ROW]));
     backend.weather.addFault(/damage-lines/, 'fail');
     await importHistory(context, bundledEvents);
     expect((await fetchEvents()).map(({ id }) => id)).toContain('tornado-20260506-2322-ms');
@@ -238,7 +221,7 @@ describe('importHistory', () => {
         injuries: 0,
       },
     };
-    const files = createFiles(2023, [SPC_HEADER, FIRST_ROW]);
+    const files = createHistoryFiles(2023, [SPC_HEADER, FIRST_ROW]);
     backend.weather.setHistoryFiles({ ...files, damageLines: [line] });
     await importHistory(context, []);
 
@@ -260,7 +243,7 @@ describe.skipIf(!hasRecordings)('with recordings', () => {
       .split(/\r?\n/);
     const spcLines = [header, ...rows.filter((row) => row.includes(',2013-05-20,'))];
     backend.weather.setHistoryFiles(
-      createFiles(2023, spcLines, readHistoryFile('ncei/bulk_tornado_OK_May2013_transcribed.csv')),
+      createHistoryFiles(2023, spcLines, readHistoryFile('ncei/bulk_tornado_OK_May2013_transcribed.csv')),
     );
     await importHistory(context, []);
     return (await requestDossier(MOORE_ID)).json();

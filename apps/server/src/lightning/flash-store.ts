@@ -1,6 +1,6 @@
 import type { S3Object } from '@tornado/formats/s3-listing';
 import type { Flash } from '@tornado/model/lightning';
-import { MS_PER_MINUTE } from '@tornado/model/units';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
@@ -27,6 +27,7 @@ export class FlashStore {
   readonly #loads = new SingleFlight<Flash[] | undefined>();
   readonly #downloads = new PQueue({ concurrency: MAX_CONCURRENT_DOWNLOADS });
   readonly #stopController = new AbortController();
+  readonly #newestFileTimesMsBySatellite = new Map<number, number>();
   /** h5wasm keeps about 50 MB in each thread that loads it, so it gets one that ends when idle. */
   readonly #decoder = new Piscina<Uint8Array, Flash[]>({
     filename: new URL('./decode-task.ts', import.meta.url).href,
@@ -49,6 +50,18 @@ export class FlashStore {
         sizeCalculation: (flashes) => flashes.length + 1,
       }),
     );
+    context.metrics.addGauge({
+      name: 'tornado_lightning_age_seconds',
+      help: 'Age of the newest GLM file that this process has read; files are read only on demand',
+      labelName: 'satellite',
+      readValues: () =>
+        Object.fromEntries(
+          [...this.#newestFileTimesMsBySatellite].map(([satelliteNumber, timeMs]) => [
+            satelliteNumber,
+            (context.clock.getTimeMs() - timeMs) / MS_PER_SECOND,
+          ]),
+        ),
+    });
   }
 
   close(): Promise<void> {
@@ -65,12 +78,19 @@ export class FlashStore {
     const key = getCacheKey(address);
     return this.#loads.run(key, async () => {
       try {
-        return (await this.#cache.get(key)) ?? (await this.#fetchFlashes(address));
+        const flashes = (await this.#cache.get(key)) ?? (await this.#fetchFlashes(address));
+        if (flashes) this.#recordFileTime(address);
+        return flashes;
       } catch (error) {
         this.#context.logger.warn({ err: error, ...address }, 'GLM file is unavailable');
         return undefined;
       }
     });
+  }
+
+  #recordFileTime({ satelliteNumber, startTimeMs }: GlmFileAddress): void {
+    const newestTimeMs = this.#newestFileTimesMsBySatellite.get(satelliteNumber) ?? 0;
+    this.#newestFileTimesMsBySatellite.set(satelliteNumber, Math.max(newestTimeMs, startTimeMs));
   }
 
   async #fetchFlashes(address: GlmFileAddress): Promise<Flash[] | undefined> {

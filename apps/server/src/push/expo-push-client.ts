@@ -4,7 +4,7 @@ import { ofetch } from 'ofetch';
 import PQueue from 'p-queue';
 import { z } from 'zod';
 
-import type { Settings } from '../settings.ts';
+import type { ProviderSettings } from '../settings.ts';
 import { connectRequest, type ConnectedRequest } from './connect-request.ts';
 
 /** At 100 messages each, this is Expo's limit of 600 messages a second. */
@@ -57,7 +57,7 @@ export class ExpoPushClient {
   });
   readonly #writeQueue = new PQueue({ concurrency: 1 });
 
-  constructor({ EXPO_PUSH_URL, EXPO_ACCESS_TOKEN, UPSTREAM_IDLE_TIMEOUT_MS }: Settings) {
+  constructor({ EXPO_PUSH_URL, EXPO_ACCESS_TOKEN, UPSTREAM_IDLE_TIMEOUT_MS }: ProviderSettings) {
     this.#baseUrl = `${EXPO_PUSH_URL}/--/api/v2/push`;
     this.#headers = { 'content-type': 'application/json', accept: 'application/json' };
     if (EXPO_ACCESS_TOKEN) this.#headers.authorization = `Bearer ${EXPO_ACCESS_TOKEN}`;
