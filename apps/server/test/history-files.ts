@@ -5,7 +5,11 @@ import { STORM_EVENT_COLUMNS } from '@tornado/formats/history/storm-events';
 
 export const SPC_HEADER = 'om,yr,date,time,tz,st,mag,inj,fat,slat,slon,elat,elon,len,wid,ns,sg';
 
-export function createHistoryFiles(editionYear, spcLines, stormEventsCsv = STORM_EVENT_COLUMNS.join()) {
+export function createHistoryFiles(
+  editionYear,
+  spcLines,
+  stormEventsCsv = STORM_EVENT_COLUMNS.join(),
+) {
   return {
     directories: {
       spc: createSpcDirectory(editionYear, spcLines.join('\n')),
@@ -17,4 +21,3 @@ export function createHistoryFiles(editionYear, spcLines, stormEventsCsv = STORM
     damageLines: [],
   };
 }
-

@@ -7,7 +7,10 @@ import type { Settings } from '../settings.ts';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
-export function createMailTransport({ SMTP_URL, UPSTREAM_IDLE_TIMEOUT_MS }: Pick<Settings, 'SMTP_URL' | 'UPSTREAM_IDLE_TIMEOUT_MS'>) {
+export function createMailTransport({
+  SMTP_URL,
+  UPSTREAM_IDLE_TIMEOUT_MS,
+}: Pick<Settings, 'SMTP_URL' | 'UPSTREAM_IDLE_TIMEOUT_MS'>) {
   return createTransport({
     url: SMTP_URL,
     // Codes and the SMTP password must not cross a network in clear text.

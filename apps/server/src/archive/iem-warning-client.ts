@@ -60,7 +60,10 @@ export async function fetchNationalWarnings(
   return removeDuplicateVersions(versions);
 }
 
-export async function fetchWarningText(context: ProviderContext, productId: string): Promise<Buffer> {
+export async function fetchWarningText(
+  context: ProviderContext,
+  productId: string,
+): Promise<Buffer> {
   const url = `${context.settings.IEM_URL}/api/1/nwstext/${productId}`;
   const body = await context.httpClient.getBytes(url);
   if (!PRODUCT_TEXT_PATTERN.test(body.toString())) {
@@ -81,7 +84,11 @@ function listMissedUpdateTimesMs(versions: Warning[]): Set<number> {
   );
 }
 
-async function fetchVersions(context: ProviderContext, path: string, query: RequestOptions['query']) {
+async function fetchVersions(
+  context: ProviderContext,
+  path: string,
+  query: RequestOptions['query'],
+) {
   const url = context.settings.IEM_URL + path;
   return (await fetchFeatures(context, url, { query }, parseIemWarnings)).items;
 }

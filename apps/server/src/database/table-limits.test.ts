@@ -19,18 +19,27 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-const createInstallHeaders = () => ({ 'x-install-id': randomUUID(), 'x-device-secret': randomUUID() });
+const createInstallHeaders = () => ({
+  'x-install-id': randomUUID(),
+  'x-device-secret': randomUUID(),
+});
 
 test('each day stores diagnostics up to DIAGNOSTICS_MB_PER_DAY', async () => {
   const events = [{ kind: 'error', detail: 'x '.repeat(2000) }];
   const sendBatch = () =>
-    backend.post('/diagnostics', { appVersion: '1', platform: 'ios', events }, createInstallHeaders());
+    backend.post(
+      '/diagnostics',
+      { appVersion: '1', platform: 'ios', events },
+      createInstallHeaders(),
+    );
   await Promise.all([sendBatch(), sendBatch(), sendBatch(), sendBatch()]);
   backend.clock.advanceTime(MS_PER_DAY);
   await sendBatch();
 
   expect(
-    await backend.queryRows('select count(*)::int from diagnostic_events group by received_on order by received_on'),
+    await backend.queryRows(
+      'select count(*)::int from diagnostic_events group by received_on order by received_on',
+    ),
   ).toEqual([{ count: 2 }, { count: 1 }]);
 });
 
@@ -38,12 +47,19 @@ test('past MAX_ANONYMOUS_SESSIONS, the oldest sessions with no address or purcha
   const signedIn = await backend.createDevice(createEmail());
   const subscriber = await backend.createDevice();
   await subscriber.submitReceipt('google', backend.accounts.googlePlay.createSubscription('pro'));
-  const devices = [signedIn, subscriber, await backend.createDevice(), await backend.createDevice()];
+  const devices = [
+    signedIn,
+    subscriber,
+    await backend.createDevice(),
+    await backend.createDevice(),
+  ];
 
   await using cleanup = new AsyncDisposableStack();
   const settings = parseSettings(backend.environment);
   const logger = pino({ level: 'silent' });
-  await deleteExpiredData(await createServerContext({ settings, clock: backend.clock, logger, cleanup }));
+  await deleteExpiredData(
+    await createServerContext({ settings, clock: backend.clock, logger, cleanup }),
+  );
 
   const responses = await Promise.all(devices.map((device) => device.refreshSession()));
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 401, 200]);

@@ -41,14 +41,21 @@ export async function saveDiagnostics(
     kind,
     detail: redactErrorDetail(detail),
   }));
-  const sizeBytes = rows.reduce((sum, { detail }) => sum + Buffer.byteLength(detail) + ROW_OVERHEAD_BYTES, 0);
+  const sizeBytes = rows.reduce(
+    (sum, { detail }) => sum + Buffer.byteLength(detail) + ROW_OVERHEAD_BYTES,
+    0,
+  );
 
   const tables = database.$extendTables<DiagnosticTables>();
   const day = await tables
     .insertInto('diagnosticDays')
     .values({ receivedOn, sizeBytes })
     .onConflict((conflict) =>
-      conflict.column('receivedOn').doUpdateSet((builder) => ({ sizeBytes: builder('diagnosticDays.sizeBytes', '+', sizeBytes) })),
+      conflict
+        .column('receivedOn')
+        .doUpdateSet((builder) => ({
+          sizeBytes: builder('diagnosticDays.sizeBytes', '+', sizeBytes),
+        })),
     )
     .returning('sizeBytes')
     .executeTakeFirstOrThrow();

@@ -70,7 +70,8 @@ export const ENVIRONMENT_CHECKS: FeedCheck[] = [
       const timesMs = listPeriodStarts(nowMs - LAUNCH_INTERVAL_MS, nowMs, LAUNCH_INTERVAL_MS);
       for (const dataTimeMs of timesMs.reverse()) {
         const { length } = await client.listLaunchedStationIds(dataTimeMs);
-        if (length > 0) return { summary: `launches: ${length} of ${stations.length} stations`, dataTimeMs };
+        if (length > 0)
+          return { summary: `launches: ${length} of ${stations.length} stations`, dataTimeMs };
       }
       throw new Error('No launch is listed for the last two launch times');
     },

@@ -98,7 +98,11 @@ test.each([
 ])('every feed fails with a cause under the fault %s', async (mode, causePattern) => {
   addFaultEverywhere(mode);
   expect(await collectResults(FEED_NAMES)).toMatchObject(
-    FEED_NAMES.map((name) => ({ name, status: 'failed', detail: expect.stringMatching(causePattern) })),
+    FEED_NAMES.map((name) => ({
+      name,
+      status: 'failed',
+      detail: expect.stringMatching(causePattern),
+    })),
   );
 });
 
@@ -118,9 +122,21 @@ test('a radar whose newest volume is an hour old is stale', async () => {
 
 test('the command needs no secret, prints one line for each check and exits with 1 on a failure', async () => {
   weather.addFault(/^\/nws\//, 'fail');
-  const commandArguments = [path.join(import.meta.dirname, 'main.ts'), 'warnings', 'discussions', 'mail'];
+  const commandArguments = [
+    path.join(import.meta.dirname, 'main.ts'),
+    'warnings',
+    'discussions',
+    'mail',
+  ];
   const { code, stdout } = await promisify(execFile)(process.execPath, commandArguments, {
-    env: { ...environment, SMTP_URL: undefined, TOKEN_SECRET: undefined, HASH_SECRET: undefined, APPLE_API_KEY: undefined, GOOGLE_SERVICE_ACCOUNT: undefined },
+    env: {
+      ...environment,
+      SMTP_URL: undefined,
+      TOKEN_SECRET: undefined,
+      HASH_SECRET: undefined,
+      APPLE_API_KEY: undefined,
+      GOOGLE_SERVICE_ACCOUNT: undefined,
+    },
   }).catch((error) => error);
 
   expect(stdout.trimEnd().split('\n')).toEqual([

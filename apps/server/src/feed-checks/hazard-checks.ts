@@ -12,19 +12,27 @@ export const HAZARD_CHECKS: FeedCheck[] = [
     name: 'warnings',
     async readFeed(context) {
       const alerts = await fetchActiveAlerts(context);
-      return summarizeItems('active alerts', alerts.map(({ sentTimeMs }) => sentTimeMs));
+      return summarizeItems(
+        'active alerts',
+        alerts.map(({ sentTimeMs }) => sentTimeMs),
+      );
     },
   },
   {
     name: 'alert-history',
     async readFeed(context) {
       const alerts = await fetchAlertsSince(context, context.clock.getTimeMs() - MS_PER_HOUR);
-      return summarizeItems('messages in the last hour', alerts.map(({ sentTimeMs }) => sentTimeMs));
+      return summarizeItems(
+        'messages in the last hour',
+        alerts.map(({ sentTimeMs }) => sentTimeMs),
+      );
     },
   },
   {
     name: 'watch-flags',
-    readFeed: async (context) => ({ summary: `watches: ${(await fetchWatchFlags(context)).length}` }),
+    readFeed: async (context) => ({
+      summary: `watches: ${(await fetchWatchFlags(context)).length}`,
+    }),
   },
   {
     name: 'warning-archive',
@@ -32,7 +40,10 @@ export const HAZARD_CHECKS: FeedCheck[] = [
       const endTimeMs = context.clock.getTimeMs();
       const span = { startTimeMs: endTimeMs - 5 * MS_PER_MINUTE, endTimeMs };
       const versions = await fetchNationalWarnings(context, span);
-      return summarizeItems('warning versions', versions.map(({ startTimeMs }) => startTimeMs));
+      return summarizeItems(
+        'warning versions',
+        versions.map(({ startTimeMs }) => startTimeMs),
+      );
     },
   },
   {
@@ -44,14 +55,20 @@ export const HAZARD_CHECKS: FeedCheck[] = [
       const expired = outlooks.find(({ expiryTimeMs }) => expiryTimeMs < context.clock.getTimeMs());
       if (expired) throw new Error(`The day ${expired.day} ${expired.kind} outlook has expired`);
       await fetchOutlookText(context, outlooks[0]!);
-      return summarizeItems('outlooks', outlooks.map(({ issueTimeMs }) => issueTimeMs));
+      return summarizeItems(
+        'outlooks',
+        outlooks.map(({ issueTimeMs }) => issueTimeMs),
+      );
     },
   },
   {
     name: 'discussions',
     async readFeed(context) {
       const discussions = await fetchDiscussions(context);
-      return summarizeItems('discussions', discussions.map(({ issueTimeMs }) => issueTimeMs));
+      return summarizeItems(
+        'discussions',
+        discussions.map(({ issueTimeMs }) => issueTimeMs),
+      );
     },
   },
 ];

@@ -21,7 +21,10 @@ function createDownloadContext(context: CheckContext): DownloadContext {
 }
 
 function summarizeTornadoes(itemName: string, records: TornadoRecord[]) {
-  return summarizeItems(itemName, records.map(({ startTimeMs }) => startTimeMs));
+  return summarizeItems(
+    itemName,
+    records.map(({ startTimeMs }) => startTimeMs),
+  );
 }
 
 export const HISTORY_CHECKS: FeedCheck[] = [
@@ -35,7 +38,10 @@ export const HISTORY_CHECKS: FeedCheck[] = [
     async readFeed(checkContext) {
       const context = createDownloadContext(checkContext);
       const { year, fileName } = (await listStormEventFiles(context)).at(-1)!;
-      return summarizeTornadoes(`segments in ${year}`, await fetchCountySegments(context, fileName));
+      return summarizeTornadoes(
+        `segments in ${year}`,
+        await fetchCountySegments(context, fileName),
+      );
     },
   },
   {
@@ -50,7 +56,10 @@ export const HISTORY_CHECKS: FeedCheck[] = [
     name: 'hurdat',
     async readFeed(context) {
       const cyclones = await downloadCyclones(createDownloadContext(context));
-      return summarizeItems('cyclones', cyclones.flatMap(({ fixes }) => fixes.at(-1)?.timeMs ?? []));
+      return summarizeItems(
+        'cyclones',
+        cyclones.flatMap(({ fixes }) => fixes.at(-1)?.timeMs ?? []),
+      );
     },
   },
 ];

@@ -23,7 +23,8 @@ function parseOptions() {
   const timeoutMs = Number(values.timeout) * MS_PER_SECOND;
   if (!(timeoutMs > 0)) throw new Error(`--timeout ${values.timeout} is not a positive number`);
   const unknownName = positionals.find((name) => !CHECK_NAMES.includes(name));
-  if (unknownName) throw new Error(`Unknown check ${unknownName}; expected one of ${CHECK_NAMES.join(', ')}`);
+  if (unknownName)
+    throw new Error(`Unknown check ${unknownName}; expected one of ${CHECK_NAMES.join(', ')}`);
 
   const names = positionals.length > 0 ? positionals : CHECK_NAMES;
   return { site, timeoutMs, checks: FEED_CHECKS.filter(({ name }) => names.includes(name)) };

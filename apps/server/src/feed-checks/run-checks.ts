@@ -70,7 +70,11 @@ async function runCheck(
   timeoutMs: number,
 ): Promise<Omit<CheckResult, 'name' | 'durationMs'>> {
   try {
-    const { summary: detail, dataTimeMs, isSkipped } = await pTimeout(readFeed(context), {
+    const {
+      summary: detail,
+      dataTimeMs,
+      isSkipped,
+    } = await pTimeout(readFeed(context), {
       milliseconds: timeoutMs,
       message: `No result after ${timeoutMs} ms`,
     });

@@ -61,7 +61,10 @@ export const SERVICE_CHECKS: FeedCheck[] = [
       ['APPLE_API_KEY', 'APPLE_API_KEY_ID', 'APPLE_API_ISSUER_ID'],
       async (settings) => {
         try {
-          await requestSubscriptionStatuses(settings, { originalTransactionId: '0', isSandbox: false });
+          await requestSubscriptionStatuses(settings, {
+            originalTransactionId: '0',
+            isSandbox: false,
+          });
         } catch (error) {
           const body: unknown = error instanceof FetchError && error.data;
           if (unknownTransactionSchema.safeParse(body).success) return { summary: 'key accepted' };

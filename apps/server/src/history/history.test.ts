@@ -180,7 +180,9 @@ describe('importHistory', () => {
 
   it('clears isRadarEra for lack of scans only while the network was being built', async () => {
     const settings = { ...context.settings, LEVEL2_BUCKET_URL: emptyBucket.url };
-    backend.weather.setHistoryFiles(createHistoryFiles(2024, [SPC_HEADER, EARLY_RADAR_ROW, SECOND_ROW]));
+    backend.weather.setHistoryFiles(
+      createHistoryFiles(2024, [SPC_HEADER, EARLY_RADAR_ROW, SECOND_ROW]),
+    );
     await importHistory({ ...context, settings }, []);
     expect(await fetchEvents()).toMatchObject([{ isRadarEra: false }, { isRadarEra: true }]);
   });
@@ -243,7 +245,11 @@ describe.skipIf(!hasRecordings)('with recordings', () => {
       .split(/\r?\n/);
     const spcLines = [header, ...rows.filter((row) => row.includes(',2013-05-20,'))];
     backend.weather.setHistoryFiles(
-      createHistoryFiles(2023, spcLines, readHistoryFile('ncei/bulk_tornado_OK_May2013_transcribed.csv')),
+      createHistoryFiles(
+        2023,
+        spcLines,
+        readHistoryFile('ncei/bulk_tornado_OK_May2013_transcribed.csv'),
+      ),
     );
     await importHistory(context, []);
     return (await requestDossier(MOORE_ID)).json();

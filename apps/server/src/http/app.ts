@@ -20,7 +20,12 @@ export type App = ReturnType<typeof createApp>;
 export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]) {
   // Fastify's request log holds each URL and client address, which must not be recorded.
   const logController = new LogController({ disableRequestLogging: true });
-  const app = Fastify({ loggerInstance: logger, logController, trustProxy: trustedProxies, requestTimeout: REQUEST_TIMEOUT_MS });
+  const app = Fastify({
+    loggerInstance: logger,
+    logController,
+    trustProxy: trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -14,7 +14,16 @@ const statusResponseSchema = z.object({
   data: z.array(z.object({ lastTransactions: z.array(signedSubscriptionSchema) })),
 });
 
-type ApiSettings = Pick<Settings, 'APPLE_API_KEY' | 'APPLE_API_KEY_ID' | 'APPLE_API_ISSUER_ID' | 'APPLE_API_URL' | 'APPLE_SANDBOX_API_URL' | 'APPLE_BUNDLE_ID' | 'UPSTREAM_IDLE_TIMEOUT_MS'>;
+type ApiSettings = Pick<
+  Settings,
+  | 'APPLE_API_KEY'
+  | 'APPLE_API_KEY_ID'
+  | 'APPLE_API_ISSUER_ID'
+  | 'APPLE_API_URL'
+  | 'APPLE_SANDBOX_API_URL'
+  | 'APPLE_BUNDLE_ID'
+  | 'UPSTREAM_IDLE_TIMEOUT_MS'
+>;
 
 interface StatusQuery {
   originalTransactionId: string;
@@ -37,12 +46,12 @@ export async function requestSubscriptionStatuses(
     .setExpirationTime('5m')
     .sign(settings.APPLE_API_KEY);
   return ofetch<unknown>(`/inApps/v1/subscriptions/${originalTransactionId}`, {
-      baseURL: isSandbox ? settings.APPLE_SANDBOX_API_URL : settings.APPLE_API_URL,
-      headers: { authorization: `Bearer ${token}` },
-      // ofetch's own timeout does not cover the response body.
-      signal: AbortSignal.timeout(settings.UPSTREAM_IDLE_TIMEOUT_MS),
-      retry: false,
-    });
+    baseURL: isSandbox ? settings.APPLE_SANDBOX_API_URL : settings.APPLE_API_URL,
+    headers: { authorization: `Bearer ${token}` },
+    // ofetch's own timeout does not cover the response body.
+    signal: AbortSignal.timeout(settings.UPSTREAM_IDLE_TIMEOUT_MS),
+    retry: false,
+  });
 }
 
 /** The result still has to be verified. */

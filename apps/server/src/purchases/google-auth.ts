@@ -17,7 +17,9 @@ const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.n
  * The JWT bearer grant of RFC 7523, sent to the key file's `token_uri`. Google's own client has
  * the token address built in, so it cannot be configured.
  */
-export async function fetchAccessToken(settings: Pick<Settings, 'GOOGLE_SERVICE_ACCOUNT' | 'UPSTREAM_IDLE_TIMEOUT_MS'>) {
+export async function fetchAccessToken(
+  settings: Pick<Settings, 'GOOGLE_SERVICE_ACCOUNT' | 'UPSTREAM_IDLE_TIMEOUT_MS'>,
+) {
   const serviceAccount = settings.GOOGLE_SERVICE_ACCOUNT;
   const assertion = await new SignJWT({ scope: PUBLISHER_SCOPE })
     .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })

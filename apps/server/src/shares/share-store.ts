@@ -81,7 +81,11 @@ export class ShareStore {
   async deleteExpiredData(): Promise<void> {
     const time = new Date(this.#context.clock.getTimeMs());
     await this.#database.deleteFrom('deletedShares').where('expiresAt', '<', time).execute();
-    const excessIds = this.#database.selectFrom('deletedShares').select('id').orderBy('expiresAt', 'desc').offset(MAX_TOMBSTONE_COUNT);
+    const excessIds = this.#database
+      .selectFrom('deletedShares')
+      .select('id')
+      .orderBy('expiresAt', 'desc')
+      .offset(MAX_TOMBSTONE_COUNT);
     await this.#database.deleteFrom('deletedShares').where('id', 'in', excessIds).execute();
     const rows = await this.#database.selectFrom('shares').select('id').execute();
     await this.media.deleteOrphans(new Set(rows.map(({ id }) => id)));
