@@ -2,6 +2,8 @@
 exports.createTransformer = ({ babelJestPath, babelOptions }) => {
   const transformer = require(babelJestPath).createTransformer({
     ...babelOptions,
+    // Metro sets this from the app's configuration.
+    caller: { ...babelOptions.caller, supportsReactCompiler: true },
     plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
   });
   return {

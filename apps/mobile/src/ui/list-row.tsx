@@ -40,6 +40,7 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps) {
+  'use memo';
   const styles = useStyles();
   const isValueBelow = useScreenFit().isNarrow && (value?.length ?? 0) > MAX_SHORT_VALUE_LENGTH;
   const rowStyle = [styles.row, hasDivider && styles.divider, style];

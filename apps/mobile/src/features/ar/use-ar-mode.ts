@@ -29,6 +29,7 @@ function useIsArSupported(): boolean {
 
 /** The viewer's AR button, omitted without support. `mode` is null while AR is closed. */
 export function useArMode(): { actions: ViewerAction[]; mode: ArMode | null } {
+  'use memo';
   const { source, viewerStore } = useViewerSession();
   const isSupported = useIsArSupported();
   const hasScans = useFrameState((frameState) => frameState.scans.length > 0);

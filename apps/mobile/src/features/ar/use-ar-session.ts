@@ -8,6 +8,7 @@ export type ArState = { status: 'running'; session: ArSession } | { status: ArPr
 
 /** `state` is null while AR is closed. */
 export function useArSession() {
+  'use memo';
   const { ar, diagnostics } = useServices();
   const [state, setState] = useState<ArState | null>(null);
   const activeRequestRef = useRef<Promise<unknown>>(undefined);

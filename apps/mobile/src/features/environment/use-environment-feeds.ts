@@ -28,6 +28,7 @@ export interface ItemFeed<Item> extends FeedState<Item[]> {
 
 /** A product that is absent or expired is `unavailable`, which differs from one without areas. */
 export function useOutlook(product: OutlookProduct, isEnabled = true): FeedState<Outlook> {
+  'use memo';
   const feed = useFeed(OUTLOOKS_ENDPOINT, { intervalMs: POLL_INTERVAL_MS, isEnabled });
   const nowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
   const value = selectOutlook(feed.value ?? [], product, nowMs);
@@ -36,6 +37,7 @@ export function useOutlook(product: OutlookProduct, isEnabled = true): FeedState
 }
 
 export function useDiscussions(isEnabled = true): ItemFeed<Discussion> {
+  'use memo';
   const feed = useFeed(DISCUSSIONS_ENDPOINT, { intervalMs: POLL_INTERVAL_MS, isEnabled });
   const selectItems = useShallow((nowMs: number) =>
     (feed.value ?? []).filter(({ expiryTimeMs }) => nowMs < expiryTimeMs),

@@ -20,6 +20,7 @@ const RADAR_FILL_SCALE = 0.25;
 
 /** Returns the props that add outlooks and discussions to a `Viewer`. */
 export function useOutlookFeatures() {
+  'use memo';
   const themeName = useTheme().name;
   const [visibleLayers] = useStoredValue(RADAR_OUTLOOK_LAYERS_PREFERENCE);
   const [kind] = useStoredValue(OUTLOOK_KIND_PREFERENCE);

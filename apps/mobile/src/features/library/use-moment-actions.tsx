@@ -21,6 +21,7 @@ type SheetName = 'save' | 'share';
 
 /** A viewer's Save and Share buttons, their sheets, and the notice that confirms a save. */
 export function useMomentActions(layers: MapLayer[], momentId: string | undefined) {
+  'use memo';
   const { viewerStore, frameStore } = useViewerSession();
   const queryClient = useQueryClient();
   const hasPicture = useFrameState((state) => state.picture?.frame.scan.detail !== undefined);

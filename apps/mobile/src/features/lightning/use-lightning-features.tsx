@@ -27,6 +27,7 @@ const ROW_TEXT = { title: 'Lightning', subtitle: 'Seen by satellite, fading over
 
 /** Returns the `layer`, `notices` and `layerOptions` that add lightning to a `Viewer`. */
 export function useLightningFeatures() {
+  'use memo';
   const { isUnlocked, openPaywall } = useFeatureGate('lightning');
   const [isOn, setIsOn] = useStoredValue(LIGHTNING_PREFERENCE);
   const { isVisible } = useViewerSession();

@@ -1,7 +1,6 @@
 import type { LatLon } from '@tornado/model/geo';
 import type { StormMotion } from '@tornado/model/storm-motion';
 import { NO_INSETS, type Insets, type Size } from '@tornado/render/camera';
-import { findMarkerId } from '@tornado/render/marker-layer';
 import type { MapOverlay } from '@tornado/render/overlay';
 import type { RadarLayer } from '@tornado/render/radar-layer';
 import {
@@ -71,6 +70,7 @@ interface MapViewProps {
 }
 
 export function MapView(props: MapViewProps) {
+  'use memo';
   const { camera, radar, overlays, ownPosition, hasScaleBar = true, onPress, onLongPress } = props;
   const styles = useStyles();
   const [viewport, setViewport] = useState<Size>();
@@ -104,16 +104,10 @@ export function MapView(props: MapViewProps) {
   });
   const handlePress = useCallback(
     (type: PressType, position: LatLon) => {
-      const markerId = findMarkerId(publisher.markers, position, camera.get().zoom);
+      const markerId = publisher.findMarkerId(position, camera.get().zoom);
       pressListeners.current[type]?.({ position, markerId });
     },
     [camera, publisher],
-  );
-  const gesture = useMapGestures(
-    camera.state,
-    viewport ?? EMPTY_VIEWPORT,
-    handlePress,
-    Boolean(onLongPress),
   );
   useDesktopInput(surfaceRef, camera);
   useSrgbCanvas(surfaceRef);
@@ -133,7 +127,12 @@ export function MapView(props: MapViewProps) {
 
   return (
     <View style={[styles.map, props.style]} testID={props.testID} onLayout={handleLayout}>
-      <GestureDetector gesture={gesture}>
+      <MapGestures
+        camera={camera}
+        viewport={viewport ?? EMPTY_VIEWPORT}
+        hasLongPress={Boolean(onLongPress)}
+        onPress={handlePress}
+      >
         <View
           ref={surfaceRef}
           style={StyleSheet.absoluteFill}
@@ -150,10 +149,24 @@ export function MapView(props: MapViewProps) {
             draggedMotion={props.draggedMotion}
           />
         </View>
-      </GestureDetector>
+      </MapGestures>
       {props.children}
     </View>
   );
+}
+
+interface MapGesturesProps {
+  camera: CameraController;
+  viewport: Size;
+  hasLongPress: boolean;
+  onPress: (type: PressType, position: LatLon) => void;
+  children: ReactNode;
+}
+
+/** Separate from `MapView`, so that a frame step does not reconfigure the native handlers. */
+function MapGestures({ camera, viewport, hasLongPress, onPress, children }: MapGesturesProps) {
+  const gesture = useMapGestures(camera.state, viewport, onPress, hasLongPress);
+  return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 }
 
 const useStyles = createThemedStyles((colors) => ({

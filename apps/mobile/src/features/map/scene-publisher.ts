@@ -1,5 +1,7 @@
+import type { LatLon } from '@tornado/model/geo';
 import type { MapCamera } from '@tornado/model/radar-view';
 import type { Size } from '@tornado/render/camera';
+import { findMarkerId } from '@tornado/render/marker-layer';
 import type { PlacedMarker } from '@tornado/render/marker-layout';
 import type { RenderContext } from '@tornado/render/painter';
 import { getSceneKey, type MapScene } from '@tornado/render/scene';
@@ -33,12 +35,10 @@ function replaceScene(
 
 /** Rebuilds one map's scene when its inputs, camera or tiles change, and sends it to the UI thread. */
 export class ScenePublisher {
-  /** The markers of the latest scene. */
-  markers: PlacedMarker[] = [];
-
   private readonly builder = new SceneBuilder();
   private readonly target: SharedValue<MapScene | null>;
   private readonly tileStore: TileStore;
+  private markers: PlacedMarker[] = [];
   private inputs: SceneInputs | undefined;
   private camera: MapCamera | undefined;
   private frameRequest: number | undefined;
@@ -59,6 +59,11 @@ export class ScenePublisher {
   setCamera(camera: MapCamera): void {
     this.camera = camera;
     this.frameRequest ??= requestAnimationFrame(() => this.publishScene());
+  }
+
+  /** The marker of the latest scene that is drawn at `position`. */
+  findMarkerId(position: LatLon, zoom: number): string | undefined {
+    return findMarkerId(this.markers, position, zoom);
   }
 
   /** Releases the scene. `setInputs` starts publishing again. */

@@ -58,6 +58,7 @@ interface PlayerViewerProps extends Pick<PlayerProps, 'replay'> {
 }
 
 function PlayerViewer({ replay, span, onMoveSpan }: PlayerViewerProps) {
+  'use memo';
   const warnings = useWarningFeatures(useArchiveWarningSource(span));
   const trackLayer = useTrackLayer(replay?.track);
   const lightning = useLightningFeatures();

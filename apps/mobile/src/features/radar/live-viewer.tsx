@@ -19,6 +19,7 @@ import { useStoredScans } from './use-stored-scans';
 
 /** The viewer with everything that only the live screen has. */
 export function LiveViewer({ cache }: { cache: RadarCache }) {
+  'use memo';
   useLiveViewPersistence();
   useStoredScans(cache);
   const connection = useLiveConnection();

@@ -24,6 +24,7 @@ export function SitePill({
   hasChevron = true,
   ...props
 }: SitePillProps) {
+  'use memo';
   const styles = useStyles();
   const { colors } = useTheme();
   return (

@@ -6,6 +6,7 @@ import { useOpenSounding } from './use-open-sounding';
 
 /** Opens the sounding for the centre of a viewer's map, at the time of its frame. */
 export function useSoundingAction(): ViewerAction {
+  'use memo';
   const { viewerStore, frameStore } = useViewerSession();
   const hasPicture = useFrameState(({ picture }) => picture !== null);
   const openSounding = useOpenSounding();

@@ -8,6 +8,7 @@ import { useFrameState, useViewerSession, useViewerState } from '../viewer/viewe
 
 /** The viewer's 3D button. A 3D view that the user's tier does not cover is shown in 2D. */
 export function useStorm3dMode(): { is3d: boolean; action: ViewerAction } {
+  'use memo';
   const { source, viewerStore } = useViewerSession();
   const siteId = useViewerState((state) => state.view.siteId);
   const isRequested = useViewerState((state) => state.view.mode === '3d');

@@ -32,6 +32,7 @@ interface RadarPaneProps {
 }
 
 export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: RadarPaneProps) {
+  'use memo';
   const { camera, draggedMotion, viewerStore, drawnContent } = useViewerSession();
   const site = useViewerState((state) => state.site);
   const isSplit = useViewerState(hasTwoPanes);

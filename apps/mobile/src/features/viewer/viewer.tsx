@@ -70,8 +70,9 @@ const NO_LAYERS: MapLayer[] = [];
 
 /** The radar in 2D, 3D or AR, with its controls. It must be inside a `ViewerProvider`. */
 export function Viewer(props: ViewerProps) {
+  'use memo';
   const { title, banner, layers = NO_LAYERS, is2dOnly } = props;
-  const { playback = <PlaybackBar /> } = props;
+  const playback = props.playback ?? <PlaybackBar />;
   const storm3d = useStorm3dMode();
   const ar = useArMode();
   const moment = useMomentActions(layers, props.momentId);
@@ -109,6 +110,7 @@ function MapViewer({
   chips,
   playback,
 }: ViewerProps) {
+  'use memo';
   const styles = useStyles();
   const { hasSidePanel, isShort, mapInsets } = useViewerLayout();
   const Panel = hasSidePanel ? SidePanel : Dock;

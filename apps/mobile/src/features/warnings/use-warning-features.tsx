@@ -26,6 +26,7 @@ const TAP_TOLERANCE_POINTS = 14;
 
 /** Returns the `layers`, `banner` and `layerOptions` that add warnings and reports to a `Viewer`. */
 export function useWarningFeatures(source: WarningSource) {
+  'use memo';
   const [visibleLayers] = useStoredValue(WARNING_LAYERS_PREFERENCE);
   const selection = useWarningSelection();
   const [selectedReport, setSelectedReport] = useState<StormReport>();

@@ -24,6 +24,7 @@ export type WarningSelection = ReturnType<typeof useWarningSelection>;
 
 /** Which warning the Alert sheet shows, and how the map follows it. */
 export function useWarningSelection() {
+  'use memo';
   const { viewerStore, source } = useViewerSession();
   const { mapInsets } = useViewerLayout();
   const windowHeight = useWindowDimensions().height;

@@ -57,7 +57,8 @@ function chooseCutCount({ cuts, completeCutCount }: ScanDetail): number {
   return CUT_COUNT_STEPS.findLast((count) => count <= completeCutCount) ?? completeCutCount;
 }
 
-function findEarlierScan(scan: Scan, scans: Scan[]): Scan | undefined {
+/** The scan that supplies the tilts that a volume in progress has not reached. */
+function findFillScan(scan: Scan, scans: Scan[]): Scan | undefined {
   if (scan.detail?.completeCutCount === undefined) return undefined;
   const previous = scans.findLast(({ startTimeMs }) => startTimeMs < scan.startTimeMs);
   const isRecent = previous && scan.startTimeMs - previous.startTimeMs < MAX_EARLIER_SCAN_AGE_MS;
@@ -71,7 +72,7 @@ export function planVolume(
   scans: Scan[],
 ): VolumePlan {
   const { source, resources } = context;
-  const earlierScan = findEarlierScan(scan, scans);
+  const earlierScan = findFillScan(scan, scans);
   const planRotation = (rotationScan: Scan | undefined) =>
     rotationScan?.detail && findLastVelocityCutIndex(rotationScan.detail) !== undefined
       ? resources.getAnalysis(createRotationQuery(source, siteId, rotationScan))

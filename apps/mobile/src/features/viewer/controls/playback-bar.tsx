@@ -15,6 +15,7 @@ import {
 import { TimelineSlider } from './timeline-slider';
 
 export function PlaybackBar() {
+  'use memo';
   return (
     <View style={styles.bar}>
       <PlayButton />

@@ -1,0 +1,1 @@
+module.exports = require('@tornado/mobile/babel.config.js');
