@@ -1,10 +1,11 @@
-import { scanRotationSchema, scanStormMotionSchema } from '@tornado/model/analysis-api';
+import { getRotationPath, scanRotationSchema, scanStormMotionSchema } from '@tornado/model/analysis-api';
 import { apiErrorSchema } from '@tornado/model/api-error';
 import { meltingLayerSchema } from '@tornado/model/hydrometeor';
 import type { PatchProduct } from '@tornado/model/product';
 
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
+import { SharedJsonBodies } from '../http/shared-json-bodies.ts';
 import type { Radar } from '../radar/radar.ts';
 import { cutParamsSchema } from '../radar/route-params.ts';
 import type { Scan } from '../radar/scan.ts';
@@ -19,6 +20,8 @@ export function registerAnalysisRoutes(
   analysis: VolumeAnalysis,
   getStormMotion: GetStormMotion,
 ): void {
+  const rotationBodies = new SharedJsonBodies();
+
   async function requireProduct(scan: Scan, cutIndex: number, product: PatchProduct) {
     if (await analysis.getProductSweep(scan, cutIndex, product)) return;
     const message = `Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`;
@@ -38,10 +41,11 @@ export function registerAnalysisRoutes(
       const { isLive, cacheScope } = await radar.authorizeScan(request);
       const { cutIndex, ...address } = request.params;
       const scan = { ...address, isLive };
-      await requireProduct(scan, cutIndex, 'RAW_VEL');
-      const frames = await analysis.getRotation(scan, cutIndex);
       reply.header('cache-control', `${cacheScope}, max-age=31536000, immutable`);
-      return { frames };
+      return rotationBodies.sendBody(reply, getRotationPath(request.params), async () => {
+        await requireProduct(scan, cutIndex, 'RAW_VEL');
+        return { frames: await analysis.getRotation(scan, cutIndex) };
+      });
     },
   );
 

@@ -6,6 +6,10 @@ import { SingleFlight } from './single-flight.ts';
 /** Approximates the key, the Buffer object and the LRU's own bookkeeping. */
 const ENTRY_OVERHEAD_BYTES = 500;
 
+export function getEntryBytes(body: Buffer): number {
+  return body.buffer.byteLength + ENTRY_OVERHEAD_BYTES;
+}
+
 /** Immutable response bodies: an in-process LRU in front of the shared cache table. */
 export class ResponseCache {
   readonly #table: CacheTable;
@@ -16,7 +20,7 @@ export class ResponseCache {
     this.#table = table;
     this.#bodies = new LRUCache({
       maxSize: maxMemoryBytes,
-      sizeCalculation: (body) => body.buffer.byteLength + ENTRY_OVERHEAD_BYTES,
+      sizeCalculation: getEntryBytes,
     });
   }
 

@@ -5,6 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { App } from '../http/app.ts';
+import { SharedJsonBodies } from '../http/shared-json-bodies.ts';
 import type { FeedSnapshot } from './feed.ts';
 
 const REVISION_LENGTH = 12;
@@ -26,6 +27,7 @@ interface FeedRoute<Value extends object> {
 export function registerFeedRoute<Value extends object>(app: App, route: FeedRoute<Value>): void {
   const { endpoint, summary, getSnapshot } = route;
   const response = { 200: createFeedResponseSchema<object>(endpoint), 304: z.undefined() };
+  const bodies = new SharedJsonBodies();
 
   app.get(
     endpoint.path,
@@ -36,11 +38,8 @@ export function registerFeedRoute<Value extends object>(app: App, route: FeedRou
       const etag = `W/"${revision}-${status.lastSuccessTimeMs}-${status.hasError}"`;
       reply.header('etag', etag).header('cache-control', 'private, no-cache');
       if (request.headers['if-none-match'] === etag) return reply.code(304).send(undefined);
-      return {
-        ...status,
-        revision,
-        value: revision === request.query.revision ? undefined : value,
-      };
+      if (revision === request.query.revision) return { ...status, revision };
+      return bodies.sendBody(reply, etag, () => ({ ...status, revision, value }));
     },
   );
 }

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { FEED_RETRY_INTERVAL_MS, type FeedStatus } from '@tornado/model/feed';
 import PQueue from 'p-queue';
 
+import { coalesceCalls } from '../cache/coalesce-calls.ts';
 import type { ServerContext } from '../context.ts';
 import type { AdvisoryLock } from '../database/advisory-locks.ts';
 import type { FeedTable } from './feed-table.ts';
@@ -48,8 +49,11 @@ export class Feed<Value> {
     return this.#pollQueue.pending > 0;
   }
 
+  /** Concurrent callers share their queries, since thousands ask at once when warnings change. */
+  readonly getSnapshot = coalesceCalls(() => this.#readSnapshotWithFallback());
+
   /** Without the database, resolves to the last snapshot that this process read, with `hasError`. */
-  async getSnapshot(): Promise<FeedSnapshot<Value>> {
+  async #readSnapshotWithFallback(): Promise<FeedSnapshot<Value>> {
     try {
       return await this.#readSnapshot();
     } catch (error) {

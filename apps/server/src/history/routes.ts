@@ -11,6 +11,7 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
 import type { App } from '../http/app.ts';
+import { SharedJsonBodies } from '../http/shared-json-bodies.ts';
 import { getEventRecord } from './event-record.ts';
 import { FEATURED_SUMMARIES } from './featured-summaries.ts';
 import { getHistoryDatabase } from './tables.ts';
@@ -19,6 +20,7 @@ const MAX_AGE_SECONDS = 60;
 
 export function registerHistoryRoutes(app: App, { database, access }: ServerContext): void {
   const tables = getHistoryDatabase(database);
+  const catalogueBodies = new SharedJsonBodies();
 
   app.get(
     CATALOGUE_PATH,
@@ -35,13 +37,16 @@ export function registerHistoryRoutes(app: App, { database, access }: ServerCont
       },
     },
     async (request, reply) => {
-      const update = await tables
-        .selectFrom('historyCatalogue')
-        .selectAll()
+      const catalogue = tables.selectFrom('historyCatalogue');
+      const update = await catalogue
+        .select('revision')
         .where('revision', '!=', request.query.revision)
         .executeTakeFirst();
       reply.header('cache-control', `public, max-age=${MAX_AGE_SECONDS}`);
-      return { update: update ?? null };
+      if (!update) return { update: null };
+      return catalogueBodies.sendBody(reply, update.revision, async () => ({
+        update: await catalogue.selectAll().executeTakeFirstOrThrow(),
+      }));
     },
   );
 

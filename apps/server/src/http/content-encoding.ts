@@ -1,11 +1,12 @@
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, brotliCompressSync, constants, gzip, gzipSync } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
 
 export type ContentEncoding = 'br' | 'gzip' | 'identity';
 
 /** Quality 11 makes a sweep only 7% smaller and takes 70 times as long. */
-const BROTLI_QUALITY = 5;
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 
 export function chooseContentEncoding(acceptEncoding = ''): ContentEncoding {
   return negotiate(acceptEncoding, ['br', 'gzip']) ?? 'identity';
@@ -15,12 +16,22 @@ export function chooseContentEncoding(acceptEncoding = ''): ContentEncoding {
 export function compressBody(body: Uint8Array, encoding: ContentEncoding): Uint8Array {
   switch (encoding) {
     case 'br':
-      return brotliCompressSync(body, {
-        params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
-      });
+      return brotliCompressSync(body, BROTLI_OPTIONS);
     case 'gzip':
       return gzipSync(body);
     case 'identity':
       return body;
+  }
+}
+
+/** Runs in libuv's thread pool. */
+export function compressBodyAsync(body: Buffer, encoding: ContentEncoding): Promise<Buffer> {
+  switch (encoding) {
+    case 'br':
+      return promisify(brotliCompress)(body, BROTLI_OPTIONS);
+    case 'gzip':
+      return promisify(gzip)(body);
+    case 'identity':
+      return Promise.resolve(body);
   }
 }

@@ -1,6 +1,5 @@
 import {
   BLOCK_DURATION_MS,
-  encodeLightningBlock,
   isInSatelliteView,
   LIGHTNING_ARCHIVE_START_MS,
 } from '@tornado/model/lightning';
@@ -16,7 +15,7 @@ import { siteParamsSchema } from '../radar/route-params.ts';
 import type { RateLimit } from '../rate-limit/rate-limiter.ts';
 import { FlashStore } from './flash-store.ts';
 import { createLivePoller } from './live-poller.ts';
-import { listBlockFiles, readSiteBlock } from './site-block.ts';
+import { createSiteBlockReader, listBlockFiles } from './site-block.ts';
 
 /** Longer than any live loop. */
 const MAX_LIVE_AGE_MS = 3 * MS_PER_HOUR;
@@ -40,6 +39,7 @@ const paramsSchema = siteParamsSchema.extend({
 export function registerLightningRoutes(app: App, context: ServerContext): void {
   const { access, clock, rateLimiter } = context;
   const store = new FlashStore(context);
+  const readSiteBlock = createSiteBlockReader(store);
   const poller = createLivePoller(store, clock);
   context.cleanup.defer(() => store.close());
   context.cleanup.defer(poller.stopPolling);
@@ -72,9 +72,8 @@ export function registerLightningRoutes(app: App, context: ServerContext): void 
         await rateLimiter.countRequest(ARCHIVE_DOWNLOAD_LIMIT, userId);
       }
 
-      const block = await readSiteBlock(store, site, startTimeMs);
-      const body = Buffer.from(encodeLightningBlock(block, site));
-      if (block.gapTimesMs.length === 0)
+      const { body, isComplete } = await readSiteBlock(site, startTimeMs);
+      if (isComplete)
         return sendImmutableBody(reply, body, 'identity', 'private');
       return reply.header('cache-control', 'no-store').send(body);
     },

@@ -1,16 +1,30 @@
+import { hash } from 'node:crypto';
+
 import { apiErrorSchema } from '@tornado/model/api-error';
 import { scanDetailSchema, scanListSchema } from '@tornado/model/radar-api';
 import { radarSiteSchema } from '@tornado/model/site';
 import { RADAR_SITES } from '@tornado/model/sites';
+import { MS_PER_SECOND } from '@tornado/model/units';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
 import type { App } from '../http/app.ts';
+import { SharedJsonBodies } from '../http/shared-json-bodies.ts';
 import type { Radar } from './radar.ts';
 import { scanParamsSchema, siteParamsSchema } from './route-params.ts';
 
+/** Equal lists of the same second share a body. Only a growing scan's detail can change. */
+function getListKey(siteId: string, { serverTimeMs, scans }: z.infer<typeof scanListSchema>): string {
+  const scanStates = scans.map(({ scanId, revision, detail }) => {
+    const isGrowing = detail?.completeCutCount !== undefined;
+    return [scanId, revision, isGrowing ? detail : Boolean(detail)];
+  });
+  return hash('sha256', JSON.stringify([siteId, Math.floor(serverTimeMs / MS_PER_SECOND), scanStates]));
+}
+
 export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Radar): void {
   const { catalog, volumes, authorizeScan } = radar;
+  const bodies = new SharedJsonBodies();
 
   app.get(
     '/sites',
@@ -22,7 +36,7 @@ export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Ra
     },
     (_request, reply) => {
       reply.header('cache-control', 'public, max-age=86400');
-      return { sites: RADAR_SITES };
+      return bodies.sendBody(reply, 'sites', () => ({ sites: RADAR_SITES }));
     },
   );
 
@@ -43,7 +57,8 @@ export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Ra
       }));
       // A cached serverTimeMs would make old sweeps look newer than they are.
       reply.header('cache-control', 'no-store');
-      return { serverTimeMs: clock.getTimeMs(), scans };
+      const list = { serverTimeMs: clock.getTimeMs(), scans };
+      return bodies.sendBody(reply, getListKey(siteId, list), () => list);
     },
   );
 
