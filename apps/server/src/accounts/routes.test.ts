@@ -180,7 +180,7 @@ describe('rate limits', () => {
     );
 
   test('X-Forwarded-For counts only from a trusted proxy', async () => {
-    await runConcurrently(200, (index) => guessFrom(backend.url, `192.0.2.${index}`));
+    await runConcurrently(400, (index) => guessFrom(backend.url, `2001:db8:${index}::1`));
     expect((await guessFrom(backend.url, '192.0.2.255')).status).toBe(429);
     expect((await guessFrom(secondServer.url, '192.0.2.255')).status).toBe(400);
   });

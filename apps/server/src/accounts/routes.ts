@@ -18,9 +18,9 @@ import { createSignInCode, redeemSignInCode, saveSignInCode } from './sign-in-co
 
 /** The limits per network are high because a carrier puts many phones behind one address. */
 const LIMITS = {
-  sessionsPerNetwork: { name: 'sessions-per-network', maxCount: 1000, windowMs: MS_PER_HOUR },
-  codesPerNetwork: { name: 'codes-per-network', maxCount: 60, windowMs: MS_PER_HOUR },
-  attemptsPerNetwork: { name: 'attempts-per-network', maxCount: 200, windowMs: MS_PER_HOUR },
+  sessionsPerNetwork: { name: 'sessions-per-network', maxCount: 20_000, windowMs: MS_PER_HOUR },
+  codesPerNetwork: { name: 'codes-per-network', maxCount: 200, windowMs: MS_PER_HOUR },
+  attemptsPerNetwork: { name: 'attempts-per-network', maxCount: 400, windowMs: MS_PER_HOUR },
   hourlyCodesPerRequester: { name: 'hourly-codes', maxCount: 5, windowMs: MS_PER_HOUR },
   dailyCodesPerRequester: { name: 'daily-codes', maxCount: 10, windowMs: MS_PER_DAY },
   /** Bounds guessing from many networks. One network alone cannot exhaust it. */

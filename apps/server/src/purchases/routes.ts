@@ -12,7 +12,7 @@ import type { Purchases } from './purchases.ts';
 import { InvalidReceiptError } from './store-client.ts';
 
 /** Protects the daily quota of Google's API. */
-const RECEIPT_LIMIT = { name: 'receipts-per-network', maxCount: 300, windowMs: MS_PER_HOUR };
+const RECEIPT_LIMIT = { name: 'receipts-per-network', maxCount: 1000, windowMs: MS_PER_HOUR };
 
 export function registerPurchaseRoutes(
   app: App,

@@ -10,7 +10,7 @@ import { SubscriptionStore } from './subscription-store.ts';
 /** Generous, because a mobile carrier puts many phones behind one address. */
 const SUBSCRIPTION_LIMIT = {
   name: 'push-subscriptions-per-network',
-  maxCount: 2000,
+  maxCount: 40_000,
   windowMs: MS_PER_HOUR,
 };
 
