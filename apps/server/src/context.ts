@@ -1,13 +1,12 @@
 import type { Clock } from '@tornado/model/clock';
-import { BYTES_PER_MB } from '@tornado/model/units';
 import { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 
 import { AccessControl } from './accounts/access-control.ts';
-import { CacheTable } from './cache/cache-table.ts';
-import { ResponseCache } from './cache/response-cache.ts';
+import { ArchiveAdmission } from './archive/archive-admission.ts';
+import { createStorage, type Storage } from './cache/storage.ts';
 import { AdvisoryLocks } from './database/advisory-locks.ts';
-import { connectDatabase, type Database } from './database/connection.ts';
+import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrations.ts';
 import { Notifications } from './database/notifications.ts';
 import { FeedScheduler } from './feeds/feed-scheduler.ts';
@@ -19,6 +18,7 @@ import { HttpClient } from './upstream/http-client.ts';
 import { WorkerPool } from './workers/worker-pool.ts';
 
 const JOB_QUEUE_MAX_CONNECTIONS = 3;
+const ARCHIVE_MAX_CONNECTIONS = 3;
 
 interface ContextInputs {
   settings: Settings;
@@ -29,13 +29,12 @@ interface ContextInputs {
 }
 
 /** The process-wide resources that every feature receives. */
-export interface ServerContext extends ContextInputs {
-  database: Database;
+export interface ServerContext extends ContextInputs, Storage {
+  archiveStorage: Storage;
+  archiveAdmission: ArchiveAdmission;
   locks: AdvisoryLocks;
   notifications: Notifications;
   jobQueue: PgBoss;
-  cacheTable: CacheTable;
-  responseCache: ResponseCache;
   httpClient: HttpClient;
   workerPool: WorkerPool;
   feeds: FeedScheduler;
@@ -49,12 +48,14 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
   const { settings, clock, logger, cleanup } = inputs;
 
   // Created first, so that the threads load their modules while the database migrates.
-  const workerPool = new WorkerPool(settings.WORKER_THREADS, logger);
+  const workerPool = new WorkerPool(settings, logger);
   cleanup.defer(() => workerPool.destroy());
 
   const database = connectDatabase(settings.DATABASE_URL, logger);
   cleanup.defer(() => database.destroy());
   await migrateDatabase(database);
+  const archiveDatabase = connectDatabase(settings.DATABASE_URL, logger, ARCHIVE_MAX_CONNECTIONS);
+  cleanup.defer(() => archiveDatabase.destroy());
 
   const locks = new AdvisoryLocks(settings.DATABASE_URL, logger);
   cleanup.defer(() => locks.close());
@@ -77,20 +78,21 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
   });
   cleanup.defer(() => httpClient.abortRequests());
 
-  const cacheTable = new CacheTable(database, settings.CACHE_TABLE_MB * BYTES_PER_MB, logger);
-  cleanup.defer(() => cacheTable.close());
-  const responseCache = new ResponseCache(cacheTable, settings.CACHE_MEMORY_MB * BYTES_PER_MB);
+  const storage = createStorage('live', database, inputs);
+  cleanup.defer(() => storage.cacheTable.close());
+  const archiveStorage = createStorage('archive', archiveDatabase, inputs);
+  cleanup.defer(() => archiveStorage.cacheTable.close());
 
   const computeKeyedHash = createKeyedHasher(settings.HASH_SECRET);
 
   return {
     ...inputs,
-    database,
+    ...storage,
+    archiveStorage,
+    archiveAdmission: new ArchiveAdmission(settings.ARCHIVE_MAX_REQUESTS),
     locks,
     notifications,
     jobQueue,
-    cacheTable,
-    responseCache,
     httpClient,
     workerPool,
     feeds: new FeedScheduler({ clock, logger, database, locks, jobQueue, httpClient }),

@@ -12,6 +12,7 @@ import { findSweepWithMoment } from '@tornado/science/cuts';
 import { findProductSweep } from '@tornado/science/patches/products';
 import { canCutChangeRotation } from '@tornado/science/rotation/detect-rotation';
 
+import { getScanStorage } from '../cache/storage.ts';
 import type { ServerContext } from '../context.ts';
 import type { PackedCut, PackedSweep } from '../radar/packed-sweep.ts';
 import type { Radar } from '../radar/radar.ts';
@@ -139,7 +140,7 @@ export class VolumeAnalysis {
   #findUnchangedRotation(scan: Scan, cuts: PackedCut[]): RotationFrame[] | undefined {
     const earlierCuts = cuts.slice(0, -1);
     const earlierKey = getCacheKey(scan, `cuts/${earlierCuts.length - 1}/rotation`);
-    const bytes = this.#context.responseCache.getIfLoaded(earlierKey);
+    const bytes = getScanStorage(this.#context, scan).responseCache.getIfLoaded(earlierKey);
     if (!bytes) return undefined;
 
     const frames = deserialize(bytes) as RotationFrame[];
@@ -208,7 +209,8 @@ export class VolumeAnalysis {
     name: string,
     computeValue: () => Promise<Value>,
   ): Promise<Value> {
-    const bytes = await this.#context.responseCache.getOrCreate(getCacheKey(scan, name), async () =>
+    const { responseCache } = getScanStorage(this.#context, scan);
+    const bytes = await responseCache.getOrCreate(getCacheKey(scan, name), async () =>
       serialize(await computeValue()),
     );
     return deserialize(bytes) as Value;

@@ -11,10 +11,17 @@ import { WarningArchive } from './warning-archive.ts';
 /** The routes and jobs behind the Archive Player. */
 export async function registerArchive(
   app: App,
-  context: ServerContext,
+  serverContext: ServerContext,
   radar: Radar,
   analysis: VolumeAnalysis,
 ): Promise<void> {
+  const context = { ...serverContext, ...serverContext.archiveStorage };
+  // Applies to every route, since those of live radar also serve archived scans.
+  app.addHook('onSend', (request, _reply, _payload, done) => {
+    context.archiveAdmission.releaseRequest(request);
+    done();
+  });
+
   const warningArchive = new WarningArchive(context);
   const getEventReplay = createEventReplayReader(context.database, radar.catalog);
   const sources = { radar, analysis, warningArchive, getEventReplay };

@@ -16,7 +16,7 @@ const params = z.object({ eventId: eventIdSchema });
 
 export function registerEventRoutes(
   app: App,
-  { access }: ServerContext,
+  context: ServerContext,
   getEventReplay: GetEventReplay,
   lifeCharts: LifeCharts,
 ): void {
@@ -30,7 +30,7 @@ export function registerEventRoutes(
       },
     },
     async (request, reply) => {
-      const cacheScope = await authorizeReplay(access, request, request.params.eventId);
+      const cacheScope = await authorizeReplay(context, request, request.params.eventId);
       const replay = await getEventReplay(request.params.eventId);
       const { peakRotation } = (await lifeCharts.readChart(replay)).keyMoments;
       reply.header('cache-control', `${cacheScope}, max-age=60`);
@@ -51,7 +51,7 @@ export function registerEventRoutes(
     },
     async (request, reply) => {
       const { eventId } = request.params;
-      const cacheScope = await authorizeReplay(access, request, eventId);
+      const cacheScope = await authorizeReplay(context, request, eventId);
       const replay = await getEventReplay(eventId);
       if (!replay.hasLifeChart) {
         throw new ApiError(404, { code: 'not-found', message: `${eventId} is not a tornado` });

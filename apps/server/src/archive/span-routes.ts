@@ -59,7 +59,7 @@ export function registerSpanRoutes(
       reply: FastifyReply,
     ) => {
       const span = { ...request.params, ...request.query };
-      const cacheScope = await authorizeSpan(context.access, request, span);
+      const cacheScope = await authorizeSpan(context, request, span);
       const body = await readSpan(span);
       reply.header('cache-control', `${cacheScope}, max-age=60`);
       return body;

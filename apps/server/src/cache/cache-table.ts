@@ -6,24 +6,29 @@ import type { Database } from '../database/connection.ts';
 /** Each process evicts after writing this fraction of the limit, which bounds the overshoot. */
 const EVICTION_INTERVAL_FRACTION = 0.02;
 
+export type CachePartition = 'live' | 'archive';
+
 type CacheTables = {
-  cacheEntries: { key: string; value: Buffer; lastUsedAt: Generated<Date> };
+  cacheEntries: { key: string; partition: CachePartition; value: Buffer; lastUsedAt: Generated<Date> };
 };
 
 /**
  * A size-bounded, least-recently-used store of immutable values, shared by all processes. A
  * database failure is logged and treated as a miss, so that callers keep working without it.
+ * The size limit and eviction cover one partition. A read finds a value in either.
  */
 export class CacheTable {
   readonly #database: Kysely<CacheTables>;
+  readonly #partition: CachePartition;
   readonly #maxBytes: number;
   readonly #logger: Logger;
   /** Starts at infinity so that the first write evicts, however often the process restarts. */
   #bytesSinceEviction = Infinity;
   #isClosed = false;
 
-  constructor(database: Database, maxBytes: number, logger: Logger) {
+  constructor(database: Database, partition: CachePartition, maxBytes: number, logger: Logger) {
     this.#database = database.$extendTables<CacheTables>();
+    this.#partition = partition;
     this.#maxBytes = maxBytes;
     this.#logger = logger;
   }
@@ -49,7 +54,7 @@ export class CacheTable {
     try {
       await this.#database
         .insertInto('cacheEntries')
-        .values({ key, value })
+        .values({ key, partition: this.#partition, value })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
       this.#bytesSinceEviction += value.length;
@@ -72,7 +77,7 @@ export class CacheTable {
       delete from cache_entries where key in (
         select key from (
           select key, sum(octet_length(value)) over (order by last_used_at desc, key) as total_bytes
-          from cache_entries
+          from cache_entries where partition = ${this.#partition}
         ) as ranked_entries
         where total_bytes > ${this.#maxBytes}
       )

@@ -16,4 +16,17 @@ export const cacheMigrations: Record<string, Migration> = {
       `.execute(database);
     },
   },
+  'cache-002-add-partition': {
+    async up(database) {
+      await sql`
+        alter table cache_entries add column partition text not null default 'archive'
+      `.execute(database);
+    },
+  },
+  'cache-003-unthrottle-vacuum': {
+    async up(database) {
+      // With every radar watched, megabytes of values are deleted each second.
+      await sql`alter table cache_entries set (toast.autovacuum_vacuum_cost_delay = 0)`.execute(database);
+    },
+  },
 };

@@ -6,6 +6,7 @@ import { MS_PER_MINUTE } from '@tornado/model/units';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
+import { getScanStorage } from '../cache/storage.ts';
 import type { ServerContext } from '../context.ts';
 import type { App } from '../http/app.ts';
 import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
@@ -26,10 +27,11 @@ const RATE_LIMITS = {
 
 export function registerGridRoutes(
   app: App,
-  { responseCache, workerPool, rateLimiter }: ServerContext,
+  context: ServerContext,
   radar: Radar,
   analysis: VolumeAnalysis,
 ): void {
+  const { access, workerPool, rateLimiter } = context;
   const readTiltStack = createTiltStackReader(radar);
 
   function getSweepSource<Name extends BuiltInProduct>(product: Name): SweepSource<Name> {
@@ -39,6 +41,12 @@ export function registerGridRoutes(
       inputProducts: [patchProduct],
       readSweep: ({ scan, cutIndex }) => analysis.getProductSweep(scan, cutIndex, patchProduct),
     };
+  }
+
+  /** A subscriber is counted alone, because a carrier puts many phones behind one address. */
+  async function getRateLimitSubject(request: FastifyRequest): Promise<string> {
+    if ((await access.getTier(request)) === 'free') return getClientNetwork(request);
+    return (await access.requireSession(request)).sub;
   }
 
   async function sendCachedBody(
@@ -52,8 +60,8 @@ export function registerGridRoutes(
     const scan = { siteId, scanId, revision, isLive };
     const encoding = chooseContentEncoding(request.headers['accept-encoding']);
     const key = `${getScanKey(scan)}/3d/${JSON.stringify([otherParams, request.query, encoding])}`;
-    const body = await responseCache.getOrCreate(key, async () => {
-      await rateLimiter.countRequest(rateLimit, getClientNetwork(request));
+    const body = await getScanStorage(context, scan).responseCache.getOrCreate(key, async () => {
+      await rateLimiter.countRequest(rateLimit, await getRateLimitSubject(request));
       return createBody(scan, encoding);
     });
     return sendImmutableBody(reply, body, encoding, cacheScope);

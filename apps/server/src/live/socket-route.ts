@@ -1,11 +1,11 @@
 import websocket from '@fastify/websocket';
 import { LIVE_SOCKET_PATH } from '@tornado/model/live-api';
-import type { FastifyRequest } from 'fastify';
 
 import type { ServerContext } from '../context.ts';
 import type { App } from '../http/app.ts';
 import { BusyError } from '../http/busy-error.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
+import { ConcurrencyLimit } from '../rate-limit/concurrency-limit.ts';
 import type { SocketHub } from './socket-hub.ts';
 
 /** A subscription takes under 200 bytes. */
@@ -30,33 +30,20 @@ export async function registerSocketRoute(app: App, context: ServerContext, hub:
     help: 'Open live sockets, which LIVE_MAX_SOCKETS limits',
     readValue: () => app.websocketServer.clients.size,
   });
-  const socketCountsByNetwork = new Map<string, number>();
-
-  function changeSocketCount(network: string, change: number): void {
-    const count = (socketCountsByNetwork.get(network) ?? 0) + change;
-    if (count > 0) socketCountsByNetwork.set(network, count);
-    else socketCountsByNetwork.delete(network);
-  }
-
-  function hasCapacity(request: FastifyRequest): boolean {
-    const networkCount = socketCountsByNetwork.get(getClientNetwork(request)) ?? 0;
-    return (
-      app.websocketServer.clients.size < settings.LIVE_MAX_SOCKETS &&
-      networkCount < settings.LIVE_MAX_SOCKETS_PER_NETWORK
-    );
-  }
+  const limit = new ConcurrencyLimit({
+    maxCount: settings.LIVE_MAX_SOCKETS,
+    maxCountPerNetwork: settings.LIVE_MAX_SOCKETS_PER_NETWORK,
+  });
 
   app.get(
     LIVE_SOCKET_PATH,
     {
       websocket: true,
       preHandler: (request, _reply, done) =>
-        done(hasCapacity(request) ? undefined : new BusyError()),
+        done(limit.hasCapacity(getClientNetwork(request)) ? undefined : new BusyError()),
     },
     (socket, request) => {
-      const network = getClientNetwork(request);
-      changeSocketCount(network, 1);
-      socket.on('close', () => changeSocketCount(network, -1));
+      socket.on('close', limit.acquireSlot(getClientNetwork(request)));
       hub.addSocket(socket, request.socket);
     },
   );

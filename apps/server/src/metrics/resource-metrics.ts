@@ -22,7 +22,7 @@ export function addResourceMetrics(context: ServerContext): void {
   metrics.addGauge({
     name: 'tornado_response_cache_memory_bytes',
     help: 'Response bodies in memory, which CACHE_MEMORY_MB limits',
-    readValue: () => responseCache.memoryBytes,
+    readValue: () => responseCache.memoryBytes + context.archiveStorage.responseCache.memoryBytes,
   });
   metrics.addGauge({
     name: 'tornado_database_up',

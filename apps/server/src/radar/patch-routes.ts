@@ -4,6 +4,7 @@ import { getPatchPath } from '@tornado/model/radar-api';
 import type { z } from 'zod';
 
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
+import { getScanStorage } from '../cache/storage.ts';
 import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
@@ -25,7 +26,7 @@ export function registerPatchRoutes(
   radar: Radar,
   analysis: VolumeAnalysis,
 ): void {
-  const { responseCache, workerPool } = context;
+  const { workerPool } = context;
 
   async function createPatchBody(
     address: z.infer<typeof schema.params> & Scan,
@@ -48,6 +49,7 @@ export function registerPatchRoutes(
     async (request, reply) => {
       const { isLive, cacheScope } = await radar.authorizeScan(request);
       const encoding = chooseContentEncoding(request.headers['accept-encoding']);
+      const { responseCache } = getScanStorage(context, { isLive });
       const body = await responseCache.getOrCreate(
         `${getPatchPath(request.params)}.${encoding}`,
         () => createPatchBody({ ...request.params, isLive }, encoding),

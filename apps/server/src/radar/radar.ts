@@ -2,7 +2,7 @@ import type { ServerContext } from '../context.ts';
 import { LiveScanCatalog } from '../live/live-scan-catalog.ts';
 import { createLiveVolumeDecoder, LiveVolumeStore } from '../live/live-volume-store.ts';
 import { LiveVolumes } from '../live/live-volumes.ts';
-import { S3Bucket } from '../upstream/s3-bucket.ts';
+import { createLevel2Bucket } from './level2-bucket.ts';
 import { createScanAuthorizer, type AuthorizeScan } from './scan-access.ts';
 import type { ScanCatalog } from './scan-catalog.ts';
 import { createVolumeDecoder } from './volume-decoder.ts';
@@ -17,8 +17,8 @@ export interface Radar {
 }
 
 export function createRadar(context: ServerContext): Radar {
-  const { httpClient, settings, clock, workerPool } = context;
-  const bucket = new S3Bucket(httpClient, settings.LEVEL2_BUCKET_URL);
+  const { clock, workerPool } = context;
+  const bucket = createLevel2Bucket(context);
   const liveVolumes = new LiveVolumes(context);
   const catalog = new LiveScanCatalog(bucket, clock, liveVolumes);
   const decodeFile = createVolumeDecoder(catalog, bucket, workerPool);
@@ -27,6 +27,6 @@ export function createRadar(context: ServerContext): Radar {
     catalog,
     volumes: new LiveVolumeStore(context, decodeVolume, liveVolumes),
     liveVolumes,
-    authorizeScan: createScanAuthorizer(catalog, context.access),
+    authorizeScan: createScanAuthorizer(catalog, context),
   };
 }

@@ -1,16 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { getScanStartTimeMs, type ScanDetail } from '@tornado/model/radar-api';
-import { BYTES_PER_MB, MS_PER_MINUTE } from '@tornado/model/units';
-import { LRUCache } from 'lru-cache';
+import { MS_PER_MINUTE } from '@tornado/model/units';
 
-import { ObjectCache } from '../cache/object-cache.ts';
+import { getPartitionBytes } from '../cache/storage.ts';
 import type { ServerContext } from '../context.ts';
 import type { AdvisoryLock } from '../database/advisory-locks.ts';
 import { BusyError } from '../http/busy-error.ts';
 import type { PackedCut } from './packed-sweep.ts';
 import { PendingVolume, type CutPredicate } from './pending-volume.ts';
 import { getScanKey, type Scan } from './scan.ts';
+import { createVolumeCache, type VolumeCache } from './volume-cache.ts';
 import type { VolumeDecoder } from './volume-decoder.ts';
 
 /**
@@ -25,8 +25,6 @@ const NEWEST_SCAN_MAX_AGE_MS = 20 * MS_PER_MINUTE;
 const POLL_INTERVAL_MS = 50;
 const MAX_POLL_COUNT = 600;
 
-const MAX_DETAILS_IN_MEMORY = 5000;
-
 /** How to read one part of a volume from each of the places where it can be. */
 interface VolumeQuery<Result> {
   /** Resolves to undefined on a cache miss. */
@@ -38,34 +36,33 @@ interface VolumeQuery<Result> {
 export class VolumeStore {
   readonly #context: ServerContext;
   readonly #decodeVolume: VolumeDecoder;
-  readonly #details: ObjectCache<ScanDetail>;
-  readonly #cuts: ObjectCache<PackedCut>;
+  readonly #liveCache: VolumeCache;
+  readonly #archiveCache: VolumeCache;
   readonly #pendingVolumes = new Map<string, PendingVolume>();
 
   constructor(context: ServerContext, decodeVolume: VolumeDecoder) {
-    const { cacheTable, settings } = context;
     this.#context = context;
     this.#decodeVolume = decodeVolume;
-    this.#details = new ObjectCache(cacheTable, new LRUCache({ max: MAX_DETAILS_IN_MEMORY }));
-    const maxSize = settings.DECODED_CUTS_MEMORY_MB * BYTES_PER_MB;
-    const cutsInMemory = new LRUCache<string, PackedCut>({ maxSize, sizeCalculation: getCutBytes });
-    this.#cuts = new ObjectCache(cacheTable, cutsInMemory);
+    const maxCutBytes = getPartitionBytes(context.settings.DECODED_CUTS_MEMORY_MB);
+    this.#liveCache = createVolumeCache(context.cacheTable, maxCutBytes);
+    this.#archiveCache = createVolumeCache(context.archiveStorage.cacheTable, maxCutBytes);
     context.metrics.addGauge({
       name: 'tornado_decoded_cuts_memory_bytes',
       help: 'Decoded cuts in memory, which DECODED_CUTS_MEMORY_MB limits',
-      readValue: () => cutsInMemory.calculatedSize,
+      readValue: () => this.#liveCache.getMemoryBytes() + this.#archiveCache.getMemoryBytes(),
     });
   }
 
   /** Makes no query and decodes nothing. */
   getDetailFromMemory(scan: Omit<Scan, 'isLive'>): ScanDetail | undefined {
-    return this.#details.getFromMemory(getScanKey(scan));
+    const key = getScanKey(scan);
+    return this.#liveCache.details.getFromMemory(key) ?? this.#archiveCache.details.getFromMemory(key);
   }
 
   /** Waits for the whole volume. */
   getDetail(scan: Scan): Promise<ScanDetail> {
     return this.#runQuery(scan, {
-      readCached: () => this.#details.get(getScanKey(scan)),
+      readCached: () => this.#getCache(scan).details.get(getScanKey(scan)),
       readPending: (volume) => volume.waitForDetail(),
     });
   }
@@ -77,13 +74,17 @@ export class VolumeStore {
   getCut(scan: Scan, cutIndex: number, isSufficient?: CutPredicate): Promise<PackedCut | null> {
     return this.#runQuery(scan, {
       readCached: async () => {
-        const cut = await this.#cuts.get(getCutKey(scan, cutIndex));
+        const cut = await this.#getCache(scan).cuts.get(getCutKey(scan, cutIndex));
         if (cut) return cut;
-        const detail = await this.#details.get(getScanKey(scan));
+        const detail = await this.#getCache(scan).details.get(getScanKey(scan));
         return detail && cutIndex >= detail.cuts.length ? null : undefined;
       },
       readPending: async (volume) => (await volume.waitForCut(cutIndex, isSufficient)) ?? null,
     });
+  }
+
+  #getCache({ isLive }: Scan): VolumeCache {
+    return isLive ? this.#liveCache : this.#archiveCache;
   }
 
   async #runQuery<Result>(scan: Scan, query: VolumeQuery<Result>): Promise<Result> {
@@ -156,21 +157,13 @@ export class VolumeStore {
   async #cacheVolume(scan: Scan, volume: PendingVolume): Promise<void> {
     let cut = await volume.waitForCut(0);
     while (cut) {
-      await this.#cuts.set(getCutKey(scan, cut.cutIndex), cut);
+      await this.#getCache(scan).cuts.set(getCutKey(scan, cut.cutIndex), cut);
       cut = await volume.waitForCut(cut.cutIndex + 1);
     }
-    await this.#details.set(getScanKey(scan), await volume.waitForDetail());
+    await this.#getCache(scan).details.set(getScanKey(scan), await volume.waitForDetail());
   }
 }
 
 function getCutKey(scan: Scan, cutIndex: number): string {
   return `${getScanKey(scan)}/cuts/${cutIndex}`;
-}
-
-function getCutBytes({ sweeps }: PackedCut): number {
-  const arrays = sweeps.flatMap(({ azimuthsDeg, moments }) => [
-    azimuthsDeg,
-    ...Object.values(moments).flatMap(({ parts }) => parts.map((part) => part.gateBytes)),
-  ]);
-  return arrays.reduce((totalBytes, array) => totalBytes + array.byteLength, 0);
 }

@@ -1,22 +1,20 @@
 import { eventBalloonSchema } from '@tornado/model/sounding';
-import { BYTES_PER_MB } from '@tornado/model/units';
 import { getRadarTarget } from '@tornado/science/catalogue/radar-target';
 import PQueue from 'p-queue';
 
-import { CacheTable } from '../cache/cache-table.ts';
-import { ResponseCache } from '../cache/response-cache.ts';
+import { createStorage } from '../cache/storage.ts';
 import type { ImportContext } from '../history/check-events.ts';
 import { processEvents } from '../history/event-queue.ts';
 import { getHistoryDatabase } from '../history/tables.ts';
 import { BalloonSoundings } from './balloon-soundings.ts';
 import { getSoundingDatabase } from './tables.ts';
 
-const MEMORY_CACHE_BYTES = 4 * BYTES_PER_MB;
+const MEMORY_CACHE_MB = 8;
 
 function createBalloonSource(context: ImportContext): BalloonSoundings {
   const { database, settings, logger } = context;
-  const cacheTable = new CacheTable(database, settings.CACHE_TABLE_MB * BYTES_PER_MB, logger);
-  const responseCache = new ResponseCache(cacheTable, MEMORY_CACHE_BYTES);
+  const { responseCache } = createStorage('archive', database, {
+ logger, settings: { ...settings, CACHE_MEMORY_MB: MEMORY_CACHE_MB } });
   const requestQueue = new PQueue({
     concurrency: 1,
     intervalCap: 1,

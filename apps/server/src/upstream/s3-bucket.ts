@@ -14,13 +14,17 @@ export interface ListOptions {
   startAfter?: string;
 }
 
+type ListingParser = (xml: string, options: ListOptions) => S3ListingPage | Promise<S3ListingPage>;
+
 /** Anonymous read access to a public S3 bucket. Every failure is an UpstreamError. */
 export class S3Bucket {
   readonly #httpClient: HttpClient;
   readonly #baseUrl: string;
+  readonly #parseListing: ListingParser;
 
   /** `baseUrl` may include a path. */
-  constructor(httpClient: HttpClient, baseUrl: string) {
+  constructor(httpClient: HttpClient, baseUrl: string, parseListing: ListingParser = parseS3Listing) {
+    this.#parseListing = parseListing;
     this.#httpClient = httpClient;
     this.#baseUrl = baseUrl.endsWith('/') ? baseUrl : `${baseUrl}/`;
   }
@@ -63,7 +67,7 @@ export class S3Bucket {
     };
     const body = await this.#httpClient.getBytes(this.#baseUrl, { query });
     try {
-      return parseS3Listing(body.toString());
+      return await this.#parseListing(body.toString(), options);
     } catch (cause) {
       throw new UpstreamError(this.#baseUrl, cause);
     }

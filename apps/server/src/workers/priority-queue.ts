@@ -1,11 +1,12 @@
 /**
  * Most urgent first. A `response` task is the short last step before a reply; a `decode` task is
- * one of the many steps that process a volume.
+ * one of the many steps that process a volume; a `custom` task evaluates a user's expression.
  */
 export const PRIORITY_LEVELS = [
   'live-response',
   'live-decode',
   'archive-response',
+  'custom',
   'archive-decode',
   'background',
 ] as const;

@@ -1,4 +1,5 @@
 // The entry point of every worker thread.
+import { parseS3Listing } from '@tornado/formats/s3-listing';
 import { FormatError } from '@tornado/model/problem';
 import { findRiskAreas } from '@tornado/science/flood/risk-areas';
 
@@ -18,6 +19,7 @@ import { decodeRapMessage } from '../soundings/decode-task.ts';
 
 /** Every function that can run on a worker. Its one argument and its result must be cloneable. */
 const tasks = {
+  parseS3Listing,
   decodeAndPackRecord,
   renderPatch,
   renderGrid,

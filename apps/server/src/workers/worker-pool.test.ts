@@ -5,7 +5,10 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { BusyError } from '../http/busy-error.ts';
 import { WorkerPool } from './worker-pool.ts';
 
-const workerPool = new WorkerPool(1, console);
+const createPool = (threadCount) =>
+  new WorkerPool({ WORKER_THREADS: threadCount, ARCHIVE_THREAD_NICENESS: 0 }, console);
+
+const workerPool = createPool(1);
 afterAll(() => workerPool.destroy());
 
 function runTask(level, dataTimeMs = 0, bytes = new Uint8Array()) {
@@ -20,7 +23,7 @@ function runTask(level, dataTimeMs = 0, bytes = new Uint8Array()) {
 async function getCompletionOrder(priorities) {
   const completedIndexes = [];
   await Promise.all([
-    runTask('background'),
+    runTask(priorities[0][0]),
     ...priorities.map(([level, dataTimeMs], index) =>
       runTask(level, dataTimeMs).then(() => completedIndexes.push(index)),
     ),
@@ -29,8 +32,8 @@ async function getCompletionOrder(priorities) {
 }
 
 test('runs the most urgent level first', async () => {
-  const priorities = [['background'], ['archive-response'], ['live-decode'], ['live-response']];
-  expect(await getCompletionOrder(priorities)).toEqual([3, 2, 1, 0]);
+  const priorities = [['archive-decode'], ['background'], ['custom'], ['archive-response']];
+  expect(await getCompletionOrder(priorities)).toEqual([3, 2, 0, 1]);
 });
 
 test('runs the newest data first within a level, and ties in arrival order', async () => {
@@ -38,17 +41,28 @@ test('runs the newest data first within a level, and ties in arrival order', asy
   expect(await getCompletionOrder(priorities)).toEqual([1, 3, 2, 0]);
 });
 
-test('background tasks leave one thread for a live task', async () => {
-  const twoThreadPool = new WorkerPool(2, console);
+/** Submits tasks that never end to a pool of two threads, and returns the levels that start. */
+async function listStartedLevels(levels) {
+  const twoThreadPool = createPool(2);
   const runSpy = vi.spyOn(Piscina.prototype, 'run').mockReturnValue(new Promise(() => undefined));
   onTestFinished(() => runSpy.mockRestore());
   onTestFinished(() => twoThreadPool.destroy());
 
-  for (const level of ['background', 'background', 'live-response']) {
+  for (const level of levels) {
     void twoThreadPool.runTask('renderPatch', level, { level, dataTimeMs: 0 });
     await new Promise((resolve) => setImmediate(resolve));
   }
-  expect(runSpy.mock.calls.map(([task]) => task.input)).toEqual(['background', 'live-response']);
+  return runSpy.mock.calls.map(([task]) => task.input);
+}
+
+test('background tasks leave one thread for an archive request', async () => {
+  const levels = ['background', 'background', 'archive-response'];
+  expect(await listStartedLevels(levels)).toEqual(['background', 'archive-response']);
+});
+
+test('a live task starts while every archive thread is busy', async () => {
+  const levels = ['archive-decode', 'custom', 'archive-response', 'live-decode'];
+  expect(await listStartedLevels(levels)).toEqual(['archive-decode', 'custom', 'live-decode']);
 });
 
 test('refuses a flooded level but not the others', async () => {

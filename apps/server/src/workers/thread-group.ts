@@ -1,0 +1,75 @@
+import { Piscina } from 'piscina';
+import type { Logger } from 'pino';
+
+import { BusyError } from '../http/busy-error.ts';
+import { PriorityQueue, type TaskPriority } from './priority-queue.ts';
+import type { TaskName, TaskResult } from './tasks.ts';
+
+/** Per priority level, so that a flood at one level never causes a refusal at another. */
+const MAX_QUEUED_TASKS = 1000;
+
+/** Frequent minor collections free the tasks' large buffers before they force a major one. */
+const YOUNG_GENERATION_MB = 6;
+
+interface ThreadOptions {
+  minThreads: number;
+  maxThreads: number;
+  idleTimeout?: number;
+  niceIncrement?: number;
+}
+
+/** Threads that take the most urgent waiting task whenever one of them is free. */
+export class ThreadGroup {
+  readonly #piscina: Piscina<object, TaskResult>;
+  readonly #waitingTasks = new PriorityQueue<() => void>();
+  #freeThreadCount: number;
+  #isDestroyed = false;
+
+  constructor(options: ThreadOptions, logger: Pick<Logger, 'error'>) {
+    this.#freeThreadCount = options.maxThreads;
+    this.#piscina = new Piscina({
+      ...options,
+      filename: new URL('./tasks.ts', import.meta.url).href,
+      // A worker that blocks in Atomics.wait never collects the buffers of its last tasks.
+      atomics: 'disabled',
+      resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
+    });
+    this.#piscina.on('error', (error: Error) => logger.error({ err: error }, 'Worker failed'));
+  }
+
+  countWaitingTasks(level: TaskPriority['level']): number {
+    return this.#waitingTasks.countItems(level);
+  }
+
+  async runTask(name: TaskName, input: unknown, priority: TaskPriority): Promise<TaskResult> {
+    await this.#acquireThread(priority);
+    try {
+      // A destroyed Piscina pool would start new threads for the task.
+      if (this.#isDestroyed) throw new Error(`Cannot run ${name}: the worker pool is destroyed`);
+      return await this.#piscina.run({ name, input });
+    } finally {
+      // Deferred, so that an urgent task that was waiting for this result can take the thread.
+      setImmediate(() => this.#releaseThread());
+    }
+  }
+
+  destroy(): Promise<void> {
+    this.#isDestroyed = true;
+    return this.#piscina.destroy();
+  }
+
+  async #acquireThread(priority: TaskPriority): Promise<void> {
+    if (this.#freeThreadCount > 0) {
+      this.#freeThreadCount--;
+      return;
+    }
+    if (this.countWaitingTasks(priority.level) >= MAX_QUEUED_TASKS) throw new BusyError();
+    await new Promise<void>((resolve) => this.#waitingTasks.enqueue(resolve, priority));
+  }
+
+  #releaseThread(): void {
+    const startNextTask = this.#waitingTasks.dequeue();
+    if (startNextTask) startNextTask();
+    else this.#freeThreadCount++;
+  }
+}
