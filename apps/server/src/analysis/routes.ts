@@ -1,4 +1,8 @@
-import { getRotationPath, scanRotationSchema, scanStormMotionSchema } from '@tornado/model/analysis-api';
+import {
+  getRotationPath,
+  scanRotationSchema,
+  scanStormMotionSchema,
+} from '@tornado/model/analysis-api';
 import { apiErrorSchema } from '@tornado/model/api-error';
 import { meltingLayerSchema } from '@tornado/model/hydrometeor';
 import type { PatchProduct } from '@tornado/model/product';

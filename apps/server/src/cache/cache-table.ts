@@ -9,7 +9,12 @@ const EVICTION_INTERVAL_FRACTION = 0.02;
 export type CachePartition = 'live' | 'archive';
 
 type CacheTables = {
-  cacheEntries: { key: string; partition: CachePartition; value: Buffer; lastUsedAt: Generated<Date> };
+  cacheEntries: {
+    key: string;
+    partition: CachePartition;
+    value: Buffer;
+    lastUsedAt: Generated<Date>;
+  };
 };
 
 /**

@@ -26,7 +26,9 @@ export const cacheMigrations: Record<string, Migration> = {
   'cache-003-unthrottle-vacuum': {
     async up(database) {
       // With every radar watched, megabytes of values are deleted each second.
-      await sql`alter table cache_entries set (toast.autovacuum_vacuum_cost_delay = 0)`.execute(database);
+      await sql`alter table cache_entries set (toast.autovacuum_vacuum_cost_delay = 0)`.execute(
+        database,
+      );
     },
   },
 };

@@ -24,7 +24,10 @@ export function getPartitionBytes(totalMb: number): number {
 export function createStorage(
   partition: CachePartition,
   database: Database,
-  { settings, logger }: { settings: Pick<Settings, 'CACHE_TABLE_MB' | 'CACHE_MEMORY_MB'>; logger: Logger },
+  {
+    settings,
+    logger,
+  }: { settings: Pick<Settings, 'CACHE_TABLE_MB' | 'CACHE_MEMORY_MB'>; logger: Logger },
 ): Storage {
   const tableBytes = getPartitionBytes(settings.CACHE_TABLE_MB);
   const cacheTable = new CacheTable(database, partition, tableBytes, logger);
@@ -32,6 +35,9 @@ export function createStorage(
   return { database, cacheTable, responseCache };
 }
 
-export function getScanStorage(context: Storage & { archiveStorage: Storage }, { isLive }: { isLive: boolean }): Storage {
+export function getScanStorage(
+  context: Storage & { archiveStorage: Storage },
+  { isLive }: { isLive: boolean },
+): Storage {
   return isLive ? context : context.archiveStorage;
 }

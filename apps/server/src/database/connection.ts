@@ -7,7 +7,11 @@ const CONNECTION_TIMEOUT_MS = 5000;
 /** Has no tables of its own: each feature adds its tables with `$extendTables<FeatureTables>()`. */
 export type Database = Kysely<object>;
 
-export function connectDatabase(databaseUrl: string, logger: Logger, maxConnections = 10): Database {
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  maxConnections = 10,
+): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,

@@ -48,7 +48,10 @@ export async function* runChecks(options: RunOptions): AsyncGenerator<CheckResul
   const settings = parseEnvironment(checkSettingsSchema, options.environment);
   const logger = pino({ level: 'silent' });
   await using cleanup = new AsyncDisposableStack();
-  const workerPool = new WorkerPool({ WORKER_THREADS: WORKER_THREAD_COUNT, ARCHIVE_THREAD_NICENESS: 0 }, logger);
+  const workerPool = new WorkerPool(
+    { WORKER_THREADS: WORKER_THREAD_COUNT, ARCHIVE_THREAD_NICENESS: 0 },
+    logger,
+  );
   cleanup.defer(() => workerPool.destroy());
   const httpClient = new HttpClient({
     userAgent: settings.UPSTREAM_USER_AGENT,

@@ -32,6 +32,9 @@ export class SharedJsonBodies {
     this.#bodies.set(bodyKey, body);
 
     if (encoding !== 'identity') reply.header('content-encoding', encoding);
-    await reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding').send(body);
+    await reply
+      .type('application/json; charset=utf-8')
+      .header('vary', 'accept-encoding')
+      .send(body);
   }
 }

@@ -73,8 +73,7 @@ export function registerLightningRoutes(app: App, context: ServerContext): void 
       }
 
       const { body, isComplete } = await readSiteBlock(site, startTimeMs);
-      if (isComplete)
-        return sendImmutableBody(reply, body, 'identity', 'private');
+      if (isComplete) return sendImmutableBody(reply, body, 'identity', 'private');
       return reply.header('cache-control', 'no-store').send(body);
     },
   );

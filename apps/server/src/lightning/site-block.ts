@@ -52,15 +52,22 @@ function encodeSiteBlock(site: LatLon, startTimeMs: number, files: BlockFile[]):
 
 /** Encodes each block once for all viewers, and again whenever one of its files arrives. */
 export function createSiteBlockReader(store: FlashStore) {
-  const bodies = new LRUCache<string, Buffer>({ maxSize: MAX_MEMORY_BYTES, sizeCalculation: getEntryBytes });
+  const bodies = new LRUCache<string, Buffer>({
+    maxSize: MAX_MEMORY_BYTES,
+    sizeCalculation: getEntryBytes,
+  });
 
   return async (site: RadarSite, startTimeMs: number) => {
-    const getKey = (missingIndexes: number[]) => `${site.id}/${startTimeMs}/${missingIndexes.join()}`;
+    const getKey = (missingIndexes: number[]) =>
+      `${site.id}/${startTimeMs}/${missingIndexes.join()}`;
     const completeBody = bodies.get(getKey([]));
     if (completeBody) return { body: completeBody, isComplete: true };
 
     const files = await Promise.all(
-      listBlockFiles(site, startTimeMs).map(async (file) => ({ ...file, flashes: await store.getFlashes(file.address) })),
+      listBlockFiles(site, startTimeMs).map(async (file) => ({
+        ...file,
+        flashes: await store.getFlashes(file.address),
+      })),
     );
     const missingIndexes = files.flatMap(({ flashes }, index) => (flashes ? [] : index));
     const key = getKey(missingIndexes);

@@ -36,7 +36,9 @@ export const liveMigrations: Record<string, Migration> = {
   'live-002-unthrottle-vacuum': {
     async up(database) {
       // With every radar watched, megabytes of values are deleted each second.
-      await sql`alter table live_chunks set (toast.autovacuum_vacuum_cost_delay = 0)`.execute(database);
+      await sql`alter table live_chunks set (toast.autovacuum_vacuum_cost_delay = 0)`.execute(
+        database,
+      );
     },
   },
 };

@@ -7,7 +7,12 @@ import { S3Bucket } from '../upstream/s3-bucket.ts';
 const MAX_LIVE_DAY_AGE_MS = 2 * MS_PER_DAY;
 
 /** A day's listing takes tens of milliseconds to parse, so this bucket parses on the workers. */
-export function createLevel2Bucket({ httpClient, settings, clock, workerPool }: ServerContext): S3Bucket {
+export function createLevel2Bucket({
+  httpClient,
+  settings,
+  clock,
+  workerPool,
+}: ServerContext): S3Bucket {
   return new S3Bucket(httpClient, settings.LEVEL2_BUCKET_URL, (xml, { prefix }) => {
     const dayStartMs = Date.parse(prefix.split('/', 3).join('-'));
     const isLive = clock.getTimeMs() - dayStartMs < MAX_LIVE_DAY_AGE_MS;

@@ -52,7 +52,11 @@ export function authorizeReplay(
   return authorizeArchive(context, request, getReplayFeature(eventId));
 }
 
-async function authorizeArchive(context: AccessContext, request: FastifyRequest, feature: Feature): Promise<CacheScope> {
+async function authorizeArchive(
+  context: AccessContext,
+  request: FastifyRequest,
+  feature: Feature,
+): Promise<CacheScope> {
   const cacheScope = await authorizeFeature(context, request, feature);
   context.archiveAdmission.admitRequest(request);
   return cacheScope;

@@ -14,12 +14,18 @@ import type { Radar } from './radar.ts';
 import { scanParamsSchema, siteParamsSchema } from './route-params.ts';
 
 /** Equal lists of the same second share a body. Only a growing scan's detail can change. */
-function getListKey(siteId: string, { serverTimeMs, scans }: z.infer<typeof scanListSchema>): string {
+function getListKey(
+  siteId: string,
+  { serverTimeMs, scans }: z.infer<typeof scanListSchema>,
+): string {
   const scanStates = scans.map(({ scanId, revision, detail }) => {
     const isGrowing = detail?.completeCutCount !== undefined;
     return [scanId, revision, isGrowing ? detail : Boolean(detail)];
   });
-  return hash('sha256', JSON.stringify([siteId, Math.floor(serverTimeMs / MS_PER_SECOND), scanStates]));
+  return hash(
+    'sha256',
+    JSON.stringify([siteId, Math.floor(serverTimeMs / MS_PER_SECOND), scanStates]),
+  );
 }
 
 export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Radar): void {

@@ -12,7 +12,10 @@ export type VolumeCache = ReturnType<typeof createVolumeCache>;
 
 /** The details and cuts of decoded volumes, in memory and in `cacheTable`. */
 export function createVolumeCache(cacheTable: CacheTable, maxCutBytes: number) {
-  const cutsInMemory = new LRUCache<string, PackedCut>({ maxSize: maxCutBytes, sizeCalculation: getCutBytes });
+  const cutsInMemory = new LRUCache<string, PackedCut>({
+    maxSize: maxCutBytes,
+    sizeCalculation: getCutBytes,
+  });
   return {
     details: new ObjectCache<ScanDetail>(cacheTable, new LRUCache({ max: MAX_DETAILS_IN_MEMORY })),
     cuts: new ObjectCache(cacheTable, cutsInMemory),

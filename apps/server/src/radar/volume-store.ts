@@ -56,7 +56,9 @@ export class VolumeStore {
   /** Makes no query and decodes nothing. */
   getDetailFromMemory(scan: Omit<Scan, 'isLive'>): ScanDetail | undefined {
     const key = getScanKey(scan);
-    return this.#liveCache.details.getFromMemory(key) ?? this.#archiveCache.details.getFromMemory(key);
+    return (
+      this.#liveCache.details.getFromMemory(key) ?? this.#archiveCache.details.getFromMemory(key)
+    );
   }
 
   /** Waits for the whole volume. */

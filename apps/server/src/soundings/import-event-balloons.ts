@@ -14,7 +14,9 @@ const MEMORY_CACHE_MB = 8;
 function createBalloonSource(context: ImportContext): BalloonSoundings {
   const { database, settings, logger } = context;
   const { responseCache } = createStorage('archive', database, {
- logger, settings: { ...settings, CACHE_MEMORY_MB: MEMORY_CACHE_MB } });
+    logger,
+    settings: { ...settings, CACHE_MEMORY_MB: MEMORY_CACHE_MB },
+  });
   const requestQueue = new PQueue({
     concurrency: 1,
     intervalCap: 1,

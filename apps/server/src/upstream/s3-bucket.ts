@@ -23,7 +23,11 @@ export class S3Bucket {
   readonly #parseListing: ListingParser;
 
   /** `baseUrl` may include a path. */
-  constructor(httpClient: HttpClient, baseUrl: string, parseListing: ListingParser = parseS3Listing) {
+  constructor(
+    httpClient: HttpClient,
+    baseUrl: string,
+    parseListing: ListingParser = parseS3Listing,
+  ) {
     this.#parseListing = parseListing;
     this.#httpClient = httpClient;
     this.#baseUrl = baseUrl.endsWith('/') ? baseUrl : `${baseUrl}/`;

@@ -12,5 +12,10 @@ export const workerSettings = {
     .positive()
     .default(Math.min(availableParallelism(), MAX_DEFAULT_THREADS)),
   /** Added to the nice value of those other threads. Only Linux has one for each thread. */
-  ARCHIVE_THREAD_NICENESS: z.coerce.number().int().min(0).max(19).default(process.platform === 'linux' ? 15 : 0),
+  ARCHIVE_THREAD_NICENESS: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(19)
+    .default(process.platform === 'linux' ? 15 : 0),
 };

@@ -39,7 +39,8 @@ export class WorkerPool {
   }
 
   countWaitingTasksByLevel(): Record<string, number> {
-    const countTasks = (level: TaskPriority['level']) => this.#getThreads(level).countWaitingTasks(level);
+    const countTasks = (level: TaskPriority['level']) =>
+      this.#getThreads(level).countWaitingTasks(level);
     return {
       ...Object.fromEntries(PRIORITY_LEVELS.map((level) => [level, countTasks(level)])),
       background: countTasks('background') + this.#backgroundTasks.size,
@@ -65,6 +66,8 @@ export class WorkerPool {
   }
 
   #getThreads(level: TaskPriority['level']): ThreadGroup {
-    return level === 'live-response' || level === 'live-decode' ? this.#liveThreads : this.#archiveThreads;
+    return level === 'live-response' || level === 'live-decode'
+      ? this.#liveThreads
+      : this.#archiveThreads;
   }
 }
