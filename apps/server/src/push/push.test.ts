@@ -1,4 +1,5 @@
 import { startPushService } from '@tornado/dev/push/push-service';
+import { createSubscriptionsQuery } from '@tornado/dev/push/subscriptions-query';
 import { createAlertFeatures } from '@tornado/dev/weather/alerts/alert-feature';
 import {
   MINDEN_ALERTS,
@@ -9,7 +10,7 @@ import {
 import { MS_PER_MINUTE } from '@tornado/model/units';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 
-import { createSubscriptionsQuery, startWarningBackend } from '../../test/warning-backend.ts';
+import { startWarningBackend } from '../../test/warning-backend.ts';
 import { startServer } from '../server.ts';
 
 /** Inside all three polygons, inside only the first, and inside none. */

@@ -1,5 +1,6 @@
 import { startBackend } from '@tornado/dev/backend';
 import { startPushService } from '@tornado/dev/push/push-service';
+import { createSubscriptionsQuery } from '@tornado/dev/push/subscriptions-query';
 import { createAlertFeatures } from '@tornado/dev/weather/alerts/alert-feature';
 import { MINDEN_FIRST_ISSUE } from '@tornado/dev/weather/alerts/minden-warning';
 import { formatLevel2Key } from '@tornado/dev/weather/level2-key';
@@ -15,7 +16,6 @@ import { CHUNK_COUNTS, FAST_LIVE_SETTINGS, listChunkBodies } from '../live-backe
 import { connectViewer, WAIT_OPTIONS } from '../live-viewer.ts';
 import { smallVolume } from '../radar-backend.ts';
 import { readServerUrl, spawnServerProcess } from '../spawn-server.ts';
-import { createSubscriptionsQuery } from '../warning-backend.ts';
 
 const ARCHIVE_TIME_MS = Date.parse('2026-05-12T22:00Z');
 const SCAN_ID = '20260512_220000';
