@@ -1,10 +1,15 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { chown, mkdtempDisposable } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+const binaryDirectory = String(spawnSync('pg_config', ['--bindir']).stdout).trim();
+/** False where PostgreSQL runs in a container or on another machine. */
+export const hasPostgresPrograms = existsSync(path.join(binaryDirectory, 'initdb'));
 
 async function runCommand(command, args, options?) {
   return (await promisify(execFile)(command, args, options)).stdout.trim();
@@ -25,7 +30,6 @@ async function findFreePort() {
 
 /** A PostgreSQL cluster in a temporary directory, which a test may stop and start. */
 export async function createPostgresCluster() {
-  const binaryDirectory = await runCommand('pg_config', ['--bindir']);
   const directory = await mkdtempDisposable(path.join(tmpdir(), 'postgres-'));
   const owner = await getClusterOwner();
   if (owner) await chown(directory.path, owner.uid, owner.gid);

@@ -25,6 +25,8 @@ export interface MapContent {
   overlays?: readonly MapOverlay[];
   ownPosition?: LatLon;
   tiles?: TileSet;
+  /** Adds a notice to the attribution. */
+  hasFailedTiles?: boolean;
   /** The tile attribution is drawn under the scale bar. */
   scaleBar?: ScaleBarOptions;
   /** What floating controls cover, in screen points. No town name is drawn there. */
@@ -75,7 +77,12 @@ export class SceneBuilder {
 
     const visibleTiles = tiles ? selectVisibleTiles(tiles, region) : [];
     const tilesKey = visibleTiles.map(({ tile }) => getObjectId(tile)).join();
-    const attribution = tiles && visibleTiles.length > 0 ? tiles.attribution : '';
+    const attribution = [
+      content.hasFailedTiles && 'Roads didn’t load',
+      visibleTiles.length > 0 && tiles?.attribution,
+    ]
+      .filter(Boolean)
+      .join(' · ');
     const markers = this.placeMarkers(context, content, region);
     const scene = {
       viewport,

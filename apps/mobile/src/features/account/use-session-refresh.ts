@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices } from '../../services/services';
 import { useTier } from './use-session';
 
@@ -15,7 +16,8 @@ export function useSessionRefresh(): void {
     queryKey: ['session-refresh'],
     queryFn: () => session.refreshSession().then(() => true),
     staleTime: MS_PER_MINUTE,
-    refetchInterval: ({ state }) => (state.status === 'error' ? MS_PER_MINUTE : intervalMs),
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs(state.status === 'error' ? MS_PER_MINUTE : intervalMs, state.error),
     notifyOnChangeProps: [],
   });
 }

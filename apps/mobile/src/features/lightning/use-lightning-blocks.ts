@@ -10,6 +10,7 @@ import { MS_PER_MINUTE } from '@tornado/model/units';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { ApiClient } from '../../services/api-client';
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices } from '../../services/services';
 import { DISPLAY_DURATION_MS } from './flash-overlay';
 
@@ -26,7 +27,8 @@ function createBlockQuery(api: ApiClient, path: string, isEnabled: boolean) {
     queryFn: async () => decodeLightningBlock(await api.requestBytes(path)),
     enabled: isEnabled,
     staleTime: ({ state }) => (isComplete(state.data) ? Infinity : POLL_INTERVAL_MS),
-    refetchInterval: ({ state }) => !isComplete(state.data) && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs(!isComplete(state.data) && POLL_INTERVAL_MS, state.error),
     structuralSharing: false,
   });
 }

@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 import { useEffect } from 'react';
 
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices } from '../../services/services';
 import { useTier } from '../account/use-session';
 import { submitDeliveredPurchase, synchronizePurchases } from './purchase-flow';
@@ -26,7 +27,8 @@ export function usePurchaseSynchronization(): void {
     // Keyed by tier, so that a lapse is checked against the store at once.
     queryKey: ['purchase-synchronization', tier],
     queryFn: store ? () => synchronizePurchases(services, store).then(() => true) : skipToken,
-    refetchInterval: SYNCHRONIZATION_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs(state.error ? MS_PER_MINUTE : SYNCHRONIZATION_INTERVAL_MS, state.error),
     notifyOnChangeProps: [],
   });
 }

@@ -8,6 +8,7 @@ import {
 import type { WarningEvent } from '@tornado/model/warning';
 
 import type { NotificationPermission } from '../../services/notification-service';
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices, type Services } from '../../services/services';
 import { useStoredValue } from '../../services/use-stored-value';
 import { NOTIFIED_EVENTS, SAVED_PLACES } from './place-preferences';
@@ -59,7 +60,8 @@ export function usePushSubscription() {
     enabled: places !== null,
     // An earlier success with the same places says nothing about what the server holds now.
     gcTime: 0,
-    refetchInterval: ({ state }) => state.status === 'error' && FEED_RETRY_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs(state.status === 'error' && FEED_RETRY_INTERVAL_MS, state.error),
   });
 }
 

@@ -5,6 +5,7 @@ import { eventReplaySchema, getEventReplayPath } from '@tornado/model/archive-ap
 import { getLifeChartPath, lifeChartSchema } from '@tornado/model/life-chart';
 import { MS_PER_SECOND } from '@tornado/model/units';
 
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices } from '../../services/services';
 
 const POLL_INTERVALS_MS = {
@@ -46,6 +47,10 @@ export function useLifeChart(eventId: string, isEnabled: boolean) {
       ),
     enabled: isEnabled,
     staleTime: ({ state }) => (state.data?.status === 'complete' ? Infinity : 0),
-    refetchInterval: ({ state }) => POLL_INTERVALS_MS[state.data?.status ?? 'interrupted'],
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs(
+        POLL_INTERVALS_MS[state.data && !state.error ? state.data.status : 'interrupted'],
+        state.error,
+      ),
   });
 }

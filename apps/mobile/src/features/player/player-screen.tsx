@@ -86,7 +86,7 @@ function MissingReplayState({ error, onRetry }: { error: Error | null; onRetry: 
     <StateView
       state="error"
       title="Can’t reach the radar archive"
-      message={`${describeFailure(error)} We’ll keep trying.`}
+      message={describeFailure(error)}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

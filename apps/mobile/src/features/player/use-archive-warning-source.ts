@@ -12,6 +12,7 @@ import { ACTIVE_WARNINGS_ENDPOINT, type Warning } from '@tornado/model/warning';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices } from '../../services/services';
 import type { FeedState } from '../feeds/use-feed';
 import { useViewerState } from '../viewer/viewer-context';
@@ -46,7 +47,8 @@ function useArchivedFeed<Value>(
     queryKey: ['archived-feed', path],
     queryFn: ({ signal }) => api.requestJson(path, schema, { signal, isAnonymous }),
     staleTime: Infinity,
-    refetchInterval: ({ state }) => state.status === 'error' && FEED_RETRY_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs(state.status === 'error' && FEED_RETRY_INTERVAL_MS, state.error),
   });
 
   return useMemo(() => {

@@ -4,7 +4,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import { Dimensions } from 'react-native';
 
 import { renderApp } from '../../../test/render-app';
-import { NetworkError } from '../../services/api-client';
+import { ApiError, NetworkError } from '../../services/api-client';
 import { UNITS_PREFERENCE } from '../settings/preferences';
 import {
   createPatch,
@@ -147,6 +147,15 @@ test.each([
   ],
 ])('explains %s', async (_name, options, expectedMessage) => {
   await renderRadar(options);
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test.each([
+  ['upstream-unavailable', /Can’t get scans from KTLX\. The data provider isn’t answering/],
+  ['busy', /Can’t get scans from KTLX\. Our server is busy/],
+])('names the cause when the scan list fails with %s', async (code, expectedMessage) => {
+  const error = new ApiError(503, { code }, { retryAfterMs: MS_PER_MINUTE });
+  await renderRadar({ handleRequest: () => Promise.reject(error) });
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 

@@ -11,6 +11,7 @@ import { Linking } from 'react-native';
 
 import { createLocalShareStore } from '../../../test/local-share-store';
 import { renderApp } from '../../../test/render-app';
+import { ApiError, NetworkError } from '../../services/api-client';
 import { createLibraryStorage, renderLibraryTab } from '../library/test/library-fixture';
 import { pressButton, renderViewer } from '../rotation/test/render-viewer';
 import { createShareQueue } from './share-queue';
@@ -79,6 +80,21 @@ test('an upload that a restart interrupted is marked failed, and Retry completes
   await screen.findByText(/Upload failed/);
   await pressButton('Retry');
   expect(await screen.findByTestId('share-url')).toHaveTextContent(/^file:\/\//);
+});
+
+test.each([
+  ['a full disk', new ApiError(507, { code: 'storage-full' }), /no room for new shares/],
+  [
+    'a database outage',
+    new ApiError(503, { code: 'database-unavailable' }),
+    /Our server is having/,
+  ],
+  ['a lost connection', new NetworkError(), /Check your connection/],
+])('an upload that fails from %s says so', async (_cause, error, expectedMessage) => {
+  const services = await createEarlierShare({ isUploaded: false });
+  await renderShareList({ ...services, shareStore: { uploadShare: () => Promise.reject(error) } });
+  await pressButton('Retry');
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('after 60 s of uploading, the local file is offered', async () => {

@@ -3,6 +3,7 @@ import type { SoundingRequest } from '@tornado/model/sounding';
 
 import type { RootStackParamList } from '../../navigation/routes';
 import { ApiError, NetworkError } from '../../services/api-client';
+import { describeFailure } from '../../services/describe-failure';
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-status';
 import { Page } from '../../ui/page';
@@ -95,7 +96,7 @@ function SoundingStatus({ error, onRetry }: { error: Error | null; onRetry: () =
     <StateView
       state="error"
       title="The sounding didn’t load"
-      message="Its source may be down. Wait a moment, then try again."
+      message={describeFailure(error)}
       action={retryAction}
     />
   );

@@ -4,6 +4,7 @@ import { BYTES_PER_MB } from '@tornado/model/units';
 import { warningTextSchema } from '@tornado/model/warning';
 
 import { createBlobCache } from '../../services/blob-cache';
+import { getPollIntervalMs } from '../../services/retry-policy';
 import { useServices, type Services } from '../../services/services';
 
 const MAX_CACHE_BYTES = BYTES_PER_MB;
@@ -25,7 +26,8 @@ function createTextQuery(services: Services, textPath: string) {
       return text;
     },
     staleTime: Infinity,
-    refetchInterval: ({ state }) => state.status === 'error' && FEED_RETRY_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      getPollIntervalMs(state.status === 'error' && FEED_RETRY_INTERVAL_MS, state.error),
   });
 }
 

@@ -39,8 +39,13 @@ export class ScanCatalog {
 
   setLiveDetail(detail: ScanDetail): void {
     const { scanId, startTimeMs, revision } = detail;
-    this.liveScan = { scanId, startTimeMs, revision, detail };
-    this.setDetail(this.liveScan, detail);
+    const liveScan = { scanId, startTimeMs, revision, detail };
+    this.liveScan = liveScan;
+    // After a database crash, the server follows the same volume again under a new revision.
+    this.listedScans = this.listedScans.map((scan) =>
+      scan.scanId === scanId && scan.revision !== revision && isGrowing(scan) ? liveScan : scan,
+    );
+    this.setDetail(liveScan, detail);
   }
 }
 

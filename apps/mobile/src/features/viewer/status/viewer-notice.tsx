@@ -1,3 +1,4 @@
+import { describeFailure } from '../../../services/describe-failure';
 import { Banner } from '../../../ui/banner';
 import { findNearestSite } from '../../sites/nearest-site';
 import type { FrameState } from '../frames/frame-state';
@@ -25,7 +26,7 @@ export function ViewerNotice() {
   const { source } = useViewerSession();
   const { formatDuration } = useViewerFormat();
   const siteId = useViewerState((state) => state.site.id);
-  const { status, fetchTimeMs, retryLoading } = useScanListStatus();
+  const { status, error, fetchTimeMs, retryLoading } = useScanListStatus();
   const problem = useFrameState(findFrameProblem);
   // Measured at the last fetch, so that time spent in the background is not blamed on the radar.
   const silenceMs = fetchTimeMs - (useFrameState(getNewestSweepTimeMs) ?? fetchTimeMs);
@@ -34,7 +35,8 @@ export function ViewerNotice() {
   if (status === 'loading') return null;
   if (status === 'offline') return <OfflineBanner onRetry={retryLoading} />;
   if (status === 'failed') {
-    return <Banner tone="error" message={`Can’t get scans from ${siteId}.`} action={retryAction} />;
+    const message = `Can’t get scans from ${siteId}. ${describeFailure(error)}`;
+    return <Banner tone="error" message={message} action={retryAction} />;
   }
   if (status === 'empty') {
     const message = source.isLive
