@@ -43,6 +43,7 @@ export class ScenePublisher {
   private camera: MapCamera | undefined;
   private frameRequest: number | undefined;
   private tileTimer: ReturnType<typeof setTimeout> | undefined;
+  private unsubscribeFromTiles: (() => void) | undefined;
   private publishedSceneKey: string | undefined;
 
   constructor(target: SharedValue<MapScene | null>, tileStore: TileStore) {
@@ -53,6 +54,7 @@ export class ScenePublisher {
   /** Publishes at once, so that the map changes together with the controls around it. */
   setInputs(inputs: SceneInputs): void {
     this.inputs = inputs;
+    this.unsubscribeFromTiles ??= this.tileStore.subscribe(this.handleTileChange);
     this.publishScene();
   }
 
@@ -71,11 +73,13 @@ export class ScenePublisher {
     this.inputs = undefined;
     this.publishedSceneKey = undefined;
     this.cancelRequest();
-    this.tileStore.removeView(this.handleTileLoaded);
+    this.unsubscribeFromTiles?.();
+    this.unsubscribeFromTiles = undefined;
+    this.tileStore.removeView(this.handleTileChange);
     scheduleOnUI(replaceScene, this.target, null, this.builder.releasePictures());
   }
 
-  private readonly handleTileLoaded = (): void => {
+  private readonly handleTileChange = (): void => {
     this.tileTimer ??= setTimeout(() => this.publishScene(), TILE_BATCH_INTERVAL_MS);
   };
 
@@ -91,7 +95,8 @@ export class ScenePublisher {
     const { inputs, camera, tileStore } = this;
     if (!inputs || !camera) return;
     const { context, viewport } = inputs;
-    const content = { ...inputs.content, tiles: tileStore.getTileSet() };
+    const hasFailedTiles = tileStore.getViewStatus({ camera, viewport }) === 'failed';
+    const content = { ...inputs.content, tiles: tileStore.getTileSet(), hasFailedTiles };
     const update = this.builder.buildScene(context, content, camera, viewport);
     this.markers = update.markers;
     const sceneKey = getSceneKey(update.scene);
@@ -99,7 +104,7 @@ export class ScenePublisher {
       this.publishedSceneKey = sceneKey;
       scheduleOnUI(replaceScene, this.target, update.scene, update.unusedPictures);
     }
-    if (inputs.isTileLoadingPaused) tileStore.removeView(this.handleTileLoaded);
-    else tileStore.setView(this.handleTileLoaded, { camera, viewport });
+    if (inputs.isTileLoadingPaused) tileStore.removeView(this.handleTileChange);
+    else tileStore.setView(this.handleTileChange, { camera, viewport });
   }
 }

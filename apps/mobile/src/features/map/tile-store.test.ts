@@ -113,3 +113,11 @@ test('a retry loads the tile that failed', async () => {
 
   expect(await waitForTile()).toBeDefined();
 });
+
+test('a view is reported as failed when the tile host sends an error page', async () => {
+  backend.weather.addFault(/\.pbf/, 'corrupt');
+  const { store } = openStore();
+  const view = { camera: { ...CENTER, zoom: 9 }, viewport: { width: 100, height: 100 } };
+
+  await expect.poll(() => store.getViewStatus(view), POLL_OPTIONS).toBe('failed');
+});
