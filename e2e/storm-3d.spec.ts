@@ -87,7 +87,7 @@ test.describe('on Pro', () => {
     await storm.openView();
 
     await test.step('a tap on the column reads one of its rings', async () => {
-      const readout = page.getByRole('button', { name: /^Ring \d+ of 1[2-4]: ΔV \d+ kt at/ });
+      const readout = page.getByRole('button', { name: /^Ring \d+ of 1[2-4]: \d+ kt ΔV at/ });
       const ringPixels = await findStormPixels(page, (...channels) => Math.min(...channels) > 250);
       const { x, y } = ringPixels[0];
       await page.touchscreen.tap(STORM_AREA.x + x, STORM_AREA.y + y);

@@ -1,10 +1,11 @@
 import { RING_COLORS, type ColumnRing } from '@tornado/render/volume/rotation-column';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { DENSE_MAX_FONT_SCALE } from '../../../ui/max-font-scale';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../../ui/tokens';
+import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { useViewerFormat, useViewerState } from '../../viewer/viewer-context';
 import type { StormScene } from '../scene/storm-scene';
@@ -23,7 +24,6 @@ const RING_LEGEND = [
 ];
 /** In less space the legend would wrap and cover the storm. */
 const MIN_LEGEND_WIDTH = 180;
-const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE.control };
 
 interface RingReadoutProps {
   scene: StormScene;
@@ -36,6 +36,7 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
   const format = useViewerFormat();
   const rotationStatus = useVolumePicture()?.rotationStatus ?? 'loading';
   const showsRotation = useViewerState((state) => state.view.gridView?.showsRotation);
+  const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const column = columns.find((rings) => !selectedRing || rings.includes(selectedRing));
   if (!showsRotation) return null;
@@ -46,6 +47,7 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
     column.reduce((strongest, other) =>
       other.deltaVMps > strongest.deltaVMps ? other : strongest,
     );
+  const hasLegend = availableWidth >= MIN_LEGEND_WIDTH * Math.min(fontScale, DENSE_MAX_FONT_SCALE);
   const ringIndex = column.indexOf(ring);
   const deltaV = format.formatVelocity(ring.deltaVMps);
   const height = format.formatBeamHeight(ring.center.heightM);
@@ -54,30 +56,32 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
       style={styles.space}
       onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
     >
+<View style={styles.readout}>
       <Touchable
-        aria-label={`Ring ${ringIndex + 1} of ${column.length}: ΔV ${deltaV} at ${height}. Next ring`}
-        style={styles.readout}
+        aria-label={`Ring ${ringIndex + 1} of ${column.length}: ${deltaV} ΔV at ${height}. Next ring`}
+        style={hasLegend && styles.targetUnderLegend}
         onPress={() => onSelectRing(selectedRing ? column[(ringIndex + 1) % column.length] : ring)}
       >
         <View style={styles.reading}>
-          <Text variant="title" isTabular {...TEXT_PROPS}>
+          <Text variant="title" isTabular>
             {deltaV}
           </Text>
-          <Text variant="detail" color="muted" {...TEXT_PROPS}>
+          <Text variant="detail" color="muted">
             ΔV at {height}
           </Text>
         </View>
-        <View style={[styles.legend, availableWidth < MIN_LEGEND_WIDTH && styles.hidden]}>
+</Touchable>
+<View style={[styles.legend, !hasLegend && styles.hidden]}>
           {RING_LEGEND.map(({ label, color }) => (
             <View key={label} style={styles.legendItem}>
               <View style={[styles.ring, { borderColor: color }]} />
-              <Text variant="caption" color="muted" {...TEXT_PROPS}>
+              <Text variant="caption" color="muted">
                 {label}
               </Text>
             </View>
           ))}
         </View>
-      </Touchable>
+</View>
     </View>
   );
 }
@@ -97,8 +101,9 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'baseline',
     columnGap: SPACING.xs,
   },
+  targetUnderLegend: { paddingBottom: 18, marginBottom: -18 },
   hidden: { display: 'none' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, pointerEvents: 'none' },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   ring: { width: 16, height: 8, borderWidth: 1.25, borderRadius: RADIUS.pill },
 }));
