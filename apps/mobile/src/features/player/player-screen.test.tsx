@@ -26,6 +26,32 @@ const DETAILS = createScanDetails(3, { tiltsDeg: [0.5] });
 const [FIRST_TIME_MS, MIDDLE_TIME_MS, LAST_TIME_MS] = DETAILS.map((scan) => scan.startTimeMs);
 const FOCUS = { lat: 35.34, lon: -97.49, timeMs: MIDDLE_TIME_MS };
 
+const WATCH = {
+  id: '2013-SPC-TO-A-0001',
+  event: 'tornadoWatch',
+  level: 'base',
+  isPds: false,
+  startTimeMs: LAST_TIME_MS,
+  issueTimeMs: LAST_TIME_MS,
+  endTimeMs: Date.parse('2013-05-21T03:00Z'),
+  expiryTimeMs: Date.parse('2013-05-21T03:00Z'),
+  polygons: [
+    [
+      [
+        [-99, 34],
+        [-96, 34],
+        [-97.5, 38],
+        [-99, 34],
+      ],
+    ],
+  ],
+  areaName: '',
+  issuerName: '',
+  hailDiameterM: null,
+  windGustMps: null,
+  textIds: [],
+};
+
 const RESPONSES = {
   replay: {
     ...FEATURED_EVENT,
@@ -109,11 +135,21 @@ test('a view within a featured storm opens on Free, as that storm', async () => 
   expect(await screen.findByText('Moore EF5')).toBeOnTheScreen();
 });
 
-test.each([320, 390])('a window %i pt wide has one warning pill', async (width) => {
-  Dimensions.set({ window: { width, height: 640, scale: 2, fontScale: 1 } });
+test('a watch is named from the frame at which it was issued', async () => {
+  await renderPlayer(FEATURED_EVENT, { responses: { watches: [WATCH] } });
+  await screen.findByText('No warnings in view');
+
+  await fireEvent.press(screen.getByLabelText('Next frame'));
+  expect(await screen.findByText('Tornado Watch')).toBeOnTheScreen();
+});
+
+test('on a small phone, the inspector takes the life chart’s place', async () => {
+  Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 1 } });
   await renderPlayer(FEATURED_EVENT);
-  await screen.findByText('2:05 PM CDT');
-  expect(screen.getAllByTestId('warning-pill')).toHaveLength(1);
+  await screen.findByText('Rotation by height');
+
+  await fireEvent.press(screen.getByLabelText('Inspector'));
+  expect(screen.queryByText('Rotation by height')).toBeNull();
 });
 
 test('any other view is locked on Plus', async () => {

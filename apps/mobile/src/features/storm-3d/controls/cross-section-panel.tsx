@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { ProductLegend } from '../../viewer/controls/legend';
+import { useViewerLayout } from '../../viewer/layout/use-viewer-layout';
 import { getProductInfo, getUnavailableReason } from '../../viewer/products';
 import { useViewerFormat, useViewerSession } from '../../viewer/viewer-context';
 import { useCrossSection } from '../loading/use-cross-section';
@@ -21,7 +22,7 @@ import { updateGridView } from '../storm-3d-context';
 import { CrossSectionImage } from './cross-section-image';
 import { ProductSheet } from './product-sheet';
 
-const PLOT_HEIGHT = 84;
+const PLOT_HEIGHT = { phone: 84, tablet: 180 };
 const AXIS_WIDTH = 44;
 const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
 const PRODUCT_OPTIONS = builtInProductSchema.options.map((product) => ({
@@ -40,6 +41,8 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
   const styles = useStyles();
   const format = useViewerFormat();
   const { viewerStore } = useViewerSession();
+  const { hasSidePanel, isShort } = useViewerLayout();
+  const height = hasSidePanel && !isShort ? PLOT_HEIGHT.tablet : PLOT_HEIGHT.phone;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data, isError, refetch } = useCrossSection(picture, product, line);
   const section = data?.productKey === getProductKey(product) ? data.section : undefined;
@@ -51,46 +54,52 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
 
   return (
     <>
-      <Touchable
-        testID="cross-section"
-        aria-label={`Cross-section of ${getProductInfo(product).name}, ${length}. ${section ? 'Change product' : status}`}
-        style={styles.panel}
-        onPress={() => (canRetry ? void refetch() : setIsSheetOpen(true))}
-      >
-        <View style={styles.plot}>
-          {section ? (
-            <CrossSectionImage product={product} section={section} />
-          ) : (
-            <Text variant="detail" color="muted" style={styles.status}>
-              {status}
-            </Text>
-          )}
-          {ticks.map(({ heightM, label }) => (
-            <Text
-              key={label}
-              {...LABEL_PROPS}
-              color="muted"
-              style={[styles.tick, { bottom: (PLOT_HEIGHT * heightM) / GRID_HEIGHT_M }]}
-            >
-              {label}
-            </Text>
-          ))}
-        </View>
-        <View style={styles.footer}>
-          <Text {...LABEL_PROPS}>A</Text>
-          <View style={styles.product}>
-            <Text {...LABEL_PROPS} color="accent">
-              {getProductInfo(product).shortName}
-            </Text>
-            <Icon icon={ChevronDown} color="accent" size={12} />
+      <View style={styles.panel}>
+        <Touchable
+          testID="cross-section"
+          aria-label={`Cross-section of ${getProductInfo(product).name}, ${length}. ${section ? 'Change product' : status}`}
+          style={[StyleSheet.absoluteFill, styles.target]}
+          onPress={() => (canRetry ? void refetch() : setIsSheetOpen(true))}
+        >
+          <View style={[styles.plot, { height }]}>
+            {section ? (
+              <CrossSectionImage product={product} section={section} />
+            ) : (
+              <Text variant="detail" color="muted" style={styles.status}>
+                {status}
+              </Text>
+            )}
           </View>
-          <Text {...LABEL_PROPS} color="muted" numberOfLines={1} style={styles.note}>
-            {length} · hatched: not scanned
-          </Text>
-          <Text {...LABEL_PROPS}>B</Text>
+        </Touchable>
+        <View style={styles.labels}>
+          <View style={{ height }}>
+            {ticks.map(({ heightM, label }) => (
+              <Text
+                key={label}
+                {...LABEL_PROPS}
+                color="muted"
+                style={[styles.tick, { bottom: (height * heightM) / GRID_HEIGHT_M }]}
+              >
+                {label}
+              </Text>
+            ))}
+          </View>
+          <View style={styles.footer}>
+            <Text {...LABEL_PROPS}>A</Text>
+            <View style={styles.product}>
+              <Text {...LABEL_PROPS} color="accent">
+                {getProductInfo(product).shortName}
+              </Text>
+              <Icon icon={ChevronDown} color="accent" size={12} />
+            </View>
+            <Text {...LABEL_PROPS} color="muted" style={styles.note}>
+              {length} · hatched: not scanned
+            </Text>
+            <Text {...LABEL_PROPS}>B</Text>
+          </View>
+          {product !== 'REF' && <ProductLegend product={product} />}
         </View>
-        {product !== 'REF' && <ProductLegend product={product} />}
-      </Touchable>
+      </View>
       <ProductSheet
         title="Cross-section"
         isOpen={isSheetOpen}
@@ -105,8 +114,9 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { borderRadius: RADIUS.field, overflow: 'hidden', backgroundColor: colors.page },
+  target: { justifyContent: 'flex-start' },
+  labels: { pointerEvents: 'none' },
   plot: {
-    height: PLOT_HEIGHT,
     justifyContent: 'center',
     marginLeft: AXIS_WIDTH,
     borderLeftWidth: StyleSheet.hairlineWidth,
@@ -117,7 +127,6 @@ const useStyles = createThemedStyles((colors) => ({
   status: { textAlign: 'center' },
   tick: {
     position: 'absolute',
-    left: -AXIS_WIDTH,
     width: AXIS_WIDTH - SPACING.xs,
     marginBottom: -7,
     textAlign: 'right',

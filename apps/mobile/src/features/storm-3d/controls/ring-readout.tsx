@@ -56,22 +56,24 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
       style={styles.space}
       onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
     >
-<View style={styles.readout}>
-      <Touchable
-        aria-label={`Ring ${ringIndex + 1} of ${column.length}: ${deltaV} ΔV at ${height}. Next ring`}
-        style={hasLegend && styles.targetUnderLegend}
-        onPress={() => onSelectRing(selectedRing ? column[(ringIndex + 1) % column.length] : ring)}
-      >
-        <View style={styles.reading}>
-          <Text variant="title" isTabular>
-            {deltaV}
-          </Text>
-          <Text variant="detail" color="muted">
-            ΔV at {height}
-          </Text>
-        </View>
-</Touchable>
-<View style={[styles.legend, !hasLegend && styles.hidden]}>
+      <View style={styles.readout}>
+        <Touchable
+          aria-label={`Ring ${ringIndex + 1} of ${column.length}: ${deltaV} ΔV at ${height}. Next ring`}
+          style={hasLegend && styles.targetUnderLegend}
+          onPress={() =>
+            onSelectRing(selectedRing ? column[(ringIndex + 1) % column.length] : ring)
+          }
+        >
+          <View style={styles.reading}>
+            <Text variant="title" isTabular>
+              {deltaV}
+            </Text>
+            <Text variant="detail" color="muted">
+              ΔV at {height}
+            </Text>
+          </View>
+        </Touchable>
+        <View style={[styles.legend, !hasLegend && styles.hidden]}>
           {RING_LEGEND.map(({ label, color }) => (
             <View key={label} style={styles.legendItem}>
               <View style={[styles.ring, { borderColor: color }]} />
@@ -81,7 +83,7 @@ export function RingReadout({ scene: { columns, selectedRing }, onSelectRing }: 
             </View>
           ))}
         </View>
-</View>
+      </View>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import {
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../../ui/chip';
 import { OptionRow } from '../../../ui/list-row';
@@ -22,6 +22,7 @@ import { hasTwoPanes } from '../viewer-store';
 import { ColorBar } from './color-bar';
 
 const SWATCH_SIZE = 28;
+const MIN_FULL_NAME_WIDTH = 360;
 const PANE_OPTIONS = [
   { value: 'upper', label: 'Upper pane' },
   { value: 'lower', label: 'Lower pane' },
@@ -29,6 +30,12 @@ const PANE_OPTIONS = [
 
 function getShortName(product: Product, { isDealiased }: RadarView): string {
   return product === 'VEL' && !isDealiased ? 'Raw velocity' : getProductInfo(product).shortName;
+}
+
+/** Keeps the visible `label` in the accessible name, which voice control matches against. */
+function expandLabel(label: string, fullName: string): string {
+  const hasLabel = ` ${fullName} `.includes(` ${label} `);
+  return hasLabel ? fullName : `${fullName}, ${label}`;
 }
 
 /** The dock's chip, which covers both panes. */
@@ -44,8 +51,10 @@ export function ProductChip() {
 
 function SelectedProductChip({ onPress }: { onPress: () => void }) {
   const { isNarrow } = useViewerLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isAbbreviated = width < MIN_FULL_NAME_WIDTH || (isNarrow && fontScale > 1);
   const label = useViewerState(({ view }) =>
-    view.secondProduct || isNarrow
+    view.secondProduct || isAbbreviated
       ? getPaneProducts(view)
           .map((product) => (isCustomProduct(product) ? product.name : product))
           .join(' + ')
@@ -59,7 +68,7 @@ function SelectedProductChip({ onPress }: { onPress: () => void }) {
   return (
     <Chip
       label={label}
-      aria-label={`Product: ${names}`}
+      aria-label={`Product: ${expandLabel(label, names)}`}
       trailingIcon={ChevronDown}
       style={styles.chip}
       onPress={onPress}
@@ -76,7 +85,7 @@ export function PaneProductChip({ paneIndex, product }: { paneIndex: number; pro
       <Chip
         variant="floating"
         label={label}
-        aria-label={`${PANE_OPTIONS[paneIndex]?.label}: ${getProductInfo(product).name}`}
+        aria-label={`${PANE_OPTIONS[paneIndex]?.label}: ${expandLabel(label, getProductInfo(product).name)}`}
         trailingIcon={ChevronDown}
         onPress={() => setOpenPaneIndex(paneIndex)}
       />
