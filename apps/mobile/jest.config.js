@@ -6,6 +6,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@exodus/',
   '@react-navigation',
   'standard-navigation',
   '@shopify/',

@@ -106,6 +106,7 @@ export function createTestServices({
     diagnostics: createDiagnostics(api, keyValueStore, install),
     createUuid: randomUUID,
     createTemporaryFile: async ({ fileName }) => ({ uri: `file:///${fileName}`, deleteFile() {} }),
+    pickFile: async () => undefined,
     shareStore: createLocalShareStore(tmpdir()),
     systemShare: { shareLink: async () => {}, shareFile: async () => {}, copyText: async () => {} },
     videoEncoder: { isSupported: async () => false },

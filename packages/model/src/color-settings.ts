@@ -3,12 +3,15 @@ import { z } from 'zod';
 
 import { colorTableSchema, type ColorTable } from './color-table.ts';
 import { colorSetSchema, getColorTable, type ColorScheme } from './color-tables.ts';
-import { isCustomProduct, type BuiltInProduct, type Product } from './product.ts';
+import {
+  builtInProductSchema,
+  isCustomProduct,
+  type BuiltInProduct,
+  type Product,
+} from './product.ts';
 
 export const MAX_COLOR_TABLE_COUNT = 200;
 export const MAX_COLOR_TABLE_NAME_LENGTH = 60;
-
-const productKeySchema = z.string().max(64);
 
 export const colorTableNameSchema = z
   .string()
@@ -20,7 +23,7 @@ const savedColorTableSchema = z.object({
   id: z.string(),
   name: colorTableNameSchema,
   /** The product that the table was made for, and in whose unit its values are. */
-  product: productKeySchema,
+  product: builtInProductSchema,
   table: colorTableSchema,
 });
 export type SavedColorTable = z.infer<typeof savedColorTableSchema>;
@@ -30,14 +33,14 @@ export const colorSettingsSchema = z.object({
   colorSet: colorSetSchema,
   savedTables: z.array(savedColorTableSchema).max(MAX_COLOR_TABLE_COUNT),
   /** The id of the saved table that each product uses. */
-  colorTableByProduct: z.record(productKeySchema, z.string()),
+  colorTableByProduct: z.partialRecord(builtInProductSchema, z.string()),
 });
 export type ColorSettings = z.infer<typeof colorSettingsSchema>;
 
 /** Holds the tables themselves, so that it outlives them, and no names, since links publish it. */
 export const viewColorsSchema = z.object({
   colorSet: colorSetSchema,
-  tableByProduct: z.record(productKeySchema, colorTableSchema),
+  tableByProduct: z.partialRecord(builtInProductSchema, colorTableSchema),
 });
 export type ViewColors = z.infer<typeof viewColorsSchema>;
 
@@ -51,7 +54,7 @@ export function getViewColors(settings: ColorSettings): ViewColors {
 
 /** Storm-relative velocity follows velocity unless it has an entry of its own. */
 export function getProductEntry<Value>(
-  valueByProduct: Record<string, Value>,
+  valueByProduct: Partial<Record<BuiltInProduct, Value>>,
   product: BuiltInProduct,
 ): Value | undefined {
   return valueByProduct[product] ?? (product === 'SRV' ? valueByProduct.VEL : undefined);

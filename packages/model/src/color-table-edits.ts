@@ -1,6 +1,8 @@
 // Edits of a colour table. Each returns a new, valid table.
 import {
+  createClassStops,
   formatColor,
+  getClassColor,
   getColorTableRange,
   isFlatStop,
   sampleColorTable,
@@ -8,6 +10,7 @@ import {
   type ColorTable,
   type ValueRange,
 } from './color-table.ts';
+import type { HydrometeorClass } from './hydrometeor.ts';
 
 export const MIN_EDITED_STOP_COUNT = 2;
 
@@ -68,6 +71,17 @@ export function setStopColor(table: ColorTable, index: number, color: string): C
 /** An undefined `endColor` blends the stop into the next one. */
 export function setEndColor(table: ColorTable, index: number, endColor?: string): ColorTable {
   return replaceStop(table, index, { ...table.stops[index]!, endColor });
+}
+
+export function setClassColor(
+  table: ColorTable,
+  className: HydrometeorClass,
+  color: string,
+): ColorTable {
+  const stops = createClassStops((name) =>
+    name === className ? color : getClassColor(table, name),
+  );
+  return { ...table, stops };
 }
 
 /** Stretches the table so that its first and last stops lie at the ends of `range`. */

@@ -7,7 +7,7 @@ import {
   type ColorTable,
 } from './color-table.ts';
 import { colorSetSchema, getColorTable } from './color-tables.ts';
-import { productSchema } from './product.ts';
+import { builtInProductSchema } from './product.ts';
 
 const BLACK_TO_RED: ColorTable = {
   stops: [
@@ -69,7 +69,7 @@ test('the schema rejects descending stops', () => {
 });
 
 describe('built-in tables', () => {
-  test.each(productSchema.options)('%s is valid in every set and theme', (product) => {
+  test.each(builtInProductSchema.options)('%s is valid in every set and theme', (product) => {
     for (const colorSet of colorSetSchema.options) {
       for (const scheme of ['dark', 'light'] as const) {
         expect(

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { clamp } from './clamp.ts';
+import { HYDROMETEOR_CLASSES, type HydrometeorClass } from './hydrometeor.ts';
+
 export const MAX_STOP_COUNT = 1024;
 
 const colorSchema = z.string().regex(/^#[0-9A-F]{8}$/i, 'Expected a colour as #RRGGBBAA');
@@ -80,29 +83,53 @@ export function sampleColorTable(table: ColorTable, value: number): Rgba {
   return mixColors(parseColor(lower.color), parseColor(lower.endColor ?? upper.color), fraction);
 }
 
-/** The table over its range as a linear gradient; a hard edge is two stops at one position. */
-export function getGradientStops(table: ColorTable): { position: number; color: string }[] {
-  const { min, max } = getColorTableRange(table);
-  const stops = table.bandStep ? getBandStops(table, table.bandStep) : table.stops;
-  // A native gradient needs two positions.
-  if (max === min) return [0, 1].map((position) => ({ position, color: stops.at(-1)!.color }));
-  const getPosition = (value: number) => (value - min) / (max - min);
-  return stops.flatMap(({ value, color, endColor }, index) => {
-    const start = { position: getPosition(value), color };
-    const endValue = stops[index + 1]?.value ?? max;
-    return endColor ? [start, { position: getPosition(endValue), color: endColor }] : [start];
+/** One flat band around the value of each class. */
+export function createClassStops(getColor: (className: HydrometeorClass) => string): ColorStop[] {
+  return Object.entries(HYDROMETEOR_CLASSES).flatMap(([className, { value }]) => {
+    const color = getColor(className as HydrometeorClass);
+    return [
+      { value: value - 0.5, color },
+      { value: value + 0.5, color },
+    ];
   });
 }
 
-function getBandStops(table: ColorTable, bandStep: number): ColorStop[] {
+export function getClassColor(table: ColorTable, className: HydrometeorClass): string {
+  return formatColor(sampleColorTable(table, HYDROMETEOR_CLASSES[className].value));
+}
+
+/** Stops that give every value the table's colour without a `bandStep`. */
+export function expandBands(table: ColorTable): ColorStop[] {
+  const { stops, bandStep, extendsBelow } = table;
+  if (!bandStep) return stops;
   const { min, max } = getColorTableRange(table);
-  const firstBand = Math.floor(min / bandStep);
-  const bandCount = Math.max(1, Math.ceil(max / bandStep) - firstBand);
-  if (bandCount > MAX_STOP_COUNT) return table.stops;
+  // A band beyond an end has the colour that extends from there.
+  const firstBand = Math.floor(min / bandStep) - (extendsBelow ? 1 : 0);
+  const bandCount = Math.ceil(max / bandStep) - firstBand + 1;
+  if (bandCount > MAX_STOP_COUNT) return stops;
   return Array.from({ length: bandCount }, (_, index) => {
+    const startValue = (firstBand + index) * bandStep;
+    const lowestValue = extendsBelow ? startValue : min;
     const color = formatColor(
-      sampleColorTable(table, Math.max(min, (firstBand + index + 0.5) * bandStep)),
+      sampleColorTable(table, Math.max(lowestValue, startValue + bandStep / 2)),
     );
-    return { value: Math.max(min, (firstBand + index) * bandStep), color, endColor: color };
+    return { value: Math.max(lowestValue, startValue), color, endColor: color };
+  });
+}
+
+/** The table over its range as a linear gradient; a hard edge is two stops at one position. */
+export function getGradientStops(table: ColorTable): { position: number; color: string }[] {
+  const { min, max } = getColorTableRange(table);
+  // A native gradient needs two positions.
+  if (max === min)
+    return [0, 1].map((position) => ({ position, color: table.stops.at(-1)!.color }));
+  const stops = expandBands(table);
+  const getPosition = (value: number) => clamp((value - min) / (max - min), 0, 1);
+  return stops.flatMap(({ value, color, endColor }, index) => {
+    const start = { position: getPosition(value), color };
+    const nextStop = stops[index + 1];
+    // After a band with its own end colour, the last stop would have no width.
+    if (!nextStop) return stops[index - 1]?.endColor ? [] : [start];
+    return endColor ? [start, { position: getPosition(nextStop.value), color: endColor }] : [start];
   });
 }

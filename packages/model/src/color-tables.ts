@@ -1,19 +1,19 @@
 // The built-in colour tables.
 import { z } from 'zod';
 
-import type { ColorTable } from './color-table.ts';
-import { HYDROMETEOR_CLASSES, type HydrometeorClass } from './hydrometeor.ts';
+import { createClassStops, type ColorTable } from './color-table.ts';
+import type { HydrometeorClass } from './hydrometeor.ts';
 import type { BuiltInProduct } from './product.ts';
 import { MPS_PER_KNOT } from './units.ts';
 
-export const colorSetSchema = z.enum(['default', 'classic']);
+export const colorSetSchema = z.enum(['default', 'classic', 'colorBlind']);
 export type ColorSet = z.infer<typeof colorSetSchema>;
 
 export type ColorScheme = 'dark' | 'light';
 /** Storm-relative velocity uses the table of velocity. */
 type ProductTables = Record<Exclude<BuiltInProduct, 'SRV'>, ColorTable>;
 
-const RANGE_FOLDED_COLOR = '#7A5C99B3';
+export const RANGE_FOLDED_COLOR = '#7A5C99B3';
 
 /** `stopList` is "value RRGGBB" or "value RRGGBBAA" pairs, separated by commas. */
 function createTable(stopList: string, unitScale = 1): ColorTable {
@@ -28,15 +28,9 @@ function createReflectivityTable(stopList: string, bandStepDbz: number): ColorTa
   return { ...createTable(stopList), bandStep: bandStepDbz, extendsBelow: false };
 }
 
-/** One flat band around the value of each class. Colours are RRGGBB. */
+/** Colours are RRGGBB. */
 function createClassTable(colors: Record<HydrometeorClass, string>): ColorTable {
-  const stops = Object.entries(HYDROMETEOR_CLASSES).flatMap(([name, { value }]) => {
-    const color = `#${colors[name as HydrometeorClass]}FF`;
-    return [
-      { value: value - 0.5, color },
-      { value: value + 0.5, color },
-    ];
-  });
+  const stops = createClassStops((className) => `#${colors[className]}FF`);
   return { stops, extendsBelow: false, rangeFoldedColor: RANGE_FOLDED_COLOR };
 }
 
@@ -167,9 +161,47 @@ const CLASSIC: ProductTables = {
   }),
 };
 
+/** Magnitude is carried by lightness, and sign by blue against orange. The same in both themes. */
+const COLOR_BLIND: ProductTables = {
+  REF: createReflectivityTable(
+    '10 1E2A6E00, 20 2A3A96CC, 30 7A45B4, 40 DC5A64, 50 FFA028, 60 FFF050, 70 FFFFFF, 75 FFFFFF',
+    2.5,
+  ),
+  VEL: {
+    ...createTable(
+      `-100 C8F4FF, -70 78C8FF, -45 3C8CF0, -20 1E4B96, 0 2D2D2D,
+       20 7D4610, 45 D27814, 70 FFB432, 100 FFEB8C`,
+      MPS_PER_KNOT,
+    ),
+    // Purple would read as wind toward the radar.
+    rangeFoldedColor: '#969696FF',
+  },
+  SW: createTable('0 141E3C, 8 28468C, 16 7D7896, 24 D2A046, 32 FFE13C, 40 FFFFFF', MPS_PER_KNOT),
+  ZDR: createTable('-4 A0DCFF, -2 3C82E6, 0 32323C, 2 A0501E, 4 F09628, 6 FFE650, 8 FFFFFF'),
+  CC: createTable(
+    '0.2 FFFFFF, 0.5 FFF050, 0.7 FFA028, 0.8 DC5A64, 0.9 7A45B4, 0.95 2A3A96, 1 19234B',
+  ),
+  KDP: createTable('-1 14141E, 0 1E2850, 1 3250B4, 2 9650AA, 3 E16450, 5 FFD232, 7 FFFFFF'),
+  HCA: createClassTable({
+    unknown: '756D68',
+    clutter: '452B0D',
+    biological: '00345C',
+    iceCrystals: 'A8E2FF',
+    drySnow: '8989FE',
+    wetSnow: '2400E5',
+    rain: '456F8A',
+    bigDrops: 'D4B05A',
+    graupel: 'A698B6',
+    heavyRain: '3FAF8E',
+    hail: 'DC4600',
+    possibleDebris: 'FFF000',
+  }),
+};
+
 const COLOR_SETS: Record<ColorSet, Record<ColorScheme, ProductTables>> = {
   default: { dark: DEFAULT_DARK, light: DEFAULT_LIGHT },
   classic: { dark: CLASSIC, light: CLASSIC },
+  colorBlind: { dark: COLOR_BLIND, light: COLOR_BLIND },
 };
 
 /** Returns the same object for the same arguments, so the result can be a cache key. */

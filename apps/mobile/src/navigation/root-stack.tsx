@@ -20,6 +20,18 @@ const CreditsScreen = createLazyScreen(
   'CreditsScreen',
   () => import('../features/settings/credits-screen'),
 );
+const ColorsScreen = createLazyScreen(
+  'ColorsScreen',
+  () => import('../features/colors/colors-screen'),
+);
+const ColorEditorScreen = createLazyScreen(
+  'ColorEditorScreen',
+  () => import('../features/colors/color-editor-screen'),
+);
+const ColorImportScreen = createLazyScreen(
+  'ColorImportScreen',
+  () => import('../features/colors/import/color-import-screen'),
+);
 const PaywallScreen = createLazyScreen(
   'PaywallScreen',
   () => import('../features/paywall/paywall-screen'),
@@ -55,6 +67,7 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Dossier" component={DossierScreen} />
       <Stack.Screen name="Sounding" component={SoundingScreen} />
+      <Stack.Screen name="Colors" component={ColorsScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen
         name="Paywall"
@@ -68,6 +81,8 @@ export function RootStack() {
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="Moment" component={MomentScreen} />
         <Stack.Screen name="SharedMoment" component={SharedMomentScreen} />
+        <Stack.Screen name="ColorEditor" component={ColorEditorScreen} />
+        <Stack.Screen name="ColorImport" component={ColorImportScreen} />
       </Stack.Group>
       <Stack.Screen name="DateAndSite" component={DateAndSiteScreen} />
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { WarningLink } from '@tornado/model/places';
+import type { BuiltInProduct } from '@tornado/model/product';
 import type { RadarView } from '@tornado/model/radar-view';
 import type { Tier } from '@tornado/model/tiers';
 
@@ -21,6 +22,10 @@ export type RootStackParamList = {
   SharedMoment: { shareId: string };
   /** Without `timeMs`, the sounding is the current one. */
   Sounding: { lat: number; lon: number; timeMs?: number };
+  Colors: undefined;
+  /** Without `tableId`, it starts a new table from the one that `product` uses. */
+  ColorEditor: { product: BuiltInProduct; tableId?: string };
+  ColorImport: undefined;
   Credits: undefined;
   Paywall: { tier: Tier };
   SignIn: undefined;

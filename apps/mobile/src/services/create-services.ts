@@ -7,6 +7,7 @@ import { createServerClock } from './clock';
 import { createStorage } from './database';
 import { createDiagnostics } from './diagnostics';
 import { createEmitter } from './emitter';
+import { pickFile } from './file-picker';
 import { foreground } from './foreground';
 import { haptics } from './haptics';
 import { createInstallIdentity } from './install';
@@ -57,6 +58,7 @@ export function createServices({ serverUrl, storageName }: ServiceSettings): Ser
     diagnostics: createDiagnostics(api, keyValueStore, install),
     createUuid: randomUUID,
     createTemporaryFile,
+    pickFile,
     shareStore: createServerShareStore({ api, session, install, createTemporaryFile }),
     systemShare: createSystemShare(createTemporaryFile),
     videoEncoder,

@@ -7,7 +7,7 @@ import type { ServerClock } from './clock';
 import type { Storage } from './database';
 import type { Diagnostics } from './diagnostics';
 import type { Emitter } from './emitter';
-import type { CreateTemporaryFile } from './file-types';
+import type { CreateTemporaryFile, PickFile } from './file-types';
 import type { Haptics } from './haptics';
 import type { InstallIdentity } from './install';
 import type { KeyValueStore } from './key-value-store';
@@ -38,6 +38,7 @@ export interface Services {
   diagnostics: Diagnostics;
   createUuid: () => string;
   createTemporaryFile: CreateTemporaryFile;
+  pickFile: PickFile;
   shareStore: ShareStore;
   systemShare: SystemShare;
   videoEncoder: VideoEncoderService;

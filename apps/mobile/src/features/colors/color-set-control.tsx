@@ -4,15 +4,13 @@ import { useMutation } from '@tanstack/react-query';
 import { Banner } from '../../ui/banner';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
+import { COLOR_SET_NAMES } from './product-tables';
 import { useColorSettings, useColorStore } from './use-color-settings';
 
-export const COLOR_SET_NAMES: Record<ColorSet, string> = {
-  default: 'Default',
-  classic: 'Classic',
-};
 const DESCRIPTIONS: Record<ColorSet, string> = {
   default: 'Teal is wind toward the radar, red is away.',
   classic: 'Green is wind toward the radar, red is away.',
+  colorBlind: 'Blue is wind toward the radar, orange is away. Heavier rain is brighter.',
 };
 const OPTIONS = colorSetSchema.options.map((value) => ({ value, label: COLOR_SET_NAMES[value] }));
 

@@ -4,6 +4,7 @@ import {
   type SavedColorTable,
 } from '@tornado/model/color-settings';
 import type { ColorSet } from '@tornado/model/color-tables';
+import type { BuiltInProduct } from '@tornado/model/product';
 
 import type { KeyValueStore, StoredValue } from '../../services/key-value-store';
 
@@ -23,7 +24,7 @@ export interface ColorStore {
   /** The products that used the table return to the built-in set. */
   deleteTable: (tableId: string) => Promise<void>;
   /** A null `tableId` removes the assignment. */
-  assignTable: (product: string, tableId: string | null) => Promise<void>;
+  assignTable: (product: BuiltInProduct, tableId: string | null) => Promise<void>;
 }
 
 export function createColorStore(keyValueStore: KeyValueStore): ColorStore {

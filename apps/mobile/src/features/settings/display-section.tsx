@@ -5,6 +5,7 @@ import { useStoredValue } from '../../services/use-stored-value';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/tokens';
+import { ColorsRow } from '../colors/colors-row';
 import { PreferenceControl } from './preference-control';
 import { THEME_PREFERENCE, TIME_ZONE_PREFERENCE, UNITS_PREFERENCE } from './preferences';
 import { useFormat } from './use-format';
@@ -51,6 +52,9 @@ export function DisplaySection() {
           example={EXAMPLE_QUANTITIES.map((quantity) => getUnit(quantity).symbol).join(' · ')}
         />
         <TimeZoneControl />
+      </Card>
+      <Card variant="rows">
+        <ColorsRow />
       </Card>
     </Section>
   );

@@ -8,6 +8,7 @@ import { useServices } from '../../../services/services';
 import { StateView } from '../../../ui/state-view';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
+import { FloatingControl, MapArea } from '../../map/floating-controls';
 import { createLiveFrameSource } from '../../radar/live-frame-source';
 import { LiveSitePill } from '../../radar/live-site-pill';
 import { createRadarCache, type RadarCache } from '../../radar/radar-cache';
@@ -91,14 +92,16 @@ function PreviewMap({ cache }: { cache: RadarCache }) {
   useRestoredScans(cache);
   return (
     <>
-      <View style={styles.fill}>
+      <MapArea style={styles.fill}>
         <RadarPanes layers={NO_LAYERS} insets={NO_INSETS} />
         <LoadingIndicator />
-        <View style={styles.status}>
+        <FloatingControl style={styles.sitePill}>
           <LiveSitePill />
+        </FloatingControl>
+        <FloatingControl style={styles.notice}>
           <ViewerNotice />
-        </View>
-      </View>
+        </FloatingControl>
+      </MapArea>
       <View style={styles.legend}>
         <Legend />
       </View>
@@ -135,15 +138,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1, overflow: 'hidden' },
-  status: {
-    position: 'absolute',
-    top: SPACING.xs,
-    right: SPACING.xs,
-    left: SPACING.xs,
-    alignItems: 'flex-start',
-    gap: SPACING.xxs,
-    pointerEvents: 'box-none',
-  },
+  sitePill: { position: 'absolute', top: SPACING.xs, left: SPACING.xs },
+  notice: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs, left: SPACING.xs },
   legend: { paddingBottom: SPACING.xxs },
   chooser: { flexGrow: 1 },
 }));

@@ -2,6 +2,7 @@ import { Banner } from '../../../ui/banner';
 import { Section } from '../../../ui/section';
 import { ToggleRow } from '../../../ui/toggle-row';
 import { ColorSetControl } from '../../colors/color-set-control';
+import { ColorsRow } from '../../colors/colors-row';
 import { useViewerState } from '../viewer-context';
 
 export function DisplayOptions() {
@@ -30,7 +31,10 @@ export function DisplayOptions() {
             action={{ label: 'Use mine', onPress: () => updateView({ colors: null }) }}
           />
         ) : (
-          <ColorSetControl />
+          <>
+            <ColorSetControl />
+            <ColorsRow />
+          </>
         )}
       </Section>
     </>
