@@ -13,7 +13,7 @@ import { getDistanceM } from '@tornado/science/geodesy';
 import { doPolygonsIntersectBounds } from '@tornado/science/polygons';
 
 import type { ServerContext } from '../context.ts';
-import type { Feed, FeedSnapshot } from '../feeds/feed.ts';
+import type { Feed } from '../feeds/feed.ts';
 import { RequestMemo } from '../official-markers/request-memo.ts';
 import type { ReportState } from '../reports/report-feed.ts';
 import type { WarningState } from '../warnings/warning-feeds.ts';
@@ -26,13 +26,15 @@ export interface FloodFeeds {
   reportFeed: Feed<ReportState>;
 }
 
+type EstimateSnapshot = FeedStatus & { value: FloodEstimate };
+
 /** Estimates the flood risk around a radar, once for all of its viewers. */
 export class FloodEstimator {
   readonly #context: ServerContext;
   readonly #feeds: FloodFeeds;
   readonly #rainfall: RainfallSource;
   readonly #guidance: GuidanceSource;
-  readonly #snapshots: RequestMemo<FeedSnapshot<FloodEstimate>>;
+  readonly #snapshots: RequestMemo<EstimateSnapshot>;
 
   constructor(context: ServerContext, feeds: FloodFeeds) {
     this.#context = context;
@@ -43,7 +45,7 @@ export class FloodEstimator {
   }
 
   /** A failed provider does not reject the call: it is reported in the estimate's `inputs`. */
-  getSnapshot(site: RadarSite): Promise<FeedSnapshot<FloodEstimate>> {
+  getSnapshot(site: RadarSite): Promise<EstimateSnapshot> {
     return this.#snapshots.getOrRequest(site.id, async () => ({
       value: await this.#createEstimate(findRainSite(site)),
       lastSuccessTimeMs: this.#context.clock.getTimeMs(),

@@ -84,16 +84,18 @@ export class GuidanceSource {
     return { depthsM, input: describeGuidance(snapshots, nowMs) };
   }
 
-  async #loadGuidance(key: string, cell: Cell): Promise<PointGuidance | null> {
-    const cacheKey = `${key}/${Math.floor(this.#context.clock.getTimeMs() / REFRESH_INTERVAL_MS)}`;
-    const cachedGuidance = await this.#responses.get(cacheKey);
-    if (cachedGuidance) return cachedGuidance;
+  #loadGuidance(key: string, cell: Cell): Promise<PointGuidance | null> {
+    const { clock, locks } = this.#context;
+    const cacheKey = `${key}/${Math.floor(clock.getTimeMs() / REFRESH_INTERVAL_MS)}`;
+    const loadResponse = async () => {
+      const cachedGuidance = await this.#responses.get(cacheKey);
+      if (cachedGuidance) return cachedGuidance;
 
-    const guidance = await this.#requestQueue.add(() =>
-      fetchGuidance(this.#context, getCellCenter(cell)),
-    );
-    if (guidance) await this.#responses.set(cacheKey, guidance);
-    return guidance;
+      const guidance = await fetchGuidance(this.#context, getCellCenter(cell));
+      if (guidance) await this.#responses.set(cacheKey, guidance);
+      return guidance;
+    };
+    return this.#requestQueue.add(() => locks.loadExclusively(cacheKey, loadResponse));
   }
 }
 

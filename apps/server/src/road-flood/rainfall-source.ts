@@ -68,23 +68,22 @@ export class RainfallSource {
   }
 
   async #loadNewestRainfall(siteId: string, durationHours: RainDurationHours) {
-    const { clock, workerPool } = this.#context;
+    const { clock, locks, workerPool } = this.#context;
     const object = await findRainfallObject(this.#bucket, siteId, durationHours, clock.getTimeMs());
     if (!object) return null;
 
     const cacheKey = `rainfall/${CACHE_VERSION}/${object.key}/${object.etag}`;
-    const cachedRainfall = await this.#decodedFiles.get(cacheKey);
-    if (cachedRainfall) return cachedRainfall;
+    const loadRainfall = async () => {
+      const cachedRainfall = await this.#decodedFiles.get(cacheKey);
+      if (cachedRainfall) return cachedRainfall;
 
-    const file = await buffer(await this.#bucket.downloadObject(object));
-    const { productCode } = RAINFALL_PRODUCTS[durationHours];
-    const rainfall = await workerPool.runTask(
-      'decodeRainfall',
-      { file, productCode },
-      FLOOD_TASK_PRIORITY,
-    );
-    await this.#decodedFiles.set(cacheKey, rainfall);
-    return rainfall;
+      const file = await buffer(await this.#bucket.downloadObject(object));
+      const input = { file, productCode: RAINFALL_PRODUCTS[durationHours].productCode };
+      const rainfall = await workerPool.runTask('decodeRainfall', input, FLOOD_TASK_PRIORITY);
+      await this.#decodedFiles.set(cacheKey, rainfall);
+      return rainfall;
+    };
+    return this.#decodedFiles.getFromMemory(cacheKey) ?? locks.loadExclusively(cacheKey, loadRainfall);
   }
 }
 

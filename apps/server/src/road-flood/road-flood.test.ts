@@ -31,7 +31,7 @@ const listFloodRequests = () =>
 beforeAll(async () => {
   backend = await startBackend({
     clock: { getTimeMs: () => timeMs },
-    environment: { WORKER_THREADS: '1', ROAD_FLOOD_TIMEOUT_MS: '60000' },
+    environment: { WORKER_THREADS: '1', ROAD_FLOOD_TIMEOUT_MS: '60000', METRICS_PORT: '0' },
   });
   backend.weather.watchedSites.addSite('KTLX');
   await backend.feeds.pollFeeds(['warnings', 'storm-reports']);
@@ -97,6 +97,11 @@ describe('the simulated storm', () => {
   test('dry ground is in no area', () => {
     expect(estimate.index.findArea(getDestination(SITE, 135, 30_000))).toBeUndefined();
   });
+});
+
+test('the metrics give the age of the rainfall in use', async () => {
+  await fetchEstimate();
+  expect(await (await fetch(backend.metricsUrl)).text()).toContain('tornado_flood_input_age_seconds{input="oneHourRain"} 360');
 });
 
 test('failed guidance is named, and a default replaces it', async () => {

@@ -7,9 +7,11 @@ import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { siteParamsSchema } from '../radar/route-params.ts';
 import { FloodEstimator, type FloodFeeds } from './flood-estimator.ts';
+import { addInputMetrics } from './input-metrics.ts';
 
 export function registerRoadFloodRoutes(app: App, context: ServerContext, feeds: FloodFeeds): void {
   const estimator = new FloodEstimator(context, feeds);
+  const recordEstimate = addInputMetrics(context);
   registerFeedRoute(app, {
     endpoint: createRoadFloodEndpoint(':siteId'),
     summary: 'The estimated flood risk areas around a radar, with the state of each input',
@@ -17,7 +19,9 @@ export function registerRoadFloodRoutes(app: App, context: ServerContext, feeds:
       await context.access.requireFeature(request, 'roadFlood');
       const params = siteParamsSchema.safeParse(request.params).data;
       if (!params) throw new ApiError(404, { code: 'not-found', message: 'Unknown siteId' });
-      return estimator.getSnapshot(findSite(params.siteId)!);
+      const snapshot = await estimator.getSnapshot(findSite(params.siteId)!);
+      recordEstimate(snapshot.value);
+      return snapshot;
     },
   });
 }

@@ -58,6 +58,19 @@ function createMarkerProbe(siteId, layerName) {
   });
 }
 
+function createFloodProbe(siteId, inputName) {
+  const readStatus = async (response) => {
+    const { status } = (await response.json()).value.inputs[inputName];
+    return status === 'current' ? 'ok' : status;
+  };
+  return async () => {
+    // A failed input is requested again after a minute.
+    radar.clock.advanceTime(MS_PER_MINUTE);
+    const runProbe = await createRouteProbe(`/sites/${siteId}/road-flood`, readStatus);
+    return runProbe();
+  };
+}
+
 async function createGoogleProbe() {
   const { headers } = await backend.createSession('free');
   const receipt = backend.accounts.googlePlay.createSubscription('pro');
@@ -162,6 +175,25 @@ const UPSTREAMS = [
         async (response) =>
           decodeLightningBlock(await response.bytes()).gapTimesMs.length > 0 ? 'gap' : 'ok',
       ),
+  },
+  {
+    name: 'Level III rainfall',
+    urlPattern: /^\/level3\/DMX_(DAA|DU3)/,
+    expectedFailure: 'failed',
+    createProbe: () => createFloodProbe('KDMX', 'threeHourRain'),
+  },
+  {
+    name: 'IEM flash flood guidance',
+    urlPattern: /ffg_bypoint/,
+    expectedFailure: 'failed',
+    async createProbe() {
+      // Guidance is requested only once rainfall has loaded.
+      const runProbe = createFloodProbe('KTLX', 'guidance');
+      backend.weather.addFault(/ffg_bypoint/, 'fail');
+      await vi.waitUntil(async () => (await runProbe()) === 'failed', WAIT_OPTIONS);
+      backend.weather.clearFaults();
+      return runProbe;
+    },
   },
   {
     name: 'Google’s token endpoint',

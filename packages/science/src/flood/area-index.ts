@@ -11,6 +11,20 @@ interface Run {
   area: FloodArea;
 }
 
+/** The south-west corner of a cell. */
+function getCorner(row: number, column: number): [lon: number, lat: number] {
+  return [column / CELLS_PER_DEGREE, row / CELLS_PER_DEGREE];
+}
+
+/** Pairs ascending columns into spans, omitting empty ones. */
+function pairEdges(columns: number[]): [west: number, east: number][] {
+  const spans: [number, number][] = [];
+  for (let index = 0; index < columns.length; index += 2) {
+    spans.push([columns[index]!, columns[index + 1]!]);
+  }
+  return spans.filter(([west, east]) => west < east);
+}
+
 /** Finds risk areas by position, without expanding their runs into cells. */
 export class FloodAreaIndex {
   /** Each row's runs, west to east. */
@@ -59,26 +73,40 @@ export class FloodAreaIndex {
 
   /** Rectangles that cover the union of all areas, as closed rings of `[lon, lat]`. */
   listRings(): number[][][] {
-    const rings: number[][][] = [];
-    for (const [row, runs] of this.runsByRow) {
-      const south = row / CELLS_PER_DEGREE;
-      const north = (row + 1) / CELLS_PER_DEGREE;
-      let west: number | undefined;
-      runs.forEach(({ firstColumn, lastColumn }, index) => {
-        west ??= firstColumn / CELLS_PER_DEGREE;
-        if (runs[index + 1]?.firstColumn === lastColumn + 1) return;
-        const east = (lastColumn + 1) / CELLS_PER_DEGREE;
-        rings.push([
-          [west, south],
-          [east, south],
-          [east, north],
-          [west, north],
-          [west, south],
-        ]);
-        west = undefined;
-      });
+    return [...this.runsByRow.keys()].flatMap((row) =>
+      pairEdges(this.listEdgeColumns(row)).map(([west, east]) => [
+        getCorner(row, west),
+        getCorner(row, east),
+        getCorner(row + 1, east),
+        getCorner(row + 1, west),
+        getCorner(row, west),
+      ]),
+    );
+  }
+
+  /** The boundary of the union of all areas, as separate segments of `[lon, lat]`. */
+  listBoundarySegments(): number[][][] {
+    const rows = new Set([...this.runsByRow.keys()].flatMap((row) => [row, row + 1]));
+    return [...rows].flatMap((row) => {
+      const edges = this.listEdgeColumns(row);
+      // Pairing the sorted edges of two rows gives the spans that exactly one of them covers.
+      const mergedEdges = [...edges, ...this.listEdgeColumns(row - 1)].sort((first, second) => first - second);
+      return [
+        ...edges.map((column) => [getCorner(row, column), getCorner(row + 1, column)]),
+        ...pairEdges(mergedEdges).map((span) => span.map((column) => getCorner(row, column))),
+      ];
+    });
+  }
+
+  /** The columns at which `row` alternately enters and leaves the union of all areas. */
+  private listEdgeColumns(row: number): number[] {
+    const edges: number[] = [];
+    for (const { firstColumn, lastColumn } of this.runsByRow.get(row) ?? []) {
+      if (edges.at(-1) === firstColumn) edges.pop();
+      else edges.push(firstColumn);
+      edges.push(lastColumn + 1);
     }
-    return rings;
+    return edges;
   }
 
   private findRun(row: number, minColumn: number, maxColumn: number): Run | undefined {

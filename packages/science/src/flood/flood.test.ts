@@ -107,6 +107,13 @@ describe('findRiskAreas', () => {
   });
 });
 
+test('the boundary of adjacent areas has no inner edge', () => {
+  // An L of three cells has a perimeter of eight.
+  const index = new FloodAreaIndex([{ runs: [[0, 0, 1], [1, 0, 1]] }, { runs: [[0, 1, 1]] }]);
+  const lengthsDeg = index.listBoundarySegments().map(([start, end]) => Math.hypot(end[0] - start[0], end[1] - start[1]));
+  expect(lengthsDeg.reduce((sum, length) => sum + length)).toBeCloseTo(0.08, 6);
+});
+
 test('findRainCells places a sector of rain at its azimuth and range', () => {
   const gateCount = 920;
   const azimuthsDeg = Float32Array.from({ length: 360 }, (_, index) => (index + 100.5) % 360);

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../ui/tokens';
+import { RADIUS, SIZE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useViewerFormat, useViewerState } from '../viewer/viewer-context';
 import { useIsShowingNow } from '../warnings/use-map-time';
@@ -13,8 +13,6 @@ import { LevelSwatch } from './flood-swatch';
 import { LEVEL_NAMES } from './flood-text';
 import { useFloodProblems } from './use-flood-problems';
 import type { RoadFlood } from './use-road-flood';
-
-const CONTROL_TEXT = { maxFontSizeMultiplier: MAX_FONT_SCALE.control };
 
 /** The key, the estimate's time and its problems, floating over the map. */
 export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () => void }) {
@@ -39,11 +37,11 @@ export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () 
       onPress={onPress}
     >
       <View style={styles.lines}>
-        <Text variant="label" isTabular {...CONTROL_TEXT}>
+        <Text variant="label" isTabular>
           {title}
         </Text>
         {timeNote && (
-          <Text variant="caption" {...CONTROL_TEXT}>
+          <Text variant="caption">
             {timeNote}
           </Text>
         )}
@@ -52,7 +50,7 @@ export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () 
             {FLOOD_LEVELS.map((level) => (
               <View key={level} style={styles.keyItem}>
                 <LevelSwatch level={level} />
-                <Text variant="caption" color="muted" {...CONTROL_TEXT}>
+                <Text variant="caption" color="muted">
                   {LEVEL_NAMES[level]}
                 </Text>
               </View>
@@ -60,7 +58,7 @@ export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () 
           </View>
         )}
         {problems.length > 0 && (
-          <Text variant="caption" color="caution" {...CONTROL_TEXT}>
+          <Text variant="caption" color="caution">
             {problems.join(' ')}
           </Text>
         )}

@@ -1,14 +1,14 @@
 import { compareFloodLevels, FLOOD_LEVELS } from '@tornado/model/road-flood';
 import { unprojectFromWorld, type Point } from '@tornado/render/camera';
 import type { RoadStretch } from '@tornado/render/flood/road-risk';
-import type { MapOverlay, MarkerSymbol } from '@tornado/render/overlay';
+import type { MapOverlay, MapShape, MarkerSymbol } from '@tornado/render/overlay';
 import type { FloodAreaIndex } from '@tornado/science/flood/area-index';
 
 import type { ThemeName } from '../../ui/tokens';
 import { FLOOD_COLORS, getFloodStrokes, LOW_SPOT_SYMBOL } from './flood-style';
 
 const MIN_LOW_SPOT_ZOOM = 10;
-const AREA_FILL_ALPHA = '24';
+const AREA_OUTLINE_WIDTH = 0.75;
 const AREA_HATCH = { spacing: 7, slope: 1 } as const;
 
 function createLowSpotSymbol(themeName: ThemeName): MarkerSymbol {
@@ -50,6 +50,7 @@ function joinLines(lines: Point[][]): Point[][] {
 export function createRoadOverlay(
   stretches: readonly RoadStretch[],
   themeName: ThemeName,
+  widthScale: number,
 ): MapOverlay {
   const symbol = createLowSpotSymbol(themeName);
   return {
@@ -60,7 +61,8 @@ export function createRoadOverlay(
       const coordinates = joinLines(lines).map((line) =>
         line.map(unprojectFromWorld).map(({ lat, lon }) => [lon, lat]),
       );
-      return { coordinates, strokes: getFloodStrokes(level, themeName) };
+      const strokes = getFloodStrokes(level, themeName).map((stroke) => ({ ...stroke, width: stroke.width * widthScale }));
+      return { coordinates, strokes };
     }).filter(({ coordinates }) => coordinates.length > 0),
     markers: stretches
       .filter(({ lowSpot }) => lowSpot)
@@ -74,15 +76,16 @@ export function createRoadOverlay(
   };
 }
 
-/** A tint under the radar. Without roads to colour, the areas are hatched over it instead. */
+/** An outline, since a fill would pass for weak echo. Without roads to colour, it is hatched too. */
 export function createAreaOverlay(
   index: FloodAreaIndex,
   themeName: ThemeName,
   hasRoads: boolean,
 ): MapOverlay {
-  const coordinates = index.listRings();
-  const color = FLOOD_COLORS[themeName].area;
+  const coordinates = index.listBoundarySegments();
   if (coordinates.length === 0) return {};
-  if (!hasRoads) return { shapes: [{ coordinates, hatchFills: [{ color, hatch: AREA_HATCH }] }] };
-  return { level: 'belowRadar', shapes: [{ coordinates, fillColor: color + AREA_FILL_ALPHA }] };
+  const color = FLOOD_COLORS[themeName].elevated;
+  const shapes: MapShape[] = [{ coordinates, strokes: [{ color, width: AREA_OUTLINE_WIDTH }] }];
+  if (!hasRoads) shapes.push({ coordinates: index.listRings(), hatchFills: [{ color, hatch: AREA_HATCH }] });
+  return { shapes };
 }

@@ -11,7 +11,6 @@ export const FLOOD_COLORS = {
     high: '#8CCBFF',
     veryHigh: '#FFFFFF',
     bars: '#1557E0',
-    area: '#4DA3FF',
   },
   light: {
     casing: '#FFFFFF',
@@ -19,7 +18,6 @@ export const FLOOD_COLORS = {
     high: '#1047C4',
     veryHigh: '#0A1450',
     bars: '#8CCBFF',
-    area: '#1F78E0',
   },
 } satisfies Record<ThemeName, unknown>;
 

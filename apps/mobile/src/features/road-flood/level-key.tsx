@@ -18,7 +18,7 @@ export function LevelKey({ rainSiteId }: { rainSiteId: string }) {
   return (
     <Section
       title="Key"
-      footnote={`Risk areas are tinted blue, within ${range} of ${rainSiteId}. The estimate knows nothing of road closures, drains, river levels or storm surge.`}
+      footnote={`A thin blue line bounds each risk area within ${range} of ${rainSiteId}. The estimate knows nothing of road closures, drains, river levels or storm surge.`}
     >
       <View>
         {FLOOD_LEVELS.map((level) => (

@@ -29,6 +29,9 @@ const ROW_TEXT = {
 const TAP_TOLERANCE_POINTS = 16;
 /** Below this, tiles hold little but freeways. */
 const MIN_ROAD_ZOOM = 6;
+/** Below this, lines of the full width would merge and hide the storm. */
+const MIN_FULL_WIDTH_ZOOM = 9;
+const REDUCED_WIDTH_SCALE = 0.65;
 
 /**
  * Returns the props that add road flood risk to a `Viewer`. Put `layers` under the warnings, and
@@ -85,9 +88,10 @@ function useDrawnLayers({ index, stretches, tileStatus }: RoadFlood): MapLayer[]
     () => index && createAreaOverlay(index, themeName, hasRoads),
     [index, themeName, hasRoads],
   );
+  const widthScale = useViewerState(({ view }) => view.camera.zoom < MIN_FULL_WIDTH_ZOOM ? REDUCED_WIDTH_SCALE : 1);
   const roadOverlay = useMemo(
-    () => createRoadOverlay(stretches, themeName),
-    [stretches, themeName],
+    () => createRoadOverlay(stretches, themeName, widthScale),
+    [stretches, themeName, widthScale],
   );
   return useMemo(
     () =>
