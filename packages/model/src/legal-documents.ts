@@ -12,7 +12,7 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
     sections: [
       {
         heading: 'Your safety comes first',
-        text: 'Radar, warnings and notifications can be late, incomplete or wrong, and a phone can lose its signal. Rotation, debris and storm tracks are estimates. Follow National Weather Service warnings and local officials, keep a second way to receive warnings, and never use the app while driving.',
+        text: 'Radar, warnings and notifications can be late, incomplete or wrong, and a phone can lose its signal. Rotation, debris, storm tracks and road flood risk are estimates. A road with no mark can still be flooded: never drive into water. Follow National Weather Service warnings and local officials, keep a second way to receive warnings, and never use the app while driving.',
       },
       {
         heading: 'Subscriptions',

@@ -1,4 +1,3 @@
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MS_PER_MINUTE } from '@tornado/model/units';
 import { unprojectFromWorld } from '@tornado/render/camera';
@@ -26,25 +25,8 @@ const AREA = {
   runs: [[CELL.row, CELL.column, 1]],
 };
 
-/** Every tile has one ford through its middle. */
-function createTile() {
-  const tags = { class: 'minor', brunnel: 'ford', name: 'Mill Road' };
-  const layer = {
-    features: [
-      {
-        type: 2,
-        tags,
-        geometry: [
-          [
-            [2000, 2048],
-            [2096, 2048],
-          ],
-        ],
-      },
-    ],
-  };
-  return fromGeojsonVt({ transportation: layer, transportation_name: layer });
-}
+/** A vector tile with one short line through its middle: a ford named Mill Road. */
+const TILE = Uint8Array.from(Buffer.from('GmB4AQoOdHJhbnNwb3J0YXRpb24ogCASFRIGAAABAQICGAIiCQmgH4AgCsABABoFY2xhc3MaB2JydW5uZWwaBG5hbWUiBwoFbWlub3IiBgoEZm9yZCILCglNaWxsIFJvYWQaZXgBChN0cmFuc3BvcnRhdGlvbl9uYW1lKIAgEhUSBgAAAQECAhgCIgkJoB+AIArAAQAaBWNsYXNzGgdicnVubmVsGgRuYW1lIgcKBW1pbm9yIgYKBGZvcmQiCwoJTWlsbCBSb2Fk', 'base64'));
 
 function createResponder({
   areas = [AREA],
@@ -57,7 +39,7 @@ function createResponder({
   const allInputs = { ...Object.fromEntries(inputNames.map((name) => [name, current])), ...inputs };
   return jest.fn((path: string) => {
     if (path.endsWith(failedPath)) return undefined;
-    if (path.endsWith('.pbf')) return createTile();
+    if (path.endsWith('.pbf')) return TILE;
     return {
       '/map-config': { tileJsonUrl: 'http://127.0.0.1/tiles' },
       'http://127.0.0.1/tiles': new TextEncoder().encode('{"tiles":["/{z}/{x}/{y}.pbf"]}'),

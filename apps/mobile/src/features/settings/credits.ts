@@ -25,6 +25,10 @@ export const CREDITS = [
       'NOAA’s Rapid Refresh model, and weather balloons through the Iowa Environmental Mesonet.',
   },
   {
+    subject: 'Road flood risk',
+    source: 'Our own estimate, from NEXRAD rainfall, NWS warnings and reports, and OpenStreetMap roads. Flash flood guidance from the NWS River Forecast Centers, through the Iowa Environmental Mesonet.',
+  },
+  {
     subject: 'Roads and water',
     source: '© OpenStreetMap contributors, © OpenMapTiles, served by OpenFreeMap.',
   },
