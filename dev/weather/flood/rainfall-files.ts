@@ -49,7 +49,11 @@ export function createRainfallFileLister(clock: Clock, simulator: Simulator): Li
       if (!bodies.has(key)) bodies.set(key, simulateRainfallProduct(scene, timeMs, durationHours));
       return bodies.get(key)!;
     }
-    const simulatedFiles = listSimulatedFiles(dayStartMs, ISSUE_INTERVALS_MS[durationHours], getBody);
+    const simulatedFiles = listSimulatedFiles(
+      dayStartMs,
+      ISSUE_INTERVALS_MS[durationHours],
+      getBody,
+    );
     const files =
       simulatedFiles.length > 0 ? simulatedFiles : listRecordedFiles(site, durationHours);
     return files

@@ -3,6 +3,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 
 import { fetchNationalWarnings } from '../archive/iem-warning-client.ts';
 import { fetchDiscussions, fetchOutlook, fetchOutlookText } from '../outlooks/outlook-client.ts';
+import { fetchStormReports } from '../reports/report-feed.ts';
 import { fetchActiveAlerts, fetchAlertsSince } from '../warnings/nws-client.ts';
 import { fetchWatchFlags } from '../warnings/warning-feeds.ts';
 import { summarizeItems, type FeedCheck } from './check.ts';
@@ -43,6 +44,17 @@ export const HAZARD_CHECKS: FeedCheck[] = [
       return summarizeItems(
         'warning versions',
         versions.map(({ startTimeMs }) => startTimeMs),
+      );
+    },
+  },
+  {
+    name: 'storm-reports',
+    async readFeed(context) {
+      const nowMs = context.clock.getTimeMs();
+      const reports = await fetchStormReports(context, nowMs - MS_PER_HOUR, nowMs);
+      return summarizeItems(
+        'reports in the last hour',
+        reports.map(({ timeMs }) => timeMs),
       );
     },
   },

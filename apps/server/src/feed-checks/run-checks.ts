@@ -10,6 +10,7 @@ import { UpstreamError } from '../upstream/upstream-error.ts';
 import { WorkerPool } from '../workers/worker-pool.ts';
 import { checkSettingsSchema, type CheckContext, type FeedCheck } from './check.ts';
 import { ENVIRONMENT_CHECKS } from './environment-checks.ts';
+import { FLOOD_CHECKS } from './flood-checks.ts';
 import { HAZARD_CHECKS } from './hazard-checks.ts';
 import { HISTORY_CHECKS } from './history-checks.ts';
 import { RADAR_CHECKS } from './radar-checks.ts';
@@ -20,6 +21,7 @@ const WORKER_THREAD_COUNT = 2;
 export const FEED_CHECKS = [
   ...RADAR_CHECKS,
   ...HAZARD_CHECKS,
+  ...FLOOD_CHECKS,
   ...ENVIRONMENT_CHECKS,
   ...HISTORY_CHECKS,
   ...SERVICE_CHECKS,

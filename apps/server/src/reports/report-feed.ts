@@ -13,6 +13,7 @@ import { registerFeedRoute } from '../feeds/feed-route.ts';
 import type { Feed } from '../feeds/feed.ts';
 import type { App } from '../http/app.ts';
 import { fetchFeatures } from '../upstream/fetch-features.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 
 const LIVE_LOOP_DURATION_MS = MS_PER_HOUR;
 
@@ -28,7 +29,7 @@ function formatIemTime(timeMs: number): string {
 }
 
 async function fetchReports<Report>(
-  context: ServerContext,
+  context: ProviderContext,
   startTimeMs: number,
   endTimeMs: number,
   parseReports: (json: unknown) => ParsedFeatures<Report>,
@@ -40,7 +41,7 @@ async function fetchReports<Report>(
 
 /** The whole nation's reports between two times, newest first. */
 export function fetchStormReports(
-  context: ServerContext,
+  context: ProviderContext,
   startTimeMs: number,
   endTimeMs: number,
 ): Promise<StormReport[]> {

@@ -15,12 +15,13 @@ import PQueue from 'p-queue';
 
 import { ObjectCache } from '../cache/object-cache.ts';
 import type { ServerContext } from '../context.ts';
+import type { ProviderContext } from '../upstream/provider-context.ts';
 import { UpstreamError } from '../upstream/upstream-error.ts';
 import { InputCache, type InputSnapshot } from './input-cache.ts';
 
 const REFRESH_INTERVAL_MS = MS_PER_HOUR;
-/** Every River Forecast Center issues guidance at least twice a day. */
-const STALE_AGE_MS = 18 * MS_PER_HOUR;
+/** IEM stores a grid every six hours, so this allows for two missing ones. */
+export const GUIDANCE_STALE_AGE_MS = 18 * MS_PER_HOUR;
 const MAX_AGE_MS = 2 * MS_PER_DAY;
 /** IEM is a university service, and opens a GRIB file for each request. */
 const MAX_CONCURRENT_REQUESTS = 4;
@@ -29,8 +30,8 @@ const MAX_BLOCKS_IN_MEMORY = 20_000;
 const MAX_RESPONSE_BYTES = 100_000;
 
 /** Resolves to null when IEM has no grid from the last 24 hours. */
-async function fetchGuidance(
-  { httpClient, settings }: Pick<ServerContext, 'httpClient' | 'settings'>,
+export async function fetchGuidance(
+  { httpClient, settings }: ProviderContext,
   { lat, lon }: LatLon,
 ): Promise<PointGuidance | null> {
   try {
@@ -125,5 +126,5 @@ function describeGuidance(
   const timeMs = issueTimesMs.length > 0 ? Math.min(...issueTimesMs) : null;
   if (snapshots.some(({ hasError }) => hasError)) return { status: 'failed', timeMs };
   if (timeMs === null) return { status: 'missing', timeMs };
-  return { status: nowMs - timeMs > STALE_AGE_MS ? 'stale' : 'current', timeMs };
+  return { status: nowMs - timeMs > GUIDANCE_STALE_AGE_MS ? 'stale' : 'current', timeMs };
 }

@@ -13,7 +13,11 @@ export function addInputMetrics({ metrics, clock }: ServerContext) {
   const estimatesBySite = new Map<string, Pick<FloodEstimate, 'inputs'> & { timeMs: number }>();
 
   /** `summarize` returns undefined to omit an input's sample. */
-  function addGauge(name: string, help: string, summarize: (inputs: FloodInput[]) => number | undefined) {
+  function addGauge(
+    name: string,
+    help: string,
+    summarize: (inputs: FloodInput[]) => number | undefined,
+  ) {
     const readValues = () => {
       const estimates = [...estimatesBySite.values()].filter(
         ({ timeMs }) => clock.getTimeMs() - timeMs < VIEWED_DURATION_MS,
@@ -28,11 +32,15 @@ export function addInputMetrics({ metrics, clock }: ServerContext) {
     metrics.addGauge({ name, help, labelName: 'input', readValues });
   }
 
-  addGauge('tornado_flood_input_age_seconds', 'Age of the oldest road flood input in use', (inputs) => {
-    const timesMs = inputs.flatMap(({ timeMs }) => timeMs ?? []);
-    if (timesMs.length === 0) return undefined;
-    return (clock.getTimeMs() - Math.min(...timesMs)) / MS_PER_SECOND;
-  });
+  addGauge(
+    'tornado_flood_input_age_seconds',
+    'Age of the oldest road flood input in use',
+    (inputs) => {
+      const timesMs = inputs.flatMap(({ timeMs }) => timeMs ?? []);
+      if (timesMs.length === 0) return undefined;
+      return (clock.getTimeMs() - Math.min(...timesMs)) / MS_PER_SECOND;
+    },
+  );
   addGauge(
     'tornado_flood_input_failed_sites',
     'Viewed sites whose latest request for a road flood input failed',

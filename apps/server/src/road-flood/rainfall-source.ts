@@ -22,7 +22,7 @@ const CACHE_VERSION = 1;
 /** Both products of every WSR-88D. */
 const MAX_PRODUCTS_IN_MEMORY = 400;
 /** DAA follows each volume, which takes up to 10 minutes. DU3 follows each hour. */
-const STALE_AGES_MS = { 1: 25 * MS_PER_MINUTE, 3: 90 * MS_PER_MINUTE };
+export const RAINFALL_STALE_AGES_MS = { 1: 25 * MS_PER_MINUTE, 3: 90 * MS_PER_MINUTE };
 
 interface RainfallInput {
   durationHours: RainDurationHours;
@@ -62,7 +62,7 @@ export class RainfallSource {
       const input: FloodInput = { status: hasError ? 'failed' : 'missing', timeMs: null };
       return { durationHours, input, cells: [] };
     }
-    const ageStatus = ageMs > STALE_AGES_MS[durationHours] ? 'stale' : 'current';
+    const ageStatus = ageMs > RAINFALL_STALE_AGES_MS[durationHours] ? 'stale' : 'current';
     const input: FloodInput = { status: hasError ? 'failed' : ageStatus, timeMs: value.endTimeMs };
     return { durationHours, input, cells: value.cells };
   }
@@ -83,12 +83,14 @@ export class RainfallSource {
       await this.#decodedFiles.set(cacheKey, rainfall);
       return rainfall;
     };
-    return this.#decodedFiles.getFromMemory(cacheKey) ?? locks.loadExclusively(cacheKey, loadRainfall);
+    return (
+      this.#decodedFiles.getFromMemory(cacheKey) ?? locks.loadExclusively(cacheKey, loadRainfall)
+    );
   }
 }
 
 /** The newest product of the last three hours. Keys read `TLX_DAA_2026_07_10_05_08_45`. */
-async function findRainfallObject(
+export async function findRainfallObject(
   bucket: S3Bucket,
   siteId: string,
   durationHours: RainDurationHours,

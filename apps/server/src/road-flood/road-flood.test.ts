@@ -101,7 +101,9 @@ describe('the simulated storm', () => {
 
 test('the metrics give the age of the rainfall in use', async () => {
   await fetchEstimate();
-  expect(await (await fetch(backend.metricsUrl)).text()).toContain('tornado_flood_input_age_seconds{input="oneHourRain"} 360');
+  expect(await (await fetch(backend.metricsUrl)).text()).toContain(
+    'tornado_flood_input_age_seconds{input="oneHourRain"} 360',
+  );
 });
 
 test('failed guidance is named, and a default replaces it', async () => {

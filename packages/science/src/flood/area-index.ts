@@ -90,7 +90,9 @@ export class FloodAreaIndex {
     return [...rows].flatMap((row) => {
       const edges = this.listEdgeColumns(row);
       // Pairing the sorted edges of two rows gives the spans that exactly one of them covers.
-      const mergedEdges = [...edges, ...this.listEdgeColumns(row - 1)].sort((first, second) => first - second);
+      const mergedEdges = [...edges, ...this.listEdgeColumns(row - 1)].sort(
+        (first, second) => first - second,
+      );
       return [
         ...edges.map((column) => [getCorner(row, column), getCorner(row + 1, column)]),
         ...pairEdges(mergedEdges).map((span) => span.map((column) => getCorner(row, column))),

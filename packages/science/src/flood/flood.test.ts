@@ -109,8 +109,18 @@ describe('findRiskAreas', () => {
 
 test('the boundary of adjacent areas has no inner edge', () => {
   // An L of three cells has a perimeter of eight.
-  const index = new FloodAreaIndex([{ runs: [[0, 0, 1], [1, 0, 1]] }, { runs: [[0, 1, 1]] }]);
-  const lengthsDeg = index.listBoundarySegments().map(([start, end]) => Math.hypot(end[0] - start[0], end[1] - start[1]));
+  const index = new FloodAreaIndex([
+    {
+      runs: [
+        [0, 0, 1],
+        [1, 0, 1],
+      ],
+    },
+    { runs: [[0, 1, 1]] },
+  ]);
+  const lengthsDeg = index
+    .listBoundarySegments()
+    .map(([start, end]) => Math.hypot(end[0] - start[0], end[1] - start[1]));
   expect(lengthsDeg.reduce((sum, length) => sum + length)).toBeCloseTo(0.08, 6);
 });
 

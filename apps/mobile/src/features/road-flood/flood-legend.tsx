@@ -40,11 +40,7 @@ export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () 
         <Text variant="label" isTabular>
           {title}
         </Text>
-        {timeNote && (
-          <Text variant="caption">
-            {timeNote}
-          </Text>
-        )}
+        {timeNote && <Text variant="caption">{timeNote}</Text>}
         {estimate && (
           <View style={styles.key}>
             {FLOOD_LEVELS.map((level) => (

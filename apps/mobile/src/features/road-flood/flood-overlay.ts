@@ -61,7 +61,10 @@ export function createRoadOverlay(
       const coordinates = joinLines(lines).map((line) =>
         line.map(unprojectFromWorld).map(({ lat, lon }) => [lon, lat]),
       );
-      const strokes = getFloodStrokes(level, themeName).map((stroke) => ({ ...stroke, width: stroke.width * widthScale }));
+      const strokes = getFloodStrokes(level, themeName).map((stroke) => ({
+        ...stroke,
+        width: stroke.width * widthScale,
+      }));
       return { coordinates, strokes };
     }).filter(({ coordinates }) => coordinates.length > 0),
     markers: stretches
@@ -86,6 +89,7 @@ export function createAreaOverlay(
   if (coordinates.length === 0) return {};
   const color = FLOOD_COLORS[themeName].elevated;
   const shapes: MapShape[] = [{ coordinates, strokes: [{ color, width: AREA_OUTLINE_WIDTH }] }];
-  if (!hasRoads) shapes.push({ coordinates: index.listRings(), hatchFills: [{ color, hatch: AREA_HATCH }] });
+  if (!hasRoads)
+    shapes.push({ coordinates: index.listRings(), hatchFills: [{ color, hatch: AREA_HATCH }] });
   return { shapes };
 }

@@ -26,7 +26,12 @@ const AREA = {
 };
 
 /** A vector tile with one short line through its middle: a ford named Mill Road. */
-const TILE = Uint8Array.from(Buffer.from('GmB4AQoOdHJhbnNwb3J0YXRpb24ogCASFRIGAAABAQICGAIiCQmgH4AgCsABABoFY2xhc3MaB2JydW5uZWwaBG5hbWUiBwoFbWlub3IiBgoEZm9yZCILCglNaWxsIFJvYWQaZXgBChN0cmFuc3BvcnRhdGlvbl9uYW1lKIAgEhUSBgAAAQECAhgCIgkJoB+AIArAAQAaBWNsYXNzGgdicnVubmVsGgRuYW1lIgcKBW1pbm9yIgYKBGZvcmQiCwoJTWlsbCBSb2Fk', 'base64'));
+const TILE = Uint8Array.from(
+  Buffer.from(
+    'GmB4AQoOdHJhbnNwb3J0YXRpb24ogCASFRIGAAABAQICGAIiCQmgH4AgCsABABoFY2xhc3MaB2JydW5uZWwaBG5hbWUiBwoFbWlub3IiBgoEZm9yZCILCglNaWxsIFJvYWQaZXgBChN0cmFuc3BvcnRhdGlvbl9uYW1lKIAgEhUSBgAAAQECAhgCIgkJoB+AIArAAQAaBWNsYXNzGgdicnVubmVsGgRuYW1lIgcKBW1pbm9yIgYKBGZvcmQiCwoJTWlsbCBSb2Fk',
+    'base64',
+  ),
+);
 
 function createResponder({
   areas = [AREA],

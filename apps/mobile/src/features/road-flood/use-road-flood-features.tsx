@@ -38,17 +38,20 @@ const REDUCED_WIDTH_SCALE = 0.65;
  * `pressLayers` over them, since a warning takes every tap inside its polygon.
  */
 export function useRoadFloodFeatures() {
+  'use memo';
   const { isUnlocked, openPaywall } = useFeatureGate('roadFlood');
   const [isOn, setIsOn] = useStoredValue(ROAD_FLOOD_PREFERENCE);
   const isEnabled = useViewerState(({ view }) => isOn && isUnlocked && view.mode === '2d');
   const flood = useRoadFlood(isEnabled);
   const [openSheet, setOpenSheet] = useState<SelectedRoad | 'list'>();
+  const layers = useDrawnLayers(flood);
+  const pressLayers = usePressLayers(flood, setOpenSheet);
   const openList = () => setOpenSheet('list');
   const closeSheet = () => setOpenSheet(undefined);
 
   return {
-    layers: useDrawnLayers(flood),
-    pressLayers: usePressLayers(flood, setOpenSheet),
+    layers,
+    pressLayers,
     notices: isEnabled && (
       <>
         <FloodLegend flood={flood} onPress={openList} />
@@ -88,7 +91,9 @@ function useDrawnLayers({ index, stretches, tileStatus }: RoadFlood): MapLayer[]
     () => index && createAreaOverlay(index, themeName, hasRoads),
     [index, themeName, hasRoads],
   );
-  const widthScale = useViewerState(({ view }) => view.camera.zoom < MIN_FULL_WIDTH_ZOOM ? REDUCED_WIDTH_SCALE : 1);
+  const widthScale = useViewerState(({ view }) =>
+    view.camera.zoom < MIN_FULL_WIDTH_ZOOM ? REDUCED_WIDTH_SCALE : 1,
+  );
   const roadOverlay = useMemo(
     () => createRoadOverlay(stretches, themeName, widthScale),
     [stretches, themeName, widthScale],

@@ -27,6 +27,7 @@ export interface RoadFlood {
 
 /** The newest estimate for the viewer's site, applied to the roads on its map. */
 export function useRoadFlood(isEnabled: boolean): RoadFlood {
+  'use memo';
   const siteId = useViewerState((state) => state.site.id);
   const isAwaitingPicture = useFrameState(({ frames, picture }) => frames.length > 0 && !picture);
   const endpoint = useMemo(() => createRoadFloodEndpoint(siteId), [siteId]);
@@ -41,11 +42,14 @@ export function useRoadFlood(isEnabled: boolean): RoadFlood {
 
   const areas = value?.areas;
   const index = useMemo(() => areas && new FloodAreaIndex(areas), [areas]);
+  const estimate = useMemo(() => value && { ...value, timeMs }, [value, timeMs]);
+  const { stretches, tileStatus } = useRoadStretches(index);
   return {
-    estimate: useMemo(() => value && { ...value, timeMs }, [value, timeMs]),
+    estimate,
     freshness: isExpired ? 'unavailable' : feed.freshness,
     index,
-    ...useRoadStretches(index),
+    stretches,
+    tileStatus,
     refetchEstimate: () => void feed.refetchValue(),
   };
 }

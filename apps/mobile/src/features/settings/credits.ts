@@ -26,7 +26,8 @@ export const CREDITS = [
   },
   {
     subject: 'Road flood risk',
-    source: 'Our own estimate, from NEXRAD rainfall, NWS warnings and reports, and OpenStreetMap roads. Flash flood guidance from the NWS River Forecast Centers, through the Iowa Environmental Mesonet.',
+    source:
+      'Our own estimate, from NEXRAD rainfall, NWS warnings and reports, and OpenStreetMap roads. Flash flood guidance from the NWS River Forecast Centers, through the Iowa Environmental Mesonet.',
   },
   {
     subject: 'Roads and water',
