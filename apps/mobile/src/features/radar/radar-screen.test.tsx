@@ -75,7 +75,7 @@ test('a screen reader steps the timeline back', async () => {
 test('a quiet radar is marked as not live, and another is offered', async () => {
   await renderRadar({ ageMs: MS_PER_HOUR });
   expect(await screen.findByText('Not live: KTLX has sent nothing for 57 min.')).toBeOnTheScreen();
-  expect(await screen.findByLabelText(/Not live. 58 min ago/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/58 min ago. Not live/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Use KVNX' })).toBeOnTheScreen();
 });
 
@@ -161,7 +161,7 @@ test.each([
 
 test('shows the stored frames under the offline banner when the server is unreachable', async () => {
   const { storage } = await renderRadar();
-  await screen.findByLabelText(/Live\. 3 min ago/);
+  await screen.findByLabelText(/3 min ago\. Live/);
   await screen.unmount();
 
   await renderRadar({ storage, handleRequest: () => Promise.reject(new NetworkError()) });
@@ -170,7 +170,7 @@ test('shows the stored frames under the offline banner when the server is unreac
 
 test('closes the live socket in the background, and opens another on return', async () => {
   const { sockets, foreground } = await renderRadar();
-  await screen.findByLabelText(/Live\. 3 min ago/);
+  await screen.findByLabelText(/3 min ago\. Live/);
   await act(() => foreground.setStatus(false));
   expect(sockets).toMatchObject([{ isClosed: true }]);
 

@@ -10,6 +10,7 @@ import { RADIUS } from '../../ui/tokens';
 
 /** Leaves room for the sheet's controls on a small phone. */
 const WINDOW_HEIGHT_FRACTION = 0.4;
+const MIN_HEIGHT = 220;
 
 interface SharePreviewProps {
   image: Uint8Array | undefined;
@@ -19,7 +20,7 @@ interface SharePreviewProps {
 export function SharePreview({ image, video }: SharePreviewProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
   const imageUri = useTemporaryUri('image', image);
   const videoUri = useTemporaryUri('video', video);
 

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { useScreenFit } from '../../ui/use-screen-fit';
 import { useViewSummary } from '../library/use-view-summary';
 import { ProgressBar } from './progress-bar';
 import { ShareFileButton } from './share-file-button';
@@ -30,6 +31,7 @@ const DEFAULT_DURATION_SECONDS = 6;
 export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClose: () => void }) {
   const { videoEncoder } = useServices();
   const isOnline = useIsOnline();
+  const { isShort } = useScreenFit();
   const draft = useShareDraft(options);
   const [kind, setKind] = useState<ShareKind>('link');
   const [durationSeconds, setDurationSeconds] = useState(DEFAULT_DURATION_SECONDS);
@@ -77,51 +79,53 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
         onClose();
       }}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isShort && styles.row]}>
         {!draft.image.isError && <SharePreview image={image} video={video} />}
-        {draft.share ? (
-          <ShareStatus share={draft.share} />
-        ) : (
-          <>
-            <SegmentedControl
-              label="Share as"
-              options={KIND_OPTIONS.filter(({ value }) => value !== 'video' || canEncodeVideo)}
-              value={kind}
-              onChange={(newKind) => {
-                if (draft.video.isPending) draft.discardVideo();
-                setKind(newKind);
-              }}
-            />
-            {kind === 'video' && (
+        <View style={[styles.content, isShort && styles.fill]}>
+          {draft.share ? (
+            <ShareStatus share={draft.share} />
+          ) : (
+            <>
               <SegmentedControl
-                label="Video length"
-                options={DURATION_OPTIONS}
-                value={durationSeconds}
-                onChange={(newDurationSeconds) => {
-                  draft.discardVideo();
-                  setDurationSeconds(newDurationSeconds);
+                label="Share as"
+                options={KIND_OPTIONS.filter(({ value }) => value !== 'video' || canEncodeVideo)}
+                value={kind}
+                onChange={(newKind) => {
+                  if (draft.video.isPending) draft.discardVideo();
+                  setKind(newKind);
                 }}
               />
-            )}
-            {!isOnline && <Banner tone="offline" message="Sharing needs a connection." />}
-            {(draft.video.isError || draft.submission.isError) && (
-              <Banner
-                tone="error"
-                message="That didn’t work. Check that your device has free storage, then try again."
-              />
-            )}
-            {renderNextStep()}
-          </>
-        )}
-        {draft.share?.status === 'done' && kind !== 'link' && image && (
-          <ShareFileButton
-            label={`Save or send the ${kind}`}
-            getMedia={() => Promise.resolve({ image, video })}
-          />
-        )}
-        <Text variant="detail" color="muted" style={styles.footnote}>
-          Anyone with the link can see this. Your position, places and notes are left out.
-        </Text>
+              {kind === 'video' && (
+                <SegmentedControl
+                  label="Video length"
+                  options={DURATION_OPTIONS}
+                  value={durationSeconds}
+                  onChange={(newDurationSeconds) => {
+                    draft.discardVideo();
+                    setDurationSeconds(newDurationSeconds);
+                  }}
+                />
+              )}
+              {!isOnline && <Banner tone="offline" message="Sharing needs a connection." />}
+              {(draft.video.isError || draft.submission.isError) && (
+                <Banner
+                  tone="error"
+                  message="That didn’t work. Check that your device has free storage, then try again."
+                />
+              )}
+              {renderNextStep()}
+            </>
+          )}
+          {draft.share?.status === 'done' && kind !== 'link' && image && (
+            <ShareFileButton
+              label={`Save or send the ${kind}`}
+              getMedia={() => Promise.resolve({ image, video })}
+            />
+          )}
+          <Text variant="detail" color="muted" style={styles.footnote}>
+            Anyone with the link can see this. Your position, places and notes are left out.
+          </Text>
+        </View>
       </View>
     </Sheet>
   );
@@ -129,5 +133,7 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
   footnote: { textAlign: 'center' },
 });

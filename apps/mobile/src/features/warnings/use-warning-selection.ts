@@ -67,10 +67,11 @@ export function useWarningSelection() {
     setSelection(undefined);
   }
 
-  /** Closes the sheet and fills the map with the warning, on the nearest radar when live. */
+  /** Leaves the sheet and 3D, and fills the map with the warning, on the nearest radar when live. */
   function zoomToWarning(warning: Warning) {
     const { site, updateView, selectSite } = viewerStore.getState();
     const camera = getFittedCamera(warning, windowHeight);
+    updateView({ mode: '2d', gridView: null });
     const nearestSite = source.isLive && findNearestSite(getPolygonCenter(warning.polygons));
     if (nearestSite && nearestSite !== site) selectSite(nearestSite, camera);
     else updateView({ camera });
