@@ -7,6 +7,7 @@ import { registerArchive } from './archive/archive.ts';
 import type { ServerContext } from './context.ts';
 import { registerDiagnosticRoutes } from './diagnostics/routes.ts';
 import { addFeedMetrics } from './feeds/feed-metrics.ts';
+import { registerFormulaRoutes } from './formulas/routes.ts';
 import { registerGridRoutes } from './grids/routes.ts';
 import { scheduleHistoryImport } from './history/import-job.ts';
 import { registerHistoryRoutes } from './history/routes.ts';
@@ -65,6 +66,7 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   registerScanRoutes(app, context, radar);
   registerPatchRoutes(app, context, radar, analysis);
   registerGridRoutes(app, context, radar, analysis);
+  registerFormulaRoutes(app, context, radar, analysis);
   const socketHub = await startLiveRadar(app, context, radar.liveVolumes, analysis);
   broadcastWarningChanges(context, warningFeed, socketHub);
 

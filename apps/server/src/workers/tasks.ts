@@ -10,6 +10,7 @@ import {
 } from '../analysis/dual-pol-tasks.ts';
 import { trackCells } from '../analysis/tracking-task.ts';
 import { findRotation, runDealiasStep } from '../analysis/velocity-tasks.ts';
+import { computeFormulaSummary, computeFormulaSweep } from '../formulas/formula-tasks.ts';
 import { createWedgePatch, renderWedge } from '../live/wedge-tasks.ts';
 import { renderCrossSection, renderGrid } from '../grids/grid-tasks.ts';
 import { decodeAndPackRecord } from '../radar/packed-sweep.ts';
@@ -31,6 +32,8 @@ const tasks = {
   findMeltingLayer,
   computeKdpSweep,
   computeClassSweep,
+  computeFormulaSweep,
+  computeFormulaSummary,
   trackCells,
   decodeRapMessage,
   decodeRainfall,

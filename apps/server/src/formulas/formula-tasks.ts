@@ -1,0 +1,43 @@
+// Worker tasks that evaluate a custom product's formula on one cut.
+import type { FormulaSummary } from '@tornado/model/formula-api';
+import type { ValueRange } from '@tornado/model/color-table';
+import type { Formula } from '@tornado/model/formula/syntax';
+import { mapMoments } from '@tornado/model/volume';
+import { createFormulaSweep } from '@tornado/science/formula/formula-sweep';
+import type { InputSweep } from '@tornado/science/formula/match-inputs';
+import { summarizeFormula } from '@tornado/science/formula/summarize';
+
+import { packGates, unpackSweep, type PackedSweep } from '../radar/packed-sweep.ts';
+
+export interface FormulaTaskInput {
+  formula: Formula;
+  inputs: { product: InputSweep['product']; sweep: PackedSweep }[];
+}
+
+function unpackInputs({ inputs }: FormulaTaskInput): InputSweep[] {
+  return inputs.map(({ product, sweep }) => ({ product, sweep: unpackSweep(sweep) }));
+}
+
+/** Null when the inputs, cut short by a damaged file, share no azimuth. */
+export function computeFormulaSweep(
+  input: FormulaTaskInput & { range: ValueRange },
+): PackedSweep | null {
+  const sweep = createFormulaSweep(input.formula, unpackInputs(input), input.range);
+  if (sweep.azimuthsDeg.length === 0) return null;
+  const moments = mapMoments(sweep.moments, ({ codes, ...header }) => ({
+    ...header,
+    bytesPerGate: 1 as const,
+    parts: [
+      {
+        firstRadialIndex: 0,
+        gateCount: header.gateCount,
+        gateBytes: packGates(codes as Uint8Array),
+      },
+    ],
+  }));
+  return { ...sweep, moments };
+}
+
+export function computeFormulaSummary(input: FormulaTaskInput): FormulaSummary {
+  return summarizeFormula(input.formula, unpackInputs(input));
+}
