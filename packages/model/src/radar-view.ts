@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { viewColorsSchema } from './color-settings.ts';
+import type { CustomProduct } from './custom-product.ts';
 import { latLonSchema, type LatLon } from './geo.ts';
 import { gridViewSchema } from './grid-view.ts';
-import { productSchema, type Product } from './product.ts';
+import { isCustomProduct, productSchema, type Product } from './product.ts';
 import { siteIdSchema, type RadarSite } from './site.ts';
 import { stormMotionSchema } from './storm-motion.ts';
 
@@ -84,4 +85,27 @@ export function createRadarView(site: RadarSite, center: LatLon = site): RadarVi
 /** The product of each pane. All panes share the view's camera, frame and tilt. */
 export function getPaneProducts(view: RadarView): Product[] {
   return view.secondProduct ? [view.product, view.secondProduct] : [view.product];
+}
+
+export function getPaneChange(paneIndex: number, product: Product): Partial<RadarView> {
+  return paneIndex === 0 ? { product } : { secondProduct: product };
+}
+
+/** Those of the panes and of the cross-section. */
+export function listCustomProducts(view: RadarView): CustomProduct[] {
+  return [...getPaneProducts(view), view.gridView?.sectionProduct ?? 'REF'].filter(isCustomProduct);
+}
+
+/** A custom product that has no replacement gives way to reflectivity. */
+export function replaceCustomProducts(
+  { product, secondProduct, gridView }: RadarView,
+  findReplacement: (product: CustomProduct) => CustomProduct | undefined,
+): Partial<RadarView> {
+  const replaceProduct = (oldProduct: Product) =>
+    isCustomProduct(oldProduct) ? (findReplacement(oldProduct) ?? 'REF') : oldProduct;
+  return {
+    product: replaceProduct(product),
+    secondProduct: secondProduct && replaceProduct(secondProduct),
+    gridView: gridView && { ...gridView, sectionProduct: replaceProduct(gridView.sectionProduct) },
+  };
 }

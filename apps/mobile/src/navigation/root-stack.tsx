@@ -16,6 +16,7 @@ const SoundingScreen = createLazyScreen(
   'SoundingScreen',
   () => import('../features/sounding/sounding-screen'),
 );
+const ForgeScreen = createLazyScreen('ForgeScreen', () => import('../features/forge/forge-screen'));
 const CreditsScreen = createLazyScreen(
   'CreditsScreen',
   () => import('../features/settings/credits-screen'),
@@ -79,6 +80,7 @@ export function RootStack() {
       {/* A swipe on the map or the scrubber must not close a viewer; one from the edge does. */}
       <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Forge" component={ForgeScreen} />
         <Stack.Screen name="Moment" component={MomentScreen} />
         <Stack.Screen name="SharedMoment" component={SharedMomentScreen} />
         <Stack.Screen name="ColorEditor" component={ColorEditorScreen} />

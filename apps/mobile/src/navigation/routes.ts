@@ -26,6 +26,8 @@ export type RootStackParamList = {
   /** Without `tableId`, it starts a new table from the one that `product` uses. */
   ColorEditor: { product: BuiltInProduct; tableId?: string };
   ColorImport: undefined;
+  /** Without `productId`, the editor starts a new product. */
+  Forge: { productId?: string } | undefined;
   Credits: undefined;
   Paywall: { tier: Tier };
   SignIn: undefined;

@@ -1,6 +1,7 @@
 import { Page } from '../../ui/page';
 import { AccountSection } from '../account/account-section';
 import { PrivacySection } from '../diagnostics/privacy-section';
+import { ForgeSection } from '../forge/forge-section';
 import { PlanSection } from '../paywall/plan-section';
 import { PlacesSection } from '../places/places-section';
 import { AboutSection } from './about-section';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
       <PlacesSection />
       <PlanSection />
       <DisplaySection />
+      <ForgeSection />
       <AccountSection />
       <PrivacySection />
       <AboutSection />

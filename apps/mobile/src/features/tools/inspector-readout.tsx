@@ -1,10 +1,12 @@
-import type { Product } from '@tornado/model/product';
+import { isCustomProduct, type Product } from '@tornado/model/product';
 import { MAX_RADAR_RANGE_M } from '@tornado/model/patch-window';
+import { getPaneProducts } from '@tornado/model/radar-view';
 import { getBeamHeightM, getSlantRangeM } from '@tornado/science/beam-geometry';
 import { formatAzimuth } from '@tornado/science/compass';
 import { getBearingDeg, getDistanceM } from '@tornado/science/geodesy';
 import { getStormRelativeVelocityMps } from '@tornado/science/storm-motion/storm-relative';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../ui/max-font-scale';
 import { Text } from '../../ui/text';
@@ -37,6 +39,7 @@ export function InspectorReadout() {
 
   return (
     <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+      <CustomProductRows point={point} />
       <View role="group" aria-label="Inspector readings" style={styles.readout}>
         <View style={styles.narrowColumn}>
           <ProductCell label={isDealiased ? 'Velocity' : 'Raw vel.'} product="VEL" point={point} />
@@ -69,6 +72,18 @@ interface CellProps {
   isCompact?: boolean;
   /** Puts the label beside the value. */
   isInline?: boolean;
+}
+
+/** One row for each custom product in the panes, since their names are too long for a column. */
+function CustomProductRows({ point }: { point: InspectedPoint }) {
+  const products = useViewerState(
+    useShallow(({ view }) => getPaneProducts(view).filter(isCustomProduct)),
+  );
+  return products.map((product, index) => (
+    <View key={index} style={styles.customRow}>
+      <ProductCell label={product.name} product={product} point={point} isInline />
+    </View>
+  ));
 }
 
 interface ProductCellProps extends Pick<CellProps, 'label' | 'isInline'> {
@@ -133,6 +148,7 @@ const styles = StyleSheet.create({
     paddingLeft: MARGIN.map,
     paddingTop: SPACING.xs,
   },
+  customRow: { paddingHorizontal: MARGIN.map, paddingTop: SPACING.xs },
   narrowColumn: { flex: 63, gap: SPACING.xxs },
   column: { flex: 80, gap: SPACING.xxs },
   wideColumn: { flex: 109, gap: SPACING.xxs },

@@ -1,4 +1,5 @@
-import type { RadarView } from '@tornado/model/radar-view';
+import type { CustomProduct } from '@tornado/model/custom-product';
+import { listCustomProducts, type RadarView } from '@tornado/model/radar-view';
 import type { Size } from '@tornado/render/camera';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -15,6 +16,8 @@ export interface ViewerSession {
   frameStore: StoreApi<FrameState>;
   loader: FrameLoader;
   drawnContent: DrawnContent;
+  /** Those of the first view. A saved moment or a link can bring some that the device lacks. */
+  initialCustomProducts: CustomProduct[];
 }
 
 /** `viewport` is an estimate that lets loading start before the map is laid out. */
@@ -31,5 +34,6 @@ export function createViewerSession(
     frameStore: loader.frameStore,
     loader,
     drawnContent: new DrawnContent(),
+    initialCustomProducts: listCustomProducts(initialView),
   };
 }

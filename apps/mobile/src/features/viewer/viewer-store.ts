@@ -39,6 +39,8 @@ export interface ViewerState {
   selectedMarker: RotationMarker | null;
   /** The couplet whose life chart is open. */
   chartedCouplet: Circulation | null;
+  /** The pane whose picker opened Product Forge, until this viewer is in front again. */
+  forgePaneIndex: number | null;
 
   updateView: (changes: Partial<RadarView>) => void;
   /**
@@ -68,6 +70,7 @@ export function createViewerStore(
     isAdjustingMotion: false,
     selectedMarker: null,
     chartedCouplet: null,
+    forgePaneIndex: null,
 
     updateView: (changes) => {
       const view = { ...get().view, ...changes };

@@ -6,6 +6,7 @@ import { createLazyScreen } from '../../navigation/lazy-screen';
 import { createThemedStyles } from '../../ui/theme';
 import type { ArViewProps } from '../ar/ar-view';
 import { useArMode } from '../ar/use-ar-mode';
+import { useCustomProductUpdates } from '../forge/use-custom-product-updates';
 import { useMomentActions } from '../library/use-moment-actions';
 import { CoupletChart } from '../life-chart/couplet-chart';
 import { MapArea } from '../map/floating-controls';
@@ -73,6 +74,8 @@ export function Viewer(props: ViewerProps) {
   'use memo';
   const { title, banner, layers = NO_LAYERS, is2dOnly } = props;
   const playback = props.playback ?? <PlaybackBar />;
+  // A saved moment holds its own patches, so it outlasts edits and the tier.
+  useCustomProductUpdates(!is2dOnly);
   const storm3d = useStorm3dMode();
   const ar = useArMode();
   const moment = useMomentActions(layers, props.momentId);

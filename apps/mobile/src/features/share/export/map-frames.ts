@@ -1,4 +1,4 @@
-import type { Product } from '@tornado/model/product';
+import { isCustomProduct, type Product } from '@tornado/model/product';
 import { getPaneProducts } from '@tornado/model/radar-view';
 import type { StormMotion } from '@tornado/model/storm-motion';
 import type { Size } from '@tornado/render/camera';
@@ -67,6 +67,7 @@ function listPaneNotes(
   motion: StormMotion | undefined,
   format: Format,
 ): string[] {
+  if (isCustomProduct(product)) return ['Custom formula, not an official product'];
   const signNote = 'Negative is toward the radar';
   if (product !== 'SRV') return product === 'VEL' ? [signNote] : [];
   return [

@@ -1,6 +1,6 @@
 import type { SectionLine } from '@tornado/model/cross-section';
 import { GRID_HEIGHT_M } from '@tornado/model/grid';
-import { builtInProductSchema, getProductKey, type Product } from '@tornado/model/product';
+import { getProductKey, type Product } from '@tornado/model/product';
 import { getPlaneDistanceM } from '@tornado/science/gridding/radar-plane';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
@@ -11,6 +11,7 @@ import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { useSelectableProducts } from '../../forge/use-selectable-products';
 import { ProductLegend } from '../../viewer/controls/legend';
 import { useViewerLayout } from '../../viewer/layout/use-viewer-layout';
 import { getProductInfo, getUnavailableReason } from '../../viewer/products';
@@ -25,10 +26,6 @@ import { ProductSheet } from './product-sheet';
 const PLOT_HEIGHT = { phone: 84, tablet: 180 };
 const AXIS_WIDTH = 44;
 const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
-const PRODUCT_OPTIONS = builtInProductSchema.options.map((product) => ({
-  product,
-  description: getProductInfo(product).description,
-}));
 
 interface CrossSectionPanelProps {
   picture: VolumePicture;
@@ -50,6 +47,10 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
   const canRetry = isError && !unavailableReason;
   const status = unavailableReason ?? (canRetry ? 'Didn’t load. Tap to try again.' : 'Loading…');
   const length = format.formatDistance(getPlaneDistanceM(line.start, line.end));
+  const productOptions = useSelectableProducts().map((option) => ({
+    product: option,
+    description: getProductInfo(option).description,
+  }));
   const ticks = getHeightTicks(format.unitSystem).filter((_, index) => index % 2 === 0);
 
   return (
@@ -87,7 +88,7 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
           <View style={styles.footer}>
             <Text {...LABEL_PROPS}>A</Text>
             <View style={styles.product}>
-              <Text {...LABEL_PROPS} color="accent">
+              <Text {...LABEL_PROPS} color="accent" numberOfLines={1} style={styles.note}>
                 {getProductInfo(product).shortName}
               </Text>
               <Icon icon={ChevronDown} color="accent" size={12} />
@@ -103,7 +104,7 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
       <ProductSheet
         title="Cross-section"
         isOpen={isSheetOpen}
-        options={PRODUCT_OPTIONS}
+        options={productOptions}
         selectedProduct={product}
         onSelect={(sectionProduct) => updateGridView(viewerStore, { sectionProduct })}
         onClose={() => setIsSheetOpen(false)}
@@ -139,6 +140,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: AXIS_WIDTH,
     paddingRight: SPACING.sm,
   },
-  product: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  product: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   note: { flexShrink: 1 },
 }));

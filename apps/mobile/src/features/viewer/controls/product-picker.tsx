@@ -1,27 +1,19 @@
-import {
-  builtInProductSchema,
-  getProductKey,
-  isCustomProduct,
-  type Product,
-} from '@tornado/model/product';
+import { builtInProductSchema, isCustomProduct, type Product } from '@tornado/model/product';
 import { getPaneProducts, type RadarView } from '@tornado/model/radar-view';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../../ui/chip';
-import { OptionRow } from '../../../ui/list-row';
 import { SegmentedControl } from '../../../ui/segmented-control';
-import { getSelectedScan } from '../frames/frame-state';
+import { CustomProductOptions } from '../../forge/custom-product-options';
 import { useViewerLayout } from '../layout/use-viewer-layout';
 import { ViewerSheet } from '../layout/viewer-sheet';
-import { getProductInfo, getUnavailableReason } from '../products';
-import { useColorTable } from '../use-color-table';
-import { useFrameState, useViewerState } from '../viewer-context';
+import { getProductInfo } from '../products';
+import { useViewerState } from '../viewer-context';
 import { hasTwoPanes } from '../viewer-store';
-import { ColorBar } from './color-bar';
+import { ProductOption } from './product-option';
 
-const SWATCH_SIZE = 28;
 const MIN_FULL_NAME_WIDTH = 360;
 const PANE_OPTIONS = [
   { value: 'upper', label: 'Upper pane' },
@@ -125,7 +117,6 @@ export function ProductOptions({
   paneIndex: number;
   onSelect?: () => void;
 }) {
-  const scan = useFrameState(getSelectedScan);
   return (
     <View role="radiogroup" aria-label="Product">
       {builtInProductSchema.options.map((product, index) => (
@@ -133,55 +124,15 @@ export function ProductOptions({
           key={product}
           paneIndex={paneIndex}
           product={product}
-          unavailableReason={getUnavailableReason(product, scan)}
           hasDivider={index > 0}
           onSelect={onSelect}
         />
       ))}
+      <CustomProductOptions paneIndex={paneIndex} onSelect={onSelect} />
     </View>
   );
 }
-
-interface ProductOptionProps {
-  paneIndex: number;
-  product: Product;
-  unavailableReason: string | null;
-  hasDivider: boolean;
-  onSelect?: () => void;
-}
-
-const ProductOption = memo(function ProductOption(props: ProductOptionProps) {
-  const { paneIndex, product, unavailableReason, hasDivider, onSelect } = props;
-  const isSelected = useViewerState(
-    ({ view }) =>
-      getProductKey(getPaneProducts(view)[paneIndex] ?? view.product) === getProductKey(product),
-  );
-  const updateView = useViewerState((state) => state.updateView);
-  return (
-    <OptionRow
-      title={getProductInfo(product).name}
-      subtitle={unavailableReason ?? getProductInfo(product).description}
-      leading={<ProductSwatch product={product} />}
-      isSelected={isSelected}
-      disabled={unavailableReason !== null}
-      hasDivider={hasDivider}
-      onPress={() => {
-        updateView(paneIndex === 0 ? { product } : { secondProduct: product });
-        onSelect?.();
-      }}
-    />
-  );
-});
-
-const ProductSwatch = memo(function ProductSwatch({ product }: { product: Product }) {
-  return (
-    <View aria-hidden style={styles.swatch}>
-      <ColorBar colorTable={useColorTable(product)} height={SWATCH_SIZE} />
-    </View>
-  );
-});
 
 const styles = StyleSheet.create({
   chip: { flex: 1 },
-  swatch: { width: SWATCH_SIZE, borderRadius: 8, overflow: 'hidden' },
 });

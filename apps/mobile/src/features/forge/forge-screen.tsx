@@ -1,0 +1,157 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMutation } from '@tanstack/react-query';
+import { MAX_PRODUCT_NAME_LENGTH } from '@tornado/model/custom-product';
+import { countCharacters } from '@tornado/model/user-text';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RootStackParamList } from '../../navigation/routes';
+import { requestPersistentStorage } from '../../services/persistent-storage';
+import { useServices } from '../../services/services';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DiscardGuard } from '../../ui/discard-guard';
+import { Page } from '../../ui/page';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/tokens';
+import { ColorTableEditor } from '../colors/editor/color-table-editor';
+import { useFeatureGate } from '../paywall/use-feature-gate';
+import { EditorLayout } from './editor/editor-layout';
+import { FormulaEditor } from './editor/formula-editor';
+import { FormulaPreview } from './editor/formula-preview';
+import { StarterPicker } from './editor/starter-picker';
+import { useProductDraft } from './editor/use-product-draft';
+import { createProductStore } from './product-store';
+
+const TAB_OPTIONS = [
+  { value: 'formula', label: 'Formula' },
+  { value: 'colors', label: 'Colors' },
+  { value: 'name', label: 'Name' },
+] as const;
+type Tab = (typeof TAB_OPTIONS)[number]['value'];
+
+const NO_UNIT = { symbol: '', factor: 1 };
+
+export function ForgeScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParamList, 'Forge'>) {
+  const store = createProductStore(useServices().keyValueStore);
+  const { runIfUnlocked } = useFeatureGate('customProducts');
+  const draft = useProductDraft(route.params?.productId);
+  const { product, formulaError, nameError } = draft;
+  const [tab, setTab] = useState<Tab>('formula');
+  const [rejectedExpression, setRejectedExpression] = useState<string>();
+  const write = useMutation({
+    mutationFn: (action: 'save' | 'delete') =>
+      action === 'save' ? store.saveProduct(product) : store.deleteProduct(product.id),
+    onSuccess: () => void requestPersistentStorage(),
+  });
+
+  // In an effect, so that the discard guard is off by the time the screen closes.
+  useEffect(() => {
+    if (write.isSuccess) navigation.goBack();
+  }, [write.isSuccess, navigation]);
+
+  function saveProduct() {
+    if (formulaError) {
+      setRejectedExpression(product.expression);
+      setTab('formula');
+    } else if (nameError) {
+      setTab('name');
+    } else {
+      runIfUnlocked(() => write.mutate('save'));
+    }
+  }
+
+  return (
+    <Page
+      title="Product Forge"
+      subtitle={product.name}
+      isScrollable={false}
+      onBack={() => navigation.goBack()}
+      trailing={<Button isCompact label="Save" disabled={write.isPending} onPress={saveProduct} />}
+    >
+      <EditorLayout
+        preview={<FormulaPreview draft={draft} />}
+        scrollKey={tab}
+        toolbar={
+          <>
+            {write.isError && (
+              <Banner
+                tone="error"
+                message={`Couldn’t ${write.variables} this product. Try again.`}
+              />
+            )}
+            <SegmentedControl label="Edit" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+          </>
+        }
+      >
+        {tab === 'formula' && (
+          <>
+            <FormulaEditor
+              expression={product.expression}
+              error={formulaError}
+              isRejected={rejectedExpression === product.expression}
+              onChange={draft.setExpression}
+            />
+            <StarterPicker isReplacing={draft.hasOwnWork} onSelect={draft.applyStarter} />
+          </>
+        )}
+        {tab === 'colors' && (
+          <ColorTableEditor
+            table={product.colorTable}
+            unit={NO_UNIT}
+            onChange={draft.setColorTable}
+          />
+        )}
+        {tab === 'name' && (
+          <TextField
+            label="Name"
+            value={draft.typedName}
+            placeholder={product.name}
+            hint="Shown in the product picker, and in anything you share."
+            error={nameError}
+            counter={`${countCharacters(draft.typedName)} / ${MAX_PRODUCT_NAME_LENGTH}`}
+            returnKeyType="done"
+            onChangeText={draft.setName}
+          />
+        )}
+        {draft.isSaved && <DeleteButton onDelete={() => write.mutate('delete')} />}
+      </EditorLayout>
+      <DiscardGuard hasChanges={draft.hasChanges && !write.isSuccess} />
+    </Page>
+  );
+}
+
+function DeleteButton({ onDelete }: { onDelete: () => void }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <View style={styles.delete}>
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Trash}
+        label="Delete product"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Delete this product?"
+        message="Saved moments and links that show it will still open."
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirming(false);
+          onDelete();
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ delete: { marginTop: SPACING.sm } });
