@@ -1,7 +1,11 @@
+import { readFile } from 'node:fs/promises';
+
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
 
 import { expect, test } from './support/fixtures.ts';
+import { getPlayerPage } from './support/player-page.ts';
 import { getRadarPage } from './support/radar-page.ts';
 
 test.use({ clockStart: '2026-05-12T22:06Z', position: { lat: 35.34, lon: -97.49 } });
@@ -54,6 +58,21 @@ test('Free reads a featured dossier, and both screens pass the accessibility rul
   await expect(page.getByRole('heading', { name: 'Damage survey' })).toBeVisible();
   await expect(page.getByText(/Will Rogers Airport, .* mi from the path/)).toBeVisible();
   expect(await listViolations()).toEqual([]);
+});
+
+test('a dossier is shared as a picture', async ({ page }) => {
+  await getPlayerPage(page).openArchive();
+  await page.getByRole('button', { name: /^Featured: Moore/ }).click();
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share image' }).click();
+
+  const { width, height } = PNG.sync.read(await readFile(await (await downloadPromise).path()));
+  expect([width, height]).toEqual([1080, 1440]);
+
+  await test.step('the covered Archive has mounted no more rows', async () => {
+    expect(await page.getByTestId('event-row').count()).toBeLessThan(50);
+  });
 });
 
 test('the catalogue is not downloaded until the Archive opens', async ({ page }) => {

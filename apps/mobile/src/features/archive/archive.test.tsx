@@ -67,6 +67,16 @@ describe('Dossier', () => {
       expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
+  it('disables Share offline', async () => {
+    await renderScreens({ isOnline: false }, MOORE_ID);
+    expect(await screen.findByRole('button', { name: 'Share' })).toBeDisabled();
+  });
+
+  it('says which of a derecho’s gusts were measured', async () => {
+    await renderScreens({ tier: 'plus' }, 'derecho-20120629-1720');
+    expect(await screen.findAllByText(/ · Measured$/)).toHaveLength(1);
+  });
+
   it('disables the radar button offline', async () => {
     await renderScreens({ isOnline: false }, MOORE_ID);
     expect(await screen.findByRole('button', { name: 'Take me to radar' })).toBeDisabled();

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { encodeLightningBlock } from '@tornado/model/lightning';
-import { decodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 
-import { createMomentStore } from '../library/moment-store';
+import { readNewestBundle } from '../library/test/library-fixture';
 import { pressButton, renderViewer, SITE } from '../rotation/test/render-viewer';
 import { createScanDetail, FIRST_SCAN_TIME_MS } from '../viewer/test/manual-frame-source';
 import { Viewer } from '../viewer/viewer';
@@ -87,9 +86,7 @@ test('a saved moment keeps the flashes on the map', async () => {
   await fireEvent.press(await screen.findByTestId('submit-moment'));
   await screen.findByText('Saved to your Library');
 
-  const store = createMomentStore(storage);
-  const [moment] = await store.listMoments();
-  const { lightning } = decodeMomentBundle(await store.getBundle(moment.id));
+  const { lightning } = await readNewestBundle(storage);
   expect(lightning.blocks.flatMap(({ flashes }) => flashes)).toHaveLength(2);
 });
 

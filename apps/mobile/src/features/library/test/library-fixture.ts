@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
+import { decodeMomentBundle, encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 import { createMomentBundle } from '@tornado/model/test/moment-bundle';
 import { Dimensions } from 'react-native';
 
@@ -9,11 +9,11 @@ import { createStorage } from '../../../services/database';
 import { createMomentStore } from '../moment-store';
 
 /** Storage that holds moments with the ids and titles "Moment 0", "Moment 1" and so on. */
-export async function createLibraryStorage(momentCount: number, viewChanges = {}) {
+export async function createLibraryStorage(momentCount: number, viewChanges = {}, bundleChanges = {}) {
   const storage = createStorage(openMemoryConnection);
   const bundle = createMomentBundle();
   const view = { ...bundle.view, ...viewChanges };
-  const files = { thumbnailUri: 'data:,', bundle: encodeMomentBundle({ ...bundle, view }) };
+  const files = { thumbnailUri: 'data:,', bundle: encodeMomentBundle({ ...bundle, ...bundleChanges, view }) };
   for (let index = 0; index < momentCount; index++) {
     const id = `Moment ${index}`;
     await createMomentStore(storage).addMoment(
@@ -22,6 +22,12 @@ export async function createLibraryStorage(momentCount: number, viewChanges = {}
     );
   }
   return storage;
+}
+
+export async function readNewestBundle(storage) {
+  const store = createMomentStore(storage);
+  const [moment] = await store.listMoments();
+  return decodeMomentBundle(await store.getBundle(moment.id));
 }
 
 export async function renderLibraryTab(options) {
