@@ -3,7 +3,8 @@ import type { Warning } from '@tornado/model/warning';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStoredValue } from '../../services/use-stored-value';
@@ -28,6 +29,8 @@ interface EnvironmentDockProps {
   watches: ItemFeed<Warning>;
   discussions: ItemFeed<Discussion>;
   isSidePanel: boolean;
+  /** Only a side panel has room for it. */
+  areaList: ReactNode;
   onOpenOutlook: () => void;
 }
 
@@ -42,8 +45,8 @@ export function EnvironmentDock(props: EnvironmentDockProps) {
   ] as const;
   const sidePanelStyle = { width: SIDE_PANEL_WIDTH + right, paddingTop: top, paddingRight: right };
 
-  return (
-    <View style={[styles.dock, props.isSidePanel && sidePanelStyle]}>
+  const controls = (
+<>
       <RiskScale kind={props.product.kind} />
       <OutlookSummary
         product={props.product}
@@ -65,6 +68,16 @@ export function EnvironmentDock(props: EnvironmentDockProps) {
           />
         ))}
       </View>
+    </>
+  );
+
+  if (!props.isSidePanel) return <View style={styles.dock}>{controls}</View>;
+  return (
+    <View style={[styles.dock, sidePanelStyle]}>
+      <ScrollView>
+        {controls}
+        <View style={styles.areaList}>{props.areaList}</View>
+      </ScrollView>
     </View>
   );
 }
@@ -173,4 +186,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
   },
   chip: { flexGrow: 1 },
+  areaList: { paddingHorizontal: MARGIN.page },
 }));

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStoredValue } from '../../services/use-stored-value';
 import { IconButton } from '../../ui/icon-button';
+import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/tokens';
 import { FloatingControl } from '../map/floating-controls';
 import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
-import { AreaListSheet } from './area-list-sheet';
+import { AreaList } from './area-list';
 import { DiscussionSheet } from './discussion-sheet';
 import { EnvironmentDock } from './environment-dock';
 import { EnvironmentMap } from './environment-map';
@@ -19,6 +20,7 @@ import { OutlookPicker } from './outlook-picker';
 import { OutlookSheet } from './outlook-sheet';
 import { getOutlookTitle } from './outlook-text';
 import { useDiscussions, useOutlook, useWatches } from './use-environment-feeds';
+import { usePendingStart } from './use-pending-start';
 import { WatchSheet } from './watch-sheet';
 
 interface OpenSheet {
@@ -35,12 +37,14 @@ export function EnvironmentScreen() {
   const [sheet, setSheet] = useState<OpenSheet>();
   const product = { kind, day };
   const outlook = useOutlook(product);
+  const outlookTitle = getOutlookTitle(product, usePendingStart(outlook.value));
   const watches = useWatches();
   const discussions = useDiscussions();
 
   const openList = () => setSheet({ type: 'list' });
   const openArea = (areaId: string) => setSheet({ type: 'area', areaId });
   const closeSheet = () => setSheet(undefined);
+  const areaList = <AreaList watches={watches} discussions={discussions} onSelect={openArea} />;
 
   function selectProduct(selectedProduct: OutlookProduct) {
     setDay(selectedProduct.day);
@@ -59,7 +63,7 @@ export function EnvironmentScreen() {
       >
         <View style={styles.topRow}>
           <FloatingControl style={styles.picker}>
-            <OutlookPicker product={product} outlook={outlook} onChange={selectProduct} />
+            <OutlookPicker title={outlookTitle} product={product} outlook={outlook} onChange={selectProduct} />
           </FloatingControl>
           <FloatingControl>
             <IconButton
@@ -78,22 +82,20 @@ export function EnvironmentScreen() {
         watches={watches}
         discussions={discussions}
         isSidePanel={hasSidePanel}
+        areaList={areaList}
         onOpenOutlook={() => setSheet({ type: 'outlook' })}
       />
       <OutlookSheet
-        title={getOutlookTitle(product)}
+        title={outlookTitle}
         outlook={outlook}
         position={sheet?.position}
         isOpen={sheet?.type === 'outlook'}
         onClose={closeSheet}
       />
-      <AreaListSheet
-        watches={watches}
-        discussions={discussions}
-        isOpen={sheet?.type === 'list'}
-        onSelect={openArea}
-        onClose={closeSheet}
-      />
+<Sheet title="Watches and discussions" subtitle="In force across the country" isOpen={sheet?.type === 'list'} onClose={closeSheet}>
+<FeedProblemBanner feeds={{ watches, discussions }} />
+{areaList}
+</Sheet>
       <WatchSheet
         watch={watches.items.find(({ id }) => id === sheet?.areaId)}
         onOpenList={openList}

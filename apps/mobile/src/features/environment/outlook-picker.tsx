@@ -12,7 +12,7 @@ import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import type { FeedState } from '../feeds/use-feed';
 import { useFormat, type Format } from '../settings/use-format';
-import { DAY_NAMES, getOutlookTitle, KIND_NAMES } from './outlook-text';
+import { DAY_NAMES, KIND_NAMES } from './outlook-text';
 
 const KINDS = [
   { kind: 'tornado', description: 'The chance of a tornado, and how strong it could be' },
@@ -20,12 +20,13 @@ const KINDS = [
 ] as const;
 
 interface OutlookPickerProps {
+  title: string;
   product: OutlookProduct;
   outlook: FeedState<Outlook>;
   onChange: (product: OutlookProduct) => void;
 }
 
-export function OutlookPicker({ product, outlook, onChange }: OutlookPickerProps) {
+export function OutlookPicker({ title, product, outlook, onChange }: OutlookPickerProps) {
   const styles = useStyles();
   const status = describeStatus(outlook, useFormat());
   const [isOpen, setIsOpen] = useState(false);
@@ -45,7 +46,7 @@ export function OutlookPicker({ product, outlook, onChange }: OutlookPickerProps
       >
         <View style={styles.text}>
           <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
-            {getOutlookTitle(product)}
+            {title}
           </Text>
           <Text
             variant="caption"
@@ -102,7 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,

@@ -55,13 +55,15 @@ export function IngredientsCard({ indices }: { indices: SoundingIndices }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  card: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
   stpRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
   row: {
     minHeight: 33,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    columnGap: SPACING.sm,
     borderTopWidth: 1,
     borderColor: colors.line,
   },

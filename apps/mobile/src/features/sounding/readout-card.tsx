@@ -25,12 +25,14 @@ export function ReadoutCard({ indices }: { indices: SoundingIndices }) {
         <Text variant="title" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
+<View style={styles.meter}>
         {[0, 1, 2].map((index) => (
           <View
             key={index}
             style={[styles.bar, index < meter.barCount && { backgroundColor: meter.color }]}
           />
         ))}
+</View>
       </View>
       <Text variant="detail" color="muted">
         {explanation} <Text variant="detail">{DISCLAIMER}</Text>
@@ -41,7 +43,8 @@ export function ReadoutCard({ indices }: { indices: SoundingIndices }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.md, gap: SPACING.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xxs },
+  title: { flexGrow: 1 },
+  meter: { flexDirection: 'row', gap: 3 },
   bar: { width: 22, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.line },
 }));

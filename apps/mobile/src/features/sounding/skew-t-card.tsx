@@ -7,7 +7,7 @@ import { drawSkewT, drawSkewTCursor } from '@tornado/render/sounding/skew-t';
 import { createSkewTAxes } from '@tornado/render/sounding/skew-t-axes';
 import { getLevelAtPressure } from '@tornado/science/sounding/layers';
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -16,6 +16,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { Card } from '../../ui/card';
+import { MARGIN, SIZE } from '../../ui/tokens';
 import { ChartCanvas, ChartFrame } from './chart-frame';
 import { LevelReadout } from './level-readout';
 import { useChartPicture } from './use-chart-picture';
@@ -23,11 +24,17 @@ import { useChartPicture } from './use-chart-picture';
 /** A finger that moves sooner scrolls the page. */
 const SCRUB_DELAY_MS = 180;
 const TOUCH_SLOP = 8;
+const ASPECT_RATIO = 1.2;
+/** A phone in landscape shows the whole chart at once. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.75;
 
 export function SkewTCard({ levels }: { levels: SoundingLevel[] }) {
+  const { width, height } = useWindowDimensions();
+  const cardWidth = Math.min(width, SIZE.maxContentWidth) - 2 * MARGIN.page;
+  const chartHeight = Math.min(cardWidth / ASPECT_RATIO, height * MAX_WINDOW_HEIGHT_FRACTION);
   return (
     <Card style={styles.card}>
-      <ChartFrame testID="skew-t" style={styles.frame}>
+      <ChartFrame testID="skew-t" style={{ height: chartHeight }}>
         {(size) => <SkewT levels={levels} size={size} />}
       </ChartFrame>
     </Card>
@@ -92,5 +99,4 @@ function SkewT({ levels, size }: { levels: SoundingLevel[]; size: Size }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, paddingHorizontal: 0, overflow: 'hidden' },
-  frame: { aspectRatio: 1.2 },
 });

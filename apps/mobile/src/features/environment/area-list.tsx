@@ -2,7 +2,6 @@ import type { Discussion } from '@tornado/model/outlook';
 import type { Warning } from '@tornado/model/warning';
 
 import { ListRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
 import { useTheme } from '../../ui/theme';
 import { useFormat } from '../settings/use-format';
 import { WATCH_DASH } from '../warnings/warning-overlay';
@@ -10,36 +9,21 @@ import { getWarningStyle } from '../warnings/warning-style';
 import { AreaKey } from './area-key';
 import { getDiscussionStroke } from './discussion-overlay';
 import { formatSubject } from './discussion-text';
-import { FeedProblemBanner } from './feed-problem-banner';
 import type { ItemFeed } from './use-environment-feeds';
 import { getWatchName } from './watch-overlay';
 
-interface AreaListSheetProps {
+interface AreaListProps {
   watches: ItemFeed<Warning>;
   discussions: ItemFeed<Discussion>;
-  isOpen: boolean;
   /** Receives a watch's `id` or a discussion's `productId`. */
   onSelect: (id: string) => void;
-  onClose: () => void;
 }
 
-export function AreaListSheet({
-  watches,
-  discussions,
-  isOpen,
-  onSelect,
-  onClose,
-}: AreaListSheetProps) {
+export function AreaList({ watches, discussions, onSelect }: AreaListProps) {
   const themeName = useTheme().name;
   const { formatTime } = useFormat();
   return (
-    <Sheet
-      title="Watches and discussions"
-      subtitle="In force across the country"
-      isOpen={isOpen}
-      onClose={onClose}
-    >
-      <FeedProblemBanner feeds={{ watches, discussions }} />
+    <>
       {watches.items.map((watch) => (
         <ListRow
           key={watch.id}
@@ -68,7 +52,7 @@ export function AreaListSheet({
         />
       ))}
       <EmptyRow feed={discussions} subject="discussions" />
-    </Sheet>
+    </>
   );
 }
 
