@@ -13,6 +13,8 @@ const NOTE_HEIGHT = 20;
 const FIGURE_ROW_HEIGHT = 42;
 const MAX_COLUMN_COUNT = 4;
 const TEXT_GAP = 8;
+const BORDER_WIDTH = 1;
+const BORDER_COLOR = '#80889055';
 const RATING_SIZE = { width: 58, height: 34 };
 
 export interface CardFigure {
@@ -61,6 +63,9 @@ export function drawFactCard(
   canvas.save();
   card.drawPicture(context, canvas, pictureSize);
   canvas.restore();
+  for (const y of [0, pictureSize.height - BORDER_WIDTH]) {
+    fillRect(painter, { x: 0, y, width: pictureSize.width, height: BORDER_WIDTH }, BORDER_COLOR);
+  }
   if (dataLabel) drawDataLabel(painter, dataLabel, pictureSize);
   canvas.restore();
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
+import { MaxFontScaleContext } from './max-font-scale';
 import { TitleBlock } from './title-block';
 import { MAX_FONT_SCALE, SIZE, SPACING } from './tokens';
 import { useScreenFit } from './use-screen-fit';
@@ -20,15 +21,16 @@ export function PageHeader({ title, subtitle, onBack, trailing }: PageHeaderProp
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" variant="floating" onPress={onBack} />}
-      <TitleBlock
-        title={title}
-        subtitle={subtitle}
-        maxFontScale={MAX_FONT_SCALE.control}
-        titleProps={{
-          role: 'heading',
-          variant: onBack || isNarrow || isShort ? 'title' : 'display',
-        }}
-      />
+      <MaxFontScaleContext value={MAX_FONT_SCALE.control}>
+        <TitleBlock
+          title={title}
+          subtitle={subtitle}
+          titleProps={{
+            role: 'heading',
+            variant: onBack || isNarrow || isShort ? 'title' : 'display',
+          }}
+        />
+      </MaxFontScaleContext>
       {trailing}
     </View>
   );

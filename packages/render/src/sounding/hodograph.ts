@@ -54,7 +54,7 @@ export function drawHodograph(chart: ChartPainter, view: HodographView, unit: Sp
 export function drawHodographLabels(
   chart: ChartPainter,
   view: HodographView,
-  inflowTube: TubeSection[],
+  inflowTube: TubeSection[] | undefined,
   unit: SpeedUnit,
 ): void {
   const { theme } = chart;
@@ -62,13 +62,15 @@ export function drawHodographLabels(
     chart.drawBadge(String(topKm), curve.at(-1)!, color);
   }
 
-  const intake = inflowTube[0]!.center;
-  chart.drawLabel(
-    'Inflow',
-    clampAnchor(view, { ...intake, y: intake.y + 14 }),
-    'center',
-    theme.inflow,
-  );
+  const intake = inflowTube?.[0]?.center;
+  if (intake) {
+    chart.drawLabel(
+      'Inflow',
+      clampAnchor(view, { ...intake, y: intake.y + 14 }),
+      'center',
+      theme.inflow,
+    );
+  }
 
   const stormSpeed = Math.round(getWindSpeedKt(view.stormMotion) / unit.sizeKt);
   const keyY = view.size.height - 30;

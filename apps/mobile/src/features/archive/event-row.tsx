@@ -56,11 +56,12 @@ export const EventRow = memo(function EventRow({
       ? listRowFacts(event, format)
       : [`${format.formatDistance(distanceM)} away`];
   const subtitle = [formatEventDate(event), ...facts].join(' · ');
+  const ratingLabel = event.type === 'derecho' ? '' : `, ${event.rating}`;
   const lockLabel = gate.isUnlocked ? '' : `. Needs ${TIER_NAMES[gate.requiredTier]}`;
   return (
     <Touchable
       testID="event-row"
-      aria-label={`${title}, ${event.rating}, ${subtitle}${lockLabel}`}
+      aria-label={`${title}${ratingLabel}, ${subtitle}${lockLabel}`}
       style={[styles.row, hasDivider && styles.divider]}
       onPress={() =>
         gate.runIfUnlocked(() =>

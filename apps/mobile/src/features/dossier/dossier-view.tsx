@@ -92,7 +92,7 @@ export function DossierView({ event, catalogue, dossierQuery }: DossierViewProps
       ) : (
         topBar
       )}
-      <View style={styles.fill}>
+      <View style={[styles.fill, isLandscape && { paddingTop: insets.top }]}>
         <ScrollView
           tabIndex={0}
           scrollEventThrottle={32}

@@ -21,7 +21,7 @@ import { explainOutlook, getOutlookHeadline } from './outlook-text';
 import type { ItemFeed } from './use-environment-feeds';
 import { usePendingStart } from './use-pending-start';
 
-const SIDE_PANEL_WIDTH = 360;
+const SIDE_PANEL_WIDTH = 372;
 
 interface EnvironmentDockProps {
   product: OutlookProduct;
@@ -46,14 +46,18 @@ export function EnvironmentDock(props: EnvironmentDockProps) {
   const sidePanelStyle = { width: SIDE_PANEL_WIDTH + right, paddingTop: top, paddingRight: right };
 
   const controls = (
-<>
+    <>
       <RiskScale kind={props.product.kind} />
       <OutlookSummary
         product={props.product}
         outlook={props.outlook}
         onOpenOutlook={props.onOpenOutlook}
       />
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {chips.map(({ key, label }) => (
           <Chip
             key={key}
@@ -67,7 +71,7 @@ export function EnvironmentDock(props: EnvironmentDockProps) {
             }
           />
         ))}
-      </View>
+      </ScrollView>
     </>
   );
 
@@ -179,10 +183,9 @@ const useStyles = createThemedStyles((colors) => ({
   // Room for two lines of detail, so that the map keeps its size between outlooks.
   summaryText: { flex: 1, minHeight: 60, gap: 2 },
   chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.xs,
-    paddingHorizontal: MARGIN.map,
+    flexGrow: 1,
+    gap: SPACING.xxs,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
   chip: { flexGrow: 1 },

@@ -63,7 +63,12 @@ export function EnvironmentScreen() {
       >
         <View style={styles.topRow}>
           <FloatingControl style={styles.picker}>
-            <OutlookPicker title={outlookTitle} product={product} outlook={outlook} onChange={selectProduct} />
+            <OutlookPicker
+              title={outlookTitle}
+              product={product}
+              outlook={outlook}
+              onChange={selectProduct}
+            />
           </FloatingControl>
           <FloatingControl>
             <IconButton
@@ -92,10 +97,15 @@ export function EnvironmentScreen() {
         isOpen={sheet?.type === 'outlook'}
         onClose={closeSheet}
       />
-<Sheet title="Watches and discussions" subtitle="In force across the country" isOpen={sheet?.type === 'list'} onClose={closeSheet}>
-<FeedProblemBanner feeds={{ watches, discussions }} />
-{areaList}
-</Sheet>
+      <Sheet
+        title="Watches and discussions"
+        subtitle="In force across the country"
+        isOpen={sheet?.type === 'list'}
+        onClose={closeSheet}
+      >
+        <FeedProblemBanner feeds={{ watches, discussions }} />
+        {areaList}
+      </Sheet>
       <WatchSheet
         watch={watches.items.find(({ id }) => id === sheet?.areaId)}
         onOpenList={openList}

@@ -38,8 +38,18 @@ test('a saved moment holds both panes, the reflectivity mask and the storm motio
 
 test('a saved moment holds only the storm reports near its radar', async () => {
   const nearReport = {
-    id: 'moore', type: 'tornado', lat: 35.33, lon: -97.49, timeMs: 0, magnitude: null, isMeasured: null,
-    locationName: 'Moore', areaName: 'Cleveland, OK', sourceName: 'Trained Spotter', remark: '', isRecent: true,
+    id: 'moore',
+    type: 'tornado',
+    lat: 35.33,
+    lon: -97.49,
+    timeMs: 0,
+    magnitude: null,
+    isMeasured: null,
+    locationName: 'Moore',
+    areaName: 'Cleveland, OK',
+    sourceName: 'Trained Spotter',
+    remark: '',
+    isRecent: true,
   };
   const farReport = { ...nearReport, id: 'xenia', lat: 39.68, lon: -83.93 };
   const layer = createReportLayer([nearReport, farReport], COLORS.dark, () => {});

@@ -60,7 +60,7 @@ export function SharedMomentScreen({
     );
   };
   return (
-    <Page title="Shared radar" isScrollable={false} onBack={() => navigation.goBack()}>
+    <Page title="Shared radar" onBack={() => navigation.goBack()}>
       {renderState()}
     </Page>
   );

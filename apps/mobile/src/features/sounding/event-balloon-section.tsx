@@ -36,7 +36,7 @@ export function EventBalloonSection({ eventId }: { eventId: string }) {
   const absenceText = {
     pending: 'Looking for a weather balloon…',
     error: 'The weather balloon’s figures couldn’t be loaded.',
-    success: 'We hold no weather balloon flight from near this place and time.',
+    success: 'These are computed from a nearby weather balloon’s full readings, and we hold none.',
   }[status];
 
   return (

@@ -25,14 +25,14 @@ export function ReadoutCard({ indices }: { indices: SoundingIndices }) {
         <Text variant="title" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
-<View style={styles.meter}>
-        {[0, 1, 2].map((index) => (
-          <View
-            key={index}
-            style={[styles.bar, index < meter.barCount && { backgroundColor: meter.color }]}
-          />
-        ))}
-</View>
+        <View style={styles.meter}>
+          {[0, 1, 2].map((index) => (
+            <View
+              key={index}
+              style={[styles.bar, index < meter.barCount && { backgroundColor: meter.color }]}
+            />
+          ))}
+        </View>
       </View>
       <Text variant="detail" color="muted">
         {explanation} <Text variant="detail">{DISCLAIMER}</Text>

@@ -5,7 +5,6 @@ import { recordChart, type ChartPainter } from '@tornado/render/sounding/chart-p
 import type { ChartTheme } from '@tornado/render/sounding/chart-theme';
 import { drawHodograph, drawHodographLabels } from '@tornado/render/sounding/hodograph';
 import { createHodographView, OVERHEAD_CAMERA } from '@tornado/render/sounding/hodograph-view';
-import { createInflowTube } from '@tornado/render/sounding/inflow';
 import { drawSkewT } from '@tornado/render/sounding/skew-t';
 import { createSkewTAxes } from '@tornado/render/sounding/skew-t-axes';
 import { CLIP_OP_INTERSECT } from '@tornado/render/skia';
@@ -62,7 +61,7 @@ export function createSoundingCard(
       drawPanel(1 - SKEW_T_WIDTH_FRACTION, (chart, size) => {
         const view = createHodographView(levels, OVERHEAD_CAMERA, size);
         drawHodograph(chart, view, unit);
-        drawHodographLabels(chart, view, createInflowTube(view), unit);
+        drawHodographLabels(chart, view, undefined, unit);
         chart.drawLabel('Hodograph · height in km', { x: 10, y: 16 }, 'left');
       });
     },

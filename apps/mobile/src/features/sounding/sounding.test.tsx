@@ -122,6 +122,6 @@ describe('a dossier’s ingredients', () => {
 
   test('say so when there is no balloon', async () => {
     await renderSection(null);
-    expect(await screen.findByText(/We hold no weather balloon flight/)).toBeVisible();
+    expect(await screen.findByText(/full readings, and we hold none/)).toBeVisible();
   });
 });

@@ -9,11 +9,18 @@ import { createStorage } from '../../../services/database';
 import { createMomentStore } from '../moment-store';
 
 /** Storage that holds moments with the ids and titles "Moment 0", "Moment 1" and so on. */
-export async function createLibraryStorage(momentCount: number, viewChanges = {}, bundleChanges = {}) {
+export async function createLibraryStorage(
+  momentCount: number,
+  viewChanges = {},
+  bundleChanges = {},
+) {
   const storage = createStorage(openMemoryConnection);
   const bundle = createMomentBundle();
   const view = { ...bundle.view, ...viewChanges };
-  const files = { thumbnailUri: 'data:,', bundle: encodeMomentBundle({ ...bundle, ...bundleChanges, view }) };
+  const files = {
+    thumbnailUri: 'data:,',
+    bundle: encodeMomentBundle({ ...bundle, ...bundleChanges, view }),
+  };
   for (let index = 0; index < momentCount; index++) {
     const id = `Moment ${index}`;
     await createMomentStore(storage).addMoment(
