@@ -72,6 +72,10 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
         text: 'Saved moments and notes stay on your device. What you share is kept on our server under the random install ID, and anyone with its link can see its title and the area in view, but not your position or places. Delete the moment, or the share in your Library, to remove it. Do that before you uninstall: afterwards the app can no longer prove that it is yours.',
       },
       {
+        heading: 'Custom products',
+        text: 'Your custom products stay on your device. To draw one, the app sends its formula to our server, which does not save it. When you share a view of one, anyone with the link can see its name, formula and colors.',
+      },
+      {
         heading: 'Diagnostics',
         text: `The app sends errors, screen names, its version and the kind of device to our own server under the random install ID. We delete them after ${DIAGNOSTIC_RETENTION_DAYS} days. Turn off Share diagnostics in Settings and nothing is sent.`,
       },
