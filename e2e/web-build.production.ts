@@ -70,8 +70,6 @@ test('a tab whose lazy chunk is gone offers a reload, and then works', async ({ 
   await page.goto('/');
   await page.getByRole('tab', { name: 'Settings' }).dispatchEvent('click');
   await expect(page.getByRole('heading', { name: 'Tornado Radar was updated' })).toBeVisible();
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: '/tmp/production/update.png' }); // TEMP
 
   await page.unroute(SETTINGS_CHUNK_PATTERN);
   const pageLoad = page.waitForEvent('load');

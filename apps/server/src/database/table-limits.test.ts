@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { PUSH_SUBSCRIPTION_PATH } from '@tornado/model/places';
 import { MS_PER_DAY } from '@tornado/model/units';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -63,4 +64,26 @@ test('past MAX_ANONYMOUS_SESSIONS, the oldest sessions with no address or purcha
 
   const responses = await Promise.all(devices.map((device) => device.refreshSession()));
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 401, 200]);
+});
+
+test('at MAX_PUSH_SUBSCRIPTIONS, only an install that has a subscription may save one', async () => {
+  async function saveSubscription(installHeaders) {
+    const response = await fetch(backend.url + PUSH_SUBSCRIPTION_PATH, {
+      method: 'PUT',
+      headers: { ...installHeaders, 'content-type': 'application/json' },
+      body: JSON.stringify({
+        pushToken: `ExpoPushToken[${randomUUID()}]`,
+        timeZone: 'America/Chicago',
+        events: ['tornadoWarning'],
+        places: [{ id: randomUUID(), name: 'Home', lat: 35.34, lon: -97.49 }],
+      }),
+    });
+    return response.status;
+  }
+  const firstInstall = createInstallHeaders();
+  await saveSubscription(firstInstall);
+  await backend.queryRows('analyze push_subscriptions');
+
+  expect(await saveSubscription(createInstallHeaders())).toBe(507);
+  expect(await saveSubscription(firstInstall)).toBe(204);
 });

@@ -51,11 +51,9 @@ export async function saveDiagnostics(
     .insertInto('diagnosticDays')
     .values({ receivedOn, sizeBytes })
     .onConflict((conflict) =>
-      conflict
-        .column('receivedOn')
-        .doUpdateSet((builder) => ({
-          sizeBytes: builder('diagnosticDays.sizeBytes', '+', sizeBytes),
-        })),
+      conflict.column('receivedOn').doUpdateSet((builder) => ({
+        sizeBytes: builder('diagnosticDays.sizeBytes', '+', sizeBytes),
+      })),
     )
     .returning('sizeBytes')
     .executeTakeFirstOrThrow();

@@ -2,6 +2,7 @@ import { PUSH_SUBSCRIPTION_PATH, pushSubscriptionSchema } from '@tornado/model/p
 import { MS_PER_HOUR } from '@tornado/model/units';
 
 import type { ServerContext } from '../context.ts';
+import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { getInstallKey } from '../installs/install-key.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
@@ -28,6 +29,12 @@ export function registerPushRoutes(app: App, context: ServerContext): void {
     async (request, reply) => {
       const installKey = getInstallKey(context, request, 'push');
       await context.rateLimiter.countRequest(SUBSCRIPTION_LIMIT, getClientNetwork(request));
+      if (
+        !(await subscriptions.hasCapacityFor(installKey, context.settings.MAX_PUSH_SUBSCRIPTIONS))
+      ) {
+        const message = 'Push subscriptions have reached MAX_PUSH_SUBSCRIPTIONS';
+        throw new ApiError(507, { code: 'storage-full', message });
+      }
       await subscriptions.saveSubscription(installKey, request.body);
       return reply.code(204).send();
     },
