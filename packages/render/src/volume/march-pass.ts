@@ -57,10 +57,13 @@ function setShellUniforms(program: Program, scene: VolumeScene): void {
   const styles = new Float32Array(levels.length);
   selectVisibleShells(grid.product, colorTable, scene.thresholdDbz).forEach((shell, index) => {
     const color = shell.rgba.slice(0, 3).map((channel) => channel / MAX_BYTE);
+    const alphas = [shell.faceAlpha, shell.rimAlpha].map(
+      (alpha) => (alpha * shell.rgba[3]) / MAX_BYTE,
+    );
     const isCore = grid.product !== 'REF' || shell.value >= CORE_DBZ;
     const inwardSign = shell.isInverted ? -1 : 1;
     levels.set([...color, getTexelValue(grid, shell.value)], 4 * index);
-    styles.set([shell.faceAlpha, shell.rimAlpha, inwardSign, Number(isCore)], 4 * index);
+    styles.set([...alphas, inwardSign, Number(isCore)], 4 * index);
   });
   program.setVector4('shellLevels', levels);
   program.setVector4('shellStyles', styles);
