@@ -52,7 +52,10 @@ export function registerOutlookProviders(
     return { type: 'FeatureCollection', features };
   });
 
-  app.get(`${IEM_PATH}/api/1/nwstext/:time(^\\d+)${DISCUSSION_ID_SUFFIX}`, getText);
+  app.get(
+    `${IEM_PATH}/api/1/nwstext/:time(^\\d+)${DISCUSSION_ID_SUFFIX}`,
+    () => `Mesoscale Discussion\n\n${getText()}`,
+  );
 
   app.get<{ Querystring: { pil: string } }>(
     `${IEM_PATH}/cgi-bin/afos/retrieve.py`,
