@@ -1,7 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { isFeedStale, type FeedStatus } from '@tornado/model/feed';
 import {
   FLOOD_RANGE_M,
   MAX_FLOOD_DATA_AGE_MS,
+  type FloodArea,
   type FloodEstimate,
   type FloodInput,
 } from '@tornado/model/road-flood';
@@ -9,6 +12,7 @@ import type { RadarSite } from '@tornado/model/site';
 import { RADAR_SITES } from '@tornado/model/sites';
 import { selectActiveWarnings } from '@tornado/model/warning';
 import { getCircleBounds } from '@tornado/science/flood/cells';
+import type { RiskInputs } from '@tornado/science/flood/risk-areas';
 import { getDistanceM } from '@tornado/science/geodesy';
 import { doPolygonsIntersectBounds } from '@tornado/science/polygons';
 
@@ -35,6 +39,7 @@ export class FloodEstimator {
   readonly #rainfall: RainfallSource;
   readonly #guidance: GuidanceSource;
   readonly #snapshots: RequestMemo<EstimateSnapshot>;
+  readonly #resultsBySite = new Map<string, { inputs: RiskInputs; areas: FloodArea[] }>();
 
   constructor(context: ServerContext, feeds: FloodFeeds) {
     this.#context = context;
@@ -58,7 +63,7 @@ export class FloodEstimator {
       this.#rainfall.getRainfall(site.id, 1),
       this.#rainfall.getRainfall(site.id, 3),
     ]);
-    const guidance = await this.#guidance.getGuidance(rainfalls.flatMap(({ cells }) => cells));
+    const guidance = await this.#guidance.getGuidance(rainfalls);
     const [warningSnapshot, reportSnapshot] = await Promise.all([
       this.#feeds.warningFeed.getSnapshot(),
       this.#feeds.reportFeed.getSnapshot(),
@@ -82,12 +87,26 @@ export class FloodEstimator {
         warnings: describeFeed(warningSnapshot, nowMs),
         reports: describeFeed(reportSnapshot, nowMs),
       },
-      areas: await this.#context.workerPool.runTask(
-        'findRiskAreas',
-        { rainfalls, guidanceDepthsM: guidance.depthsM, warnings, reports },
-        FLOOD_TASK_PRIORITY,
-      ),
+      areas: await this.#getAreas(site, {
+        rainfalls,
+        guidanceDepthsM: guidance.depthsM,
+        warnings,
+        reports,
+      }),
     };
+  }
+
+  /** Most estimates differ from the previous one only in the times of their inputs. */
+  async #getAreas(site: RadarSite, inputs: RiskInputs): Promise<FloodArea[]> {
+    const previous = this.#resultsBySite.get(site.id);
+    if (previous && isDeepStrictEqual(previous.inputs, inputs)) return previous.areas;
+    const areas = await this.#context.workerPool.runTask(
+      'findRiskAreas',
+      inputs,
+      FLOOD_TASK_PRIORITY,
+    );
+    this.#resultsBySite.set(site.id, { inputs, areas });
+    return areas;
   }
 }
 

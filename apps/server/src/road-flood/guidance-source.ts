@@ -68,11 +68,11 @@ export class GuidanceSource {
   }
 
   /** Never rejects. `input` describes the worst block. */
-  async getGuidance(rainCells: RainCell[]) {
+  async getGuidance(rainfalls: RiskInputs['rainfalls']) {
     const nowMs = this.#context.clock.getTimeMs();
     const depthsM: RiskInputs['guidanceDepthsM'] = new Map();
     const snapshots = await Promise.all(
-      listGuidanceCells(rainCells).map(async (cell) => {
+      listGuidanceCells(rainfalls).map(async (cell) => {
         const key = `guidance/${getCellKey(cell)}`;
         const { value, hasError } = await this.#blocks.getSnapshot(key, () =>
           this.#loadGuidance(key, cell),
@@ -100,14 +100,27 @@ export class GuidanceSource {
   }
 }
 
-/** Heaviest rain first, so that a slow provider answers for the worst blocks before the timeout. */
-function listGuidanceCells(rainCells: RainCell[]): Cell[] {
-  const wettestCellsByKey = new Map<number, RainCell>();
+/** A hurricane has 100,000 cells, too many to scan on the main thread for every estimate. */
+const wettestCellsByRainfall = new WeakMap<RainCell[], RainCell[]>();
+
+/** The wettest cell of each guidance block. */
+function findWettestCells(rainCells: RainCell[]): RainCell[] {
+  const cellsByBlock = new Map<number, RainCell>();
   for (const cell of rainCells) {
     const key = getCellKey(getGuidanceCell(cell));
-    if (cell.depthM > (wettestCellsByKey.get(key)?.depthM ?? 0)) wettestCellsByKey.set(key, cell);
+    if (cell.depthM > (cellsByBlock.get(key)?.depthM ?? 0)) cellsByBlock.set(key, cell);
   }
-  return [...wettestCellsByKey.values()]
+  return [...cellsByBlock.values()];
+}
+
+/** Heaviest rain first, so that a slow provider answers for the worst blocks before the timeout. */
+function listGuidanceCells(rainfalls: RiskInputs['rainfalls']): Cell[] {
+  const wettestCells = rainfalls.flatMap(({ cells }) => {
+    if (!wettestCellsByRainfall.has(cells))
+      wettestCellsByRainfall.set(cells, findWettestCells(cells));
+    return wettestCellsByRainfall.get(cells)!;
+  });
+  return findWettestCells(wettestCells)
     .sort((first, second) => second.depthM - first.depthM)
     .map(getGuidanceCell);
 }

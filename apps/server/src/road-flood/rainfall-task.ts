@@ -4,8 +4,8 @@ import { findRainCells, type RainCell } from '@tornado/science/flood/rain-cells'
 
 import type { TaskPriority } from '../workers/priority-queue.ts';
 
-/** Short enough to precede a volume's decoding. The time of 0 yields to every radar response. */
-export const FLOOD_TASK_PRIORITY: TaskPriority = { level: 'live-response', dataTimeMs: 0 };
+/** The time of 0 puts these tasks after all of live radar, and before the archive. */
+export const FLOOD_TASK_PRIORITY: TaskPriority = { level: 'live-decode', dataTimeMs: 0 };
 
 export interface Rainfall {
   endTimeMs: number;

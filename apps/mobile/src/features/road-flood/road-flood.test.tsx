@@ -98,9 +98,9 @@ test.each([
   [{ inputs: { guidance: { status: 'missing', timeMs: null } } }, 'Missing: flash flood guidance.'],
   [{ inputs: { reports: { status: 'failed', timeMs: NOW_MS } } }, 'Out of date: flood reports.'],
   [{ failedPath: '.pbf' }, /^Can’t load the road map/],
-  [{ failedPath: 'road-flood' }, 'Can’t get the estimate. Roads may be flooded.'],
+  [{ failedPath: 'road-flood' }, 'No recent estimate has arrived. Roads may be flooded.'],
   [{ ageMinutes: 25 }, 'Stale: last updated 25 min ago.'],
-  [{ ageMinutes: 181 }, 'Can’t get the estimate. Roads may be flooded.'],
+  [{ ageMinutes: 181 }, 'No recent estimate has arrived. Roads may be flooded.'],
 ])('with %j the legend reads %s', async (responseOptions, expectedText) => {
   await showFloodRisk(responseOptions);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

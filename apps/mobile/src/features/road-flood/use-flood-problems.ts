@@ -21,7 +21,9 @@ export function useFloodProblems({ estimate, freshness, tileStatus }: RoadFlood)
 
   if (!estimate) {
     if (freshness !== 'unavailable') return [];
-    const cause = isOnline ? 'Can’t get the estimate.' : 'Offline, with no recent estimate.';
+    const cause = isOnline
+      ? 'No recent estimate has arrived.'
+      : 'Offline, with no recent estimate.';
     return [`${cause} Roads may be flooded.`];
   }
   const problems: string[] = [];
