@@ -1,5 +1,6 @@
 // Edits of a colour table. Each returns a new, valid table.
 import {
+  countStopsUpTo,
   createClassStops,
   formatColor,
   getClassColor,
@@ -39,7 +40,7 @@ export function setBlendMode(table: ColorTable, mode: BlendMode, bandStep: numbe
 
 /** Adds a stop in the colour that `value` already has, so that the picture does not change. */
 export function addStop(table: ColorTable, value: number): StopSelection {
-  const index = table.stops.findLastIndex((stop) => stop.value <= value) + 1;
+  const index = countStopsUpTo(table.stops, value);
   const color = formatColor(sampleColorTable({ ...table, bandStep: undefined }, value));
   const stops = [...table.stops];
   const lower = stops[index - 1];

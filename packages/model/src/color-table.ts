@@ -67,6 +67,18 @@ export function getColorTableRange({ stops }: ColorTable): ValueRange {
   return { min: Math.min(...values), max: Math.max(...values) };
 }
 
+/** A binary search, because every edit samples the table for each of a palette's entries. */
+export function countStopsUpTo(stops: ColorStop[], value: number): number {
+  let low = 0;
+  let high = stops.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (stops[middle]!.value <= value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 export function sampleColorTable(table: ColorTable, value: number): Rgba {
   const { stops, bandStep } = table;
   const firstStop = stops[0];
@@ -74,7 +86,7 @@ export function sampleColorTable(table: ColorTable, value: number): Rgba {
 
   const bandValue = bandStep ? (Math.floor(value / bandStep) + 0.5) * bandStep : value;
   const sampledValue = Math.max(bandValue, firstStop.value);
-  const index = stops.findLastIndex((stop) => stop.value <= sampledValue);
+  const index = countStopsUpTo(stops, sampledValue) - 1;
   const lower = stops[index] ?? firstStop;
   const upper = stops[index + 1];
   if (!upper) return parseColor(lower.color);

@@ -16,6 +16,26 @@ export const MomentScreen = createLazyScreen(
   'MomentScreen',
   () => import('../features/library/moment-screen'),
 );
+export const ColorsScreen = createLazyScreen(
+  'ColorsScreen',
+  () => import('../features/colors/colors-screen'),
+);
+export const ColorEditorScreen = createLazyScreen(
+  'ColorEditorScreen',
+  () => import('../features/colors/color-editor-screen'),
+);
+export const ColorImportScreen = createLazyScreen(
+  'ColorImportScreen',
+  () => import('../features/colors/import/color-import-screen'),
+);
+
+const OFFLINE_SCREENS = [
+  LibraryScreen,
+  MomentScreen,
+  ColorsScreen,
+  ColorEditorScreen,
+  ColorImportScreen,
+];
 
 /** A browser that has gone offline cannot download a screen, so this does it beforehand. */
 export function useOfflineScreenPrefetch(): void {
@@ -24,8 +44,7 @@ export function useOfflineScreenPrefetch(): void {
   useEffect(() => {
     if (!isOnline) return;
     const timer = setTimeout(() => {
-      void LibraryScreen.prefetchModule(queryClient);
-      void MomentScreen.prefetchModule(queryClient);
+      for (const screen of OFFLINE_SCREENS) void screen.prefetchModule(queryClient);
     }, PREFETCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [queryClient, isOnline]);

@@ -2,7 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ErrorBoundary } from '../ui/error-boundary';
 import { createLazyScreen } from './lazy-screen';
-import { MomentScreen, useOfflineScreenPrefetch } from './offline-screens';
+import {
+  ColorEditorScreen,
+  ColorImportScreen,
+  ColorsScreen,
+  MomentScreen,
+  useOfflineScreenPrefetch,
+} from './offline-screens';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './tabs';
 
@@ -20,18 +26,6 @@ const ForgeScreen = createLazyScreen('ForgeScreen', () => import('../features/fo
 const CreditsScreen = createLazyScreen(
   'CreditsScreen',
   () => import('../features/settings/credits-screen'),
-);
-const ColorsScreen = createLazyScreen(
-  'ColorsScreen',
-  () => import('../features/colors/colors-screen'),
-);
-const ColorEditorScreen = createLazyScreen(
-  'ColorEditorScreen',
-  () => import('../features/colors/color-editor-screen'),
-);
-const ColorImportScreen = createLazyScreen(
-  'ColorImportScreen',
-  () => import('../features/colors/import/color-import-screen'),
 );
 const PaywallScreen = createLazyScreen(
   'PaywallScreen',

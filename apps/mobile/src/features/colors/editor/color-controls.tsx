@@ -70,8 +70,6 @@ export function ColorControls({ color, onChange, leadingField }: ColorControlsPr
     sliderState?.color === color ? sliderState.hsva : colord({ r, g, b, a: alpha / 255 }).toHsv();
 
   const changeChannel = ({ key, label, factor }: Channel, position: number) => {
-    // The web slider also reports a position that was set from outside.
-    if (position === Math.round(hsva[key] * factor)) return;
     const newHsva = { ...hsva, [key]: position / factor };
     const converted = formatHsva(newHsva);
     // The sliders are coarser than a hex code, so each leaves alone what it does not control.
