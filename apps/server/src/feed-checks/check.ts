@@ -38,6 +38,8 @@ export interface FeedCheck {
   name: string;
   /** Older data fails the check. Absent for a feed that is quiet in calm weather. */
   maxAgeMs?: number;
+  /** Its parser blocks the thread for seconds, which would make other checks time out. */
+  mustRunAlone?: boolean;
   /** Must use the server's own client and parser, and change nothing upstream. Rejects on failure. */
   readFeed: (context: CheckContext) => Promise<Finding>;
 }

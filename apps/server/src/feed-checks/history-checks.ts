@@ -30,11 +30,13 @@ function summarizeTornadoes(itemName: string, records: TornadoRecord[]) {
 export const HISTORY_CHECKS: FeedCheck[] = [
   {
     name: 'spc-tornadoes',
+    mustRunAlone: true,
     readFeed: async (context) =>
       summarizeTornadoes('tornadoes', await downloadSpcTornadoes(createDownloadContext(context))),
   },
   {
     name: 'storm-events',
+    mustRunAlone: true,
     async readFeed(checkContext) {
       const context = createDownloadContext(checkContext);
       const { year, fileName } = (await listStormEventFiles(context)).at(-1)!;
@@ -46,6 +48,7 @@ export const HISTORY_CHECKS: FeedCheck[] = [
   },
   {
     name: 'damage-lines',
+    mustRunAlone: true,
     async readFeed(context) {
       const year = new Date(context.clock.getTimeMs()).getUTCFullYear();
       const lines = await fetchSurveyYear(createDownloadContext(context), year);
@@ -54,6 +57,7 @@ export const HISTORY_CHECKS: FeedCheck[] = [
   },
   {
     name: 'hurdat',
+    mustRunAlone: true,
     async readFeed(context) {
       const cyclones = await downloadCyclones(createDownloadContext(context));
       return summarizeItems(

@@ -23,8 +23,8 @@ export const FEED_CHECKS = [
   ...HAZARD_CHECKS,
   ...FLOOD_CHECKS,
   ...ENVIRONMENT_CHECKS,
-  ...HISTORY_CHECKS,
   ...SERVICE_CHECKS,
+  ...HISTORY_CHECKS,
 ];
 
 interface RunOptions {
@@ -44,7 +44,7 @@ export interface CheckResult {
   durationMs: number;
 }
 
-/** Runs all checks at once, so the run ends within `timeoutMs`. Results are in the checks' order. */
+/** Runs the checks concurrently, then those that must run alone. Each has `timeoutMs`. */
 export async function* runChecks(options: RunOptions): AsyncGenerator<CheckResult> {
   const { checks, clock, site, timeoutMs } = options;
   const settings = parseEnvironment(checkSettingsSchema, options.environment);
@@ -62,11 +62,14 @@ export async function* runChecks(options: RunOptions): AsyncGenerator<CheckResul
   cleanup.defer(() => httpClient.abortRequests());
 
   const context = { settings, clock, logger, httpClient, workerPool, site };
-  yield* checks.map(async (check) => {
+  async function timeCheck(check: FeedCheck): Promise<CheckResult> {
     const startTimeMs = performance.now();
     const outcome = await runCheck(check, context, timeoutMs);
     return { name: check.name, ...outcome, durationMs: performance.now() - startTimeMs };
-  });
+  }
+
+  yield* checks.filter(({ mustRunAlone }) => !mustRunAlone).map(timeCheck);
+  for (const check of checks.filter(({ mustRunAlone }) => mustRunAlone)) yield timeCheck(check);
 }
 
 async function runCheck(
