@@ -1,4 +1,4 @@
-import { BYTES_PER_MB } from '@tornado/model/units';
+import { BYTES_PER_MB, MS_PER_MINUTE } from '@tornado/model/units';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
@@ -7,6 +7,8 @@ import { SingleFlight } from '../cache/single-flight.ts';
 import { chooseContentEncoding, compressBodyAsync } from './content-encoding.ts';
 
 const MAX_MEMORY_BYTES = 8 * BYTES_PER_MB;
+/** Most keys name one poll or one second, and are never used again. */
+const BODY_TTL_MS = MS_PER_MINUTE;
 
 /**
  * One route's JSON responses, each validated, serialised and compressed once for all clients. Those
@@ -17,6 +19,9 @@ export class SharedJsonBodies {
   readonly #bodies = new LRUCache<string, Buffer>({
     maxSize: MAX_MEMORY_BYTES,
     sizeCalculation: getEntryBytes,
+    ttl: BODY_TTL_MS,
+    ttlAutopurge: true,
+    noUpdateTTL: true,
   });
 
   /** Calls with the same `key` must create the same value. A failure is not cached. */
