@@ -14,6 +14,9 @@ import { parseSettings, type Environment, type Settings } from './settings.ts';
 import { systemClock } from './system-clock.ts';
 import { registerWebRoutes } from './web/routes.ts';
 
+/** The viewers of a process that has stopped reconnect within a second. Node's default is 511. */
+const LISTEN_BACKLOG = 4096;
+
 export interface ServerOptions {
   environment: Environment;
   clock?: Clock;
@@ -42,7 +45,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const app = createApp(logger, settings.TRUSTED_PROXIES);
     const shutdown = new AbortController();
     recordRequestDurations(app, context.metrics);
-    await registerSecurityHeaders(app);
+    registerSecurityHeaders(app);
     await registerPlugins(app);
     registerHealthRoutes(app, context, shutdown.signal);
     await registerWebRoutes(app, settings);
@@ -53,7 +56,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const metricsUrl = await startMetricsServer(context);
     cleanup.defer(() => closeApp(app, settings.SHUTDOWN_DRAIN_MS));
 
-    const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+    const url = await app.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG });
     return {
       url,
       metricsUrl,

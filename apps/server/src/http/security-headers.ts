@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 import type { App } from './app.ts';
 
@@ -19,8 +19,9 @@ export function formatContentSecurityPolicy(directives: Directives): string {
     .join('; ');
 }
 
-export async function registerSecurityHeaders(app: App): Promise<void> {
-  await app.register(helmet, {
+export function registerSecurityHeaders(app: App): void {
+  // Built once: @fastify/helmet builds it again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: BASE_DIRECTIVES },
     // Link previews on other sites embed a share's image and video.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
@@ -33,4 +34,5 @@ export async function registerSecurityHeaders(app: App): Promise<void> {
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
