@@ -56,7 +56,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const metricsUrl = await startMetricsServer(context);
     cleanup.defer(() => closeApp(app, settings.SHUTDOWN_DRAIN_MS));
 
-    const url = await app.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG });
+    const url = await app.listen({
+      host: settings.HOST,
+      port: settings.PORT,
+      backlog: LISTEN_BACKLOG,
+    });
     return {
       url,
       metricsUrl,
