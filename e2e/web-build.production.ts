@@ -63,18 +63,22 @@ test.describe('on Pro', () => {
   });
 });
 
-test('a tab whose lazy chunk is gone offers a reload, and then works', async ({ page }) => {
-  await page.route(SETTINGS_CHUNK_PATTERN, (route, request) =>
-    route.continue({ url: request.url().replace(SETTINGS_CHUNK_PATTERN, 'removed.js') }),
-  );
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'Settings' }).dispatchEvent('click');
-  await expect(page.getByRole('heading', { name: 'Tornado Radar was updated' })).toBeVisible();
+test.describe('after a deploy', () => {
+  test.use({ expectedProblems: /Refused to execute script .*settings-screen/ });
 
-  await page.unroute(SETTINGS_CHUNK_PATTERN);
-  const pageLoad = page.waitForEvent('load');
-  await page.getByRole('button', { name: 'Reload' }).click();
-  await pageLoad;
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  test('a tab whose lazy chunk is gone offers a reload, and then works', async ({ page }) => {
+    await page.route(SETTINGS_CHUNK_PATTERN, (route, request) =>
+      route.continue({ url: request.url().replace(SETTINGS_CHUNK_PATTERN, 'removed.js') }),
+    );
+    await page.goto('/');
+    await page.getByRole('tab', { name: 'Settings' }).dispatchEvent('click');
+    await expect(page.getByRole('heading', { name: 'Tornado Radar was updated' })).toBeVisible();
+
+    await page.unroute(SETTINGS_CHUNK_PATTERN);
+    const pageLoad = page.waitForEvent('load');
+    await page.getByRole('button', { name: 'Reload' }).click();
+    await pageLoad;
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
 });
