@@ -31,7 +31,7 @@ const PUNCTUATION_FORMS: [kind: Punctuation, pattern: RegExp][] = [
 ];
 
 /** White space, and the invisible characters that come with pasted text. */
-const BLANK = String.raw`\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f`;
+const BLANK = String.raw`\ufe0f\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069`;
 /** Latin, Greek and Cyrillic, so that an unknown word is reported whole. */
 const LETTER = String.raw`a-z_\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u052f`;
 /** A middle dot between digits may be a decimal point, so it joins them into an invalid number. */

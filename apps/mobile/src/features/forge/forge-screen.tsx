@@ -28,6 +28,7 @@ import { createProductStore } from './product-store';
 
 const TAB_OPTIONS = [
   { value: 'formula', label: 'Formula' },
+  { value: 'starters', label: 'Starters' },
   { value: 'colors', label: 'Colors' },
   { value: 'name', label: 'Name' },
 ] as const;
@@ -91,16 +92,14 @@ export function ForgeScreen({
         }
       >
         {tab === 'formula' && (
-          <>
-            <FormulaEditor
-              expression={product.expression}
-              error={formulaError}
-              isRejected={rejectedExpression === product.expression}
-              onChange={draft.setExpression}
-            />
-            <StarterPicker isReplacing={draft.hasOwnWork} onSelect={draft.applyStarter} />
-          </>
+          <FormulaEditor
+            expression={product.expression}
+            error={formulaError}
+            isRejected={rejectedExpression === product.expression}
+            onChange={draft.setExpression}
+          />
         )}
+        {tab === 'starters' && <StarterPicker draft={draft} />}
         {tab === 'colors' && (
           <ColorTableEditor
             table={product.colorTable}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { listCustomProducts } from '@tornado/model/radar-view';
 import type { ShareKind } from '@tornado/model/share-api';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useScreenFit } from '../../ui/use-screen-fit';
 import { useViewSummary } from '../library/use-view-summary';
+import { useViewerState } from '../viewer/viewer-context';
 import { ProgressBar } from './progress-bar';
 import { ShareFileButton } from './share-file-button';
 import { SharePreview } from './share-preview';
@@ -32,6 +34,7 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
   const { videoEncoder } = useServices();
   const isOnline = useIsOnline();
   const { isShort } = useScreenFit();
+  const hasCustomProduct = useViewerState(({ view }) => listCustomProducts(view).length > 0);
   const draft = useShareDraft(options);
   const [kind, setKind] = useState<ShareKind>('link');
   const [durationSeconds, setDurationSeconds] = useState(DEFAULT_DURATION_SECONDS);
@@ -124,6 +127,7 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
           )}
           <Text variant="detail" color="muted" style={styles.footnote}>
             Anyone with the link can see this. Your position, places and notes are left out.
+            {hasCustomProduct && ' The custom product’s formula is included.'}
           </Text>
         </View>
       </View>

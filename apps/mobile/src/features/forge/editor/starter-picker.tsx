@@ -1,59 +1,32 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '../../../ui/button';
 import { ConfirmDialog } from '../../../ui/confirm-dialog';
-import { ListRow } from '../../../ui/list-row';
-import { Sheet } from '../../../ui/sheet';
+import { OptionRow } from '../../../ui/list-row';
 import { STARTERS, type Starter } from '../starters';
+import type { ProductDraft } from './use-product-draft';
 
-interface StarterPickerProps {
-  /** Asks before a starter is applied. */
-  isReplacing: boolean;
-  onSelect: (starter: Starter) => void;
-}
-
-export function StarterPicker({ isReplacing, onSelect }: StarterPickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
+export function StarterPicker({ draft }: { draft: ProductDraft }) {
   const [pendingStarter, setPendingStarter] = useState<Starter>();
+  const chooseStarter = draft.hasOwnWork ? setPendingStarter : draft.applyStarter;
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-  function chooseStarter(starter: Starter) {
-    setIsOpen(false);
-    if (isReplacing) setPendingStarter(starter);
-    else onSelect(starter);
-  }
   function confirmStarter() {
-    if (pendingStarter) onSelect(pendingStarter);
+    if (pendingStarter) draft.applyStarter(pendingStarter);
     setPendingStarter(undefined);
   }
 
   return (
-    <>
-      <Button
-        isCompact
-        variant="secondary"
-        icon={Lightbulb}
-        label="Starter formulas"
-        onPress={openSheet}
-      />
-      <Sheet title="Starter formulas" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <View>
-          {STARTERS.map((starter, index) => (
-            <ListRow
-              key={starter.name}
-              title={starter.name}
-              subtitle={`${starter.expression}\n${starter.description}`}
-              hasDivider={index > 0}
-              onPress={() => chooseStarter(starter)}
-            />
-          ))}
-        </View>
-      </Sheet>
+    <View role="radiogroup" aria-label="Starter formulas">
+      {STARTERS.map((starter, index) => (
+        <OptionRow
+          key={starter.name}
+          title={starter.name}
+          subtitle={`${starter.expression}\n${starter.description}`}
+          isSelected={starter.expression === draft.product.expression}
+          hasDivider={index > 0}
+          onPress={() => chooseStarter(starter)}
+        />
+      ))}
       <ConfirmDialog
         isOpen={pendingStarter !== undefined}
         title="Replace your formula?"
@@ -62,6 +35,6 @@ export function StarterPicker({ isReplacing, onSelect }: StarterPickerProps) {
         onConfirm={confirmStarter}
         onCancel={() => setPendingStarter(undefined)}
       />
-    </>
+    </View>
   );
 }

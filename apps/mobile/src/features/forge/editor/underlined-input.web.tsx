@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { TextInput } from '../../../ui/text-input';
 import { useTheme } from '../../../ui/theme';
+import { TYPOGRAPHY } from '../../../ui/tokens';
 import type { UnderlinedInputProps } from './underlined-input-props';
 import { UnderlinedText } from './underlined-text';
 
@@ -25,6 +26,6 @@ export function UnderlinedInput({ underlinedSpan, style, ...props }: UnderlinedI
 }
 
 const styles = StyleSheet.create({
-  input: { overflow: 'hidden' },
+  input: { overflow: 'hidden', lineHeight: TYPOGRAPHY.body.lineHeight },
   copy: { borderWidth: 1, borderColor: 'transparent', pointerEvents: 'none' },
 });

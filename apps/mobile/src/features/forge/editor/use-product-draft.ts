@@ -33,6 +33,7 @@ export function useProductDraft(productId: string | undefined) {
     name.toLowerCase(),
   );
   const name = fields.name.trim() || findUnusedName(takenNames);
+  const nameError = findNameError(name, takenNames);
   const isStarter = STARTERS.some(
     ({ expression, colorTable }) =>
       expression === fields.expression && colorTable === fields.colorTable,
@@ -43,7 +44,7 @@ export function useProductDraft(productId: string | undefined) {
     product: useMemo(() => ({ ...fields, name }), [fields, name]),
     typedName: fields.name,
     formulaError: findFormulaError(fields.expression),
-    nameError: findNameError(name, takenNames),
+    nameError,
     isSaved,
     hasChanges: !shallow(fields, initialFields),
     /** Whether a starter would replace something that the user made. */
