@@ -1,5 +1,4 @@
 import Minus from 'lucide-react-native/icons/minus';
-import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
@@ -50,7 +49,7 @@ export function ArDock({ store, onPlace }: { store: PlacementStore; onPlace: () 
               variant="control"
               onPress={() => rotateStorm(ROTATION_STEP_RAD)}
             />
-            <Chip icon={Move} label="Move" onPress={clearPlacement} />
+            <Chip label="Move" onPress={clearPlacement} />
           </>
         ) : (
           <Button

@@ -5,22 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../ui/icon-button';
 import { MARGIN, SPACING } from '../../ui/tokens';
+import { TopRow } from '../viewer/layout/top-row';
 
 interface ArOverlayProps {
   title?: ReactNode;
+  banner?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Fills the safe area with a header and `children`. Touches between the controls pass through. */
-export function ArOverlay({ title, onClose, children }: ArOverlayProps) {
+export function ArOverlay({ title, banner, onClose, children }: ArOverlayProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.overlay, insets]}>
-      <View style={styles.header}>
-        <IconButton icon={X} label="Close AR" variant="floating" onPress={onClose} />
-        {title}
-      </View>
+      <TopRow
+        button={<IconButton icon={X} label="Close AR" variant="floating" onPress={onClose} />}
+        title={title}
+        banner={banner}
+      />
       {children}
     </View>
   );
@@ -28,5 +31,4 @@ export function ArOverlay({ title, onClose, children }: ArOverlayProps) {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', margin: MARGIN.map, gap: SPACING.sm, pointerEvents: 'box-none' },
-  header: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
 });

@@ -8,6 +8,7 @@ import { useServices } from '../../services/services';
 import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../ui/max-font-scale';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { useScreenFit } from '../../ui/use-screen-fit';
 import { OVERLAY_TEXT_PROPS } from '../storm-3d/controls/overlay-text';
 import { SceneCaptions } from '../storm-3d/controls/scene-captions';
 import { useStormScene } from '../storm-3d/scene/use-storm-scene';
@@ -38,6 +39,7 @@ interface ArStageProps extends ArSlots, Pick<ArCameraViewProps, 'onError' | 'onE
 
 /** The camera, the storm and the controls of a running session. */
 export function ArStage({ session, title, banner, notices, layers, onError, onEnd }: ArStageProps) {
+  const { isShort } = useScreenFit();
   const { haptics } = useServices();
   const [store] = useState(createPlacementStore);
   const anchorPosition = useStore(store, (state) => state.placement?.position ?? null);
@@ -80,16 +82,14 @@ export function ArStage({ session, title, banner, notices, layers, onError, onEn
       </GestureDetector>
       {anchorPosition && <LoadingIndicator />}
       <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
-        <ArOverlay title={title} onClose={onEnd}>
-          <View style={styles.row}>
-            {banner}
-            {scene && <SceneCaptions scene={scene} />}
-          </View>
+        <ArOverlay title={title} banner={banner} onClose={onEnd}>
+          {scene && <SceneCaptions scene={scene} />}
+
           <View style={styles.column}>
             <ViewerNotice />
             {notices}
           </View>
-          <View style={[styles.column, styles.bottom]}>
+          <View style={[styles.column, styles.bottom, isShort && styles.besideStorm]}>
             {anchorPosition && scene?.attribution ? (
               <View style={styles.attribution}>
                 <Text {...OVERLAY_TEXT_PROPS}>{scene.attribution}</Text>
@@ -105,15 +105,14 @@ export function ArStage({ session, title, banner, notices, layers, onError, onEn
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    alignItems: 'flex-start',
+  column: {
+    alignSelf: 'flex-end',
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, gap: SPACING.sm, pointerEvents: 'box-none' },
-  bottom: { marginTop: 'auto', alignSelf: 'flex-end' },
+  bottom: { marginTop: 'auto' },
+  besideStorm: { maxWidth: 336 },
   attribution: { alignItems: 'flex-end', pointerEvents: 'none' },
 });

@@ -8,6 +8,7 @@ import { Chip } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { OVERLAY_TEXT_PROPS } from '../storm-3d/controls/overlay-text';
 import { useViewerSession } from '../viewer/viewer-context';
 import type { Coverage } from './coverage';
 
@@ -36,18 +37,25 @@ export function LightningNotice({
   const { is3d } = useViewerSession();
   const [isOpen, setIsOpen] = useState(false);
   const problemMessage = PROBLEM_MESSAGES[status];
-  const label =
-    is3d && flashCount > 0 ? 'Lightning height is illustrative' : describeCount(status, flashCount);
+  // A chip would cover the storm.
+  const isCaption = is3d && flashCount > 0;
 
   return (
     <>
       {problemMessage && <Banner tone="caution" icon={ZapOff} message={problemMessage} />}
-      {(!problemMessage || flashCount > 0) && (
+      {isCaption && (
+        <View style={styles.caption}>
+          <Text {...OVERLAY_TEXT_PROPS} color="muted">
+            Lightning height is illustrative
+          </Text>
+        </View>
+      )}
+      {!isCaption && (!problemMessage || flashCount > 0) && (
         <Chip
           testID="lightning-status"
           variant="floating"
           icon={Zap}
-          label={label}
+          label={describeCount(status, flashCount)}
           style={styles.chip}
           onPress={() => setIsOpen(true)}
         />
@@ -76,5 +84,6 @@ function describeCount(status: LightningStatus, flashCount: number): string {
 
 const styles = StyleSheet.create({
   chip: { alignSelf: 'flex-start' },
+  caption: { alignItems: 'flex-end', pointerEvents: 'none' },
   paragraphs: { gap: SPACING.md },
 });

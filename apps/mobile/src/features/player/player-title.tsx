@@ -11,6 +11,7 @@ import { RADIUS, SIZE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useFeatureGate } from '../paywall/use-feature-gate';
 import { SitePicker } from '../sites/site-picker';
+import { useViewerLayout } from '../viewer/layout/use-viewer-layout';
 import { useViewerFormat, useViewerSession, useViewerState } from '../viewer/viewer-context';
 
 interface PlayerTitleProps {
@@ -30,6 +31,8 @@ export function PlayerTitle({ eventTitle, isSiteFixed }: PlayerTitleProps) {
   const date = useViewerState(({ view }) =>
     view.frameTimeMs === 'live' ? '' : formatDate(view.frameTimeMs),
   );
+  const { isNarrow } = useViewerLayout();
+  const hasRoomForSite = !is3d || !isNarrow;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = (
     <>
@@ -37,7 +40,7 @@ export function PlayerTitle({ eventTitle, isSiteFixed }: PlayerTitleProps) {
         {eventTitle ?? 'Archive'}
       </Text>
       <Text variant="caption" color="muted">
-        {`${date} · ${site.id}`}
+        {hasRoomForSite ? `${date} · ${site.id}` : date}
       </Text>
     </>
   );

@@ -64,17 +64,15 @@ export function StormStage({ title, banner, notices, layers, actions }: StormSta
       <View style={[styles.controls, { top, left, bottom: has3dSidePanel ? bottom : 0 }]}>
         <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
           <TopRow
-            title={
-              <>
-                <IconButton
-                  icon={ChevronLeft}
-                  label="Back to map"
-                  variant="floating"
-                  onPress={leave3d}
-                />
-                {title}
-              </>
+            button={
+              <IconButton
+                icon={ChevronLeft}
+                label="Back to map"
+                variant="floating"
+                onPress={leave3d}
+              />
             }
+            title={title}
             banner={banner}
           />
           <View

@@ -36,31 +36,41 @@ export function InspectorReadout() {
     : NaN;
   const range = formatQuantityParts('distance', groundRangeM);
   const rangeText = { ...range, unit: `${range.unit} at ${formatAzimuth(point.azimuthDeg)}` };
+  const wideCells = (
+    <>
+      <ProductCell label="Class" product="HCA" point={point} isInline={hasFourColumns} />
+      <Cell label="Range" text={rangeText} isInline={hasFourColumns} />
+    </>
+  );
 
   return (
     <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
       <CustomProductRows point={point} />
       <View role="group" aria-label="Inspector readings" style={styles.readout}>
-        <View style={styles.narrowColumn}>
-          <ProductCell label={isDealiased ? 'Velocity' : 'Raw vel.'} product="VEL" point={point} />
-          <ProductCell label="Width" product="SW" point={point} />
+        <View style={styles.columns}>
+          <View style={styles.narrowColumn}>
+            <ProductCell
+              label={isDealiased ? 'Velocity' : 'Raw vel.'}
+              product="VEL"
+              point={point}
+            />
+            <ProductCell label="Width" product="SW" point={point} />
+          </View>
+          <View style={styles.narrowColumn}>
+            <StormRelativeCell point={point} />
+            <ProductCell label="ZDR" product="ZDR" point={point} />
+          </View>
+          <View style={styles.narrowColumn}>
+            <ProductCell label="CC" product="CC" point={point} />
+            <ProductCell label="KDP" product="KDP" point={point} />
+          </View>
+          <View style={styles.column}>
+            <ProductCell label="Reflectivity" product="REF" point={point} />
+            <Cell label="Beam height" text={formatQuantityParts('height', beamHeightM)} />
+          </View>
+          {!hasFourColumns && <View style={styles.wideColumn}>{wideCells}</View>}
         </View>
-        <View style={styles.narrowColumn}>
-          <StormRelativeCell point={point} />
-          <ProductCell label="ZDR" product="ZDR" point={point} />
-        </View>
-        <View style={styles.narrowColumn}>
-          <ProductCell label="CC" product="CC" point={point} />
-          <ProductCell label="KDP" product="KDP" point={point} />
-        </View>
-        <View style={styles.column}>
-          <ProductCell label="Reflectivity" product="REF" point={point} />
-          <Cell label="Beam height" text={formatQuantityParts('height', beamHeightM)} />
-        </View>
-        <View style={hasFourColumns ? styles.lastRow : styles.wideColumn}>
-          <ProductCell label="Class" product="HCA" point={point} isInline={hasFourColumns} />
-          <Cell label="Range" text={rangeText} isInline={hasFourColumns} />
-        </View>
+        {hasFourColumns && <View style={styles.lastRow}>{wideCells}</View>}
       </View>
     </MaxFontScaleContext>
   );
@@ -143,12 +153,11 @@ function Cell({ label, text, isCompact, isInline }: CellProps) {
 /** A column's flex is the width of its longest text on a 390-point phone. */
 const styles = StyleSheet.create({
   readout: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     paddingLeft: MARGIN.map,
     paddingTop: SPACING.xs,
   },
   customRow: { paddingHorizontal: MARGIN.map, paddingTop: SPACING.xs },
+  columns: { flexDirection: 'row' },
   narrowColumn: { flex: 63, gap: SPACING.xxs },
   column: { flex: 80, gap: SPACING.xxs },
   wideColumn: { flex: 109, gap: SPACING.xxs },

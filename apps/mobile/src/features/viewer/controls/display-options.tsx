@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Banner } from '../../../ui/banner';
 import { Section } from '../../../ui/section';
 import { ToggleRow } from '../../../ui/toggle-row';
@@ -12,18 +14,20 @@ export function DisplayOptions() {
   const updateView = useViewerState((state) => state.updateView);
   return (
     <>
-      <ToggleRow
-        title="Smooth reflectivity"
-        subtitle="Turn off to see the radar’s raw gates"
-        isOn={isSmoothed}
-        onChange={(isOn) => updateView({ isSmoothed: isOn })}
-      />
-      <ToggleRow
-        title="Dealias velocity"
-        subtitle="Turn off to see raw velocity, in which the fastest winds look reversed"
-        isOn={isDealiased}
-        onChange={(isOn) => updateView({ isDealiased: isOn })}
-      />
+      <View>
+        <ToggleRow
+          title="Smooth reflectivity"
+          subtitle="Turn off to see the radar’s raw gates"
+          isOn={isSmoothed}
+          onChange={(isOn) => updateView({ isSmoothed: isOn })}
+        />
+        <ToggleRow
+          title="Dealias velocity"
+          subtitle="Turn off to see raw velocity, in which the fastest winds look reversed"
+          isOn={isDealiased}
+          onChange={(isOn) => updateView({ isDealiased: isOn })}
+        />
+      </View>
       <Section title="Colors">
         {hasOwnColors ? (
           <Banner

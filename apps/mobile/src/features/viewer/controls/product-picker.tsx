@@ -49,7 +49,7 @@ function SelectedProductChip({ onPress }: { onPress: () => void }) {
     view.secondProduct || isAbbreviated
       ? getPaneProducts(view)
           .map((product) => (isCustomProduct(product) ? product.name : product))
-          .join(' + ')
+          .join(isAbbreviated ? '+' : ' + ')
       : getShortName(view.product, view),
   );
   const names = useViewerState(({ view }) =>

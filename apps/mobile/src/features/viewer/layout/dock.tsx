@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MaxFontScaleContext } from '../../../ui/max-font-scale';
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui/max-font-scale';
 import { createThemedStyles } from '../../../ui/theme';
-import { MARGIN, MAX_FONT_SCALE, SPACING } from '../../../ui/tokens';
+import { MARGIN, SPACING } from '../../../ui/tokens';
 import { Legend } from '../controls/legend';
 import { ProductChip } from '../controls/product-picker';
 import { TiltChip } from '../controls/tilt-picker';
@@ -20,7 +20,7 @@ export function Dock({ readouts, chips, playback }: PanelProps) {
   const styles = useStyles();
   return (
     <View style={[styles.dock, { paddingBottom: useBottomInset() }]}>
-      <MaxFontScaleContext value={MAX_FONT_SCALE.control}>
+      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
         <Legend />
         {readouts}
         <View style={styles.chips}>

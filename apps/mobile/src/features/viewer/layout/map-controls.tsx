@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../../ui/icon-button';
-import { MaxFontScaleContext } from '../../../ui/max-font-scale';
-import { MARGIN, MAX_FONT_SCALE, SIZE, SPACING } from '../../../ui/tokens';
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui/max-font-scale';
+import { MARGIN, SIZE, SPACING } from '../../../ui/tokens';
 import { FloatingControl } from '../../map/floating-controls';
 import { ActionStack, type ViewerAction } from './action-stack';
 import { arrangeControls, SCALE_BAR_CLEARANCE } from './control-arrangement';
@@ -33,7 +33,7 @@ export function MapControls({ title, banner, notices, ...lowerProps }: MapContro
     <View style={[styles.controls, { top, left }]}>
       <TopRow title={title} banner={banner} />
       <FloatingControl style={styles.notices}>
-        <MaxFontScaleContext value={MAX_FONT_SCALE.control}>{notices}</MaxFontScaleContext>
+        <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>{notices}</MaxFontScaleContext>
       </FloatingControl>
       <LowerControls {...lowerProps} />
     </View>
@@ -49,6 +49,7 @@ function LowerControls({ mapButtons, actions = [], isCompact }: LowerControlsPro
     ? 'folded'
     : arrangeControls({ freeHeight, buttonsLength, actionCount: actions.length });
   const isFolded = arrangement === 'folded';
+  if (isOpen && !isFolded) setIsOpen(false);
   const hasButtonRow = isFolded || arrangement === 'buttonRow';
   const hasActionRow = isFolded || arrangement === 'actionRow';
   const hiddenStyle = isFolded && !isOpen && styles.hidden;

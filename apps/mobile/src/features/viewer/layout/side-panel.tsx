@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MaxFontScaleContext } from '../../../ui/max-font-scale';
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui/max-font-scale';
 import { Section } from '../../../ui/section';
 import { createThemedStyles } from '../../../ui/theme';
-import { MARGIN, MAX_FONT_SCALE, SPACING } from '../../../ui/tokens';
+import { MARGIN, SPACING } from '../../../ui/tokens';
 import { Legend } from '../controls/legend';
 import { ProductOptions } from '../controls/product-picker';
 import { TiltOptions } from '../controls/tilt-picker';
@@ -54,7 +54,7 @@ function TabletControls({ readouts, chips, playback }: PanelProps) {
         </Section>
       </ScrollView>
       <View style={{ paddingBottom: useBottomInset() }}>
-        <MaxFontScaleContext value={MAX_FONT_SCALE.control}>
+        <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
           <Legend />
           {readouts}
           <View style={styles.chips}>{chips}</View>

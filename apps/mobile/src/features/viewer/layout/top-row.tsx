@@ -5,12 +5,25 @@ import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui/max-font-
 import { SPACING } from '../../../ui/tokens';
 import { FloatingControl } from '../../map/floating-controls';
 
+/** A button and two pills leave almost no room to grow. */
+const MAX_FONT_SCALE_WITH_BUTTON = 1.1;
+
+interface TopRowProps {
+  /** A round button that leaves the view. */
+  button?: ReactNode;
+  title: ReactNode;
+  banner: ReactNode;
+}
+
 /** The row of pills at the top of the map, the 3D view and AR. */
-export function TopRow({ title, banner }: { title: ReactNode; banner: ReactNode }) {
+export function TopRow({ button, title, banner }: TopRowProps) {
   return (
-    <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+    <MaxFontScaleContext value={button ? MAX_FONT_SCALE_WITH_BUTTON : DENSE_MAX_FONT_SCALE}>
       <FloatingControl style={styles.row}>
-        <View style={styles.title}>{title}</View>
+        <View style={styles.title}>
+          {button}
+          {title}
+        </View>
         <View style={styles.banner}>{banner}</View>
       </FloatingControl>
     </MaxFontScaleContext>
@@ -33,5 +46,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // It does not shrink, so a long title is truncated before the warning wraps.
-  banner: { maxWidth: '52%' },
+  banner: { maxWidth: '54%' },
 });
