@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures.ts';
 import { getLibraryPage } from './support/library-page.ts';
 import { getRadarPage } from './support/radar-page.ts';
 
-// The map opens on the core of the simulated storm.
+// The map opens on the simulated tornado.
 test.use({ clockStart: '2026-05-12T22:06Z', position: { lat: 35.6, lon: -97.44 }, tier: 'ultra' });
 
 test('check 12: saving "CC*foo" gives "Unknown token: foo", and the corrected product works', async ({

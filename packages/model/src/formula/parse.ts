@@ -141,7 +141,7 @@ class Parser {
     throw new FormulaError(
       `Unclear number: ${text}`,
       { startIndex: before.startIndex, endIndex: after.endIndex },
-      `Write ${before.text}.${after.text} for one number, or add a space after the comma for two.`,
+      `Write ${before.text}.${after.text}, or put a space after the comma.`,
     );
   }
 

@@ -41,15 +41,15 @@ const TOKEN_PATTERN = new RegExp(`${NUMERAL}|[${LETTER}][${LETTER}\\d]*|[^${BLAN
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
-const DEFAULT_HINT = `Use ${BASE_PRODUCTS.join(', ')}, numbers, + − × ÷, abs, min and max.`;
+const DEFAULT_HINT = 'A formula can use only what is on the keys.';
 const UNKNOWN_TOKEN_HINTS: [pattern: RegExp, hint: string][] = [
   [/^x$/i, 'To multiply, use × or *.'],
   [/^[\^²³]$/, 'For a power, multiply: REF × REF.'],
   [/^[[\]{}]$/, 'Use round brackets.'],
   [/^[\d.]/, 'Write numbers like 40 or 0.95.'],
   [/^rho(hv)?$/i, 'Correlation coefficient is CC.'],
-  [/^sr[vm]$/i, 'Storm-relative velocity changes with the storm motion you set. Use VEL.'],
-  [/^hca$/i, 'Classes are not numbers, so a formula can’t use them.'],
+  [/^sr[vm]$/i, 'That depends on your storm motion. Use VEL.'],
+  [/^hca$/i, 'Classes aren’t numbers, so they can’t be used.'],
 ];
 
 /** Throws FormulaError at the first token that is not in the grammar. */

@@ -19,7 +19,7 @@ import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/tokens';
 import { ColorTableEditor } from '../colors/editor/color-table-editor';
 import { useFeatureGate } from '../paywall/use-feature-gate';
-import { EditorLayout } from './editor/editor-layout';
+import { EditorLayout, EditorScrollView } from './editor/editor-layout';
 import { FormulaEditor } from './editor/formula-editor';
 import { FormulaPreview } from './editor/formula-preview';
 import { StarterPicker } from './editor/starter-picker';
@@ -68,6 +68,8 @@ export function ForgeScreen({
     }
   }
 
+  const deleteButton = draft.isSaved && <DeleteButton onDelete={() => write.mutate('delete')} />;
+
   return (
     <Page
       title="Product Forge"
@@ -76,50 +78,44 @@ export function ForgeScreen({
       onBack={() => navigation.goBack()}
       trailing={<Button isCompact label="Save" disabled={write.isPending} onPress={saveProduct} />}
     >
-      <EditorLayout
-        preview={<FormulaPreview draft={draft} />}
-        scrollKey={tab}
-        toolbar={
-          <>
-            {write.isError && (
-              <Banner
-                tone="error"
-                message={`Couldn’t ${write.variables} this product. Try again.`}
-              />
-            )}
-            <SegmentedControl label="Edit" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-          </>
-        }
-      >
-        {tab === 'formula' && (
+      <EditorLayout preview={<FormulaPreview draft={draft} />}>
+        {write.isError && (
+          <Banner tone="error" message={`Couldn’t ${write.variables} this product. Try again.`} />
+        )}
+        <SegmentedControl label="Edit" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+        {tab === 'formula' ? (
           <FormulaEditor
             expression={product.expression}
             error={formulaError}
             isRejected={rejectedExpression === product.expression}
             onChange={draft.setExpression}
+            footer={deleteButton}
           />
+        ) : (
+          <EditorScrollView key={tab}>
+            {tab === 'starters' && <StarterPicker draft={draft} />}
+            {tab === 'colors' && (
+              <ColorTableEditor
+                table={product.colorTable}
+                unit={NO_UNIT}
+                onChange={draft.setColorTable}
+              />
+            )}
+            {tab === 'name' && (
+              <TextField
+                label="Name"
+                value={draft.typedName}
+                placeholder={product.name}
+                hint="Shown in the product picker, and in anything you share."
+                error={nameError}
+                counter={`${countCharacters(draft.typedName)} / ${MAX_PRODUCT_NAME_LENGTH}`}
+                returnKeyType="done"
+                onChangeText={draft.setName}
+              />
+            )}
+            {deleteButton}
+          </EditorScrollView>
         )}
-        {tab === 'starters' && <StarterPicker draft={draft} />}
-        {tab === 'colors' && (
-          <ColorTableEditor
-            table={product.colorTable}
-            unit={NO_UNIT}
-            onChange={draft.setColorTable}
-          />
-        )}
-        {tab === 'name' && (
-          <TextField
-            label="Name"
-            value={draft.typedName}
-            placeholder={product.name}
-            hint="Shown in the product picker, and in anything you share."
-            error={nameError}
-            counter={`${countCharacters(draft.typedName)} / ${MAX_PRODUCT_NAME_LENGTH}`}
-            returnKeyType="done"
-            onChangeText={draft.setName}
-          />
-        )}
-        {draft.isSaved && <DeleteButton onDelete={() => write.mutate('delete')} />}
       </EditorLayout>
       <DiscardGuard hasChanges={draft.hasChanges && !write.isSuccess} />
     </Page>

@@ -9,14 +9,11 @@ const MIN_HEIGHT_WITH_PREVIEW = 440;
 
 interface EditorLayoutProps {
   preview: ReactNode;
-  toolbar: ReactNode;
-  /** A new key scrolls back to the top. */
-  scrollKey: string;
   children: ReactNode;
 }
 
-/** Keeps the preview in sight, above or beside the controls, while they scroll. */
-export function EditorLayout({ preview, toolbar, scrollKey, children }: EditorLayoutProps) {
+/** Keeps the preview in sight, above or beside the controls. */
+export function EditorLayout({ preview, children }: EditorLayoutProps) {
   const window = useWindowDimensions();
   const [availableHeight, setAvailableHeight] = useState(window.height);
   const isLandscape = window.width > window.height;
@@ -34,17 +31,20 @@ export function EditorLayout({ preview, toolbar, scrollKey, children }: EditorLa
       >
         <View style={isLandscape ? styles.sidePreview : { height: previewHeight }}>{preview}</View>
       </View>
-      <View style={styles.area}>
-        {toolbar}
-        <ScrollView
-          key={scrollKey}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      </View>
+      <View style={styles.area}>{children}</View>
     </View>
+  );
+}
+
+export function EditorScrollView({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { FormulaError } from '@tornado/model/formula/syntax';
-import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../../ui/tokens';
+import { EditorScrollView } from './editor-layout';
 import { FormulaKeys } from './formula-keys';
 import { deleteBackward, insertText, type Selection, type TextEdit } from './text-edits';
 import { UnderlinedInput } from './underlined-input';
@@ -21,6 +22,8 @@ interface FormulaEditorProps {
   /** The user tried to save this expression, so its error shows at once. */
   isRejected: boolean;
   onChange: (expression: string) => void;
+  /** Scrolls with the keys, below them. */
+  footer: ReactNode;
 }
 
 interface Cursor {
@@ -29,7 +32,14 @@ interface Cursor {
   isSetByKey: boolean;
 }
 
-export function FormulaEditor({ expression, error, isRejected, onChange }: FormulaEditorProps) {
+/** The field stays in sight while the keys scroll. */
+export function FormulaEditor({
+  expression,
+  error,
+  isRejected,
+  onChange,
+  footer,
+}: FormulaEditorProps) {
   const styles = useStyles();
   const hasPaused = useDebouncedValue(expression, ERROR_DELAY_MS) === expression;
   const shownError = isRejected || (hasPaused && expression !== '') ? error : undefined;
@@ -58,48 +68,54 @@ export function FormulaEditor({ expression, error, isRejected, onChange }: Formu
 
   return (
     <View style={styles.editor}>
-      <UnderlinedInput
-        aria-label="Formula"
-        aria-invalid={shownError !== undefined}
-        value={expression}
-        underlinedSpan={shownError?.span}
-        selection={cursor?.isSetByKey ? selection : undefined}
-        placeholder="For example, REF × CC"
-        keyboardType={KEYBOARD_TYPE}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        style={[styles.input, shownError && styles.invalid]}
-        onChangeText={handleTyping}
-        onSelectionChange={({ nativeEvent }) =>
-          setCursor({ selection: nativeEvent.selection, isSetByKey: false })
-        }
-      />
-      <View style={styles.messages}>
-        {shownError && (
-          <Text role="alert" aria-live="polite" variant="label" color="danger">
-            {shownError.message}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.field}>
+        <UnderlinedInput
+          aria-label="Formula"
+          aria-invalid={shownError !== undefined}
+          value={expression}
+          underlinedSpan={shownError?.span}
+          selection={cursor?.isSetByKey ? selection : undefined}
+          placeholder="For example, REF × CC"
+          keyboardType={KEYBOARD_TYPE}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          style={[styles.input, shownError && styles.invalid]}
+          onChangeText={handleTyping}
+          onSelectionChange={({ nativeEvent }) =>
+            setCursor({ selection: nativeEvent.selection, isSetByKey: false })
+          }
+        />
+        <View style={styles.messages}>
+          {shownError && (
+            <Text role="alert" aria-live="polite" variant="label" color="danger">
+              {shownError.message}
+            </Text>
+          )}
+          <Text variant="detail" color="muted">
+            {shownError
+              ? shownError.hint
+              : 'Units are always those on the keys. VEL is negative toward the radar.'}
           </Text>
-        )}
-        <Text variant="detail" color="muted">
-          {shownError
-            ? shownError.hint
-            : 'Each product is in the unit on its key, whatever your settings. VEL is negative toward the radar.'}
-        </Text>
-      </View>
-      <FormulaKeys
-        onInsert={(insertion) => applyKeyEdit(insertText(expression, selection, insertion))}
-        onDelete={() => applyKeyEdit(deleteBackward(expression, selection))}
-      />
+        </View>
+      </ScrollView>
+      <EditorScrollView>
+        <FormulaKeys
+          onInsert={(insertion) => applyKeyEdit(insertText(expression, selection, insertion))}
+          onDelete={() => applyKeyEdit(deleteBackward(expression, selection))}
+        />
+        {footer}
+      </EditorScrollView>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  editor: { gap: SPACING.xs },
+  editor: { flex: 1, gap: SPACING.xs },
+  field: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   input: {
     padding: SPACING.md,
     paddingTop: SPACING.md,
@@ -109,5 +125,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   // Two lines are reserved, so that an error does not move the keys from under a finger.
-  messages: { minHeight: 2 * TYPOGRAPHY.detail.lineHeight },
+  messages: { marginTop: SPACING.xs, minHeight: 2 * TYPOGRAPHY.detail.lineHeight },
 }));
