@@ -44,7 +44,7 @@ export function LightningNotice({
     <>
       {problemMessage && <Banner tone="caution" icon={ZapOff} message={problemMessage} />}
       {isCaption && (
-        <View style={styles.caption}>
+        <View testID="lightning-status" style={styles.caption}>
           <Text {...OVERLAY_TEXT_PROPS} color="muted">
             Lightning height is illustrative
           </Text>
