@@ -18,6 +18,9 @@ const vec2 ANY_DBZ = vec2(-1.0, 1000.0);
 const float OPAQUE_ALPHA = 0.98;
 // A shorter ray takes fewer steps instead of shorter ones.
 const float MIN_RAY_LENGTH = 70.0;
+// A shell's outline fades in over this distance, plus this texel value for the grid's 8-bit steps.
+const float SOFT_EDGE_WIDTH = 0.07;
+const float SOFT_EDGE_VALUE = 0.5 / 255.0;
 
 uniform sampler3D reflectivityTexture;
 uniform sampler2D paletteTexture;
@@ -69,6 +72,8 @@ struct Ray {
   Segment segment;
   float startDbz;
   float endDbz;
+  // The lowest and highest values of shellTexture since the last shell.
+  vec2 valueExtent;
 };
 
 // The fog between two shells: its optical depth, and its height and dBZ weighted by that depth.
@@ -90,15 +95,15 @@ float sampleDbz(vec3 position) {
   return sampleGrid(reflectivityTexture, position) * fullScaleDbz;
 }
 
-// The unit vector toward higher values, from samples at the four corners of a tetrahedron.
-vec3 getGradientDirection(sampler3D grid, vec3 position, float spacing) {
+// In texel values per kilometre, from samples at the four corners of a tetrahedron.
+vec3 getGradient(sampler3D grid, vec3 position, float spacing) {
   vec2 offset = vec2(0.6, -0.6) * spacing;
-  vec3 gradient =
+  vec3 weightedSum =
     offset.xyy * sampleGrid(grid, position + offset.xyy) +
     offset.yxy * sampleGrid(grid, position + offset.yxy) +
     offset.yyx * sampleGrid(grid, position + offset.yyx) +
     offset.xxx * sampleGrid(grid, position + offset.xxx);
-  return gradient / max(length(gradient), 1e-6);
+  return weightedSum / (4.0 * offset.x * offset.x) + 1e-7;
 }
 
 vec3 interpolateCrossing(Segment segment, float level) {
@@ -169,13 +174,13 @@ Surface shadeShell(vec3 position, vec3 outward, vec3 direction, vec3 color, vec2
   bool isSolid = faceAndRimAlpha.y >= 1.0;
   float facing = -dot(outward, direction);
   vec3 normal = facing < 0.0 ? -outward : outward;
-  float grazing = max(1.0 - abs(facing), 0.0);
+  float grazing = clamp(1.08 * (1.0 - abs(facing)), 0.0, 1.0);
   float rim = grazing * grazing * (isSolid ? 1.0 : grazing);
 
   float alpha = mix(faceAndRimAlpha.x, faceAndRimAlpha.y, rim) * getEdgeFade(position);
   if (facing < 0.0) alpha *= isSolid ? 0.5 : 0.3;
-  // Steps miss some of the rays that only graze a shell. Fading those rays smooths its outline.
-  alpha *= smoothstep(-0.02, 0.1, abs(facing));
+  // The rim peaks just inside the outline, where it would otherwise be thinner than a pixel.
+  alpha *= smoothstep(-0.02, 0.16, abs(facing));
 
   float light = getLightTransmission(position);
   float brightness = 0.6 + 0.7 * max(dot(normal, lightDirection), 0.0) * light;
@@ -183,22 +188,49 @@ Surface shadeShell(vec3 position, vec3 outward, vec3 direction, vec3 color, vec2
   return Surface(color * (brightness + 0.5 * rim) + 0.45 * highlight * light, alpha, brightness);
 }
 
-// Returns the brightness of the shell, which also lights the fog behind it.
-float addShell(inout Layers layers, Ray ray, int shellIndex) {
+struct Crossing {
+  Surface surface;
+  bool isCore;
+  bool isEntry;
+  bool enclosesHigherValues;
+  float level;
+  // The difference from the level at which the shell has its full alpha.
+  float softness;
+};
+
+// Steps miss some of the rays that only graze a shell, which would leave a ragged outline. The shell
+// therefore fades in with the depth that a ray reaches inside it.
+float getCoverage(Crossing crossing, Ray ray) {
+  float deepestValue = crossing.enclosesHigherValues ? ray.valueExtent.y : ray.valueExtent.x;
+  return smoothstep(0.0, crossing.softness, abs(deepestValue - crossing.level));
+}
+
+Crossing shadeCrossing(Ray ray, int shellIndex, bool isRising) {
   vec4 level = shellLevels[shellIndex];
   vec4 style = shellStyles[shellIndex];
   bool isCore = style.w > 0.5;
   vec3 position = findCrossing(shellTexture, ray.segment, level.w);
   // Weak echo has shallow gradients, in which the 8-bit steps would show at a close spacing.
-  vec3 outward = -style.z * getGradientDirection(shellTexture, position, isCore ? 0.5 : 1.7);
+  vec3 gradient = getGradient(shellTexture, position, isCore ? 0.6 : 1.7);
+  vec3 outward = -style.z * normalize(gradient);
   Surface surface = shadeShell(position, outward, ray.direction, level.rgb, style.xy);
 #ifdef HAS_COLOR_FIELD
   // These tables have pale colours, which full light would bleach.
   surface.color *= 0.85;
   surface.alpha *= smoothstep(minShellDbz - 3.0, minShellDbz + 3.0, sampleDbz(position));
 #endif
-  addColor(layers, surface.color, surface.alpha, isCore);
-  return surface.brightness;
+  float softness = SOFT_EDGE_VALUE + SOFT_EDGE_WIDTH * length(gradient);
+  bool enclosesHigherValues = style.z > 0.0;
+  bool isEntry = isRising == enclosesHigherValues;
+  Crossing crossing = Crossing(surface, isCore, isEntry, enclosesHigherValues, level.w, softness);
+  if (!isEntry) crossing.surface.alpha *= getCoverage(crossing, ray);
+  return crossing;
+}
+
+// Call it once the ray has marched from the crossing to the next shell.
+void addCrossing(inout Layers layers, Crossing crossing, Ray ray) {
+  float alpha = crossing.surface.alpha * (crossing.isEntry ? getCoverage(crossing, ray) : 1.0);
+  addColor(layers, crossing.surface.color, alpha, crossing.isCore);
 }
 
 // With another product's shells, reflectivity is one grey shell that shows the storm's shape.
@@ -207,7 +239,7 @@ void addOutline(inout Layers layers, Ray ray, float outlineDbz) {
   vec3 levels = vec3(ray.startDbz, ray.endDbz, outlineDbz) / fullScaleDbz;
   Segment segment = Segment(ray.segment.start, ray.segment.end, levels.x, levels.y);
   vec3 position = findCrossing(reflectivityTexture, segment, levels.z);
-  vec3 outward = -getGradientDirection(reflectivityTexture, position, 1.1);
+  vec3 outward = -normalize(getGradient(reflectivityTexture, position, 1.1));
   Surface surface = shadeShell(position, outward, ray.direction, OUTLINE_COLOR, vec2(0.1, 0.5));
   addColor(layers, surface.color, surface.alpha, false);
 }
@@ -246,6 +278,8 @@ void advanceRay(inout Ray ray) {
   ray.remainingLength -= stepLength;
   ray.remainingSteps -= 1.0;
   ray.segment = Segment(ray.segment.end, end, ray.segment.endValue, sampleGrid(shellTexture, end));
+  ray.valueExtent.x = min(ray.valueExtent.x, ray.segment.endValue);
+  ray.valueExtent.y = max(ray.valueExtent.y, ray.segment.endValue);
   ray.startDbz = ray.endDbz;
 #ifdef HAS_COLOR_FIELD
   ray.endDbz = sampleDbz(end);
@@ -261,7 +295,8 @@ Ray createRay() {
   vec3 start = origin + direction * span.x;
   float value = sampleGrid(shellTexture, start);
   float dbz = sampleDbz(start);
-  return Ray(direction, span.y - span.x, stepCount, Segment(start, start, value, value), dbz, dbz);
+  Segment segment = Segment(start, start, value, value);
+  return Ray(direction, span.y - span.x, stepCount, segment, dbz, dbz, vec2(value));
 }
 
 bool isInRange(float value, vec2 range) {
@@ -300,7 +335,7 @@ void main() {
   Ray ray = createRay();
   Layers layers = Layers(vec4(0.0), vec4(0.0));
   int shellsBelow = countShellsBelow(ray.segment.endValue);
-  float brightness = 1.0;
+  Crossing crossing = Crossing(Surface(vec3(0.0), 0.0, 1.0), false, false, true, 0.0, 1.0);
 
   for (int crossingCount = 0; crossingCount < MAX_CROSSING_COUNT; crossingCount++) {
     vec2 valueRange = getValueRange(shellsBelow);
@@ -312,14 +347,19 @@ void main() {
       addOutline(layers, ray, outlineDbz);
       continue;
     }
+    addCrossing(layers, crossing, ray);
 #else
     bool isInCore = shellsBelow > 0 && shellStyles[max(shellsBelow - 1, 0)].w > 0.5;
-    addFog(layers, marchToShell(ray, valueRange, ANY_DBZ), isInCore, brightness);
+    Fog fog = marchToShell(ray, valueRange, ANY_DBZ);
+    addCrossing(layers, crossing, ray);
+    addFog(layers, fog, isInCore, crossing.surface.brightness);
 #endif
     if (isInRange(ray.segment.endValue, valueRange) || layers.core.a > OPAQUE_ALPHA) break;
 
     bool isRising = ray.segment.endValue >= valueRange.y;
-    brightness = addShell(layers, ray, isRising ? shellsBelow : shellsBelow - 1);
+    crossing = shadeCrossing(ray, isRising ? shellsBelow : shellsBelow - 1, isRising);
+    vec2 stepValues = vec2(ray.segment.startValue, ray.segment.endValue);
+    ray.valueExtent = isRising ? stepValues : stepValues.yx;
     shellsBelow += isRising ? 1 : -1;
   }
   fragmentColor = combineLayers(layers);
