@@ -10,7 +10,7 @@ export interface Download {
 /** Runs downloads in stages, so that a later stage takes no bandwidth from an earlier one. */
 export class DownloadQueue {
   private readonly running = new Map<string, AbortController>();
-  private readonly failedKeys = new Set<string>();
+  private readonly errorsByKey = new Map<string, unknown>();
   private readonly onSettled: () => void;
 
   /** `onSettled` is called after each success or failure, and should set the remaining stages. */
@@ -36,16 +36,21 @@ export class DownloadQueue {
   }
 
   hasFailed(key: string): boolean {
-    return this.failedKeys.has(key);
+    return this.errorsByKey.has(key);
+  }
+
+  /** The error of the most recent failure since `clearFailures`. */
+  getLastError(): unknown {
+    return [...this.errorsByKey.values()].at(-1);
   }
 
   clearFailures(): void {
-    this.failedKeys.clear();
+    this.errorsByKey.clear();
   }
 
   private findActiveStage(stages: Iterable<Download[]>): Download[] {
     for (const stage of stages) {
-      const pending = stage.filter((download) => !this.failedKeys.has(download.key));
+      const pending = stage.filter((download) => !this.errorsByKey.has(download.key));
       if (pending.length > 0) return pending;
     }
     return [];
@@ -56,8 +61,8 @@ export class DownloadQueue {
     this.running.set(download.key, controller);
     try {
       await download.run(controller.signal);
-    } catch {
-      if (!controller.signal.aborted) this.failedKeys.add(download.key);
+    } catch (error) {
+      if (!controller.signal.aborted) this.errorsByKey.set(download.key, error);
     }
     if (controller.signal.aborted) return;
     this.running.delete(download.key);

@@ -159,6 +159,15 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('says that the server is busy when it refuses a sweep', async () => {
+  const handleRequest = createRequestHandler(createScanDetails(1), FIRST_SCAN_TIME_MS);
+  await renderRadar({
+    handleRequest: (path) =>
+      path.includes('/cuts/') ? Promise.reject(new ApiError(503, { code: 'busy' })) : handleRequest(path),
+  });
+  expect(await screen.findByText(/sweep didn’t load\. Our server is busy/)).toBeOnTheScreen();
+});
+
 test('shows the stored frames under the offline banner when the server is unreachable', async () => {
   const { storage } = await renderRadar();
   await screen.findByLabelText(/3 min ago\. Live/);

@@ -136,6 +136,7 @@ export class FrameLoader {
       scans: this.catalog.scans,
       frames,
       statuses: reuseIfEqual(statuses, previous.statuses),
+      downloadError: this.queue.getLastError(),
       prefetchCount: Math.min(frames.length, getMaxLoopFrameCount(productCount)),
       selectedIndex,
       tiltsDeg: reuseIfEqual(tiltsDeg, previous.tiltsDeg),

@@ -25,6 +25,8 @@ export interface FrameState {
   frames: Frame[];
   /** Parallel to `frames`. */
   statuses: FrameStatus[];
+  /** Why the last failed download failed; undefined if none has. */
+  downloadError: unknown;
   /** How many frames are loaded ahead: all of them, or as many as fit in memory. */
   prefetchCount: number;
   /** The frame that the view asks for; -1 if there are none. */
@@ -39,6 +41,7 @@ export const INITIAL_FRAME_STATE: FrameState = {
   scans: [],
   frames: [],
   statuses: [],
+  downloadError: undefined,
   prefetchCount: 0,
   selectedIndex: -1,
   tiltsDeg: [],

@@ -28,6 +28,7 @@ export function ViewerNotice() {
   const siteId = useViewerState((state) => state.site.id);
   const { status, error, fetchTimeMs, retryLoading } = useScanListStatus();
   const problem = useFrameState(findFrameProblem);
+  const downloadError = useFrameState((state) => state.downloadError);
   // Measured at the last fetch, so that time spent in the background is not blamed on the radar.
   const silenceMs = fetchTimeMs - (useFrameState(getNewestSweepTimeMs) ?? fetchTimeMs);
   const retryAction = { label: 'Try again', onPress: retryLoading };
@@ -49,7 +50,8 @@ export function ViewerNotice() {
   }
   if (problem === 'missing-product') return <MissingProductBanner />;
   if (problem === 'download-failed') {
-    return <Banner tone="error" message="The selected sweep didn’t load." action={retryAction} />;
+    const message = `The selected sweep didn’t load. ${describeFailure(downloadError)}`;
+    return <Banner tone="error" message={message} action={retryAction} />;
   }
   if (source.isLive && getFreshness(silenceMs) === 'stale') {
     const message = `Not live: ${siteId} has sent nothing for ${formatDuration(silenceMs)}.`;
