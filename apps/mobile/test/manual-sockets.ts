@@ -2,8 +2,8 @@
 export function createManualSockets() {
   const sockets = [];
 
-  function openSocket(_path, listener) {
-    const socket = { ...listener, sentMessages: [], isClosed: false };
+  function openSocket(path, listener) {
+    const socket = { ...listener, path, sentMessages: [], isClosed: false };
     sockets.push(socket);
     return {
       sendText: (text) => void socket.sentMessages.push(JSON.parse(text)),

@@ -32,7 +32,9 @@ export function connectLiveRadar(
   let sentSubscription = '';
   let hasConnected = false;
 
-  const socket = openSocket(LIVE_SOCKET_PATH, {
+  // The server ignores the query. With it, a load balancer can keep a site's viewers together.
+  const path = `${LIVE_SOCKET_PATH}?siteId=${viewerStore.getState().site.id}`;
+  const socket = openSocket(path, {
     onOpen() {
       sentSubscription = '';
       updateSubscription();

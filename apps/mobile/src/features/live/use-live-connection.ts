@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../services/services';
 import { useIsForeground, useIsOnline } from '../../services/use-device-status';
-import { useViewerSession } from '../viewer/viewer-context';
+import { useViewerSession, useViewerState } from '../viewer/viewer-context';
 import { connectLiveRadar } from './live-connection';
 
 /** Every viewer hears of a change at the same moment, so their requests are spread over this. */
@@ -19,6 +19,8 @@ export function useLiveConnection(): { isConnected: boolean } {
   const { openSocket } = useServices();
   const queryClient = useQueryClient();
   const session = useViewerSession();
+  // The socket's URL names the site, so each site gets a new connection.
+  const siteId = useViewerState((state) => state.site.id);
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isEnabled = useIsOnline() && isForeground && isFocused;
@@ -47,7 +49,7 @@ export function useLiveConnection(): { isConnected: boolean } {
       disconnect();
       setIsConnected(false);
     };
-  }, [isEnabled, openSocket, queryClient, session]);
+  }, [isEnabled, openSocket, queryClient, session, siteId]);
 
   return { isConnected };
 }

@@ -79,6 +79,15 @@ test('a quiet radar is marked as not live, and another is offered', async () => 
   expect(screen.getByRole('button', { name: 'Use KVNX' })).toBeOnTheScreen();
 });
 
+test('another radar gets a live socket that names it', async () => {
+  const { sockets } = await renderRadar({ ageMs: MS_PER_HOUR });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Use KVNX' }));
+  expect(sockets).toMatchObject([
+    { path: '/live?siteId=KTLX', isClosed: true },
+    { path: '/live?siteId=KVNX', isClosed: false },
+  ]);
+});
+
 test('a product that the volume lacks is disabled with the reason', async () => {
   await renderRadar({ details: createScanDetails(1, { isDualPol: false }) });
   await screen.findByText('2:01 PM');
