@@ -17,12 +17,15 @@ import { doPolygonsIntersectBounds } from '@tornado/science/polygons';
 import PQueue from 'p-queue';
 
 import type { ServerContext } from '../context.ts';
+import { BusyError } from '../http/busy-error.ts';
 import { fetchStormReports } from '../reports/report-feed.ts';
 import { fetchNationalWarnings } from './iem-warning-client.ts';
 import { fetchWatchesAt } from './iem-watch-client.ts';
 
 /** IEM is a university's service. */
 const MAX_CONCURRENT_REQUESTS = 4;
+/** Two of the longest spans. A longer queue would hold every archive slot for minutes. */
+const MAX_WAITING_HOURS = 64;
 /** How long an hour that can still change is cached. */
 const REFRESH_INTERVAL_MS = 5 * MS_PER_MINUTE;
 /** The last volume of a span is scanned for up to this long after the span's end. */
@@ -118,7 +121,10 @@ export class WarningArchive {
     const revision = isSettled ? 'settled' : Math.floor(nowMs / REFRESH_INTERVAL_MS);
     const bytes = await responseCache.getOrCreate(
       `archive/${source.name}/${startTimeMs}/${revision}`,
-      async () => serialize(await this.#requests.add(() => source.fetchHour(this.#context, hour))),
+      async () => {
+        if (this.#requests.size >= MAX_WAITING_HOURS) throw new BusyError();
+        return serialize(await this.#requests.add(() => source.fetchHour(this.#context, hour)));
+      },
     );
     return deserialize(bytes) as Item[];
   }
