@@ -10,12 +10,13 @@ import {
   type TierRefusal,
 } from '@tornado/model/tiers';
 import type { FastifyRequest } from 'fastify';
-import { jwtVerify, SignJWT } from 'jose';
+import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import { z } from 'zod';
 
 import { ApiError } from '../http/api-error.ts';
 
 const ALGORITHM = 'HS256';
+const KEY_ALGORITHM = { name: 'HMAC', hash: 'SHA-256' };
 
 /** `sub` is the user id and `sid` the session id. */
 const claimsSchema = entitlementSchema.extend({ sub: z.uuid(), sid: z.uuid() });
@@ -40,27 +41,28 @@ export function getBearerToken({ headers }: Request): string {
 
 /** Issues and checks access tokens. It reads no database, so any route can afford it. */
 export class AccessControl {
-  readonly #key: Uint8Array;
+  /** Imported once: given bytes, jose imports them again for every token. */
+  readonly #key: Promise<CryptoKey>;
   readonly #clock: Clock;
 
   constructor(secret: string, clock: Clock) {
-    this.#key = new TextEncoder().encode(secret);
+    this.#key = crypto.subtle.importKey('raw', new TextEncoder().encode(secret), KEY_ALGORITHM, false, ['sign', 'verify']);
     this.#clock = clock;
   }
 
-  signToken(claims: AccessClaims): Promise<string> {
+  async signToken(claims: AccessClaims): Promise<string> {
     const timeMs = this.#clock.getTimeMs();
     return new SignJWT(claims)
       .setProtectedHeader({ alg: ALGORITHM })
       .setIssuedAt(new Date(timeMs))
       .setExpirationTime(new Date(timeMs + ACCESS_TOKEN_LIFETIME_MS))
-      .sign(this.#key);
+      .sign(await this.#key);
   }
 
   /** Rejects with 401 unless the request has a valid token of any tier. */
   async requireSession(request: Request): Promise<AccessClaims> {
     try {
-      const { payload } = await jwtVerify(getBearerToken(request), this.#key, {
+      const { payload } = await jwtVerify(getBearerToken(request), await this.#key, {
         algorithms: [ALGORITHM],
         currentDate: new Date(this.#clock.getTimeMs()),
       });

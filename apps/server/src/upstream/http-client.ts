@@ -9,6 +9,8 @@ const DEFAULT_MAX_BYTES = 64 * 2 ** 20;
 /** Fewer bytes do not restart the idle timeout, so a trickle fails as soon as a stall does. */
 const MIN_PROGRESS_BYTES = 64 * 2 ** 10;
 const TOTAL_TIMEOUT_MS = 300_000;
+/** Without a reason, every request would end by creating an exception and its stack trace. */
+const FINISHED_REASON = new Error('Request has finished');
 
 export interface RequestOptions extends Pick<FetchOptions, 'query' | 'headers'> {
   maxBytes?: number;
@@ -96,7 +98,7 @@ export class HttpClient {
     return {
       signal: controller.signal,
       resetIdleTimeout: () => idleTimer.refresh(),
-      finish: () => controller.abort(),
+      finish: () => controller.abort(FINISHED_REASON),
     };
   }
 }
