@@ -25,7 +25,7 @@ function comparePriorities(first: TaskPriority, second: TaskPriority): number {
 }
 
 export class PriorityQueue<Item> {
-  readonly #entries: { item: Item; priority: TaskPriority }[] = [];
+  #entries: { item: Item; priority: TaskPriority }[] = [];
 
   countItems(level: PriorityLevel): number {
     return this.#entries.filter(({ priority }) => priority.level === level).length;
@@ -36,6 +36,10 @@ export class PriorityQueue<Item> {
       (entry) => comparePriorities(entry.priority, priority) <= 0,
     );
     this.#entries.splice(previousIndex + 1, 0, { item, priority });
+  }
+
+  removeItem(item: Item): void {
+    this.#entries = this.#entries.filter((entry) => entry.item !== item);
   }
 
   dequeue(): Item | undefined {

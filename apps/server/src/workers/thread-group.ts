@@ -1,3 +1,5 @@
+import { MS_PER_MINUTE } from '@tornado/model/units';
+import pTimeout from 'p-timeout';
 import { Piscina } from 'piscina';
 import type { Logger } from 'pino';
 
@@ -7,6 +9,8 @@ import type { TaskName, TaskResult } from './tasks.ts';
 
 /** Per priority level, so that a flood at one level never causes a refusal at another. */
 const MAX_QUEUED_TASKS = 1000;
+/** In a lasting overload newer data always goes first, so an older task would wait forever. */
+const MAX_WAIT_MS = MS_PER_MINUTE;
 
 /** Frequent minor collections free the tasks' large buffers before they force a major one. */
 const YOUNG_GENERATION_MB = 6;
@@ -64,7 +68,16 @@ export class ThreadGroup {
       return;
     }
     if (this.countWaitingTasks(priority.level) >= MAX_QUEUED_TASKS) throw new BusyError();
-    await new Promise<void>((resolve) => this.#waitingTasks.enqueue(resolve, priority));
+
+    const { promise: taskStart, resolve: startTask } = Promise.withResolvers<void>();
+    this.#waitingTasks.enqueue(startTask, priority);
+    await pTimeout(taskStart, {
+      milliseconds: priority.level === 'background' ? Infinity : MAX_WAIT_MS,
+      fallback: () => {
+        this.#waitingTasks.removeItem(startTask);
+        throw new BusyError();
+      },
+    });
   }
 
   #releaseThread(): void {

@@ -75,6 +75,18 @@ test('refuses a flooded level but not the others', async () => {
   expect(liveResult.status).toBe('fulfilled');
 });
 
+test('refuses a task that has waited for a minute, and keeps its thread', async () => {
+  await getCompletionOrder([['live-decode']]);
+  await new Promise((resolve) => setImmediate(resolve));
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const tasks = Promise.allSettled([runTask('live-decode'), runTask('live-decode')]);
+  vi.advanceTimersByTime(60_000);
+  vi.useRealTimers();
+
+  expect(await tasks).toMatchObject([{ status: 'fulfilled' }, { reason: expect.any(BusyError) }]);
+  await expect(runTask('live-decode')).resolves.toBeDefined();
+});
+
 test('rethrows a FormatError from a task with its class', async () => {
   const emptyRadialFrame = new Uint8Array(28).with(15, 31);
   const tooManyRadials = Buffer.concat(Array(2000).fill(emptyRadialFrame));

@@ -47,7 +47,7 @@ export class WorkerPool {
     };
   }
 
-  /** Throws BusyError when the queue for `priority.level` is full. */
+  /** Throws BusyError when the queue for `priority.level` is full, or the task waits too long. */
   async runTask<Name extends TaskName>(
     name: Name,
     input: TaskInput<Name>,
