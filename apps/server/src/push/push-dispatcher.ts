@@ -59,9 +59,8 @@ async function listPushableWarnings({ warningFeed, clock }: PushContext): Promis
   const nowMs = clock.getTimeMs();
   // One failed poll must not interrupt a delivery, so only the age counts.
   if (!value || isFeedStale({ lastSuccessTimeMs, hasError: false }, nowMs)) return [];
-  return selectActiveWarnings(value.unendedVersions, nowMs).filter(({ id }) =>
-    value.confirmedIds.includes(id),
-  );
+  const confirmedIds = new Set(value.confirmedIds);
+  return selectActiveWarnings(value.unendedVersions, nowMs).filter(({ id }) => confirmedIds.has(id));
 }
 
 /** Returns whether another batch should follow in this run. */
