@@ -46,7 +46,13 @@ export class AccessControl {
   readonly #clock: Clock;
 
   constructor(secret: string, clock: Clock) {
-    this.#key = crypto.subtle.importKey('raw', new TextEncoder().encode(secret), KEY_ALGORITHM, false, ['sign', 'verify']);
+    this.#key = crypto.subtle.importKey(
+      'raw',
+      new TextEncoder().encode(secret),
+      KEY_ALGORITHM,
+      false,
+      ['sign', 'verify'],
+    );
     this.#clock = clock;
   }
 

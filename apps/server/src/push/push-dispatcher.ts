@@ -60,7 +60,9 @@ async function listPushableWarnings({ warningFeed, clock }: PushContext): Promis
   // One failed poll must not interrupt a delivery, so only the age counts.
   if (!value || isFeedStale({ lastSuccessTimeMs, hasError: false }, nowMs)) return [];
   const confirmedIds = new Set(value.confirmedIds);
-  return selectActiveWarnings(value.unendedVersions, nowMs).filter(({ id }) => confirmedIds.has(id));
+  return selectActiveWarnings(value.unendedVersions, nowMs).filter(({ id }) =>
+    confirmedIds.has(id),
+  );
 }
 
 /** Returns whether another batch should follow in this run. */

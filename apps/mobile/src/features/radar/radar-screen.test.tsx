@@ -172,7 +172,9 @@ test('says that the server is busy when it refuses a sweep', async () => {
   const handleRequest = createRequestHandler(createScanDetails(1), FIRST_SCAN_TIME_MS);
   await renderRadar({
     handleRequest: (path) =>
-      path.includes('/cuts/') ? Promise.reject(new ApiError(503, { code: 'busy' })) : handleRequest(path),
+      path.includes('/cuts/')
+        ? Promise.reject(new ApiError(503, { code: 'busy' }))
+        : handleRequest(path),
   });
   expect(await screen.findByText(/sweep didn’t load\. Our server is busy/)).toBeOnTheScreen();
 });
