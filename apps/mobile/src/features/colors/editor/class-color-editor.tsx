@@ -1,7 +1,7 @@
 import { getClassColor, type ColorTable } from '@tornado/model/color-table';
 import { setClassColor } from '@tornado/model/color-table-edits';
 import { HYDROMETEOR_CLASSES, type HydrometeorClass } from '@tornado/model/hydrometeor';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../ui/card';
 import { Chip } from '../../../ui/chip';
@@ -25,7 +25,11 @@ export function ClassColorEditor({ table, onChange }: ClassColorEditorProps) {
   const selectedClass = CLASSES_BY_HAZARD[history.selectedIndex]!;
   return (
     <View style={styles.editor}>
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
         {CLASSES_BY_HAZARD.map((className, index) => (
           <Chip
             key={className}
@@ -35,7 +39,7 @@ export function ClassColorEditor({ table, onChange }: ClassColorEditorProps) {
             onPress={() => history.selectIndex(index)}
           />
         ))}
-      </View>
+      </ScrollView>
       <Card style={styles.card}>
         <View style={styles.toolbar}>
           <Text variant="bodyStrong" style={styles.title}>
@@ -56,7 +60,7 @@ export function ClassColorEditor({ table, onChange }: ClassColorEditorProps) {
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  chips: { gap: SPACING.xs },
   card: { paddingVertical: SPACING.xs, gap: SPACING.xxs },
   toolbar: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },

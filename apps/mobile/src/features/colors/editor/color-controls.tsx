@@ -133,7 +133,12 @@ export function ColorControls({ color, onChange, leadingField }: ColorControlsPr
 const useStyles = createThemedStyles((colors) => ({
   controls: { gap: SPACING.sm },
   fields: { flexDirection: 'row', gap: SPACING.md },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -SPACING.sm,
+  },
   preset: { alignItems: 'center' },
   sliders: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
   slider: { flexGrow: 1, flexBasis: '40%' },

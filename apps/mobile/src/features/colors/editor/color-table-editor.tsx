@@ -109,7 +109,12 @@ export function ColorTableEditor({ table, unit, onChange }: ColorTableEditorProp
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.sm },
-  toolbar: { flexDirection: 'row', alignItems: 'center' },
-  modes: { flex: 1, marginRight: SPACING.xxs },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  modes: { flexGrow: 1, flexShrink: 1, marginRight: SPACING.xxs },
   fields: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.sm },
 });

@@ -20,6 +20,7 @@ interface PreviewPageProps extends PageHeaderProps {
 /** A page whose content scrolls beside a preview of `table` that stays in view. */
 export function PreviewPage({ product, table, notice, children, ...header }: PreviewPageProps) {
   const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   // On a slow phone the controls keep up with the finger, and the map skips edits.
   const shownTable = useDeferredValue(table);
   const view = useMemo(
@@ -31,8 +32,8 @@ export function PreviewPage({ product, table, notice, children, ...header }: Pre
   );
   return (
     <Page {...header} isScrollable={false}>
-      <View style={[styles.layout, width > height && styles.row]}>
-        <RadarPreview view={view} style={styles.preview} />
+      <View style={[styles.layout, isLandscape && styles.row]}>
+        <RadarPreview view={view} style={isLandscape ? styles.sidePreview : styles.preview} />
         <View style={styles.form}>
           {notice}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -48,6 +49,7 @@ const styles = StyleSheet.create({
   layout: { flex: 1, gap: SPACING.sm },
   row: { flexDirection: 'row' },
   preview: { flex: 3 },
+  sidePreview: { flex: 5 },
   form: { flex: 5, gap: SPACING.sm },
   content: { gap: SPACING.lg, paddingBottom: SPACING.xl },
 });

@@ -27,12 +27,21 @@ import { ViewerProvider } from '../../viewer/viewer-provider';
 /** The newest scan may be in progress, and not have every product yet. */
 const SCAN_COUNT = 2;
 const NO_LAYERS: MapLayer[] = [];
-const PLAIN_VIEW = {
-  secondProduct: null,
-  showsCouplets: false,
-  showsOfficialMarkers: false,
-  showsStormTracks: false,
-} satisfies Partial<RadarView>;
+/** A preview is about a third as tall as the Radar tab, and should show the same storms. */
+const ZOOM_REDUCTION = 1.5;
+const MIN_ZOOM = 5;
+
+function getPlainView(view: RadarView): RadarView {
+  const zoom = Math.max(MIN_ZOOM, view.camera.zoom - ZOOM_REDUCTION);
+  return {
+    ...view,
+    camera: { ...view.camera, zoom },
+    secondProduct: null,
+    showsCouplets: false,
+    showsOfficialMarkers: false,
+    showsStormTracks: false,
+  };
+}
 
 interface RadarPreviewProps {
   /** What differs from the Radar tab's view. It is applied again whenever its identity changes. */
@@ -69,7 +78,7 @@ export function RadarPreview({ view, style, children }: RadarPreviewProps) {
   return (
     <View testID="radar-preview" style={[styles.frame, style]}>
       {baseView ? (
-        <ViewerProvider source={source} initialView={{ ...baseView, ...PLAIN_VIEW, ...view }}>
+        <ViewerProvider source={source} initialView={{ ...getPlainView(baseView), ...view }}>
           <ViewUpdater view={view} />
           {map}
           {children}
