@@ -25,6 +25,8 @@ export interface MapShape {
   hatchFills?: readonly { color: string; hatch: Hatch }[];
   /** Bottom to top, so a casing comes first. */
   strokes?: readonly { color: string; width: number; dash?: readonly [on: number, off: number] }[];
+  /** Draws the strokes as triangles, which is much quicker for many lines. They must be opaque. */
+  usesStrokeMesh?: boolean;
 }
 
 /** Up to tens of thousands of identical dots. They have no labels and cannot be pressed. */

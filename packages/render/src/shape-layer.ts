@@ -2,8 +2,9 @@ import { doBoxesIntersect, projectToWorld, type Box, type Point } from './camera
 import type { LayoutRegion } from './layout-region.ts';
 import { getObjectId } from './object-id.ts';
 import type { MapShape } from './overlay.ts';
-import type { Painter } from './painter.ts';
+import type { Painter, PaintOptions } from './painter.ts';
 import { FILL_TYPE_EVEN_ODD, type SkiaApi, type SkPath } from './skia.ts';
+import { drawStrokeMesh } from './stroke-mesh.ts';
 import { TILE_EXTENT } from './tile-address.ts';
 import { drawWorldPath, PATH_BYTES_PER_POINT } from './world-path.ts';
 
@@ -55,12 +56,17 @@ export function drawShape(painter: Painter, region: LayoutRegion, shape: MapShap
   const { box, pointCount } = projected;
   if (!doBoxesIntersect(box, region.box)) return;
 
-  const path = resources.getOrCreate(
-    `shape/${getObjectId(projected)}`,
-    pointCount * PATH_BYTES_PER_POINT,
-    () => createShapePath(skia, projected),
-  );
-  if (shape.fillColor) drawWorldPath(painter, region, { path, box }, { color: shape.fillColor });
-  shape.hatchFills?.forEach((fill) => drawWorldPath(painter, region, { path, box }, fill));
-  shape.strokes?.forEach((stroke) => drawWorldPath(painter, region, { path, box }, stroke));
+  const drawPath = (options: PaintOptions) => {
+    const path = resources.getOrCreate(
+      `shape/${getObjectId(projected)}`,
+      pointCount * PATH_BYTES_PER_POINT,
+      () => createShapePath(skia, projected),
+    );
+    drawWorldPath(painter, region, { path, box }, options);
+  };
+  if (shape.fillColor) drawPath({ color: shape.fillColor });
+  shape.hatchFills?.forEach(drawPath);
+  if (!shape.strokes) return;
+  if (shape.usesStrokeMesh) drawStrokeMesh(painter, region, projected.lines, shape.strokes);
+  else shape.strokes.forEach(drawPath);
 }

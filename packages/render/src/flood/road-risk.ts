@@ -20,7 +20,7 @@ import {
   listSegments,
   splitSegment,
   type Segment,
-} from './segments.ts';
+} from '../segments.ts';
 import { TileRoads, type LowSpot, type TileLine } from './tile-roads.ts';
 
 /** In world units: a crossing raises about 60 m of road on each side, at US latitudes. */

@@ -14,7 +14,7 @@ import {
   getSegmentBox,
   listSegments,
   type Segment,
-} from './segments.ts';
+} from '../segments.ts';
 
 /** Smaller scales lack streams and short bridges, so a bridged crossing would look unbridged. */
 export const MIN_CROSSING_ZOOM = 13;

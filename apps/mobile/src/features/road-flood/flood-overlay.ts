@@ -8,7 +8,7 @@ import type { ThemeName } from '../../ui/tokens';
 import { FLOOD_COLORS, getFloodStrokes, LOW_SPOT_SYMBOL } from './flood-style';
 
 const MIN_LOW_SPOT_ZOOM = 10;
-const AREA_OUTLINE_WIDTH = 0.75;
+const AREA_OUTLINE_WIDTH = 0.9;
 const AREA_HATCH = { spacing: 7, slope: 1 } as const;
 
 function createLowSpotSymbol(themeName: ThemeName): MarkerSymbol {
@@ -65,7 +65,7 @@ export function createRoadOverlay(
         ...stroke,
         width: stroke.width * widthScale,
       }));
-      return { coordinates, strokes };
+      return { coordinates, strokes, usesStrokeMesh: true };
     }).filter(({ coordinates }) => coordinates.length > 0),
     markers: stretches
       .filter(({ lowSpot }) => lowSpot)
@@ -88,7 +88,7 @@ export function createAreaOverlay(
   const coordinates = index.listBoundarySegments();
   if (coordinates.length === 0) return {};
   const color = FLOOD_COLORS[themeName].elevated;
-  const shapes: MapShape[] = [{ coordinates, strokes: [{ color, width: AREA_OUTLINE_WIDTH }] }];
+  const shapes: MapShape[] = [{ coordinates, strokes: [{ color, width: AREA_OUTLINE_WIDTH }], usesStrokeMesh: true }];
   if (!hasRoads)
     shapes.push({ coordinates: index.listRings(), hatchFills: [{ color, hatch: AREA_HATCH }] });
   return { shapes };

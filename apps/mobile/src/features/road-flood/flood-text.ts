@@ -87,12 +87,14 @@ export function describeInput(
 
 function describeRain(rain: FloodRain, format: Format): Reason {
   const { durationHours, minDepthM, maxDepthM, guidanceM, isDefaultGuidance } = rain;
-  const min = format.formatQuantityParts('precipitation', minDepthM);
-  const max = format.formatQuantityParts('precipitation', maxDepthM);
-  const depth = min.value === max.value ? max.value : `${min.value} to ${max.value}`;
-  const guidance = format.formatQuantity('precipitation', guidanceM);
+  const { symbol } = format.getUnit('precipitation');
+  // Hundredths of an inch would overstate a radar's accuracy.
+  const fractionDigits = format.unitSystem === 'imperial' ? 1 : 0;
+  const formatDepth = (depthM: number) => format.formatNumber(format.convertQuantity('precipitation', depthM), fractionDigits);
+  const depth = [...new Set([minDepthM, maxDepthM].map(formatDepth))].join(' to ');
+  const guidance = `${formatDepth(guidanceM)} ${symbol}`;
   return {
-    title: `${depth} ${max.unit} of rain in ${durationHours === 1 ? '1 hour' : `${durationHours} hours`}`,
+    title: `${depth} ${symbol} of rain in ${durationHours === 1 ? '1 hour' : `${durationHours} hours`}`,
     detail: isDefaultGuidance
       ? `Radar estimate. Local flood guidance is missing, so a typical ${guidance} is assumed.`
       : `Radar estimate. Small streams here flood at about ${guidance}.`,

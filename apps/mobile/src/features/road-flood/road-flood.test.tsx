@@ -58,9 +58,10 @@ function createResponder({
   });
 }
 
+/** Omits the layers: CanvasKit refuses gradient colours that were created in Jest's realm. */
 function FloodViewer() {
-  const { layers, notices, layerOptions } = useRoadFloodFeatures();
-  return <Viewer title={null} {...{ layers, notices, layerOptions }} />;
+  const { notices, layerOptions } = useRoadFloodFeatures();
+  return <Viewer title={null} notices={notices} layerOptions={layerOptions} />;
 }
 
 async function openLayers(handleRequest, { tier = 'ultra', view = {} } = {}) {

@@ -1,7 +1,7 @@
 // Plane geometry of line segments. A fraction is a position along one: 0 at its start, 1 at its end.
 import { clamp } from '@tornado/model/clamp';
 
-import type { Box, Point } from '../camera.ts';
+import type { Box, Point } from './camera.ts';
 
 export interface Segment {
   start: Point;
