@@ -91,7 +91,12 @@ function createStrokeShader(skia: SkiaApi, { color, width, dash }: Stroke): SkSh
 }
 
 /** `lines` are in world units. All strokes share the mesh of the widest. */
-export function drawStrokeMesh(painter: Painter, region: LayoutRegion, lines: Point[][], strokes: readonly Stroke[]): void {
+export function drawStrokeMesh(
+  painter: Painter,
+  region: LayoutRegion,
+  lines: Point[][],
+  strokes: readonly Stroke[],
+): void {
   const { skia } = painter.context;
   const widths = strokes.map(({ width }) => width);
   const halfWidth = (Math.max(...widths) + EDGE_WIDTH) / 2;

@@ -130,6 +130,8 @@ export class TileStore {
       const decode = (bytes: Uint8Array) => decodeTile(this.skia, bytes);
       this.tiles.set(key, await this.client.loadTile(metadata, address, decode, signal));
       this.recentlyLoadedKeys.add(key);
+      // The queue does not report a download that completes after it was aborted.
+      if (signal.aborted) this.settledDownloads.emitEvent();
       for (const listener of this.viewsByListener.keys()) listener();
     };
     return [{ key, run }];

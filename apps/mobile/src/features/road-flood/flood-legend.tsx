@@ -26,6 +26,7 @@ export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () 
 
   let title = problems.length > 0 ? 'Road flood estimate' : 'Loading road flood estimate…';
   if (estimate) title = `Road flood estimate · ${format.formatTime(estimate.timeMs)}`;
+  if (estimate && flood.tileStatus === 'loading') title += ' · loading…';
   const timeNote = estimate && isReplaying ? 'For that time, not this radar frame.' : undefined;
 
   return (

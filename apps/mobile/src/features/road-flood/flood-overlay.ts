@@ -88,7 +88,9 @@ export function createAreaOverlay(
   const coordinates = index.listBoundarySegments();
   if (coordinates.length === 0) return {};
   const color = FLOOD_COLORS[themeName].elevated;
-  const shapes: MapShape[] = [{ coordinates, strokes: [{ color, width: AREA_OUTLINE_WIDTH }], usesStrokeMesh: true }];
+  const shapes: MapShape[] = [
+    { coordinates, strokes: [{ color, width: AREA_OUTLINE_WIDTH }], usesStrokeMesh: true },
+  ];
   if (!hasRoads)
     shapes.push({ coordinates: index.listRings(), hatchFills: [{ color, hatch: AREA_HATCH }] });
   return { shapes };

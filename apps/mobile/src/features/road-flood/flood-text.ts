@@ -90,7 +90,8 @@ function describeRain(rain: FloodRain, format: Format): Reason {
   const { symbol } = format.getUnit('precipitation');
   // Hundredths of an inch would overstate a radar's accuracy.
   const fractionDigits = format.unitSystem === 'imperial' ? 1 : 0;
-  const formatDepth = (depthM: number) => format.formatNumber(format.convertQuantity('precipitation', depthM), fractionDigits);
+  const formatDepth = (depthM: number) =>
+    format.formatNumber(format.convertQuantity('precipitation', depthM), fractionDigits);
   const depth = [...new Set([minDepthM, maxDepthM].map(formatDepth))].join(' to ');
   const guidance = `${formatDepth(guidanceM)} ${symbol}`;
   return {
