@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -9,6 +9,7 @@ import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 import { createMomentBundle } from '@tornado/model/test/moment-bundle';
 import { Linking } from 'react-native';
 
+import { loadTypeface } from '../../../test/load-typeface';
 import { createLocalShareStore } from '../../../test/local-share-store';
 import { renderApp } from '../../../test/render-app';
 import { ApiError, NetworkError } from '../../services/api-client';
@@ -36,15 +37,6 @@ async function createEarlierShare({ isUploaded, savedMomentId = 'Moment 0' }) {
   await queue.addShare(record, { ...createMomentBundle().view, product: 'VEL' }, FILES);
   if (isUploaded) await queue.uploadShare(record);
   return services;
-}
-
-/** Skia's mock loads no font, and an export waits for one. */
-function loadTypeface() {
-  const skiaModule = jest.requireMock('@shopify/react-native-skia');
-  const { Data, Typeface } = skiaModule.Skia;
-  const fontPath = require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
-  const typeface = Typeface.MakeFreeTypeFaceFromData(Data.fromBytes(readFileSync(fontPath)));
-  jest.spyOn(skiaModule, 'useTypeface').mockReturnValue(typeface);
 }
 
 async function renderShareList(services) {

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { loadTypeface } from '../../../test/load-typeface';
 import { renderWithProviders } from '../../../test/render-app';
 import { ApiError } from '../../services/api-client';
 import { EventBalloonSection } from './event-balloon-section';
@@ -83,6 +84,18 @@ test('the hodograph describes the storm motion to a screen reader', async () => 
   await renderSounding();
   await fireEvent(await screen.findByTestId('hodograph'), 'layout', LAYOUT_EVENT);
   expect(screen.getByLabelText(/A supercell would move toward 07\d° \(ENE\)/)).toBeVisible();
+});
+
+test('Share hands a PNG file to the system share sheet', async () => {
+  loadTypeface();
+  const { systemShare } = await renderSounding();
+  const shareFile = jest.spyOn(systemShare, 'shareFile');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Share image', disabled: false }));
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+
+  const [{ bytes }] = shareFile.mock.lastCall;
+  expect(String.fromCharCode(...bytes.subarray(1, 4))).toBe('PNG');
 });
 
 test('offline, it says that soundings need a connection', async () => {
