@@ -1,8 +1,8 @@
 import type { SoundingLevel } from '@tornado/model/sounding';
 import { StyleSheet, View } from 'react-native';
 
+import { DENSE_MAX_FONT_SCALE } from '../../ui/max-font-scale';
 import { Text } from '../../ui/text';
-import { MAX_FONT_SCALE } from '../../ui/tokens';
 import { useFormat } from '../settings/use-format';
 import { formatLevel } from './level-text';
 
@@ -30,7 +30,7 @@ export function LevelRow({ level, groundM, isHeader }: LevelRowProps) {
           isTabular
           variant={isHeader ? 'caption' : 'detail'}
           color={isHeader ? 'muted' : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
           style={[styles.cell, { flex: width }]}
         >
           {isHeader ? heading : text}
