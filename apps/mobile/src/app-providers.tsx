@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TypefaceProvider } from './features/map/typeface-provider';
 import { THEME_PREFERENCE } from './features/settings/preferences';
 import { NavigationRoot } from './navigation/navigation-root';
 import { ServicesContext, type Services } from './services/services';
@@ -42,7 +43,9 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
                 <StartupGate>
                   <DataLabel label={services.dataLabel}>
                     <NavigationRoot>
-                      <SheetHost>{children}</SheetHost>
+                      <TypefaceProvider>
+                        <SheetHost>{children}</SheetHost>
+                      </TypefaceProvider>
                     </NavigationRoot>
                   </DataLabel>
                 </StartupGate>

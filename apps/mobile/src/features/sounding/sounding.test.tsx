@@ -91,7 +91,9 @@ test('Share hands a PNG file to the system share sheet', async () => {
   const { systemShare } = await renderSounding();
   const shareFile = jest.spyOn(systemShare, 'shareFile');
   await fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
-  await fireEvent.press(await screen.findByRole('button', { name: 'Share image', disabled: false }));
+  await fireEvent.press(
+    await screen.findByRole('button', { name: 'Share image', disabled: false }),
+  );
   await waitFor(() => expect(shareFile).toHaveBeenCalled());
 
   const [{ bytes }] = shareFile.mock.lastCall;
