@@ -94,7 +94,7 @@ export function CrossSectionPanel({ picture, product, line }: CrossSectionPanelP
               <Icon icon={ChevronDown} color="accent" size={12} />
             </View>
             <Text {...LABEL_PROPS} color="muted" style={styles.note}>
-              {length} · hatched: not scanned
+              {length} · hatched: no scan
             </Text>
             <Text {...LABEL_PROPS}>B</Text>
           </View>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui/max-font-scale';
+import { MaxFontScaleContext } from '../../../ui/max-font-scale';
 import { SPACING } from '../../../ui/tokens';
 import { FloatingControl } from '../../map/floating-controls';
 
-/** A button and two pills leave almost no room to grow. */
-const MAX_FONT_SCALE_WITH_BUTTON = 1.1;
+/** Above these scales, "Tornado Emergency" wraps on a 360-point phone. */
+const MAX_FONT_SCALES = { withButton: 1.1, withoutButton: 1.15 };
 
 interface TopRowProps {
   /** A round button that leaves the view. */
@@ -18,7 +18,9 @@ interface TopRowProps {
 /** The row of pills at the top of the map, the 3D view and AR. */
 export function TopRow({ button, title, banner }: TopRowProps) {
   return (
-    <MaxFontScaleContext value={button ? MAX_FONT_SCALE_WITH_BUTTON : DENSE_MAX_FONT_SCALE}>
+    <MaxFontScaleContext
+      value={button ? MAX_FONT_SCALES.withButton : MAX_FONT_SCALES.withoutButton}
+    >
       <FloatingControl style={styles.row}>
         <View style={styles.title}>
           {button}
