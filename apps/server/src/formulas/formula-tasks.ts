@@ -1,8 +1,9 @@
 // Worker tasks that evaluate a custom product's formula on one cut.
+import { releaseBuffer } from '@tornado/formats/level2/release-buffer';
 import type { FormulaSummary } from '@tornado/model/formula-api';
 import type { ValueRange } from '@tornado/model/color-table';
 import type { Formula } from '@tornado/model/formula/syntax';
-import { mapMoments } from '@tornado/model/volume';
+import { mapMoments, type Sweep } from '@tornado/model/volume';
 import { createFormulaSweep } from '@tornado/science/formula/formula-sweep';
 import type { InputSweep } from '@tornado/science/formula/match-inputs';
 import { summarizeFormula } from '@tornado/science/formula/summarize';
@@ -18,11 +19,17 @@ function unpackInputs({ inputs }: FormulaTaskInput): InputSweep[] {
   return inputs.map(({ product, sweep }) => ({ product, sweep: unpackSweep(sweep) }));
 }
 
+function releaseGates({ moments }: Sweep): void {
+  for (const { codes } of Object.values(moments)) releaseBuffer(new Uint8Array(codes.buffer));
+}
+
 /** Null when the inputs, cut short by a damaged file, share no azimuth. */
 export function computeFormulaSweep(
   input: FormulaTaskInput & { range: ValueRange },
 ): PackedSweep | null {
-  const sweep = createFormulaSweep(input.formula, unpackInputs(input), input.range);
+  const inputSweeps = unpackInputs(input);
+  const sweep = createFormulaSweep(input.formula, inputSweeps, input.range);
+  for (const inputSweep of inputSweeps) releaseGates(inputSweep.sweep);
   if (sweep.azimuthsDeg.length === 0) return null;
   const moments = mapMoments(sweep.moments, ({ codes, ...header }) => ({
     ...header,
@@ -35,6 +42,7 @@ export function computeFormulaSweep(
       },
     ],
   }));
+  releaseGates(sweep);
   return { ...sweep, moments };
 }
 

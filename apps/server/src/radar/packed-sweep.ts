@@ -22,6 +22,9 @@ const ZSTD_OPTIONS = {
   },
 };
 
+/** Keeps a part's output in one chunk, and out of Buffer's shared pool, so that it can be released. */
+const CHUNK_MARGIN_BYTES = Buffer.poolSize;
+
 /** A sweep in which every `gateBytes` buffer is a Zstandard frame. */
 export type PackedSweep = Sweep<SegmentedMoment>;
 export type PackedCut = Cut<SegmentedMoment>;
@@ -48,9 +51,22 @@ export function packGates(gateBytes: Uint8Array): Uint8Array {
 
 /** Takes a few milliseconds for each moment, so call it on a worker thread. */
 export function unpackSweep(sweep: PackedSweep): Sweep {
-  const moments = mapMoments(sweep.moments, (moment) => ({
-    ...moment,
-    parts: moment.parts.map((part) => ({ ...part, gateBytes: zstdDecompressSync(part.gateBytes) })),
-  }));
-  return joinSweep({ ...sweep, moments });
+  const moments = mapMoments(sweep.moments, (moment) =>
+    unpackMoment(moment, sweep.azimuthsDeg.length),
+  );
+  const joinedSweep = joinSweep({ ...sweep, moments });
+  for (const { parts } of Object.values(moments)) {
+    for (const { gateBytes } of parts) releaseBuffer(gateBytes);
+  }
+  return joinedSweep;
+}
+
+function unpackMoment(moment: SegmentedMoment, radialCount: number): SegmentedMoment {
+  const parts = moment.parts.map((part, index) => {
+    const rowCount =
+      (moment.parts[index + 1]?.firstRadialIndex ?? radialCount) - part.firstRadialIndex;
+    const chunkSize = rowCount * part.gateCount * moment.bytesPerGate + CHUNK_MARGIN_BYTES;
+    return { ...part, gateBytes: zstdDecompressSync(part.gateBytes, { chunkSize }) };
+  });
+  return { ...moment, parts };
 }
