@@ -41,4 +41,4 @@ export function ArchiveScreen() {
   );
 }
 
-const styles = StyleSheet.create({ chip: { maxWidth: '52%' } });
+const styles = StyleSheet.create({ chip: { maxWidth: '60%' } });

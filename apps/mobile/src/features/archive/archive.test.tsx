@@ -41,7 +41,7 @@ describe('Archive', () => {
   it('finds a storm offline, and opens the Paywall for it on Free', async () => {
     await renderScreens({ isOnline: false });
     await typeQuery('katrina');
-    await pressButton(/^Hurricane Katrina.*Needs Plus$/);
+    await pressButton(/^Hurricane Katrina.*Plus needed$/);
     expect(await screen.findByText('Paywall for plus')).toBeOnTheScreen();
   });
 

@@ -57,7 +57,7 @@ export const EventRow = memo(function EventRow({
       : [`${format.formatDistance(distanceM)} away`];
   const subtitle = [formatEventDate(event), ...facts].join(' · ');
   const ratingLabel = event.type === 'derecho' ? '' : `, ${event.rating}`;
-  const lockLabel = gate.isUnlocked ? '' : `. Needs ${TIER_NAMES[gate.requiredTier]}`;
+  const lockLabel = gate.isUnlocked ? '' : `. ${TIER_NAMES[gate.requiredTier]} needed`;
   return (
     <Touchable
       testID="event-row"

@@ -16,7 +16,9 @@ const NO_AREA_HEADLINES = { tornado: 'Under 2% everywhere', categorical: 'No ris
 
 /** `pendingStart` is the result of `usePendingStart`. */
 export function getOutlookTitle({ kind, day }: OutlookProduct, pendingStart?: string): string {
-  return `${KIND_NAMES[kind]} · ${pendingStart ? `From ${pendingStart}` : DAY_NAMES[day]}`;
+  // No-break spaces keep the start time on one line.
+  const period = pendingStart ? `From ${pendingStart}`.replaceAll(' ', '\u00A0') : DAY_NAMES[day];
+  return `${KIND_NAMES[kind]} · ${period}`;
 }
 
 export function getOutlookHeadline(
