@@ -17,5 +17,5 @@ export const workerSettings = {
     .int()
     .min(0)
     .max(19)
-    .default(process.platform === 'linux' ? 15 : 0),
+    .default(process.platform === 'linux' ? 10 : 0),
 };
