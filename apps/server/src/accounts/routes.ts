@@ -5,10 +5,12 @@ import {
   sessionSchema,
 } from '@tornado/model/account-api';
 import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
+import PQueue from 'p-queue';
 
 import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
+import { BusyError } from '../http/busy-error.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
 import type { RateLimit } from '../rate-limit/rate-limiter.ts';
 import { createCodeMailer } from './code-mailer.ts';
@@ -27,20 +29,33 @@ const LIMITS = {
   codesPerEmail: { name: 'codes-per-email', maxCount: 50, windowMs: MS_PER_DAY },
 } satisfies Record<string, RateLimit>;
 
+/** Every launch asks for a session. These leave most database connections to radar and warnings. */
+const MAX_CONCURRENT_SESSION_REQUESTS = 4;
+const MAX_WAITING_SESSION_REQUESTS = 2000;
+
 export function registerAccountRoutes(app: App, context: ServerContext): void {
   const { access, rateLimiter, settings } = context;
   const sessions = new SessionStore(context);
   const sendCode = createCodeMailer(settings);
   const response = { 200: sessionSchema };
+  const sessionRequests = new PQueue({ concurrency: MAX_CONCURRENT_SESSION_REQUESTS });
+
+  function queueSessionRequest<Result>(operation: () => Promise<Result>): Promise<Result> {
+    if (sessionRequests.size >= MAX_WAITING_SESSION_REQUESTS) throw new BusyError();
+    return sessionRequests.add(operation);
+  }
 
   registerLegalRoutes(app);
 
   app.post(
     '/auth/anonymous',
     { schema: { summary: 'Start a session for a new user with no email address', response } },
-    async (request) => {
-      await rateLimiter.countRequest(LIMITS.sessionsPerNetwork, getClientNetwork(request));
-      return sessions.createAnonymousSession();
+    (request) => {
+      const network = getClientNetwork(request);
+      return queueSessionRequest(async () => {
+        await rateLimiter.countRequest(LIMITS.sessionsPerNetwork, network);
+        return sessions.createAnonymousSession();
+      });
     },
   );
 
@@ -91,7 +106,7 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
     '/auth/token/refresh',
     { schema: { summary: 'Rotate a refresh token', body: refreshRequestSchema, response } },
     async (request) => {
-      const session = await sessions.refreshSession(request.body.refreshToken);
+      const session = await queueSessionRequest(() => sessions.refreshSession(request.body.refreshToken));
       if (session) return session;
       throw new ApiError(401, { code: 'invalid-refresh-token', message: 'The session has ended' });
     },
