@@ -106,7 +106,9 @@ export function registerAccountRoutes(app: App, context: ServerContext): void {
     '/auth/token/refresh',
     { schema: { summary: 'Rotate a refresh token', body: refreshRequestSchema, response } },
     async (request) => {
-      const session = await queueSessionRequest(() => sessions.refreshSession(request.body.refreshToken));
+      const session = await queueSessionRequest(() =>
+        sessions.refreshSession(request.body.refreshToken),
+      );
       if (session) return session;
       throw new ApiError(401, { code: 'invalid-refresh-token', message: 'The session has ended' });
     },
