@@ -25,7 +25,7 @@ import { fetchWatchesAt } from './iem-watch-client.ts';
 /** IEM is a university's service. */
 const MAX_CONCURRENT_REQUESTS = 4;
 /** Two of the longest spans. A longer queue would hold every archive slot for minutes. */
-const MAX_WAITING_HOURS = 64;
+const MAX_PENDING_HOURS = 64;
 /** How long an hour that can still change is cached. */
 const REFRESH_INTERVAL_MS = 5 * MS_PER_MINUTE;
 /** The last volume of a span is scanned for up to this long after the span's end. */
@@ -67,6 +67,7 @@ const STORM_REPORTS: HourlySource<StormReport> = {
 export class WarningArchive {
   readonly #context: ServerContext;
   readonly #requests = new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS });
+  readonly #pendingKeys = new Set<string>();
 
   constructor(context: ServerContext) {
     this.#context = context;
@@ -119,13 +120,15 @@ export class WarningArchive {
     const hour = { startTimeMs, endTimeMs: startTimeMs + MS_PER_HOUR };
     const isSettled = nowMs > hour.endTimeMs + source.settlingTimeMs;
     const revision = isSettled ? 'settled' : Math.floor(nowMs / REFRESH_INTERVAL_MS);
-    const bytes = await responseCache.getOrCreate(
-      `archive/${source.name}/${startTimeMs}/${revision}`,
-      async () => {
-        if (this.#requests.size >= MAX_WAITING_HOURS) throw new BusyError();
-        return serialize(await this.#requests.add(() => source.fetchHour(this.#context, hour)));
-      },
-    );
+    const key = `archive/${source.name}/${startTimeMs}/${revision}`;
+    const isNewLoad = !responseCache.getIfLoaded(key) && !this.#pendingKeys.has(key);
+    if (isNewLoad && this.#pendingKeys.size >= MAX_PENDING_HOURS) throw new BusyError();
+
+    this.#pendingKeys.add(key);
+    const fetchHour = () => this.#requests.add(() => source.fetchHour(this.#context, hour));
+    const bytes = await responseCache
+      .getOrCreate(key, async () => serialize(await fetchHour()))
+      .finally(() => this.#pendingKeys.delete(key));
     return deserialize(bytes) as Item[];
   }
 }
