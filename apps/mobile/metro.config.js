@@ -3,6 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The web build loads Skia and SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
+// On two cores, Metro's default is one worker.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 
 const { getTransformOptions } = config.transformer;
 // Metro calls this once for each bundle, so a phone build with no server fails here, not at launch.
