@@ -46,6 +46,8 @@ export function createTileClient(services: Pick<Services, 'api' | 'storage' | 'c
     if (isFresh) return decode(cached.bytes);
     try {
       const bytes = await download();
+      // An empty tile is valid, but a failing host sends one too, so it is never stored.
+      if (bytes.length === 0) return decode(cached?.bytes ?? bytes);
       const value = decode(bytes);
       void cache.putBlob(key, bytes);
       return value;

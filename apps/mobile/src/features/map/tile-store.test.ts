@@ -84,7 +84,7 @@ test('a cached tile does not wait for a stalled provider', async () => {
   expect(await openStore({ storage }).waitForTile()).toBeDefined();
 });
 
-test.each(['fail', 'reset', 'truncate', 'corrupt', 'wrong-schema'] as const)(
+test.each(['fail', 'reset', 'truncate', 'corrupt', 'wrong-schema', 'empty'] as const)(
   'an expired tile is used after a %s fault',
   async (mode) => {
     const storage = await createStorageWithTile();
@@ -95,6 +95,16 @@ test.each(['fail', 'reset', 'truncate', 'corrupt', 'wrong-schema'] as const)(
     expect(tile.paths.size).toBeGreaterThan(0);
   },
 );
+
+test('an empty tile is downloaded again after a relaunch', async () => {
+  backend.weather.addFault(/\.pbf/, 'empty');
+  const storage = await createStorageWithTile();
+  backend.weather.clearFaults();
+
+  const tile = await openStore({ storage }).waitForTile();
+
+  expect(tile.paths.size).toBeGreaterThan(0);
+});
 
 test('a cached ancestor replaces tiles that cannot be downloaded', async () => {
   const storage = await createStorageWithTile();
