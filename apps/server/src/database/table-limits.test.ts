@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { PUSH_SUBSCRIPTION_PATH } from '@tornado/model/places';
+import { getSharePath } from '@tornado/model/share-api';
 import { MS_PER_DAY } from '@tornado/model/units';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -10,15 +11,21 @@ import { deleteExpiredData } from '../accounts/retention-job.ts';
 import { createServerContext } from '../context.ts';
 import { parseSettings } from '../settings.ts';
 
-let backend;
+const cleanup = new AsyncDisposableStack();
+let backend, context;
 beforeAll(async () => {
   backend = await startAccountBackend({
     DIAGNOSTICS_MB_PER_DAY: '0.01',
     MAX_ANONYMOUS_SESSIONS: '1',
+    MAX_DELETED_SHARE_IDS: '1',
     MAX_PUSH_SUBSCRIPTIONS: '1',
   });
+  cleanup.defer(backend.stop);
+  const settings = parseSettings(backend.environment);
+  const logger = pino({ level: 'silent' });
+  context = await createServerContext({ settings, clock: backend.clock, logger, cleanup });
 });
-afterAll(() => backend.stop());
+afterAll(() => cleanup.disposeAsync());
 
 const createInstallHeaders = () => ({
   'x-install-id': randomUUID(),
@@ -55,15 +62,23 @@ test('past MAX_ANONYMOUS_SESSIONS, the oldest sessions with no address or purcha
     await backend.createDevice(),
   ];
 
-  await using cleanup = new AsyncDisposableStack();
-  const settings = parseSettings(backend.environment);
-  const logger = pino({ level: 'silent' });
-  await deleteExpiredData(
-    await createServerContext({ settings, clock: backend.clock, logger, cleanup }),
-  );
+  await deleteExpiredData(context);
 
   const responses = await Promise.all(devices.map((device) => device.refreshSession()));
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 401, 200]);
+});
+
+test('past MAX_DELETED_SHARE_IDS, the oldest ids are deleted', async () => {
+  const shareIds = [randomUUID(), randomUUID()];
+  for (const shareId of shareIds) {
+    const headers = createInstallHeaders();
+    await fetch(backend.url + getSharePath(shareId), { method: 'DELETE', headers });
+    backend.clock.advanceTime(1);
+  }
+
+  await deleteExpiredData(context);
+
+  expect(await backend.queryRows('select id from deleted_shares')).toEqual([{ id: shareIds[1] }]);
 });
 
 test('at MAX_PUSH_SUBSCRIPTIONS, only an install that has a subscription may save one', async () => {
@@ -82,7 +97,7 @@ test('at MAX_PUSH_SUBSCRIPTIONS, only an install that has a subscription may sav
   }
   const firstInstall = createInstallHeaders();
   await saveSubscription(firstInstall);
-  await backend.queryRows('analyze push_subscriptions');
+  await backend.feeds.pollFeeds(['push-subscription-count']);
 
   expect(await saveSubscription(createInstallHeaders())).toBe(507);
   expect(await saveSubscription(firstInstall)).toBe(204);

@@ -1,5 +1,5 @@
 import { PUSH_SUBSCRIPTION_PATH, pushSubscriptionSchema } from '@tornado/model/places';
-import { MS_PER_HOUR } from '@tornado/model/units';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 
 import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -17,6 +17,12 @@ const SUBSCRIPTION_LIMIT = {
 
 export function registerPushRoutes(app: App, context: ServerContext): void {
   const subscriptions = new SubscriptionStore(context.database);
+  // Counting millions of rows is too slow for each request, so one process does it each minute.
+  const countFeed = context.feeds.addFeed({
+    name: 'push-subscription-count',
+    intervalMs: MS_PER_MINUTE,
+    fetchValue: () => subscriptions.countSubscriptions(),
+  });
 
   app.put(
     PUSH_SUBSCRIPTION_PATH,
@@ -29,9 +35,9 @@ export function registerPushRoutes(app: App, context: ServerContext): void {
     async (request, reply) => {
       const installKey = getInstallKey(context, request, 'push');
       await context.rateLimiter.countRequest(SUBSCRIPTION_LIMIT, getClientNetwork(request));
-      if (
-        !(await subscriptions.hasCapacityFor(installKey, context.settings.MAX_PUSH_SUBSCRIPTIONS))
-      ) {
+      const { value: subscriptionCount = 0 } = await countFeed.getSnapshot();
+      const isFull = subscriptionCount >= context.settings.MAX_PUSH_SUBSCRIPTIONS;
+      if (isFull && !(await subscriptions.hasSubscription(installKey))) {
         const message = 'Push subscriptions have reached MAX_PUSH_SUBSCRIPTIONS';
         throw new ApiError(507, { code: 'storage-full', message });
       }

@@ -1,5 +1,4 @@
 import type { PushSubscription } from '@tornado/model/places';
-import { sql } from 'kysely';
 
 import type { Database } from '../database/connection.ts';
 import type { PushTables } from './tables.ts';
@@ -11,16 +10,21 @@ export class SubscriptionStore {
     this.#database = database.$extendTables<PushTables>();
   }
 
-  /** Uses the row count that autovacuum maintains, because counting millions of rows is slow. */
-  async hasCapacityFor(installKey: string, maxCount: number): Promise<boolean> {
-    const { rows } = await sql`
-      select from pg_class
-      where oid = 'push_subscriptions'::regclass and (
-        reltuples < ${maxCount}
-        or exists (select from push_subscriptions where install_key = ${installKey})
-      )
-    `.execute(this.#database);
-    return rows.length > 0;
+  async countSubscriptions(): Promise<number> {
+    const { rowCount } = await this.#database
+      .selectFrom('pushSubscriptions')
+      .select(({ fn }) => fn.countAll().as('rowCount'))
+      .executeTakeFirstOrThrow();
+    return Number(rowCount);
+  }
+
+  async hasSubscription(installKey: string): Promise<boolean> {
+    const row = await this.#database
+      .selectFrom('pushSubscriptions')
+      .select('installKey')
+      .where('installKey', '=', installKey)
+      .executeTakeFirst();
+    return row !== undefined;
   }
 
   async saveSubscription(

@@ -8,6 +8,7 @@ export const shareSettings = {
   SHARE_TOTAL_MB: z.coerce.number().positive().default(20_000),
   SHARE_MB_PER_INSTALL: z.coerce.number().positive().default(1000),
   SHARE_COUNT_PER_INSTALL: z.coerce.number().int().positive().default(500),
+  MAX_DELETED_SHARE_IDS: z.coerce.number().int().positive().default(1_000_000),
   /** The origin of share links. Defaults to the one that each request was sent to. */
   PUBLIC_URL: httpUrlSchema.optional(),
   /** Enables universal links. */

@@ -7,7 +7,6 @@ import { MediaDirectory } from './media-directory.ts';
 
 /** For this long, a late or retried upload cannot bring a deleted share back. */
 const TOMBSTONE_LIFETIME_MS = 30 * MS_PER_DAY;
-const MAX_TOMBSTONE_COUNT = 1_000_000;
 
 export interface Share {
   id: string;
@@ -85,7 +84,7 @@ export class ShareStore {
       .selectFrom('deletedShares')
       .select('id')
       .orderBy('expiresAt', 'desc')
-      .offset(MAX_TOMBSTONE_COUNT);
+      .offset(this.#context.settings.MAX_DELETED_SHARE_IDS);
     await this.#database.deleteFrom('deletedShares').where('id', 'in', excessIds).execute();
     const rows = await this.#database.selectFrom('shares').select('id').execute();
     await this.media.deleteOrphans(new Set(rows.map(({ id }) => id)));
