@@ -50,6 +50,8 @@ export async function startBackend({ hasLiveWeather = false, ...options }: Backe
     WORKER_THREADS: '2',
     // A bundler or browser on the same machine would starve threads of a lower priority.
     ARCHIVE_THREAD_NICENESS: '0',
+    // They can also starve PostgreSQL for seconds.
+    DATABASE_PROBE_TIMEOUT_MS: '30000',
     SHARE_MEDIA_DIRECTORY: mediaDirectory.path,
     WEB_APP_URL: 'http://localhost:8081',
     SHUTDOWN_DELAY_MS: '0',

@@ -9,6 +9,7 @@ import { AdvisoryLocks } from './database/advisory-locks.ts';
 import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrations.ts';
 import { Notifications } from './database/notifications.ts';
+import { DatabaseWatchdog } from './database/watchdog.ts';
 import { FeedScheduler } from './feeds/feed-scheduler.ts';
 import { createKeyedHasher, type ComputeKeyedHash } from './keyed-hash.ts';
 import { Metrics } from './metrics/metrics.ts';
@@ -18,6 +19,7 @@ import { HttpClient } from './upstream/http-client.ts';
 import { WorkerPool } from './workers/worker-pool.ts';
 
 const JOB_QUEUE_MAX_CONNECTIONS = 3;
+const LIVE_MAX_CONNECTIONS = 10;
 const ARCHIVE_MAX_CONNECTIONS = 3;
 
 interface ContextInputs {
@@ -51,21 +53,29 @@ export async function createServerContext(inputs: ContextInputs): Promise<Server
   const workerPool = new WorkerPool(settings, logger);
   cleanup.defer(() => workerPool.destroy());
 
-  const database = connectDatabase(settings.DATABASE_URL, logger);
+  const databaseUrl = settings.DATABASE_URL;
+  const watchdog = new DatabaseWatchdog(databaseUrl, settings.DATABASE_PROBE_TIMEOUT_MS, logger);
+  cleanup.defer(() => watchdog.close());
+  const { socketOptions } = watchdog;
+  const createPool = (max: number) =>
+    connectDatabase(databaseUrl, logger, { ...socketOptions, max });
+
+  const database = createPool(LIVE_MAX_CONNECTIONS);
   cleanup.defer(() => database.destroy());
   await migrateDatabase(database);
-  const archiveDatabase = connectDatabase(settings.DATABASE_URL, logger, ARCHIVE_MAX_CONNECTIONS);
+  const archiveDatabase = createPool(ARCHIVE_MAX_CONNECTIONS);
   cleanup.defer(() => archiveDatabase.destroy());
 
-  const locks = new AdvisoryLocks(settings.DATABASE_URL, logger);
+  const locks = new AdvisoryLocks(databaseUrl, logger, socketOptions);
   cleanup.defer(() => locks.close());
 
-  const notifications = new Notifications(settings.DATABASE_URL, database, logger);
+  const notifications = new Notifications(databaseUrl, database, logger, socketOptions);
   cleanup.defer(() => notifications.close());
   await notifications.startListening();
 
   const jobQueue = new PgBoss({
-    connectionString: settings.DATABASE_URL,
+    connectionString: databaseUrl,
+    ...socketOptions,
     max: JOB_QUEUE_MAX_CONNECTIONS,
   });
   jobQueue.on('error', (error) => logger.error(`Job queue failed: ${error.message}`));

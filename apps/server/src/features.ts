@@ -33,6 +33,7 @@ import { registerShares } from './shares/shares.ts';
 import { registerSoundings } from './soundings/soundings.ts';
 import { registerWarningRoutes } from './warnings/routes.ts';
 import { addWarningFeeds } from './warnings/warning-feeds.ts';
+import { WarningSource } from './warnings/warning-source.ts';
 
 /** The composition root: creates each feature and passes it the features that it depends on. */
 export async function registerFeatures(app: App, context: ServerContext): Promise<void> {
@@ -48,11 +49,12 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   await scheduleRetentionJob(context);
 
   const warningFeed = addWarningFeeds(context);
-  registerWarningRoutes(app, context, warningFeed);
+  const warningSource = new WarningSource(context, warningFeed);
+  registerWarningRoutes(app, warningSource);
   addPushJobs(context, warningFeed);
   registerPushRoutes(app, context);
   const reportFeed = registerReportFeed(app, context);
-  registerRoadFloodRoutes(app, context, { warningFeed, reportFeed });
+  registerRoadFloodRoutes(app, context, { warningSource, reportFeed });
 
   registerHistoryRoutes(app, context);
   await scheduleHistoryImport(context);
@@ -68,7 +70,7 @@ export async function registerFeatures(app: App, context: ServerContext): Promis
   registerGridRoutes(app, context, radar, analysis);
   registerFormulaRoutes(app, context, radar, analysis);
   const socketHub = await startLiveRadar(app, context, radar.liveVolumes, analysis);
-  broadcastWarningChanges(context, warningFeed, socketHub);
+  broadcastWarningChanges(context, warningFeed, warningSource, socketHub);
 
   const officialMarkers = new OfficialMarkerStore(context);
   registerOfficialMarkerRoutes(app, radar, officialMarkers);

@@ -14,9 +14,14 @@ let backend;
 let environment;
 beforeAll(async () => {
   backend = await startBackend({
-    environment: { ...FAST_LIVE_SETTINGS, SERVER_ROLE: 'api', WORKER_THREADS: '1' },
+    environment: {
+      ...FAST_LIVE_SETTINGS,
+      SERVER_ROLE: 'api',
+      WORKER_THREADS: '1',
+      REQUEST_TIMEOUT_MS: '300',
+    },
   });
-  environment = { ...backend.environment, SERVER_ROLE: 'all' };
+  environment = { ...backend.environment, SERVER_ROLE: 'all', REQUEST_TIMEOUT_MS: undefined };
 });
 afterAll(() => backend.stop());
 
@@ -71,11 +76,20 @@ test('SIGTERM fails readiness, closes sockets, drains requests and hands the sit
 
 test('a request that outlasts SHUTDOWN_DRAIN_MS is aborted', async () => {
   const server = await startServer({
-    environment: { ...backend.environment, SHUTDOWN_DRAIN_MS: '50' },
+    environment: { ...environment, SERVER_ROLE: 'api', SHUTDOWN_DRAIN_MS: '50' },
   });
   const requestError = once(await startIncompleteRequest(server.url), 'error');
   await server.stop();
   expect(await requestError).toMatchObject([{ code: 'ECONNRESET' }]);
+});
+
+test('a body that is unfinished after REQUEST_TIMEOUT_MS is refused', async () => {
+  const pendingRequest = await startIncompleteRequest(backend.url);
+  const [response] = await once(
+    pendingRequest.on('error', () => undefined),
+    'response',
+  );
+  expect(response.statusCode).toBe(408);
 });
 
 test('servers that start at once on an empty database all become ready', async () => {

@@ -9,7 +9,7 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-test('is ready when the database answers', async () => {
+test('is ready once it has started', async () => {
   const response = await fetch(`${backend.url}/ready`);
   expect(await response.json()).toEqual({ status: 'ok' });
 });

@@ -42,7 +42,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   try {
     const context = await createServerContext({ settings, clock, logger, cleanup });
-    const app = createApp(logger, settings.TRUSTED_PROXIES);
+    const app = createApp(logger, settings);
     const shutdown = new AbortController();
     recordRequestDurations(app, context.metrics);
     registerSecurityHeaders(app);

@@ -25,8 +25,12 @@ import { workerSettings } from './workers/settings.ts';
 
 const coreSettings = {
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  /** After two probes in a row take this long, the database is treated as unavailable. */
+  DATABASE_PROBE_TIMEOUT_MS: z.coerce.number().int().positive().default(3000),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
+  /** The time in which a whole request must arrive. The default outlasts a share upload. */
+  REQUEST_TIMEOUT_MS: z.coerce.number().int().positive().default(660_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   /** `api` processes only answer requests; `all` processes also run background jobs. */
   SERVER_ROLE: z.enum(['all', 'api']).default('all'),

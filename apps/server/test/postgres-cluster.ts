@@ -1,11 +1,13 @@
 import { execFile, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { chown, mkdtempDisposable } from 'node:fs/promises';
+import { chown, mkdtempDisposable, readFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+import pg from 'pg';
 
 const binaryDirectory = String(spawnSync('pg_config', ['--bindir']).stdout).trim();
 /** False where PostgreSQL runs in a container or on another machine. */
@@ -41,19 +43,53 @@ export async function createPostgresCluster() {
 
   await runProgram('initdb', '--username=test', '--no-locale', '--encoding=UTF8', '--no-sync');
   const port = await findFreePort();
+  const url = `postgres://test@127.0.0.1:${port}/postgres`;
   let isRunning = false;
+  const suspendedProcessIds: number[] = [];
+
+  function suspendProcess(processId) {
+    try {
+      process.kill(processId, 'SIGSTOP');
+      suspendedProcessIds.push(processId);
+    } catch (error) {
+      // An idle connection has closed since it was listed.
+      if (error.code !== 'ESRCH') throw error;
+    }
+  }
+
+  async function suspendProcesses() {
+    const client = new pg.Client(url);
+    await client.connect();
+    // The postmaster is first, so that no process starts after the listing.
+    suspendProcess(parseInt(await readFile(`${directory.path}/data/postmaster.pid`, 'utf8')));
+    const { rows } = await client.query(
+      'select pid from pg_stat_activity where pid <> pg_backend_pid()',
+    );
+    await client.end();
+    for (const { pid } of rows) suspendProcess(pid);
+  }
+
+  function resumeProcesses() {
+    for (const processId of suspendedProcessIds.splice(0)) process.kill(processId, 'SIGCONT');
+  }
 
   const cluster = {
-    url: `postgres://test@127.0.0.1:${port}/postgres`,
+    url,
     async startCluster() {
+      resumeProcesses();
       if (isRunning) return;
       // Loopback only, no Unix socket, no fsync.
       const options = `--options=-h 127.0.0.1 -p ${port} -k "" -F`;
       await runProgram('pg_ctl', 'start', '--log=server.log', options);
       isRunning = true;
     },
-    /** `immediate` is a crash: the next start replays the log and empties the unlogged tables. */
-    async stopCluster(mode: 'fast' | 'immediate') {
+    /**
+     * `immediate` is a crash: the next start replays the log and empties the unlogged tables. After
+     * `suspend`, the kernel still accepts connections and nothing answers them.
+     */
+    async stopCluster(mode: 'fast' | 'immediate' | 'suspend') {
+      if (mode === 'suspend') return suspendProcesses();
+      resumeProcesses();
       if (isRunning) await runProgram('pg_ctl', 'stop', `--mode=${mode}`);
       isRunning = false;
     },

@@ -9,7 +9,7 @@ import { onTestFinished } from 'vitest';
 export function spawnServerProcess(environment) {
   assertNoDefaultAddress(environment);
   return spawn(process.execPath, [path.join(import.meta.dirname, '../src/main.ts')], {
-    env: { ...environment, LOG_LEVEL: 'info' },
+    env: { ...environment, LOG_LEVEL: 'info', NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE },
   });
 }
 

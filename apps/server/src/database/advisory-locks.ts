@@ -3,7 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+import type { SocketOptions } from './watchdog.ts';
+
 const LOCK_RETRY_DELAY_MS = 100;
 /** PostgreSQL then frees the locks of a machine that has lost power after 8 seconds, not 2 hours. */
 const KEEPALIVE_OPTIONS =
@@ -25,11 +26,12 @@ export class AdvisoryLocks {
   /** PostgreSQL grants a session the same lock again, so holders in this process are tracked here. */
   readonly #heldNames = new Set<string>();
 
-  constructor(databaseUrl: string, logger: Logger) {
+  constructor(databaseUrl: string, logger: Logger, socketOptions?: SocketOptions) {
     this.#logger = logger;
+    // No connection timeout: a release that timed out in the pool's queue would leave its lock held.
     this.#pool = new pg.Pool({
       connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      ...socketOptions,
       options: KEEPALIVE_OPTIONS,
       max: 1,
       idleTimeoutMillis: 0,

@@ -10,12 +10,12 @@ export type Database = Kysely<object>;
 export function connectDatabase(
   databaseUrl: string,
   logger: Logger,
-  maxConnections = 10,
+  poolOptions: pg.PoolConfig = {},
 ): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...poolOptions,
   });
   // Without a listener, a dropped idle connection is an uncaught exception.
   pool.on('error', (error) => logger.warn(`Idle database connection failed: ${error.message}`));

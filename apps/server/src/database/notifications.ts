@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { Database } from './connection.ts';
+import type { SocketOptions } from './watchdog.ts';
 
 const CHANNEL_NAME = 'notifications';
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -17,15 +18,26 @@ const KEEPALIVE_DELAY_MS = 10_000;
  * misses the notifications sent while it reconnects, so subscribers need a slower fallback.
  */
 export class Notifications {
-  readonly #databaseUrl: string;
+  readonly #clientOptions: pg.ClientConfig;
   readonly #database: Database;
   readonly #logger: Logger;
   readonly #emitter = new EventEmitter<Record<string, [id: string]>>();
   readonly #closeController = new AbortController();
   #listenLoop: Promise<void> | undefined;
 
-  constructor(databaseUrl: string, database: Database, logger: Logger) {
-    this.#databaseUrl = databaseUrl;
+  constructor(
+    databaseUrl: string,
+    database: Database,
+    logger: Logger,
+    socketOptions?: SocketOptions,
+  ) {
+    this.#clientOptions = {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+      ...socketOptions,
+    };
     this.#database = database;
     this.#logger = logger;
   }
@@ -73,12 +85,7 @@ export class Notifications {
   }
 
   #createClient(): pg.Client {
-    const client = new pg.Client({
-      connectionString: this.#databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
-    });
+    const client = new pg.Client(this.#clientOptions);
     // A dropped connection emits several errors, and `once` handles only the first.
     client.on('error', () => undefined);
     client.on('notification', ({ payload = '' }) => {

@@ -131,6 +131,7 @@ test('the command needs no secret, prints one line for each check and exits with
   const { code, stdout } = await promisify(execFile)(process.execPath, commandArguments, {
     env: {
       ...environment,
+      NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE,
       SMTP_URL: undefined,
       TOKEN_SECRET: undefined,
       HASH_SECRET: undefined,

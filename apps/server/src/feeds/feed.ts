@@ -38,6 +38,7 @@ export class Feed<Value> {
   readonly #pollListeners: (() => void)[] = [];
   readonly #stopController = new AbortController();
   #cachedSnapshot: FeedSnapshot<Value> | undefined;
+  #hasReadFailed = false;
 
   constructor(definition: FeedDefinition<Value>, context: FeedContext, table: FeedTable) {
     this.#definition = definition;
@@ -49,14 +50,22 @@ export class Feed<Value> {
     return this.#pollQueue.pending > 0;
   }
 
+  /** Whether the database was unavailable to the latest `getSnapshot`. */
+  get hasReadFailed(): boolean {
+    return this.#hasReadFailed;
+  }
+
   /** Concurrent callers share their queries, since thousands ask at once when warnings change. */
   readonly getSnapshot = coalesceCalls(() => this.#readSnapshotWithFallback());
 
   /** Without the database, resolves to the last snapshot that this process read, with `hasError`. */
   async #readSnapshotWithFallback(): Promise<FeedSnapshot<Value>> {
     try {
-      return await this.#readSnapshot();
+      const snapshot = await this.#readSnapshot();
+      this.#hasReadFailed = false;
+      return snapshot;
     } catch (error) {
+      this.#hasReadFailed = true;
       if (!this.#cachedSnapshot) throw error;
       return { ...this.#cachedSnapshot, hasError: true };
     }

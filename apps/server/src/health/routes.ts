@@ -1,9 +1,7 @@
 import { serverTimeSchema } from '@tornado/model/clock';
-import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { BusyError } from '../http/busy-error.ts';
 
@@ -12,7 +10,7 @@ const STATUS_OK = { status: 'ok' } as const;
 
 export function registerHealthRoutes(
   app: App,
-  { database, clock }: ServerContext,
+  { clock }: ServerContext,
   shutdownSignal: AbortSignal,
 ): void {
   app.get('/health', { schema: { summary: 'The process is up', response } }, (_request, reply) => {
@@ -29,19 +27,15 @@ export function registerHealthRoutes(
     },
   );
 
+  // It ignores the database: all processes share one, so a load balancer would remove them all, although
+  // they still serve radar and warnings.
   app.get(
     '/ready',
-    { schema: { summary: 'The process is not stopping, and the database answers', response } },
-    async (_request, reply) => {
+    { schema: { summary: 'The process has started and is not stopping', response } },
+    (_request, reply) => {
       if (shutdownSignal.aborted) throw new BusyError();
       reply.header('cache-control', 'no-store');
-      try {
-        await sql`select 1`.execute(database);
-        return STATUS_OK;
-      } catch (cause) {
-        const body = { code: 'database-unavailable', message: 'The database is unavailable' };
-        throw new ApiError(503, body, { cause });
-      }
+      return STATUS_OK;
     },
   );
 }

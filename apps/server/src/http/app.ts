@@ -9,22 +9,29 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
+import type { Settings } from '../settings.ts';
 import { ApiError, handleError } from './api-error.ts';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
-/** Longer than a share upload may take. By default, an unfinished body holds its socket forever. */
-const REQUEST_TIMEOUT_MS = 660_000;
+const CHECKS_PER_REQUEST_TIMEOUT = 20;
 
 export type App = ReturnType<typeof createApp>;
 
-export function createApp(logger: FastifyBaseLogger, trustedProxies: string[]) {
+export function createApp(logger: FastifyBaseLogger, settings: Settings) {
   // Fastify's request log holds each URL and client address, which must not be recorded.
   const logController = new LogController({ disableRequestLogging: true });
+  // By default, an unfinished body holds its socket forever.
+  const requestTimeout = settings.REQUEST_TIMEOUT_MS;
   const app = Fastify({
     loggerInstance: logger,
     logController,
-    trustProxy: trustedProxies,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUSTED_PROXIES,
+    requestTimeout,
+    // Node limits its headers timeout by the value given here, and Fastify's replaces it afterwards.
+    http: {
+      requestTimeout,
+      connectionsCheckingInterval: Math.ceil(requestTimeout / CHECKS_PER_REQUEST_TIMEOUT),
+    },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

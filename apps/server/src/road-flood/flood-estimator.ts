@@ -20,13 +20,13 @@ import type { ServerContext } from '../context.ts';
 import type { Feed } from '../feeds/feed.ts';
 import { RequestMemo } from '../official-markers/request-memo.ts';
 import type { ReportState } from '../reports/report-feed.ts';
-import type { WarningState } from '../warnings/warning-feeds.ts';
+import type { WarningSource } from '../warnings/warning-source.ts';
 import { GuidanceSource } from './guidance-source.ts';
 import { RainfallSource } from './rainfall-source.ts';
 import { FLOOD_TASK_PRIORITY } from './rainfall-task.ts';
 
 export interface FloodFeeds {
-  warningFeed: Feed<WarningState>;
+  warningSource: WarningSource;
   reportFeed: Feed<ReportState>;
 }
 
@@ -65,7 +65,7 @@ export class FloodEstimator {
     ]);
     const guidance = await this.#guidance.getGuidance(rainfalls);
     const [warningSnapshot, reportSnapshot] = await Promise.all([
-      this.#feeds.warningFeed.getSnapshot(),
+      this.#feeds.warningSource.getSnapshot(),
       this.#feeds.reportFeed.getSnapshot(),
     ]);
 

@@ -17,6 +17,11 @@ type AlertTables = {
   };
 };
 
+/** Clients receive these ids, and the NWS's own are 69 characters that do not compress. */
+export function shortenMessageId(messageId: string): string {
+  return hash('sha256', messageId, 'base64url').slice(0, MESSAGE_ID_LENGTH);
+}
+
 /** Every recent NWS message. Warnings are derived from these, so arrival order does not matter. */
 export class AlertStore {
   readonly #database;
@@ -28,8 +33,7 @@ export class AlertStore {
   async saveAlerts(alerts: AlertWithText[]): Promise<void> {
     if (alerts.length === 0) return;
     const rows = alerts.map(({ text, ...message }) => {
-      // Clients receive these ids, and the NWS's own are 69 characters that do not compress.
-      const messageId = hash('sha256', message.messageId, 'base64url').slice(0, MESSAGE_ID_LENGTH);
+      const messageId = shortenMessageId(message.messageId);
       return {
         messageId,
         warningId: message.warningId,

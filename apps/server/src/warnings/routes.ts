@@ -6,13 +6,10 @@ import {
 } from '@tornado/model/warning';
 import { z } from 'zod';
 
-import type { ServerContext } from '../context.ts';
 import { registerFeedRoute } from '../feeds/feed-route.ts';
-import type { Feed } from '../feeds/feed.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
-import { AlertStore } from './alert-store.ts';
-import type { WarningState } from './warning-feeds.ts';
+import type { WarningSource } from './warning-source.ts';
 
 const textQuerySchema = z.object({
   ids: z
@@ -20,14 +17,9 @@ const textQuerySchema = z.object({
     .regex(/^[\w-]{1,20}(,[\w-]{1,20}){0,99}$/, 'Expected 1 to 100 comma-separated ids'),
 });
 
-export function registerWarningRoutes(
-  app: App,
-  context: ServerContext,
-  feed: Feed<WarningState>,
-): void {
-  const store = new AlertStore(context.database);
+export function registerWarningRoutes(app: App, warnings: WarningSource): void {
   const getSnapshotField = async (field: 'unendedVersions' | 'versions') => {
-    const snapshot = await feed.getSnapshot();
+    const snapshot = await warnings.getSnapshot();
     return { ...snapshot, value: snapshot.value?.[field] };
   };
 
@@ -52,7 +44,7 @@ export function registerWarningRoutes(
       },
     },
     async (request, reply) => {
-      const texts = await store.getTexts(request.query.ids.split(','));
+      const texts = await warnings.getTexts(request.query.ids.split(','));
       if (texts.length === 0) {
         throw new ApiError(404, { code: 'not-found', message: 'No warning text has these ids' });
       }

@@ -1,5 +1,6 @@
 import { parseIemWatches } from '@tornado/formats/alerts/iem-watches';
 import { buildWarningVersions } from '@tornado/formats/alerts/lifecycle';
+import type { AlertMessage } from '@tornado/formats/alerts/nws-alerts';
 import { isInForce } from '@tornado/formats/alerts/zone-periods';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import type { Warning } from '@tornado/model/warning';
@@ -12,9 +13,9 @@ import { AlertStore } from './alert-store.ts';
 import { getCountyArea } from './county-areas.ts';
 import { fetchActiveAlerts, fetchAlertsSince } from './nws-client.ts';
 
-const NWS_POLL_INTERVAL_MS = 30 * MS_PER_SECOND;
+export const NWS_POLL_INTERVAL_MS = 30 * MS_PER_SECOND;
 /** Longer than the live loop of a radar in clear-air mode. */
-const HISTORY_DURATION_MS = 3 * MS_PER_HOUR;
+export const HISTORY_DURATION_MS = 3 * MS_PER_HOUR;
 /** A message can be listed some minutes after the time that it states. */
 const HISTORY_OVERLAP_MS = 5 * MS_PER_MINUTE;
 
@@ -28,6 +29,30 @@ export interface WarningState {
 export async function fetchWatchFlags(context: ProviderContext) {
   const url = `${context.settings.IEM_URL}/json/spcwatch.py`;
   return (await fetchFeatures(context, url, {}, parseIemWatches)).items;
+}
+
+/** The messages sent since the poll that started at `lastSuccessTimeMs`, or the whole history. */
+export function fetchAlertHistory(context: ProviderContext, lastSuccessTimeMs: number | null) {
+  const startTimeMs = Math.max(
+    context.clock.getTimeMs() - HISTORY_DURATION_MS,
+    (lastSuccessTimeMs ?? -Infinity) - HISTORY_OVERLAP_MS,
+  );
+  return fetchAlertsSince(context, startTimeMs);
+}
+
+export function createWarningState(
+  allVersions: Warning[],
+  activeAlerts: AlertMessage[],
+  nowMs: number,
+): WarningState {
+  const versions = allVersions.filter(
+    ({ endTimeMs, polygons }) => endTimeMs > nowMs - HISTORY_DURATION_MS && polygons.length > 0,
+  );
+  return {
+    versions,
+    unendedVersions: versions.filter(({ endTimeMs }) => endTimeMs > nowMs),
+    confirmedIds: activeAlerts.filter(isInForce).map(({ warningId }) => warningId),
+  };
 }
 
 /** The three sources are separate feeds, so that a slow or failed one never delays a new warning. */
@@ -53,13 +78,8 @@ export function addWarningFeeds(context: ServerContext): Feed<WarningState> {
   feeds.addFeed<void>({
     name: 'alert-history',
     intervalMs: NWS_POLL_INTERVAL_MS,
-    fetchValue: async ({ lastSuccessTimeMs }) => {
-      const startTimeMs = Math.max(
-        clock.getTimeMs() - HISTORY_DURATION_MS,
-        (lastSuccessTimeMs ?? -Infinity) - HISTORY_OVERLAP_MS,
-      );
-      await store.saveAlerts(await fetchAlertsSince(context, startTimeMs));
-    },
+    fetchValue: async ({ lastSuccessTimeMs }) =>
+      store.saveAlerts(await fetchAlertHistory(context, lastSuccessTimeMs)),
   });
 
   return feeds.addFeed<WarningState>({
@@ -68,19 +88,14 @@ export function addWarningFeeds(context: ServerContext): Feed<WarningState> {
     fetchValue: async () => {
       const activeAlerts = await fetchActiveAlerts(context);
       const nowMs = clock.getTimeMs();
-      const historyStartMs = nowMs - HISTORY_DURATION_MS;
       await store.saveAlerts(activeAlerts);
-      await store.deleteWarningsExpiredBefore(historyStartMs);
+      await store.deleteWarningsExpiredBefore(nowMs - HISTORY_DURATION_MS);
 
       const versions = buildWarningVersions(await store.listMessages(), {
         getZoneArea: getCountyArea,
         isPdsByWatchId: (await watchFlagFeed.getSnapshot()).value ?? {},
-      }).filter(({ endTimeMs, polygons }) => endTimeMs > historyStartMs && polygons.length > 0);
-      return {
-        versions,
-        unendedVersions: versions.filter(({ endTimeMs }) => endTimeMs > nowMs),
-        confirmedIds: activeAlerts.filter(isInForce).map(({ warningId }) => warningId),
-      };
+      });
+      return createWarningState(versions, activeAlerts, nowMs);
     },
   });
 }

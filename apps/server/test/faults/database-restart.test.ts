@@ -1,9 +1,11 @@
 // An uncaught exception, which would end a production process, fails the Vitest run.
+import { createSubscriptionsQuery } from '@tornado/dev/push/subscriptions-query';
 import { createAlertFeatures } from '@tornado/dev/weather/alerts/alert-feature';
 import { MINDEN_FIRST_ISSUE } from '@tornado/dev/weather/alerts/minden-warning';
 import { MS_PER_HOUR } from '@tornado/model/units';
+import { WARNING_TEXT_PATH } from '@tornado/model/warning';
 import pg from 'pg';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { postJson } from '../account-backend.ts';
 import { CHUNK_COUNTS, startLiveBackend } from '../live-backend.ts';
@@ -11,13 +13,19 @@ import { openViewer, WAIT_OPTIONS } from '../live-viewer.ts';
 import { createPostgresCluster, hasPostgresPrograms } from '../postgres-cluster.ts';
 
 const NWS_POLL_INTERVAL_MS = 30_000;
+const WARNINGS_CHANGED = { type: 'warnings-changed' };
 
 let cluster, live;
 let eventNumber = 0;
 
 beforeAll(async () => {
   cluster = await createPostgresCluster();
-  live = await startLiveBackend({ DATABASE_URL: cluster.url, WORKER_THREADS: '1' });
+  live = await startLiveBackend({
+    DATABASE_URL: cluster.url,
+    DATABASE_PROBE_TIMEOUT_MS: '750',
+    WORKER_THREADS: '1',
+  });
+  await queryCluster(createSubscriptionsQuery(1));
 });
 afterAll(async () => {
   await live?.stop();
@@ -28,18 +36,33 @@ const fetchWarnings = async () => (await live.request('/warnings')).json();
 const refreshSession = ({ refreshToken }) =>
   postJson(`${live.url}/auth/token/refresh`, { refreshToken });
 
-/** Resolves to the warning once a scheduled job has polled it. */
-function issueWarning() {
+const findWarning = async (id) =>
+  (await fetchWarnings()).value?.find((warning) => warning.id === id);
+
+function queryCluster(query, values?) {
+  const pool = new pg.Pool({ connectionString: cluster.url });
+  return pool.query(query, values).finally(() => pool.end());
+}
+
+async function hasListenedSince(time) {
+  const query = `select from pg_stat_activity where query like 'listen %' and query_start > $1`;
+  return (await queryCluster(query, [time])).rowCount > 0;
+}
+
+/** Publishes a message about the newest warning, and makes a poll due. */
+function publishAlert(action) {
   const nowMs = live.clock.getTimeMs();
   const times = { issueTimeMs: nowMs, sentTimeMs: nowMs, expiryTimeMs: nowMs + MS_PER_HOUR };
-  const alert = { ...MINDEN_FIRST_ISSUE, ...times, eventNumber: ++eventNumber };
+  const alert = { ...MINDEN_FIRST_ISSUE, ...times, eventNumber, action };
   live.weather.addAlerts(createAlertFeatures([alert]));
   live.clock.advanceTime(NWS_POLL_INTERVAL_MS);
-  const id = `2024-OAX-TO-W-000${alert.eventNumber}`;
-  return vi.waitUntil(
-    async () => (await fetchWarnings()).value?.find((warning) => warning.id === id),
-    WAIT_OPTIONS,
-  );
+}
+
+/** Resolves to the warning once the server has polled it by itself. */
+function issueWarning() {
+  const id = `2024-OAX-TO-W-${String(++eventNumber).padStart(4, '0')}`;
+  publishAlert('NEW');
+  return vi.waitUntil(() => findWarning(id), WAIT_OPTIONS);
 }
 
 /** Stops the cluster while a token refresh waits for a row lock, and returns that response. */
@@ -53,13 +76,13 @@ async function stopDuringRefresh(stopMode, session) {
     WAIT_OPTIONS,
   );
   await cluster.stopCluster(stopMode);
-  return refresh;
+  return refresh.finally(() => void client.end());
 }
 
-describe.skipIf(!hasPostgresPrograms).each(['fast', 'immediate'])(
+describe.skipIf(!hasPostgresPrograms).each(['fast', 'immediate', 'suspend'])(
   'a PostgreSQL stop in %s mode',
   (stopMode) => {
-    let site, volume, viewer, scan, session, warning, interruptedRefresh;
+    let site, volume, viewer, scan, session, warning, outageWarning, interruptedRefresh;
 
     beforeAll(async () => {
       session = await live.createSession('pro');
@@ -87,7 +110,11 @@ describe.skipIf(!hasPostgresPrograms).each(['fast', 'immediate'])(
         expect(Number(headers.get('retry-after'))).toBeGreaterThan(0);
       });
 
-      test('keeps serving the last warnings, marked as stale', async () => {
+      test('leaves the process ready', async () => {
+        expect((await live.request('/ready')).status).toBe(200);
+      });
+
+      test('marks the last warnings as stale until newer ones are polled', async () => {
         const { value, hasError } = await fetchWarnings();
         expect(value).toContainEqual(warning);
         expect(hasError).toBe(true);
@@ -112,8 +139,46 @@ describe.skipIf(!hasPostgresPrograms).each(['fast', 'immediate'])(
       });
     });
 
+    describe('a warning issued while it lasts', () => {
+      beforeAll(async () => {
+        outageWarning = await issueWarning();
+      });
+
+      test('is served as current, with the earlier ones', async () => {
+        const { value, hasError } = await fetchWarnings();
+        expect(value).toEqual(expect.arrayContaining([warning, outageWarning]));
+        expect(hasError).toBe(false);
+      });
+
+      test('has its text', async () => {
+        const response = await live.request(`${WARNING_TEXT_PATH}?ids=${outageWarning.textIds}`);
+        expect((await response.json()).text).toContain(MINDEN_FIRST_ISSUE.description);
+      });
+
+      test('has its cancellation announced on the socket', async () => {
+        const { id } = await issueWarning();
+        viewer.messages.length = 0;
+        publishAlert('CAN');
+        await vi.waitUntil(async () => !(await findWarning(id)), WAIT_OPTIONS);
+        await expect.poll(() => viewer.messages, WAIT_OPTIONS).toContainEqual(WARNINGS_CHANGED);
+      });
+
+      test('is marked as stale when the NWS fails too', async () => {
+        live.weather.addFault(/alerts\/active/, 'fail');
+        onTestFinished(live.weather.clearFaults);
+        live.clock.advanceTime(NWS_POLL_INTERVAL_MS);
+        await expect
+          .poll(fetchWarnings, WAIT_OPTIONS)
+          .toMatchObject({ hasError: true, value: expect.arrayContaining([outageWarning]) });
+      });
+    });
+
     describe('once it has ended', () => {
-      beforeAll(() => cluster.startCluster());
+      beforeAll(async () => {
+        const startTime = new Date();
+        await cluster.startCluster();
+        await vi.waitUntil(() => hasListenedSince(startTime), WAIT_OPTIONS);
+      });
 
       test('leaves the session and its tier valid', async () => {
         expect((await refreshSession(session)).body.user).toEqual(session.user);
@@ -127,21 +192,22 @@ describe.skipIf(!hasPostgresPrograms).each(['fast', 'immediate'])(
         });
       });
 
+      test('pushes the warning that was issued meanwhile, once', async () => {
+        const listPushes = () =>
+          live.backend.push.messages.filter(({ data }) => data.warningId === outageWarning.id);
+        await vi.waitUntil(() => listPushes().length > 0, WAIT_OPTIONS);
+        await live.backend.feeds.pollFeeds(['warnings', 'push-delivery']);
+        expect(listPushes()).toHaveLength(1);
+      });
+
       // The message depends on a pg-boss job, an advisory lock and LISTEN.
       test('announces a new warning on the same socket', async () => {
-        await vi.waitUntil(isListening, WAIT_OPTIONS);
+        // A request that finds the shared feed current ends the local polls.
+        await fetchWarnings();
         viewer.messages.length = 0;
         await issueWarning();
-        await expect
-          .poll(() => viewer.messages, WAIT_OPTIONS)
-          .toContainEqual({ type: 'warnings-changed' });
+        await expect.poll(() => viewer.messages, WAIT_OPTIONS).toContainEqual(WARNINGS_CHANGED);
       });
     });
   },
 );
-
-async function isListening() {
-  const pool = new pg.Pool({ connectionString: cluster.url });
-  const query = `select from pg_stat_activity where query like 'listen %'`;
-  return (await pool.query(query).finally(() => pool.end())).rowCount > 0;
-}

@@ -14,6 +14,7 @@ import { smallVolume, startRadarBackend } from '../radar-backend.ts';
 const START_TIME_MS = Date.parse('2026-05-12T22:06Z');
 /** Longer than any client remembers a failed request. */
 const FAILURE_MEMO_MS = 21_000;
+const RECOVERY_WAIT_OPTIONS = { ...WAIT_OPTIONS, interval: 200 };
 const ARCHIVE_TIME_MS = Date.parse('2016-05-09T21:00Z');
 const ARCHIVE_QUERY = `startTimeMs=${ARCHIVE_TIME_MS}&endTimeMs=${ARCHIVE_TIME_MS + MS_PER_MINUTE}`;
 
@@ -225,13 +226,10 @@ test.each(UPSTREAMS)('every fault of $name is reported, and is not cached', asyn
   }
 
   // Repeated, because a healthy stand-in on a busy machine can also exceed the short timeout.
-  await vi.waitFor(
-    async () => {
-      radar.clock.advanceTime(FAILURE_MEMO_MS);
-      expect(await runProbe()).toBe('ok');
-    },
-    { ...WAIT_OPTIONS, interval: 1000 },
-  );
+  await vi.waitFor(async () => {
+    radar.clock.advanceTime(FAILURE_MEMO_MS);
+    expect(await runProbe()).toBe('ok');
+  }, RECOVERY_WAIT_OPTIONS);
 });
 
 test.each(Object.keys(MAIL_FAULTS))('a %s fault of the mail server is reported', async (fault) => {
@@ -259,5 +257,5 @@ test('no fault of the App Store ends a tier or stops the subscription checks', a
     expect.soft(await fetchTierAfterCheck(), mode).toBe('pro');
     storeFaults.clearFaults();
   }
-  await expect.poll(fetchTierAfterCheck, { ...WAIT_OPTIONS, interval: 1000 }).toBe('free');
+  await expect.poll(fetchTierAfterCheck, RECOVERY_WAIT_OPTIONS).toBe('free');
 });
