@@ -7,16 +7,24 @@ export type ContentEncoding = 'br' | 'gzip' | 'identity';
 
 /** Quality 11 makes a sweep only 7% smaller and takes 70 times as long. */
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
+/** A 16 kB window takes a third less time on a sweep, and adds up to 2% to its size. */
+const SINGLE_USE_BROTLI_OPTIONS = {
+  params: { ...BROTLI_OPTIONS.params, [constants.BROTLI_PARAM_LGWIN]: 14 },
+};
 
 export function chooseContentEncoding(acceptEncoding = ''): ContentEncoding {
   return negotiate(acceptEncoding, ['br', 'gzip']) ?? 'identity';
 }
 
-/** Synchronous, so call it on a worker thread. */
-export function compressBody(body: Uint8Array, encoding: ContentEncoding): Uint8Array {
+/** Synchronous, so call it on a worker thread. `isSingleUse` is for a body that is not cached. */
+export function compressBody(
+  body: Uint8Array,
+  encoding: ContentEncoding,
+  { isSingleUse = false } = {},
+): Uint8Array {
   switch (encoding) {
     case 'br':
-      return brotliCompressSync(body, BROTLI_OPTIONS);
+      return brotliCompressSync(body, isSingleUse ? SINGLE_USE_BROTLI_OPTIONS : BROTLI_OPTIONS);
     case 'gzip':
       return gzipSync(body);
     case 'identity':

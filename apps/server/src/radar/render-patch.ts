@@ -29,7 +29,7 @@ export interface RenderPatchInput {
 /** A worker task: builds the body of a patch response. */
 export function renderPatch({ sweep, product, region, encoding }: RenderPatchInput): Uint8Array {
   const patch = selectRegion(createFullPatch(unpackSweep(sweep), product), product, region);
-  return compressBody(encodePatch(patch), encoding);
+  return compressBody(encodePatch(patch), encoding, { isSingleUse: product === 'FORMULA' });
 }
 
 function selectRegion(fullPatch: Patch, product: RenderedProduct, region: PatchRegion): Patch {

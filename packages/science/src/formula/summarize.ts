@@ -12,18 +12,41 @@ const MAX_SAMPLE_COUNT = 20_000;
 export function summarizeFormula(formula: Formula, inputSweeps: InputSweep[]): FormulaSummary {
   const grid = matchInputs(inputSweeps);
   const evaluateRow = createRowEvaluator(formula, grid);
-  const values: number[] = [];
-  const full = { min: Infinity, max: -Infinity };
+  const valueBuffer = new Float64Array(grid.rows.length * grid.gateCount);
+  let valueCount = 0;
   for (const row of grid.rows) {
-    for (const value of evaluateRow(row).values) {
-      if (!Number.isFinite(value)) continue;
-      values.push(value);
-      full.min = Math.min(full.min, value);
-      full.max = Math.max(full.max, value);
-    }
+    const rowValues = evaluateRow(row).values;
+    valueBuffer.set(rowValues, valueCount);
+    valueCount += rowValues.length;
   }
-  if (values.length === 0) return { ranges: null };
-  return { ranges: { full, withoutOutliers: excludeOutliers(values, full) } };
+  const values = valueBuffer.subarray(0, valueCount);
+  const full = findFiniteRange(values);
+  return { ranges: full && { full, withoutOutliers: excludeOutliers(values, full) } };
+}
+
+function findFiniteRange(values: Float64Array): ValueRange | null {
+  let min = Infinity;
+  let max = -Infinity;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index]!;
+    if (!Number.isFinite(value)) continue;
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return min <= max ? { min, max } : null;
+}
+
+/** An even sample of the values strictly inside `range`, ascending. Overwrites `values`. */
+function sampleInnerValues(values: Float64Array, { min, max }: ValueRange): Float64Array {
+  let innerCount = 0;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index]!;
+    if (value > min && value < max) values[innerCount++] = value;
+  }
+  const stride = Math.max(1, Math.ceil(innerCount / MAX_SAMPLE_COUNT));
+  return new Float64Array(Math.ceil(innerCount / stride))
+    .map((_, index) => values[index * stride]!)
+    .sort();
 }
 
 /**
@@ -31,13 +54,10 @@ export function summarizeFormula(formula: Formula, inputSweeps: InputSweep[]): F
  * than they lie apart. Values equal to an extreme do not count toward the percentiles: a formula
  * such as max(0, REF − 55) is at its minimum nearly everywhere, and its other values are no outliers.
  */
-function excludeOutliers(values: number[], full: ValueRange): ValueRange {
-  const innerValues = values.filter((value) => value > full.min && value < full.max);
-  if (innerValues.length * TAIL_FRACTION < 1) return full;
-
-  const stride = Math.ceil(innerValues.length / MAX_SAMPLE_COUNT);
-  const samples = Float64Array.from(innerValues.filter((_, index) => index % stride === 0)).sort();
+function excludeOutliers(values: Float64Array, full: ValueRange): ValueRange {
+  const samples = sampleInnerValues(values, full);
   const tailCount = Math.floor(samples.length * TAIL_FRACTION);
+  if (tailCount === 0) return full;
   const low = samples[tailCount]!;
   const high = samples[samples.length - 1 - tailCount]!;
   if (low === high) return full;
