@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { getMeasuredStops } from '@tornado/formats/pal/convert';
+import { convertPal, getMeasuredStops } from '@tornado/formats/pal/convert';
 import { decodePal } from '@tornado/formats/pal/parse';
 import { suggestProduct } from '@tornado/formats/pal/products';
 
@@ -19,6 +19,6 @@ function inspectPal({ inputPath, bytes }: InspectRequest) {
     product: product ?? null,
     stops: getMeasuredStops(file, product),
     rangeFoldedColor: file.rangeFoldedColor,
-    problems: file.problems,
+    problems: product ? convertPal(file, product).problems : file.problems,
   };
 }

@@ -3,11 +3,12 @@ import type { ColorStop, ColorTable } from '@tornado/model/color-table';
 import { setClassColor } from '@tornado/model/color-table-edits';
 import { getColorTable, RANGE_FOLDED_COLOR } from '@tornado/model/color-tables';
 import { HYDROMETEOR_CLASSES } from '@tornado/model/hydrometeor';
-import type { BuiltInProduct } from '@tornado/model/product';
+import { isVelocityProduct, type BuiltInProduct } from '@tornado/model/product';
 
 import { CLASS_CODES, CLASS_NAMES } from './class-codes.ts';
 import type { PalFile, PalProblem } from './pal-file.ts';
 import { SPEED_SCALES } from './products.ts';
+import { quoteText } from './tokens.ts';
 
 /** A correlation table with a higher stop is in percent. */
 const MAX_CORRELATION_FRACTION = 2;
@@ -35,13 +36,23 @@ export function getMeasuredStops(file: PalFile, product?: BuiltInProduct): Color
   });
 }
 
+/** Most velocity tables are in knots, so m/s by default may be wrong by a factor of two. */
+function findUnitProblems({ scale, units = '' }: PalFile, product: BuiltInProduct): PalProblem[] {
+  const isSpeed = isVelocityProduct(product) || product === 'SW';
+  if (!isSpeed || scale !== undefined || SPEED_SCALES[units]) return [];
+  const cause = units ? `${quoteText(units)} isn’t a known speed unit` : 'This table names no unit';
+  const message = `${cause}, so values are read as m/s. For knots, give it the line “Units: KTS”.`;
+  return [{ code: 'unknown-speed-unit', message }];
+}
+
 /** `problems` includes the file's own. */
 export function convertPal(
   file: PalFile,
   product: BuiltInProduct,
 ): { table: ColorTable; problems: PalProblem[] } {
   const stops = getMeasuredStops(file, product);
-  const { rangeFoldedColor = RANGE_FOLDED_COLOR, problems } = file;
+  const { rangeFoldedColor = RANGE_FOLDED_COLOR } = file;
+  const problems = [...file.problems, ...findUnitProblems(file, product)];
   if (product !== 'HCA') {
     // Weak reflectivity is noise, but the lowest values of the other products can be the tornado.
     return { table: { stops, extendsBelow: product !== 'REF', rangeFoldedColor }, problems };

@@ -28,6 +28,7 @@ describe('rows', () => {
     ['Color,5,1,2,3,4,5,6,Big drops', { value: 5, color: '#010203FF', endColor: '#040506FF' }],
     ['Color: 5, 1, 2, 3 // note', { value: 5, color: '#010203FF' }],
     ['Color 5\u00A01 2 3 # note', { value: 5, color: '#010203FF' }],
+    ['\u200BColor: 5 1 2 3\u200E', { value: 5, color: '#010203FF' }],
     ['Color[5] = rgb(1, 2, 3, 4)', { value: 5, color: '#01020304' }],
     ['Color[5] = solid( rgb(1,2,3) )', { value: 5, color: '#010203FF', endColor: '#010203FF' }],
     // The HSLuv coordinates of pure red.
@@ -58,6 +59,12 @@ describe('rows', () => {
     expect(problems).toMatchObject([{ lineNumber: 3, message: expect.stringContaining(reason) }]);
   });
 
+  test('the commas with which a spreadsheet pads its rows are ignored', () => {
+    expect(parsePal('Units,KTS,,,\nScale,2,,,\n,,,,\nColor,5,1,2,3')).toEqual(
+      parsePal('Units: KTS\nScale: 2\nColor: 5 1 2 3'),
+    );
+  });
+
   test('only the rain ramp of a precipitation type table is read', () => {
     const { stops, problems } = parsePal('Color: 0 1 1 1 rain\nColor: 5 2 2 2 SNOW');
     expect(stops).toMatchObject([{ value: 0 }]);
@@ -75,6 +82,15 @@ describe('values', () => {
     ['', 'CC', 0.9],
   ])('with %j, a %s stop at 90 means %d', (header, product, expected) => {
     expect(readTable(`${header}\nColor: 90 1 2 3`, product).stops[0].value).toBe(expected);
+  });
+
+  test.each([
+    ['', 'names no unit'],
+    ['Units: noeuds', '“NOEUDS” isn’t a known speed unit'],
+  ])('with %j, a velocity table says that it is read as m/s', (header, expectedCause) => {
+    expect(convertPal(parsePal(`${header}\n${GOOD_ROW}`), 'VEL').problems).toEqual([
+      { code: 'unknown-speed-unit', message: expect.stringContaining(expectedCause) },
+    ]);
   });
 
   test('a correlation table in fractions is not scaled', () => {
@@ -112,6 +128,13 @@ test.each([
   ['an empty file', Buffer.from(''), 'No colors found'],
   ['a web page', Buffer.from('<!DOCTYPE html>'), 'Line 1: “<!DOCTYPE html>”'],
   ['UTF-16 without a byte order mark', Buffer.from(GOOD_ROW, 'utf16le'), 'save it as UTF-8'],
+  ['rich text', Buffer.from(`{\\rtf1\\ansi\n${GOOD_ROW}\\\n${GOOD_ROW}}`), 'rich text (RTF)'],
+  ['a paste without line ends', Buffer.from(`Product: BR ${GOOD_ROW}`), 'one on each line'],
+  [
+    'two tables',
+    Buffer.from(`Product: BR\n${GOOD_ROW}\nProduct: BV\n${GOOD_ROW}`),
+    'second table starts on line 3',
+  ],
   ['a file over the size limit', Buffer.alloc(256_001), '256 kB'],
   ['too many lines', Buffer.from('x\n'.repeat(5000)), 'The limit is 5000'],
   ['too many stops', Buffer.from(`${GOOD_ROW}\n`.repeat(1025)), 'The limit is 1024'],

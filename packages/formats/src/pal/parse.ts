@@ -15,8 +15,12 @@ import { parseRow } from './row-syntax.ts';
 const MAX_LINE_COUNT = 5000;
 /** Not counting its comment. */
 const MAX_LINE_LENGTH = 500;
+/** One of these, repeated after a stop, begins another table. */
+const HEADER_KEYS = ['productCode', 'units'];
 const COMMENT_START_PATTERN = /;|#|\/\//;
 const BLOCK_DELIMITER_PATTERN = /^\s*ColorTable\b|[{}]/gi;
+/** Zero-width characters and direction marks, which come with text copied from a web page. */
+const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g;
 
 /** Throws FormatError if a file of this size is over the limit. */
 export function checkPalSize(byteCount: number): void {
@@ -32,30 +36,29 @@ export function decodePal(bytes: Uint8Array): PalFile {
   return parsePal(legacyHookDecode(bytes, 'utf-8'));
 }
 
-/** Skips and lists unreadable lines. Throws FormatError if no stop remains or a limit is exceeded. */
+/** Skips and lists unreadable lines. Throws FormatError unless `text` is one table within the limits. */
 export function parsePal(text: string): PalFile {
   checkPalSize(text.length);
-  const lines = text.split(/\r\n|\r|\n/);
+  // TextEdit's default format. Its last row would read, as a table of one colour.
+  if (text.startsWith('{\\rtf')) {
+    throw new FormatError('This is a rich text (RTF) file. Save it as plain text.');
+  }
+  const lines = text.replaceAll(INVISIBLE_PATTERN, '').split(/\r\n|\r|\n/);
   if (lines.length > MAX_LINE_COUNT) {
     throw new FormatError(`This has ${lines.length} lines. The limit is ${MAX_LINE_COUNT}.`);
   }
 
+  const { entries, problems } = parseLines(lines);
   const settings: PalSettings = {};
   const stops: ColorStop[] = [];
-  const problems: PalProblem[] = [];
   const skippedRampNames = new Set<string>();
-  for (const [index, line] of lines.entries()) {
-    try {
-      const { stop, rampName = 'RAIN', ...lineSettings } = parseLine(line);
-      Object.assign(settings, lineSettings);
-      if (rampName !== 'RAIN') skippedRampNames.add(rampName);
-      else if (stop) stops.push(stop);
-    } catch (error) {
-      if (!(error instanceof FormatError)) throw error;
-      const lineNumber = index + 1;
-      const message = `Line ${lineNumber}: ${error.message}.`;
-      problems.push({ code: 'unreadable-line', lineNumber, message });
+  for (const { lineNumber, stop, rampName = 'RAIN', ...lineSettings } of entries) {
+    if (stops.length > 0 && HEADER_KEYS.some((key) => key in settings && key in lineSettings)) {
+      throw new FormatError(`A second table starts on line ${lineNumber}. Import one at a time.`);
     }
+    Object.assign(settings, lineSettings);
+    if (rampName !== 'RAIN') skippedRampNames.add(rampName);
+    else if (stop) stops.push(stop);
   }
 
   checkStopCount(stops.length, problems, text);
@@ -66,15 +69,33 @@ export function parsePal(text: string): PalFile {
   return { ...settings, stops: sortStops(stops), problems };
 }
 
+function parseLines(lines: string[]) {
+  const entries: (PalEntry & { lineNumber: number })[] = [];
+  const problems: PalProblem[] = [];
+  for (const [index, line] of lines.entries()) {
+    const lineNumber = index + 1;
+    try {
+      entries.push({ ...parseLine(line), lineNumber });
+    } catch (error) {
+      if (!(error instanceof FormatError)) throw error;
+      const message = `Line ${lineNumber}: ${error.message}.`;
+      problems.push({ code: 'unreadable-line', lineNumber, message });
+    }
+  }
+  return { entries, problems };
+}
+
 function parseLine(line: string): PalEntry {
   const [code = ''] = line.split(COMMENT_START_PATTERN, 1);
   // Word processors and web pages replace the hyphen of a negative number.
   const content = code.replaceAll(BLOCK_DELIMITER_PATTERN, '').replaceAll(/[−–]/g, '-').trim();
-  if (content === '') return {};
   if (content.length > MAX_LINE_LENGTH) {
     throw new FormatError(`it’s longer than ${MAX_LINE_LENGTH} characters`);
   }
-  return isAssignment(content) ? parseAssignment(content) : parseRow(content);
+  // A spreadsheet pads its shorter rows with commas.
+  const entry = content.replace(/[\s,]+$/, '');
+  if (entry === '') return {};
+  return isAssignment(entry) ? parseAssignment(entry) : parseRow(entry);
 }
 
 function checkStopCount(stopCount: number, problems: PalProblem[], text: string): void {
@@ -84,7 +105,7 @@ function checkStopCount(stopCount: number, problems: PalProblem[], text: string)
   if (stopCount > 0) return;
   const cause = text.includes('\0')
     ? 'This isn’t plain text; save it as UTF-8.'
-    : (problems[0]?.message ?? 'A table has lines like “Color: 50 255 0 0”.');
+    : (problems[0]?.message ?? 'A table has one on each line, like “Color: 50 255 0 0”.');
   throw new FormatError(`No colors found. ${cause}`);
 }
 

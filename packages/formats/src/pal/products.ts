@@ -21,6 +21,7 @@ export const PRODUCT_CODES: Record<BuiltInProduct, [string, ...string[]]> = {
 export const SPEED_SCALES: Record<string, number> = {
   KT: 1 / MPS_PER_KNOT,
   KTS: 1 / MPS_PER_KNOT,
+  KNOT: 1 / MPS_PER_KNOT,
   KNOTS: 1 / MPS_PER_KNOT,
   MPH: 1 / MPS_PER_MPH,
   KPH: KPH_PER_MPS,
@@ -55,7 +56,7 @@ function findProductByUnits({ units = '', stops }: PalFile): BuiltInProduct | un
   return stops.some(({ value }) => value < 0) ? 'VEL' : 'SW';
 }
 
-/** Undefined if the file gives no hint, or is for a product that the app does not have. */
+/** Undefined if neither the file nor its name points to a product that the app has. */
 export function suggestProduct(file: PalFile, fileName = ''): ProductSuggestion | undefined {
   const nameWords = fileName.toUpperCase().split(/[^A-Z]+/);
   const candidates = [
