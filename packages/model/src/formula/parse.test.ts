@@ -59,6 +59,20 @@ it.each([
   expect(parseFormula(expression)).toEqual(parseFormula('max(REF-35,0)*CC/0.5'));
 });
 
+it.each([
+  ['REFxCC', 'To multiply'],
+  ['REF x2', 'To multiply'],
+  ['REFCC', 'Put an operator'],
+  ['REF > 50', 'For a threshold'],
+  ['=REF*CC', 'follows the equals sign'],
+  ['|VEL|', 'use abs'],
+  ['CC - 95%', 'CC is a fraction'],
+  ['VEL - 50 kt', 'Leave units out'],
+  ['Z * CC', 'Reflectivity is REF'],
+])('says how to correct %s', (expression, expectedHint) => {
+  expect(findFormulaError(expression).hint).toContain(expectedHint);
+});
+
 it('limits an expression to 200 characters', () => {
   expect(findFormulaError('REF'.padEnd(200))).toBeUndefined();
   expect(findFormulaError('REF'.padEnd(201)).message).toMatch(/200 characters/);

@@ -41,9 +41,22 @@ const TOKEN_PATTERN = new RegExp(`${NUMERAL}|[${LETTER}][${LETTER}\\d]*|[^${BLAN
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
+const PRODUCT = BASE_PRODUCTS.join('|');
+const FUNCTION = FUNCTION_NAMES.join('|');
 const DEFAULT_HINT = 'A formula can use only what is on the keys.';
 const UNKNOWN_TOKEN_HINTS: [pattern: RegExp, hint: string][] = [
-  [/^x$/i, 'To multiply, use × or *.'],
+  [new RegExp(`^(${PRODUCT})?x(${PRODUCT}|\\d*)$`, 'i'), 'To multiply, use × or *.'],
+  [
+    new RegExp(`^(${PRODUCT})(${PRODUCT}|${FUNCTION}|\\d)+$`, 'i'),
+    'Put an operator between values.',
+  ],
+  [/^([<>≤≥&]|if|and|or)$/i, 'For a threshold, use max: max(0, REF − 50).'],
+  [/^=$/, 'Write only what follows the equals sign.'],
+  [/^\|$/, 'For an absolute value, use abs(VEL).'],
+  [/^%$/, 'CC is a fraction: write 0.95 for 95%.'],
+  [/^(db|kts?|mph)$/i, 'Leave units out. They are those on the keys.'],
+  [/^(z|dbz|br|refl\w*)$/i, 'Reflectivity is REF. Leave units out.'],
+  [/^(v|bv|velocity)$/i, 'Velocity is VEL.'],
   [/^[\^²³]$/, 'For a power, multiply: REF × REF.'],
   [/^[[\]{}]$/, 'Use round brackets.'],
   [/^[\d.]/, 'Write numbers like 40 or 0.95.'],
