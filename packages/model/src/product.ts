@@ -69,6 +69,12 @@ export function listInputProducts(product: CustomProduct): BaseProduct[] {
   return inputs;
 }
 
+/** Only the Doppler sweep's short range makes range-folded gates common. */
+export function canBeRangeFolded(product: Product): boolean {
+  if (isCustomProduct(product)) return listInputProducts(product).some(canBeRangeFolded);
+  return isVelocityProduct(product) || product === 'SW';
+}
+
 /** Whether `product` is mostly noise where reflectivity is low, and so is drawn dimmed there. */
 export function isDimmedInWeakEcho(product: Product): boolean {
   return product === 'CC';

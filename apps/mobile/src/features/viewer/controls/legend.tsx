@@ -1,5 +1,5 @@
 import { getColorTableRange } from '@tornado/model/color-table';
-import { isVelocityProduct, type Product } from '@tornado/model/product';
+import { canBeRangeFolded, isVelocityProduct, type Product } from '@tornado/model/product';
 import { getPaneProducts } from '@tornado/model/radar-view';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,8 @@ import { getLegendTicks } from './legend-ticks';
 
 const BAR_HEIGHT = 5;
 const TICK_WIDTH = 80;
+/** A label farther along would overlap the range-folded key. */
+const MAX_POSITION_BESIDE_KEY = 0.82;
 /** Larger labels would overlap their neighbours. */
 const LABEL_PROPS = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
 
@@ -32,7 +34,10 @@ function ScaleLegend({ product }: { product: Product }) {
   const colorTable = useColorTable(product);
   const { symbol, factor } = getDisplayUnit(product, format);
   const { min, max } = getColorTableRange(colorTable);
-  const ticks = getLegendTicks(min * factor, max * factor);
+  const hasRangeFoldedKey = canBeRangeFolded(product);
+  const ticks = getLegendTicks(min * factor, max * factor).filter(
+    ({ position }) => !hasRangeFoldedKey || position <= MAX_POSITION_BESIDE_KEY,
+  );
 
   const formatValue = (value: number) =>
     format.formatNumber(value, getProductInfo(product).fractionDigits);
@@ -56,7 +61,7 @@ function ScaleLegend({ product }: { product: Product }) {
             {formatTick(value, index)}
           </Text>
         ))}
-        {isVelocityProduct(product) && (
+        {hasRangeFoldedKey && (
           <View style={styles.rangeFolded}>
             <View style={[styles.swatch, { backgroundColor: colorTable.rangeFoldedColor }]} />
             <Text {...LABEL_PROPS}>RF</Text>
