@@ -48,6 +48,12 @@ describe('the editor', () => {
     expect(onChange).not.toHaveBeenCalled();
   });
 
+  test('does not read a thousands separator as a decimal comma', async () => {
+    await enterText('To (kt)', '9,000');
+    expect(screen.getByText('Use a point or no comma')).toBeOnTheScreen();
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
   test('moves a stop with a screen reader', async () => {
     const track = screen.getByRole('slider', { name: 'Stop 2 of 3' });
     await fireEvent(track, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });

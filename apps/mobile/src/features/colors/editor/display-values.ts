@@ -20,10 +20,15 @@ export function formatValueWithUnit(value: number, unit: DisplayUnit): string {
 }
 
 /** Accepts the decimal comma and the minus sign that some keypads type. */
-export function parseDisplayValue(text: string, { factor }: DisplayUnit): number | undefined {
-  const normalizedText = text.trim().replace(',', '.').replace(/^[−–]/, '-');
-  const isNumber = /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText);
-  return isNumber ? Number(normalizedText) / factor : undefined;
+export function parseDisplayValue(
+  text: string,
+  { factor }: DisplayUnit,
+): { value: number } | { error: string } {
+  const normalizedText = text.trim().replace(/^[−–]/, '-');
+  // 1,000 is one in some countries and a thousand in others.
+  if (/^[+-]?[1-9]\d{0,2},\d{3}$/.test(normalizedText)) return { error: 'Use a point or no comma' };
+  if (!/^[+-]?(\d+[.,]?\d*|[.,]\d+)$/.test(normalizedText)) return { error: 'Enter a number' };
+  return { value: Number(normalizedText.replace(',', '.')) / factor };
 }
 
 /** The table's range, widened if all of its stops have one value. */

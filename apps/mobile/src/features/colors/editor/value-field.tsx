@@ -17,10 +17,9 @@ interface ValueFieldProps {
 
 export function ValueField({ label, unit, findError, ...props }: ValueFieldProps) {
   const parseText = (text: string) => {
-    const value = parseDisplayValue(text, unit);
-    if (value === undefined) return { error: 'Enter a number' };
-    const error = findError?.(value);
-    return error ? { error } : { value };
+    const result = parseDisplayValue(text, unit);
+    const error = 'value' in result && findError?.(result.value);
+    return error ? { error } : result;
   };
   return (
     <ParsedField
