@@ -1,14 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { encodePatch } from '@tornado/model/patch';
-import { Dimensions } from 'react-native';
+import { useState } from 'react';
+import { Dimensions, Platform } from 'react-native';
 
-import { renderApp } from '../../../test/render-app';
+import { renderApp, renderWithProviders } from '../../../test/render-app';
 import { pressButton } from '../rotation/test/render-viewer';
 import {
   createPatch,
   createScanDetails,
   FIRST_SCAN_TIME_MS,
 } from '../viewer/test/manual-frame-source';
+import { FormulaEditor } from './editor/formula-editor';
 import { createProductStore } from './product-store';
 import { DEFAULT_COLOR_TABLE } from './starters';
 
@@ -78,6 +80,17 @@ test('a formula from the keys is saved, selected and coloured to fit its values'
   expect(await screen.findByRole('button', { name: 'Product: Custom 1' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Legend: 0 to 60')).toBeOnTheScreen();
   await screen.findByTestId('sweep-time');
+});
+
+test('a key moves the cursor, except on Android, whose input moves it by itself', async () => {
+  function Editor() {
+    const [expression, setExpression] = useState('');
+    return <FormulaEditor expression={expression} onChange={setExpression} />;
+  }
+  await renderWithProviders(<Editor />);
+  await pressButton('Open bracket');
+  const expectedSelection = Platform.OS === 'android' ? undefined : { start: 1, end: 1 };
+  expect(screen.getByPlaceholderText(/^For example/).props.selection).toEqual(expectedSelection);
 });
 
 test('an edit reaches the map while the product is selected', async () => {
