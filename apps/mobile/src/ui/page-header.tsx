@@ -30,8 +30,8 @@ export function PageHeader({ title, subtitle, onBack, trailing }: PageHeaderProp
             variant: onBack || isNarrow || isShort ? 'title' : 'display',
           }}
         />
+        {trailing}
       </MaxFontScaleContext>
-      {trailing}
     </View>
   );
 }

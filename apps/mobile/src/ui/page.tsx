@@ -13,17 +13,20 @@ const EDGES_ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
 interface PageProps extends PageHeaderProps {
   /** Pass `false` when a child, such as a `RecyclingList`, does the scrolling. */
   isScrollable?: boolean;
+  /** Lifts the limit on the width, for content in two columns. */
+  isWide?: boolean;
   /** Stays below the content and above the keyboard, for the main action. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen with a header, whose content avoids the system bars and the keyboard. */
-export function Page({ isScrollable = true, footer, children, ...headerProps }: PageProps) {
+export function Page({ isScrollable = true, isWide, footer, children, ...headerProps }: PageProps) {
   const styles = useStyles();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const { isShort } = useScreenFit();
-  const barStyle = [styles.column, styles.bar, isShort && styles.shortBar];
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const barStyle = [columnStyle, styles.bar, isShort && styles.shortBar];
   return (
     <SafeAreaView edges={hasTabBar ? EDGES_ABOVE_TAB_BAR : undefined} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -35,12 +38,12 @@ export function Page({ isScrollable = true, footer, children, ...headerProps }: 
             // Lets a keyboard scroll a page that has no control.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.scrollContent]}
+            contentContainerStyle={[columnStyle, styles.scrollContent]}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
         {footer && <View style={barStyle}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -52,6 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: PAGE_COLUMN,
+  wideColumn: { maxWidth: '100%' },
   bar: { paddingVertical: SPACING.md, gap: SPACING.sm },
   shortBar: { paddingVertical: SPACING.xxs },
   scrollContent: {

@@ -4,21 +4,21 @@ import {
   selectColorTable,
   type SavedColorTable,
 } from '@tornado/model/color-settings';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import type { RootStackParamList } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { useTheme } from '../../ui/theme';
 import { useFormat } from '../settings/use-format';
 import { getDisplayUnit, PRODUCT_INFO } from '../viewer/products';
+import { DeleteButton } from './delete-button';
 import { ClassColorEditor } from './editor/class-color-editor';
 import { ColorTableEditor } from './editor/color-table-editor';
 import { ExportSection } from './export-section';
-import { PreviewPage } from './preview/preview-page';
+import { FormScrollView, PreviewPage } from './preview/preview-page';
+import { TablePreview } from './preview/table-preview';
 import { NameField, useTableSubmission } from './table-form';
 import { getUnusedName } from './table-names';
 import { useColorSettings } from './use-color-settings';
@@ -44,7 +44,6 @@ export function ColorEditorScreen({
   );
   const [name, setName] = useState(original.name);
   const [table, setTable] = useState(original.table);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isNew = original.id !== tableId;
   const submission = useTableSubmission({ ...original, name, table }, { isNew });
   const hasChanges = name !== original.name || table !== original.table;
@@ -53,9 +52,7 @@ export function ColorEditorScreen({
     <PreviewPage
       title={isNew ? 'New table' : 'Edit table'}
       subtitle={PRODUCT_INFO[product].shortName}
-      product={product}
-      table={table}
-      notice={submission.notice}
+      preview={<TablePreview product={product} table={table} />}
       trailing={
         <Button
           isCompact
@@ -66,34 +63,24 @@ export function ColorEditorScreen({
       }
       onBack={() => navigation.goBack()}
     >
-      {product === 'HCA' ? (
-        <ClassColorEditor table={table} onChange={setTable} />
-      ) : (
-        <ColorTableEditor table={table} unit={unit} onChange={setTable} />
-      )}
-      <NameField name={name} onChange={setName} />
-      <ExportSection name={name} product={product} table={table} />
-      {!isNew && (
-        <Button
-          isCompact
-          icon={Trash}
-          label="Delete table"
-          variant="secondary"
-          onPress={() => setIsConfirmingDeletion(true)}
-        />
-      )}
-      <ConfirmDialog
-        isOpen={isConfirmingDeletion}
-        title={`Delete “${original.name}”?`}
-        message="Saved moments and shared links keep their colors."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => {
-          setIsConfirmingDeletion(false);
-          submission.deleteTable();
-        }}
-        onCancel={() => setIsConfirmingDeletion(false)}
-      />
+      {submission.notice}
+      <FormScrollView>
+        {product === 'HCA' ? (
+          <ClassColorEditor table={table} onChange={setTable} />
+        ) : (
+          <ColorTableEditor table={table} unit={unit} onChange={setTable} />
+        )}
+        <NameField name={name} onChange={setName} />
+        <ExportSection name={name} product={product} table={table} />
+        {!isNew && (
+          <DeleteButton
+            label="Delete table"
+            name={original.name}
+            message="Saved moments and shared links keep their colors."
+            onDelete={submission.deleteTable}
+          />
+        )}
+      </FormScrollView>
       <DiscardGuard hasChanges={hasChanges && !submission.isSuccess} />
     </PreviewPage>
   );

@@ -2,26 +2,22 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMutation } from '@tanstack/react-query';
 import { MAX_PRODUCT_NAME_LENGTH } from '@tornado/model/custom-product';
 import { countCharacters } from '@tornado/model/user-text';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { RootStackParamList } from '../../navigation/routes';
 import { requestPersistentStorage } from '../../services/persistent-storage';
 import { useServices } from '../../services/services';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { DiscardGuard } from '../../ui/discard-guard';
-import { Page } from '../../ui/page';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TextField } from '../../ui/text-field';
-import { SPACING } from '../../ui/tokens';
-import { ColorTableEditor } from '../colors/editor/color-table-editor';
+import { DeleteButton } from '../colors/delete-button';
+import { FormScrollView, PreviewPage } from '../colors/preview/preview-page';
 import { useFeatureGate } from '../paywall/use-feature-gate';
-import { EditorLayout, EditorScrollView } from './editor/editor-layout';
 import { FormulaEditor } from './editor/formula-editor';
 import { FormulaPreview } from './editor/formula-preview';
+import { ProductColors } from './editor/product-colors';
 import { StarterPicker } from './editor/starter-picker';
 import { useProductDraft } from './editor/use-product-draft';
 import { createProductStore } from './product-store';
@@ -33,8 +29,6 @@ const TAB_OPTIONS = [
   { value: 'name', label: 'Name' },
 ] as const;
 type Tab = (typeof TAB_OPTIONS)[number]['value'];
-
-const NO_UNIT = { symbol: '', factor: 1 };
 
 export function ForgeScreen({
   route,
@@ -68,85 +62,55 @@ export function ForgeScreen({
     }
   }
 
-  const deleteButton = draft.isSaved && <DeleteButton onDelete={() => write.mutate('delete')} />;
+  const deleteButton = draft.savedName !== undefined && (
+    <DeleteButton
+      label="Delete product"
+      name={draft.savedName}
+      message="Saved moments and links that show it will still open."
+      onDelete={() => write.mutate('delete')}
+    />
+  );
 
   return (
-    <Page
+    <PreviewPage
       title="Product Forge"
       subtitle={product.name}
-      isScrollable={false}
+      preview={<FormulaPreview draft={draft} />}
       onBack={() => navigation.goBack()}
       trailing={<Button isCompact label="Save" disabled={write.isPending} onPress={saveProduct} />}
     >
-      <EditorLayout preview={<FormulaPreview draft={draft} />}>
-        {write.isError && (
-          <Banner tone="error" message={`Couldn’t ${write.variables} this product. Try again.`} />
-        )}
-        <SegmentedControl label="Edit" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-        {tab === 'formula' ? (
-          <FormulaEditor
-            expression={product.expression}
-            error={formulaError}
-            isRejected={rejectedExpression === product.expression}
-            onChange={draft.setExpression}
-            footer={deleteButton}
-          />
-        ) : (
-          <EditorScrollView key={tab}>
-            {tab === 'starters' && <StarterPicker draft={draft} />}
-            {tab === 'colors' && (
-              <ColorTableEditor
-                table={product.colorTable}
-                unit={NO_UNIT}
-                onChange={draft.setColorTable}
-              />
-            )}
-            {tab === 'name' && (
-              <TextField
-                label="Name"
-                value={draft.typedName}
-                placeholder={product.name}
-                hint="Shown in the product picker, and in anything you share."
-                error={nameError}
-                counter={`${countCharacters(draft.typedName)} / ${MAX_PRODUCT_NAME_LENGTH}`}
-                returnKeyType="done"
-                onChangeText={draft.setName}
-              />
-            )}
-            {deleteButton}
-          </EditorScrollView>
-        )}
-      </EditorLayout>
+      {write.isError && (
+        <Banner tone="error" message={`Couldn’t ${write.variables} this product. Try again.`} />
+      )}
+      <SegmentedControl label="Edit" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      {tab === 'formula' ? (
+        <FormulaEditor
+          expression={product.expression}
+          error={formulaError}
+          isRejected={rejectedExpression === product.expression}
+          onChange={draft.setExpression}
+          footer={deleteButton}
+        />
+      ) : (
+        <FormScrollView key={tab}>
+          {tab === 'starters' && <StarterPicker draft={draft} />}
+          {tab === 'colors' && <ProductColors draft={draft} />}
+          {tab === 'name' && (
+            <TextField
+              label="Name"
+              value={draft.typedName}
+              placeholder={product.name}
+              hint="Shown in the product picker, and in anything you share."
+              error={nameError}
+              counter={`${countCharacters(draft.typedName)} / ${MAX_PRODUCT_NAME_LENGTH}`}
+              returnKeyType="done"
+              onChangeText={draft.setName}
+            />
+          )}
+          {deleteButton}
+        </FormScrollView>
+      )}
       <DiscardGuard hasChanges={draft.hasChanges && !write.isSuccess} />
-    </Page>
+    </PreviewPage>
   );
 }
-
-function DeleteButton({ onDelete }: { onDelete: () => void }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <View style={styles.delete}>
-      <Button
-        isCompact
-        variant="secondary"
-        icon={Trash}
-        label="Delete product"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Delete this product?"
-        message="Saved moments and links that show it will still open."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => {
-          setIsConfirming(false);
-          onDelete();
-        }}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ delete: { marginTop: SPACING.sm } });

@@ -1,7 +1,7 @@
 import { formatColor, parseColor } from '@tornado/model/color-table';
 import { colord, type HsvaColor } from 'colord';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Slider } from '../../../ui/slider';
 import { createThemedStyles } from '../../../ui/theme';
@@ -26,6 +26,8 @@ const CHANNELS = [
   { key: 'v', label: 'Brightness', maximum: 100, factor: 1, symbol: '%' },
   { key: 'a', label: 'Opacity', maximum: 100, factor: 100, symbol: '%' },
 ] as const;
+/** Fits a label and its value at the default text size. */
+const SLIDER_WIDTH = 115;
 const HUE_COLORS = ['#F00', '#FF0', '#0F0', '#0FF', '#00F', '#F0F', '#F00'];
 
 type Channel = (typeof CHANNELS)[number];
@@ -63,6 +65,7 @@ function getTrackGradient({ key, maximum, factor }: Channel, hsva: HsvaColor): s
 /** Edits one colour by hex code, preset or slider. */
 export function ColorControls({ color, onChange, leadingField }: ColorControlsProps) {
   const styles = useStyles();
+  const flexBasis = SLIDER_WIDTH * useWindowDimensions().fontScale;
   // Grey has no hue and black no saturation, so the sliders keep their own positions.
   const [sliderState, setSliderState] = useState<{ color: string; hsva: HsvaColor }>();
   const [r, g, b, alpha] = parseColor(color);
@@ -111,7 +114,7 @@ export function ColorControls({ color, onChange, leadingField }: ColorControlsPr
           const position = Math.round(hsva[channel.key] * channel.factor);
           const backgroundImage = getTrackGradient(channel, hsva);
           return (
-            <View key={channel.key} style={styles.slider}>
+            <View key={channel.key} style={[styles.slider, { flexBasis }]}>
               <Slider
                 label={channel.label}
                 valueText={`${position}${channel.symbol}`}
@@ -141,6 +144,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   preset: { alignItems: 'center' },
   sliders: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  slider: { flexGrow: 1, flexBasis: '40%' },
+  slider: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
   track: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.control },
 }));

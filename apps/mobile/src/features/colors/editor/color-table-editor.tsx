@@ -5,8 +5,10 @@ import {
   setBlendMode,
   type BlendMode,
 } from '@tornado/model/color-table-edits';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../../ui/button';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
@@ -34,11 +36,13 @@ const VALUE_STEPS_PER_BAND = 10;
 interface ColorTableEditorProps {
   table: ColorTable;
   unit: DisplayUnit;
+  /** The previewed sweep's values, to which the user can fit the table. */
+  sweepRange?: ValueRange;
   onChange: (table: ColorTable) => void;
 }
 
 /** A controlled editor for the table of any numeric product. Its parent does the scrolling. */
-export function ColorTableEditor({ table, unit, onChange }: ColorTableEditorProps) {
+export function ColorTableEditor({ table, unit, sweepRange, onChange }: ColorTableEditorProps) {
   const history = useEditHistory(table, Math.floor(table.stops.length / 2), onChange);
   const range = getEditingRange(table);
   const mode = getBlendMode(table);
@@ -73,6 +77,15 @@ export function ColorTableEditor({ table, unit, onChange }: ColorTableEditorProp
         onSelect={history.selectIndex}
         onMove={(selection) => history.applyEdit(selection, 'track')}
       />
+      {sweepRange && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={MoveHorizontal}
+          label="Fit to this sweep"
+          onPress={() => changeRange(sweepRange)}
+        />
+      )}
       <StopCard table={table} unit={unit} history={history} />
       <View style={styles.fields}>
         <ValueField

@@ -18,7 +18,7 @@ import { Card } from '../../../ui/card';
 import { Chip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
 import { Text } from '../../../ui/text';
-import { SPACING } from '../../../ui/tokens';
+import { MAX_FONT_SCALE, SPACING } from '../../../ui/tokens';
 import { ColorControls } from './color-controls';
 import { getEditingRange, type DisplayUnit } from './display-values';
 import { Swatch } from './swatch';
@@ -59,7 +59,13 @@ export function StopCard({ table, unit, history }: StopCardProps) {
           disabled={selectedIndex === 0}
           onPress={() => selectIndex(selectedIndex - 1)}
         />
-        <Text variant="bodyStrong" isTabular aria-live="polite" style={styles.position}>
+        <Text
+          variant="bodyStrong"
+          isTabular
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          style={styles.position}
+        >
           Stop {selectedIndex + 1} of {stopCount}
         </Text>
         <IconButton

@@ -14,7 +14,8 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { PRODUCT_INFO } from '../../viewer/products';
-import { PreviewPage } from '../preview/preview-page';
+import { FormScrollView, PreviewPage } from '../preview/preview-page';
+import { TablePreview } from '../preview/table-preview';
 import { NameField, useTableSubmission } from '../table-form';
 import { getNameFromFileName, getUnusedName } from '../table-names';
 import { useColorSettings } from '../use-color-settings';
@@ -84,9 +85,7 @@ function ImportForm({
     <PreviewPage
       title="Import colors"
       subtitle={file.stops.length === 1 ? '1 color' : `${file.stops.length} colors`}
-      product={product}
-      table={table}
-      notice={submission.notice}
+      preview={<TablePreview product={product} table={table} />}
       trailing={
         <Button
           isCompact
@@ -97,9 +96,12 @@ function ImportForm({
       }
       onBack={onBack}
     >
-      <ProblemList problems={problems} />
-      <ProductChoice {...choice} />
-      <NameField name={name} onChange={setName} />
+      {submission.notice}
+      <FormScrollView>
+        <ProblemList problems={problems} />
+        <ProductChoice {...choice} />
+        <NameField name={name} onChange={setName} />
+      </FormScrollView>
       <DiscardGuard hasChanges={!submission.isSuccess} />
     </PreviewPage>
   );

@@ -1,55 +1,73 @@
-import type { ColorTable } from '@tornado/model/color-table';
-import type { BuiltInProduct } from '@tornado/model/product';
-import type { RadarView } from '@tornado/model/radar-view';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Page } from '../../../ui/page';
 import type { PageHeaderProps } from '../../../ui/page-header';
 import { SPACING } from '../../../ui/tokens';
-import { RadarPreview } from './radar-preview';
+import { useScreenFit } from '../../../ui/use-screen-fit';
+
+const MIN_PREVIEW_HEIGHT = 152;
+/** Fits a formula and all of its keys. */
+const PREFERRED_FORM_HEIGHT = 392;
+const SIDE_FORM_WIDTH = 344;
+/** With less, as above a keyboard, the preview is hidden so that the form stays usable. */
+const MIN_HEIGHT_WITH_PREVIEW = 440;
 
 interface PreviewPageProps extends PageHeaderProps {
-  product: BuiltInProduct;
-  table: ColorTable;
-  /** Stays in view, above the scrolling content. */
-  notice?: ReactNode;
+  preview: ReactNode;
+  /** The form. What can overflow goes in a `FormScrollView`. */
   children: ReactNode;
 }
 
-/** A page whose content scrolls beside a preview of `table` that stays in view. */
-export function PreviewPage({ product, table, notice, children, ...header }: PreviewPageProps) {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  // On a slow phone the controls keep up with the finger, and the map skips edits.
-  const shownTable = useDeferredValue(table);
-  const view = useMemo(
-    (): Partial<RadarView> => ({
-      product,
-      colors: { colorSet: 'default', tableByProduct: { [product]: shownTable } },
-    }),
-    [product, shownTable],
-  );
+/** A page that keeps a preview in view, above or beside its form. */
+export function PreviewPage({ preview, children, ...header }: PreviewPageProps) {
+  const { isLandscape } = useScreenFit();
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const isCollapsed = !isLandscape && availableHeight < MIN_HEIGHT_WITH_PREVIEW;
+
   return (
-    <Page {...header} isScrollable={false}>
-      <View style={[styles.layout, isLandscape && styles.row]}>
-        <RadarPreview view={view} style={isLandscape ? styles.sidePreview : styles.preview} />
-        <View style={styles.form}>
-          {notice}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+    <Page {...header} isScrollable={false} isWide={isLandscape}>
+      <View
+        style={[styles.layout, isLandscape && styles.row]}
+        onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+      >
+        <View
+          aria-hidden={isCollapsed}
+          style={[isLandscape ? styles.sideSlot : styles.topSlot, isCollapsed && styles.collapsed]}
+        >
+          <View style={isCollapsed ? styles.hiddenPreview : styles.fill}>{preview}</View>
+        </View>
+        <View style={[styles.form, isLandscape ? styles.sideForm : styles.bottomForm]}>
+          {children}
         </View>
       </View>
     </Page>
   );
 }
 
+export function FormScrollView({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
-  layout: { flex: 1, gap: SPACING.sm },
+  layout: { flex: 1, rowGap: SPACING.sm, columnGap: SPACING.md },
   row: { flexDirection: 'row' },
-  preview: { flex: 3 },
-  sidePreview: { flex: 5 },
-  form: { flex: 5, gap: SPACING.sm },
+  fill: { flex: 1 },
+  topSlot: { flexGrow: 2, flexBasis: MIN_PREVIEW_HEIGHT },
+  sideSlot: { flex: 1, marginBottom: SPACING.xs },
+  collapsed: { flexGrow: 0, flexBasis: 0, overflow: 'hidden' },
+  // The map keeps a size while it is hidden, and with it its camera and its tiles.
+  hiddenPreview: { height: MIN_PREVIEW_HEIGHT },
+  form: { gap: SPACING.sm },
+  sideForm: { width: SIDE_FORM_WIDTH },
+  bottomForm: { flexGrow: 1, flexShrink: 1, flexBasis: PREFERRED_FORM_HEIGHT },
   content: { gap: SPACING.lg, paddingBottom: SPACING.xl },
 });

@@ -1,10 +1,11 @@
 import { createRadarView, type RadarView } from '@tornado/model/radar-view';
+import { NO_INSETS } from '@tornado/render/camera';
 import Radar from 'lucide-react-native/icons/radar';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { NO_INSETS } from '@tornado/render/camera';
+import { ScrollView, View } from 'react-native';
 
 import { useServices } from '../../../services/services';
+import { DENSE_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../ui/max-font-scale';
 import { StateView } from '../../../ui/state-view';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
@@ -46,8 +47,6 @@ function getPlainView(view: RadarView): RadarView {
 interface RadarPreviewProps {
   /** What differs from the Radar tab's view. It is applied again whenever its identity changes. */
   view: Partial<RadarView>;
-  /** Must give the preview a height. */
-  style?: StyleProp<ViewStyle>;
   /** Shown under the legend, inside the preview's `ViewerProvider`. */
   children?: ReactNode;
 }
@@ -65,7 +64,7 @@ function limitToNewestScans(source: FrameSource): FrameSource {
 }
 
 /** The newest scan of the Radar tab's site and area, with its legend, age and failures. */
-export function RadarPreview({ view, style, children }: RadarPreviewProps) {
+export function RadarPreview({ view, children }: RadarPreviewProps) {
   const styles = useStyles();
   const services = useServices();
   const { api, keyValueStore } = services;
@@ -76,12 +75,14 @@ export function RadarPreview({ view, style, children }: RadarPreviewProps) {
   const map = useMemo(() => <PreviewMap cache={cache} />, [cache]);
 
   return (
-    <View testID="radar-preview" style={[styles.frame, style]}>
+    <View testID="radar-preview" style={styles.frame}>
       {baseView ? (
         <ViewerProvider source={source} initialView={{ ...getPlainView(baseView), ...view }}>
           <ViewUpdater view={view} />
-          {map}
-          {children}
+          <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+            {map}
+            {children}
+          </MaxFontScaleContext>
         </ViewerProvider>
       ) : (
         <SiteChooser onChoose={setBaseView} />
@@ -140,6 +141,7 @@ function SiteChooser({ onChoose }: { onChoose: (view: RadarView) => void }) {
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
+    flex: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: 1,

@@ -2,10 +2,11 @@ import type { FormulaError } from '@tornado/model/formula/syntax';
 import { useState, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 
+import { MaxFontScaleContext } from '../../../ui/max-font-scale';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../../ui/tokens';
-import { EditorScrollView } from './editor-layout';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '../../../ui/tokens';
+import { FormScrollView } from '../../colors/preview/preview-page';
 import { FormulaKeys } from './formula-keys';
 import { deleteBackward, insertText, type Selection, type TextEdit } from './text-edits';
 import { UnderlinedInput } from './underlined-input';
@@ -69,46 +70,49 @@ export function FormulaEditor({
   return (
     <View style={styles.editor}>
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.field}>
-        <UnderlinedInput
-          aria-label="Formula"
-          aria-invalid={shownError !== undefined}
-          value={expression}
-          underlinedSpan={shownError?.span}
-          selection={cursor?.isSetByKey ? selection : undefined}
-          placeholder="For example, REF × CC"
-          keyboardType={KEYBOARD_TYPE}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-          style={[styles.input, shownError && styles.invalid]}
-          onChangeText={handleTyping}
-          onSelectionChange={({ nativeEvent }) =>
-            setCursor({ selection: nativeEvent.selection, isSetByKey: false })
-          }
-        />
-        <View style={styles.messages}>
-          {shownError && (
-            <Text role="alert" aria-live="polite" variant="label" color="danger">
-              {shownError.message}
+        <MaxFontScaleContext value={MAX_FONT_SCALE.control}>
+          <UnderlinedInput
+            aria-label="Formula"
+            aria-invalid={shownError !== undefined}
+            value={expression}
+            underlinedSpan={shownError?.span}
+            selection={cursor?.isSetByKey ? selection : undefined}
+            placeholder="For example, REF × CC"
+            keyboardType={KEYBOARD_TYPE}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+            style={[styles.input, shownError && styles.invalid]}
+            onChangeText={handleTyping}
+            onSelectionChange={({ nativeEvent }) =>
+              setCursor({ selection: nativeEvent.selection, isSetByKey: false })
+            }
+          />
+          <View style={styles.messages}>
+            {shownError && (
+              <Text role="alert" aria-live="polite" variant="label" color="danger">
+                {shownError.message}
+              </Text>
+            )}
+            <Text variant="detail" color="muted">
+              {shownError
+                ? shownError.hint
+                : 'Units are always those on the keys. VEL is negative toward the radar.'}
             </Text>
-          )}
-          <Text variant="detail" color="muted">
-            {shownError
-              ? shownError.hint
-              : 'Units are always those on the keys. VEL is negative toward the radar.'}
-          </Text>
-        </View>
+          </View>
+        </MaxFontScaleContext>
       </ScrollView>
-      <EditorScrollView>
+      <FormScrollView>
         <FormulaKeys
           onInsert={(insertion) => applyKeyEdit(insertText(expression, selection, insertion))}
           onDelete={() => applyKeyEdit(deleteBackward(expression, selection))}
         />
         {footer}
-      </EditorScrollView>
+      </FormScrollView>
     </View>
   );
 }

@@ -34,7 +34,7 @@ function createProductKey(product: BaseProduct): Key {
   return {
     label: product,
     unit,
-    spokenLabel: `${product}, ${PRODUCT_INFO[product].name}, ${unit}`,
+    spokenLabel: `${product}, ${unit}, ${PRODUCT_INFO[product].name}`,
   };
 }
 

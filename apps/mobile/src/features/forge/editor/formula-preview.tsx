@@ -1,6 +1,5 @@
 import { getFormulaQuery } from '@tornado/model/formula-api';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { RadarPreview } from '../../colors/preview/radar-preview';
 import { LockedState } from '../../paywall/locked-state';
@@ -25,10 +24,8 @@ export function FormulaPreview({ draft }: { draft: ProductDraft }) {
 
   if (!isUnlocked) return <LockedState feature="customProducts" />;
   return (
-    <RadarPreview view={view} style={styles.fill}>
+    <RadarPreview view={view}>
       <ValueSummary draft={draft} shownProduct={shownProduct} />
     </RadarPreview>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

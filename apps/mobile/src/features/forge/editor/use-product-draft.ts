@@ -24,7 +24,9 @@ export function useProductDraft(productId: string | undefined) {
   );
   const isSaved = initialFields.id === productId;
   const [fields, setFields] = useState(initialFields);
+  // The colours follow the formula's values until the user chooses any.
   const [isAutoFitted, setIsAutoFitted] = useState(!isSaved);
+  const [sweepRange, setSweepRange] = useState<ValueRange>();
   const updateFields = (changes: Partial<CustomProduct>) =>
     setFields((oldFields) => ({ ...oldFields, ...changes }));
 
@@ -45,12 +47,13 @@ export function useProductDraft(productId: string | undefined) {
     typedName: fields.name,
     formulaError: findFormulaError(fields.expression),
     nameError,
-    isSaved,
+    /** Undefined for a new product. */
+    savedName: isSaved ? initialFields.name : undefined,
     hasChanges: !shallow(fields, initialFields),
     /** Whether a starter would replace something that the user made. */
     hasOwnWork: fields.expression !== '' && !isStarter,
-    /** The colours follow the formula's values until the user chooses any. */
-    isAutoFitted,
+    /** The formula's values on the previewed sweep, rounded outward. */
+    sweepRange,
     setName: (typedName: string) => updateFields({ name: typedName }),
     setExpression: (expression: string) => updateFields({ expression }),
     setColorTable: (colorTable: ColorTable) => {
@@ -62,12 +65,18 @@ export function useProductDraft(productId: string | undefined) {
       setIsAutoFitted(false);
       updateFields({ expression, colorTable, name: hasOwnName ? fields.name : starterName });
     },
-    fitColors: useCallback((range: ValueRange) => {
-      setFields((oldFields) => ({
-        ...oldFields,
-        colorTable: rescaleColorTable(oldFields.colorTable, roundRangeOutward(range)),
-      }));
-    }, []),
+    updateSweepRange: useCallback(
+      (exactRange: ValueRange | undefined) => {
+        const range = exactRange && roundRangeOutward(exactRange);
+        setSweepRange(range);
+        if (!range || !isAutoFitted) return;
+        setFields((oldFields) => ({
+          ...oldFields,
+          colorTable: rescaleColorTable(DEFAULT_COLOR_TABLE, range),
+        }));
+      },
+      [isAutoFitted],
+    ),
   };
 }
 

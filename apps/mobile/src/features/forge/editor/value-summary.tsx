@@ -4,13 +4,12 @@ import { formulaSummarySchema } from '@tornado/model/formula-api';
 import { getFormulaEncoding } from '@tornado/model/formula/encoding';
 import { getFormulaSummaryPath } from '@tornado/model/radar-api';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { describeFailure } from '../../../services/describe-failure';
 import { useServices } from '../../../services/services';
 import { Text } from '../../../ui/text';
-import { MAX_FONT_SCALE, SPACING } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/touchable';
+import { SPACING } from '../../../ui/tokens';
 import { useFrameState, useViewerFormat, useViewerState } from '../../viewer/viewer-context';
 import type { ProductDraft } from './use-product-draft';
 
@@ -38,19 +37,17 @@ interface ValueSummaryProps {
   shownProduct: CustomProduct | undefined;
 }
 
-/** The range of the formula's values on the previewed sweep, and the button that colours it. */
+/** The range of the formula's values on the previewed sweep, which it also reports to `draft`. */
 export function ValueSummary({ draft, shownProduct }: ValueSummaryProps) {
-  const { formulaError, isAutoFitted, fitColors } = draft;
+  const { formulaError, updateSweepRange } = draft;
   const { formatNumber } = useViewerFormat();
   const isCurrent = shownProduct?.expression === draft.product.expression;
   const { data, error, isFetching } = useFormulaSummary(
     isCurrent ? shownProduct.expression : undefined,
   );
-  const fittedRange = data?.ranges?.withoutOutliers;
+  const sweepRange = data?.ranges?.withoutOutliers;
 
-  useEffect(() => {
-    if (isAutoFitted && fittedRange) fitColors(fittedRange);
-  }, [isAutoFitted, fittedRange, fitColors]);
+  useEffect(() => updateSweepRange(sweepRange), [sweepRange, updateSweepRange]);
 
   function describeValues(): string {
     if (formulaError)
@@ -64,32 +61,12 @@ export function ValueSummary({ draft, shownProduct }: ValueSummaryProps) {
   }
 
   return (
-    <View style={styles.row}>
-      <Text
-        variant="detail"
-        color="muted"
-        isTabular
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-        style={styles.text}
-      >
-        {describeValues()}
-      </Text>
-      <Touchable disabled={!fittedRange} onPress={() => fittedRange && fitColors(fittedRange)}>
-        <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
-          Fit colors
-        </Text>
-      </Touchable>
-    </View>
+    <Text variant="detail" color="muted" isTabular numberOfLines={2} style={styles.text}>
+      {describeValues()}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-  },
-  text: { flex: 1 },
+  text: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
 });
