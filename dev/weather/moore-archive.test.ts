@@ -2,7 +2,7 @@ import { decodeLevel2 } from '@tornado/formats/level2/decode';
 import { HYDROMETEOR_CLASSES } from '@tornado/model/hydrometeor';
 import { groupSweepsIntoCuts } from '@tornado/science/cuts';
 import { dealiasVolume } from '@tornado/science/dealias/dealias';
-import { computeDualPolProducts, markPossibleDebris } from '@tornado/science/dual-pol/dual-pol';
+import { computeClassField, markPossibleDebris } from '@tornado/science/dual-pol/dual-pol';
 import { getMomentField } from '@tornado/science/polar-field';
 import { findDebrisGateIndexes } from '@tornado/science/rotation/debris';
 import { detectRotation } from '@tornado/science/rotation/detect-rotation';
@@ -66,7 +66,7 @@ describe.skipIf(!hasRecordings)('the Moore 2013 volume in the Level II bucket', 
     const { sweeps, antenna } = decoded.volume;
     const [cut] = groupSweepsIntoCuts(sweeps);
     const frames = detectRotation(sweeps, dealiasVolume(sweeps).fields, antenna);
-    const { classes } = computeDualPolProducts(cut, { bottomHeightM: 2850, topHeightM: 3380 });
+    const classes = computeClassField(cut, { bottomHeightM: 2850, topHeightM: 3380 });
     const marked = markPossibleDebris(classes, findDebrisGateIndexes(cut, frames, antenna));
 
     expect(sampleField(marked, [DEBRIS_BALL.rangeM])).toEqual([

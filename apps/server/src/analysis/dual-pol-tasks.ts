@@ -3,7 +3,7 @@ import type { LatLon } from '@tornado/model/geo';
 import type { MeltingLayer } from '@tornado/model/hydrometeor';
 import type { RotationFrame } from '@tornado/model/rotation';
 import {
-  computeDualPolProducts,
+  computeClassField,
   computeKdpField,
   markPossibleDebris,
 } from '@tornado/science/dual-pol/dual-pol';
@@ -38,11 +38,11 @@ export function computeClassSweep(input: {
   antenna: LatLon;
 }): PackedSweep | null {
   const cut = { ...input.cut, sweeps: input.cut.sweeps.map(unpackSweep) };
-  const products = computeDualPolProducts(cut, input.meltingLayer);
-  if (!products) return null;
+  const classes = computeClassField(cut, input.meltingLayer);
+  if (!classes) return null;
 
   const sweep = cut.sweeps.find(isDualPolSweep)!;
   const debrisIndexes = findDebrisGateIndexes(cut, input.frames, input.antenna);
-  const classes = markPossibleDebris(products.classes, debrisIndexes);
-  return packDerivedSweep(sweep, 'HCA', classes, sweep.moments.RHO);
+  const markedClasses = markPossibleDebris(classes, debrisIndexes);
+  return packDerivedSweep(sweep, 'HCA', markedClasses, sweep.moments.RHO);
 }

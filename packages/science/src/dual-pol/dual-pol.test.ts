@@ -1,7 +1,7 @@
 import { HYDROMETEOR_CLASSES } from '@tornado/model/hydrometeor';
 import { describe, expect, it } from 'vitest';
 
-import { computeDualPolProducts, markPossibleDebris } from './dual-pol.ts';
+import { computeClassField, markPossibleDebris } from './dual-pol.ts';
 import { createCut, createSweep, getValuesAtRange } from './test/sweeps.ts';
 
 // At 4° and 50 km the beam centre is 3.6 km up.
@@ -16,7 +16,7 @@ const createTestCut = (describeGate) => createCut(createSweep(describeGate, { el
 
 /** The commonest class at 50 km. */
 function classifyEcho(describeGate, meltingLayer) {
-  const { classes } = computeDualPolProducts(createTestCut(describeGate), meltingLayer);
+  const classes = computeClassField(createTestCut(describeGate), meltingLayer);
   const values = getValuesAtRange(classes, 50);
   const countGates = (name) =>
     values.filter((value) => value === HYDROMETEOR_CLASSES[name].value).length;
@@ -67,7 +67,7 @@ describe('classification', () => {
   });
 
   it('leaves gates without echo empty', () => {
-    const { classes } = computeDualPolProducts(
+    const classes = computeClassField(
       createTestCut(() => null),
       LAYERS.below,
     );
@@ -77,7 +77,7 @@ describe('classification', () => {
   it('returns null for a cut without dual-pol moments', () => {
     const cut = createTestCut(() => ({}));
     delete cut.sweeps[0].moments.PHI;
-    expect(computeDualPolProducts(cut, LAYERS.below)).toBeNull();
+    expect(computeClassField(cut, LAYERS.below)).toBeNull();
   });
 });
 

@@ -9,14 +9,7 @@ import { estimateSystemPhaseDeg } from './phase.ts';
 import { preprocessRadial } from './preprocess.ts';
 import { isDualPolSweep, readDualPolRadial, sampleRadial, type DualPolSweep } from './radials.ts';
 
-/** Both fields lie on the radials and gates of the cut's RHO moment. */
-export interface DualPolProducts {
-  /** °/km; NaN outside precipitation. */
-  kdp: PolarField;
-  /** Values of HYDROMETEOR_CLASSES; NaN without echo. */
-  classes: PolarField;
-}
-
+/** On the radials and gates of the sweep's RHO moment. */
 function createEmptyField({ azimuthsDeg, moments }: DualPolSweep): PolarField {
   const { gateCount, firstGateM, gateSpacingM, codes } = moments.RHO;
   const values = new Float32Array(codes.length).fill(NaN);
@@ -38,32 +31,31 @@ function createVelocityReader(cut: Cut, { azimuthsDeg, moments }: DualPolSweep) 
 }
 
 /**
- * Null when the cut has no dual-pol moments. Needs no later cut, and accepts a cut that is still
- * being scanned: the Doppler sweep only serves to rule out ground clutter.
+ * Values of HYDROMETEOR_CLASSES, NaN without echo; null when the cut has no dual-pol moments. Needs
+ * no later cut, and accepts a cut that is still being scanned: the Doppler sweep only serves to rule
+ * out ground clutter.
  */
-export function computeDualPolProducts(
+export function computeClassField(
   cut: Cut,
   meltingLayer: MeltingHeights,
-): DualPolProducts | null {
+): PolarField | null {
   const sweep = cut.sweeps.find(isDualPolSweep);
   if (!sweep) return null;
 
   const systemPhaseDeg = estimateSystemPhaseDeg(sweep);
   const readVelocity = createVelocityReader(cut, sweep);
   const candidatesByGate = getCandidatesByGate(sweep.moments.RHO, sweep.elevationDeg, meltingLayer);
-  const kdp = createEmptyField(sweep);
   const classes = createEmptyField(sweep);
   for (let radialIndex = 0; radialIndex < sweep.azimuthsDeg.length; radialIndex++) {
     const inputs = preprocessRadial(readDualPolRadial(sweep, radialIndex), systemPhaseDeg);
     const velocityMps = readVelocity(radialIndex, inputs.correlation.length);
-    const rowOffset = radialIndex * kdp.gateCount;
-    kdp.values.set(inputs.kdpDegPerKm, rowOffset);
+    const rowOffset = radialIndex * classes.gateCount;
     classes.values.set(classifyRadial(inputs, velocityMps, candidatesByGate), rowOffset);
   }
-  return { kdp, classes };
+  return classes;
 }
 
-/** The `kdp` of computeDualPolProducts, which needs neither a melting layer nor a Doppler sweep. */
+/** °/km; NaN outside precipitation. */
 export function computeKdpField(sweep: DualPolSweep): PolarField {
   const systemPhaseDeg = estimateSystemPhaseDeg(sweep);
   const kdp = createEmptyField(sweep);

@@ -1,5 +1,5 @@
 import type { MeltingLayer } from '@tornado/model/hydrometeor';
-import { MS_PER_DAY, MS_PER_HOUR } from '@tornado/model/units';
+import { MS_PER_DAY } from '@tornado/model/units';
 import type { AntennaLocation, Sweep } from '@tornado/model/volume';
 
 import { findBrightBandHeightM } from './bright-band.ts';
@@ -10,7 +10,6 @@ const LAYER_DEPTH_M = 750;
 const TOP_ABOVE_BAND_M = 500;
 /** Lower beams meet the layer so far out that they are several times deeper than it. */
 const MIN_STEEP_ELEVATION_DEG = 2;
-const MAX_EARLIER_LAYER_AGE_MS = MS_PER_HOUR;
 
 const MS_PER_YEAR = 365.25 * MS_PER_DAY;
 const MIDSUMMER_MS = Date.UTC(2000, 6, 25);
@@ -32,16 +31,11 @@ export interface MeltingLayerInputs {
   antenna: AntennaLocation;
   /** The start of the volume. */
   timeMs: number;
-  /** The result for an earlier volume of this radar, if there is one. */
-  earlierLayer?: MeltingLayer;
 }
 
-/**
- * In order of preference: the bright band on steep tilts, the bright band measured in the last
- * hour, the bright band on low tilts, and the seasonal freezing level.
- */
+/** Prefers the bright band on steep tilts, then on low tilts, then the seasonal freezing level. */
 export function estimateMeltingLayer(inputs: MeltingLayerInputs): MeltingLayer {
-  const { antenna, timeMs, earlierLayer } = inputs;
+  const { antenna, timeMs } = inputs;
   const createLayer = (topHeightM: number, source: MeltingLayer['source']): MeltingLayer => ({
     bottomHeightM: topHeightM - LAYER_DEPTH_M,
     topHeightM,
@@ -53,13 +47,9 @@ export function estimateMeltingLayer(inputs: MeltingLayerInputs): MeltingLayer {
     return heightM === null ? null : createLayer(heightM + TOP_ABOVE_BAND_M, 'brightBand');
   };
   const isSteep = (sweep: Sweep) => sweep.elevationDeg >= MIN_STEEP_ELEVATION_DEG;
-  const isEarlierLayerUsable =
-    earlierLayer?.source === 'brightBand' &&
-    Math.abs(timeMs - earlierLayer.timeMs) <= MAX_EARLIER_LAYER_AGE_MS;
 
   return (
     measureLayer(isSteep) ??
-    (isEarlierLayerUsable ? earlierLayer : null) ??
     measureLayer((sweep) => !isSteep(sweep)) ??
     createLayer(getSeasonalFreezingLevelM(antenna.lat, timeMs) - antenna.elevationM, 'climatology')
   );

@@ -7,8 +7,9 @@ import { HYDROMETEOR_CLASSES } from '@tornado/model/hydrometeor';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { groupSweepsIntoCuts } from '../cuts.ts';
-import { computeDualPolProducts } from './dual-pol.ts';
+import { computeClassField, computeKdpField } from './dual-pol.ts';
 import { estimateMeltingLayer } from './melting-layer.ts';
+import { isDualPolSweep } from './radials.ts';
 
 const OFFICIAL_CLASSES = {
   1: 'biological',
@@ -26,7 +27,9 @@ const OFFICIAL_CLASSES = {
 
 function processLowestCut({ sweeps, antenna }) {
   const meltingLayer = estimateMeltingLayer({ sweeps, antenna, timeMs: sweeps[0].startTimeMs });
-  return { meltingLayer, ...computeDualPolProducts(groupSweepsIntoCuts(sweeps)[0], meltingLayer) };
+  const [cut] = groupSweepsIntoCuts(sweeps);
+  const kdp = computeKdpField(cut.sweeps.find(isDualPolSweep));
+  return { meltingLayer, kdp, classes: computeClassField(cut, meltingLayer) };
 }
 
 const countGates = ({ values }, isCounted = (value) => !Number.isNaN(value)) =>
