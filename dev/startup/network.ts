@@ -13,7 +13,7 @@ export async function assertPortIsFree(port: number): Promise<void> {
     try {
       await once(server, 'listening');
     } catch (cause) {
-      const remedy = 'stop the program that holds it, or set PORT to the first of three free ports';
+      const remedy = 'stop the program that holds it, or set PORT to the first of five free ports';
       throw new StartupError(`Port ${port} is not free: ${remedy}.`, { cause });
     }
     await once(server.close(), 'close');

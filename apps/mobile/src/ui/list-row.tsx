@@ -78,7 +78,6 @@ export function ListRow({
 /** One option of a single-choice list. */
 export function OptionRow({
   isSelected,
-  trailing,
   ...props
 }: ListRowProps & { isSelected: boolean }) {
   const styles = useStyles();
@@ -88,10 +87,7 @@ export function OptionRow({
       aria-checked={isSelected}
       {...props}
       trailing={
-        <>
-          {trailing}
-          <View style={styles.check}>{isSelected && <Icon icon={Check} color="accent" />}</View>
-        </>
+        <View style={styles.check}>{isSelected && <Icon icon={Check} color="accent" />}</View>
       }
     />
   );

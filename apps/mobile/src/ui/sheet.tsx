@@ -203,7 +203,6 @@ const TOP_CORNERS = { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: R
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
-  closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
   clearBackdrop: { backgroundColor: 'transparent' },
   background: { ...TOP_CORNERS, backgroundColor: colors.surface, pointerEvents: 'none' },

@@ -1,14 +1,6 @@
 import { clamp } from '@tornado/model/clamp';
 import type { MapCamera } from '@tornado/model/radar-view';
-import {
-  getCameraForBounds,
-  getVisibleBounds,
-  MAX_ZOOM,
-  MIN_ZOOM,
-  type FitOptions,
-  type GeoBounds,
-  type Size,
-} from '@tornado/render/camera';
+import { getCameraForBounds, MAX_ZOOM, MIN_ZOOM, type FitOptions, type GeoBounds, type Size } from '@tornado/render/camera';
 import { Dimensions } from 'react-native';
 import {
   cancelAnimation,
@@ -45,7 +37,6 @@ export interface CameraController {
   get(): MapCamera;
   /** The size of the map, or of the window until a map has been laid out. */
   getViewport(): Size;
-  getVisibleBounds(): GeoBounds;
   jumpTo(camera: MapCamera): void;
   animateTo(camera: Partial<MapCamera>): void;
   /** Before a map has been laid out, this waits for it and then does not animate. */
@@ -121,7 +112,6 @@ export function createCameraController(state: CameraState): CameraController {
     state,
     get: () => state.current.get(),
     getViewport,
-    getVisibleBounds: () => getVisibleBounds(state.current.get(), getViewport()),
     jumpTo,
     animateTo,
     fitBounds(bounds, options) {
