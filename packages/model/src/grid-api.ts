@@ -1,6 +1,7 @@
 // The URLs of grids and cross-sections. Each names all of its inputs, so responses are immutable.
 import { z } from 'zod';
 
+import { clamp } from './clamp.ts';
 import type { SectionLine } from './cross-section.ts';
 import { getFormulaQuery } from './formula-api.ts';
 import {
@@ -67,7 +68,7 @@ export interface VolumeAddress extends RevisionAddress {
 
 function snapPoint({ eastM, northM }: PlanePoint, stepM: number): PlanePoint {
   const snapCoordinate = (valueM: number) =>
-    Math.round(Math.min(Math.max(valueM, -MAX_COORDINATE_M), MAX_COORDINATE_M) / stepM) * stepM;
+    Math.round(clamp(valueM, -MAX_COORDINATE_M, MAX_COORDINATE_M) / stepM) * stepM;
   return { eastM: snapCoordinate(eastM), northM: snapCoordinate(northM) };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@tornado/model/clamp';
 import { LRUCache } from 'lru-cache';
 
 import type { SkiaObject } from './skia.ts';
@@ -28,7 +29,7 @@ export class ResourceCache {
     if (cached) return cached as T;
     const resource = create();
     // LRUCache rejects a size of 0, and does not store an entry larger than maxSize.
-    const size = Math.min(Math.max(byteCount, 1), this.resources.maxSize);
+    const size = clamp(byteCount, 1, this.resources.maxSize);
     this.resources.set(key, resource, { size });
     return resource;
   }

@@ -1,8 +1,9 @@
 // The 4/3 effective earth radius model of standard refraction.
 // Source: Doviak and Zrnić (1993), equations 2.28b and 2.28c.
+import { EARTH_RADIUS_M } from '@tornado/model/geo';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
-export const EFFECTIVE_EARTH_RADIUS_M = (4 / 3) * 6_371_000;
+export const EFFECTIVE_EARTH_RADIUS_M = (4 / 3) * EARTH_RADIUS_M;
 
 /** Height of the beam centre above the antenna: h = sqrt(r² + R² + 2 r R sin e) - R. */
 export function getBeamHeightM(slantRangeM: number, elevationDeg: number): number {

@@ -17,3 +17,15 @@ export function useStoredValue<Value>(
   );
   return [value, setValue];
 }
+
+/** For a choice whose failed write needs no message: the value still lasts until the app exits. */
+export function useBestEffortStoredValue<Value>(
+  definition: StoredValue<Value>,
+): [Value, (value: Value) => void] {
+  const [value, storeValue] = useStoredValue(definition);
+  const setValue = useCallback(
+    (newValue: Value) => void storeValue(newValue).catch(() => undefined),
+    [storeValue],
+  );
+  return [value, setValue];
+}

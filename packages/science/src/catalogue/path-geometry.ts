@@ -1,3 +1,4 @@
+import { clamp } from '@tornado/model/clamp';
 import type { LatLon } from '@tornado/model/geo';
 import type { TrackPoint } from '@tornado/model/historic-event';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
@@ -27,7 +28,7 @@ export function projectOntoPath(
     const stepNorth = end.lat - start.lat;
     const stepDeg = Math.sqrt(stepEast ** 2 + stepNorth ** 2);
     const projection = stepDeg === 0 ? 0 : (east * stepEast + north * stepNorth) / stepDeg ** 2;
-    const fraction = Math.min(1, Math.max(0, projection));
+    const fraction = clamp(projection, 0, 1);
     const offsetDeg = Math.sqrt(
       (east - fraction * stepEast) ** 2 + (north - fraction * stepNorth) ** 2,
     );

@@ -1,12 +1,10 @@
 // The azimuthal equidistant plane centred on a radar, in which azimuth and ground range are exact.
-import type { LatLon } from '@tornado/model/geo';
+import { EARTH_RADIUS_M, type LatLon } from '@tornado/model/geo';
 import type { PlanePoint } from '@tornado/model/grid';
 import type { StormMotion } from '@tornado/model/storm-motion';
 import { MS_PER_SECOND, RADIANS_PER_DEGREE } from '@tornado/model/units';
 
 import { normalizeAzimuthDeg } from '../geodesy.ts';
-
-const EARTH_RADIUS_M = 6_371_000;
 
 export const RADAR_ORIGIN: PlanePoint = { eastM: 0, northM: 0 };
 

@@ -1,3 +1,4 @@
+import { clamp } from '@tornado/model/clamp';
 import type { Patch } from '@tornado/model/patch';
 import type { PatchWindow } from '@tornado/model/patch-window';
 
@@ -8,7 +9,7 @@ import type { PatchWindow } from '@tornado/model/patch-window';
 export function cropPatch(fullPatch: Patch, window: PatchWindow): Patch {
   const { azimuthStepDeg, firstGateM, gateSpacingM } = fullPatch;
   const toColumn = (rangeM: number) => (rangeM - firstGateM) / gateSpacingM + 0.5;
-  const clampColumn = (column: number) => Math.min(Math.max(column, 0), fullPatch.gateCount - 1);
+  const clampColumn = (column: number) => clamp(column, 0, fullPatch.gateCount - 1);
 
   const firstColumn = clampColumn(Math.floor(toColumn(window.minRangeM)));
   const gateCount = clampColumn(Math.ceil(toColumn(window.maxRangeM)) - 1) - firstColumn + 1;

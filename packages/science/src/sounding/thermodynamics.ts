@@ -1,4 +1,6 @@
 // Humidity is over liquid water at every temperature. Mixing ratios are in kg/kg.
+import { clamp } from '@tornado/model/clamp';
+
 
 export const ZERO_CELSIUS_K = 273.15;
 /** In J/(kg K). */
@@ -24,7 +26,7 @@ function getDewpointC(vaporPressureHpa: number): number {
 
 /** The humidity is held to 1-100%, because 0% has no dewpoint. */
 export function convertHumidityToDewpointC(tC: number, relativeHumidityPercent: number): number {
-  const fraction = Math.min(100, Math.max(1, relativeHumidityPercent)) / 100;
+  const fraction = clamp(relativeHumidityPercent, 1, 100) / 100;
   return getDewpointC(fraction * getVaporPressureHpa(tC));
 }
 

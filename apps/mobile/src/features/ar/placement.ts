@@ -1,3 +1,4 @@
+import { clamp } from '@tornado/model/clamp';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 import { invertMatrix } from '@tornado/render/volume/scene-space';
 import { mat4, vec3, type ReadonlyMat4 } from 'gl-matrix';
@@ -36,7 +37,7 @@ export function createPlacement({
 }
 
 export function clampRadius(radiusM: number): number {
-  return Math.min(Math.max(radiusM, RADIUS_LIMITS_M.min), RADIUS_LIMITS_M.max);
+  return clamp(radiusM, RADIUS_LIMITS_M.min, RADIUS_LIMITS_M.max);
 }
 
 /**

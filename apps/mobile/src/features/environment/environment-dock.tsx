@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStoredValue } from '../../services/use-stored-value';
+import { useBestEffortStoredValue } from '../../services/use-stored-value';
 import { Chip } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -37,7 +37,7 @@ interface EnvironmentDockProps {
 export function EnvironmentDock(props: EnvironmentDockProps) {
   const styles = useStyles();
   const { top, right } = useSafeAreaInsets();
-  const [layers, setLayers] = useStoredValue(ENVIRONMENT_LAYERS_PREFERENCE);
+  const [layers, setLayers] = useBestEffortStoredValue(ENVIRONMENT_LAYERS_PREFERENCE);
   const chips = [
     { key: 'outlook', label: 'Outlook' },
     { key: 'watches', label: appendCount('Watches', props.watches) },
@@ -65,9 +65,8 @@ export function EnvironmentDock(props: EnvironmentDockProps) {
             icon={layers[key] ? Check : undefined}
             isOn={layers[key]}
             style={styles.chip}
-            // After a failed write the choice still lasts until the app exits.
             onPress={() =>
-              void setLayers({ ...layers, [key]: !layers[key] }).catch(() => undefined)
+              setLayers({ ...layers, [key]: !layers[key] })
             }
           />
         ))}

@@ -4,7 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStoredValue } from '../../services/use-stored-value';
+import { useBestEffortStoredValue } from '../../services/use-stored-value';
 import { IconButton } from '../../ui/icon-button';
 import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/tokens';
@@ -31,8 +31,8 @@ interface OpenSheet {
 
 export function EnvironmentScreen() {
   const { hasSidePanel } = useViewerLayout();
-  const [layers] = useStoredValue(ENVIRONMENT_LAYERS_PREFERENCE);
-  const [kind, setKind] = useStoredValue(OUTLOOK_KIND_PREFERENCE);
+  const [layers] = useBestEffortStoredValue(ENVIRONMENT_LAYERS_PREFERENCE);
+  const [kind, setKind] = useBestEffortStoredValue(OUTLOOK_KIND_PREFERENCE);
   const [day, setDay] = useState<OutlookProduct['day']>(1);
   const [sheet, setSheet] = useState<OpenSheet>();
   const product = { kind, day };
@@ -48,8 +48,7 @@ export function EnvironmentScreen() {
 
   function selectProduct(selectedProduct: OutlookProduct) {
     setDay(selectedProduct.day);
-    // After a failed write the choice still lasts until the app exits.
-    setKind(selectedProduct.kind).catch(() => undefined);
+    setKind(selectedProduct.kind);
   }
 
   return (

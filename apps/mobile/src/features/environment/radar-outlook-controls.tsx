@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useStoredValue } from '../../services/use-stored-value';
+import { useBestEffortStoredValue } from '../../services/use-stored-value';
 import { IconButton } from '../../ui/icon-button';
 import { ToggleRow } from '../../ui/toggle-row';
 import type { FeedState } from '../feeds/use-feed';
@@ -13,8 +13,8 @@ import { getOutlookTitle, KIND_NAMES } from './outlook-text';
 import { usePendingStart } from './use-pending-start';
 
 export function OutlookLayerOptions() {
-  const [layers, setLayers] = useStoredValue(RADAR_OUTLOOK_LAYERS_PREFERENCE);
-  const [kind] = useStoredValue(OUTLOOK_KIND_PREFERENCE);
+  const [layers, setLayers] = useBestEffortStoredValue(RADAR_OUTLOOK_LAYERS_PREFERENCE);
+  const [kind] = useBestEffortStoredValue(OUTLOOK_KIND_PREFERENCE);
   const rows = [
     { key: 'outlook', title: KIND_NAMES[kind], subtitle: 'Today’s official risk areas' },
     {
@@ -31,8 +31,7 @@ export function OutlookLayerOptions() {
           title={title}
           subtitle={subtitle}
           isOn={layers[key]}
-          // After a failed write the choice still lasts until the app exits.
-          onChange={(isOn) => void setLayers({ ...layers, [key]: isOn }).catch(() => undefined)}
+          onChange={(isOn) => setLayers({ ...layers, [key]: isOn })}
         />
       ))}
     </View>

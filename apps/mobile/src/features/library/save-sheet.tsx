@@ -1,17 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { getViewColors } from '@tornado/model/color-settings';
 import type { MomentText } from '@tornado/model/saved-moment';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 
 import { requestPersistentStorage } from '../../services/persistent-storage';
 import { useServices } from '../../services/services';
-import { useColorSettings } from '../colors/use-color-settings';
 import { useViewExporter } from '../share/export/use-view-exporter';
 import type { MapLayer } from '../viewer/map-layer';
-import { useViewerSession, useViewerState } from '../viewer/viewer-context';
-import { collectBundle } from './collect-bundle';
+import { useViewerState } from '../viewer/viewer-context';
 import { MomentFormSheet } from './moment-form-sheet';
 import { getDefaultTitle } from './moment-text';
+import { useCollectBundle } from './use-collect-bundle';
 import { useMomentStore, useRefreshLibrary } from './use-moments';
 import { useViewSummary } from './use-view-summary';
 
@@ -27,9 +24,7 @@ interface SaveSheetProps {
 /** Saves what the surrounding viewer shows. */
 export function SaveSheet({ isOpen, layers, onSaved, onClose }: SaveSheetProps) {
   const { clock, createUuid, diagnostics } = useServices();
-  const queryClient = useQueryClient();
-  const session = useViewerSession();
-  const colorSettings = useColorSettings();
+  const collectBundle = useCollectBundle(layers);
   const exporter = useViewExporter();
   const store = useMomentStore();
   const refreshLibrary = useRefreshLibrary();
@@ -41,7 +36,7 @@ export function SaveSheet({ isOpen, layers, onSaved, onClose }: SaveSheetProps) 
       void diagnostics.recordError(error);
       return '';
     });
-    const bundle = await collectBundle(session, layers, queryClient, getViewColors(colorSettings));
+    const bundle = await collectBundle();
     await store.addMoment(
       { ...text, id: createUuid(), view: bundle.view, createdAtMs: clock.getTimeMs() },
       { thumbnailUri, bundle: encodeMomentBundle(bundle) },

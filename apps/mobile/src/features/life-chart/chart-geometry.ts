@@ -1,4 +1,5 @@
 import type { TimeSpan } from '@tornado/model/archive-api';
+import { clamp } from '@tornado/model/clamp';
 import type { ChartRotation, ChartSample } from '@tornado/model/life-chart';
 import { METERS_PER_FOOT, MPS_PER_KNOT, MS_PER_MINUTE } from '@tornado/model/units';
 
@@ -25,7 +26,7 @@ export function createTimeAxis({ startTimeMs, endTimeMs }: TimeSpan): TimeSpan {
 
 /** From 0 at the left of the axis to 1 at its right, clamped. */
 export function getAxisFraction({ startTimeMs, endTimeMs }: TimeSpan, timeMs: number): number {
-  return Math.min(1, Math.max(0, (timeMs - startTimeMs) / (endTimeMs - startTimeMs)));
+  return clamp((timeMs - startTimeMs) / (endTimeMs - startTimeMs), 0, 1);
 }
 
 export function getAxisTimeMs({ startTimeMs, endTimeMs }: TimeSpan, fraction: number): number {

@@ -1,3 +1,5 @@
+import { clamp } from '@tornado/model/clamp';
+
 import type { ThemeName } from '../../ui/tokens';
 import { DELTA_V_RANGE_MPS } from './chart-geometry';
 
@@ -14,5 +16,5 @@ export function getStrengthColor(deltaVMps: number, themeName: ThemeName): strin
   const colors = STRENGTH_COLORS[themeName];
   const { min, max } = DELTA_V_RANGE_MPS;
   const index = Math.floor(((deltaVMps - min) / (max - min)) * colors.length);
-  return colors[Math.min(colors.length - 1, Math.max(0, index))]!;
+  return colors[clamp(index, 0, colors.length - 1)]!;
 }

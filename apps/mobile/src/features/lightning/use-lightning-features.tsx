@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { StoredValue } from '../../services/key-value-store';
 import { useCurrentTimeMs } from '../../services/use-current-time';
-import { useStoredValue } from '../../services/use-stored-value';
+import { useBestEffortStoredValue } from '../../services/use-stored-value';
 import { ListRow } from '../../ui/list-row';
 import { ToggleRow } from '../../ui/toggle-row';
 import { LockBadge } from '../paywall/lock-badge';
@@ -29,7 +29,7 @@ const ROW_TEXT = { title: 'Lightning', subtitle: 'Seen by satellite, fading over
 export function useLightningFeatures() {
   'use memo';
   const { isUnlocked, openPaywall } = useFeatureGate('lightning');
-  const [isOn, setIsOn] = useStoredValue(LIGHTNING_PREFERENCE);
+  const [isOn, setIsOn] = useBestEffortStoredValue(LIGHTNING_PREFERENCE);
   const { isVisible } = useViewerSession();
   const site = useViewerState((state) => state.site);
   const nowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
@@ -69,8 +69,7 @@ export function useLightningFeatures() {
       <ToggleRow
         {...ROW_TEXT}
         isOn={isOn}
-        // After a failed write the choice still lasts until the app exits.
-        onChange={(value) => void setIsOn(value).catch(() => undefined)}
+        onChange={setIsOn}
       />
     ) : (
       <ListRow {...ROW_TEXT} trailing={<LockBadge feature="lightning" />} onPress={openPaywall} />

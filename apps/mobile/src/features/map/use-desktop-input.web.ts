@@ -3,9 +3,8 @@ import { panCamera, zoomCamera } from '@tornado/render/camera';
 import { useEffect, type RefObject } from 'react';
 
 import { settleCamera, stopCamera, type CameraController } from './camera-controller';
-import { getWheelZoomDelta } from './wheel-zoom';
+import { getWheelZoomDelta, SETTLE_DELAY_MS } from './wheel-zoom';
 
-const SETTLE_DELAY_MS = 150;
 const KEY_PAN_DISTANCE = 64;
 const KEY_ZOOM_DELTA = 0.5;
 const CENTER = { x: 0, y: 0 };

@@ -1,5 +1,7 @@
 import { clamp } from '@tornado/model/clamp';
 
+/** A wheel has no end event, so the camera settles this long after the last one. */
+export const SETTLE_DELAY_MS = 150;
 const PIXELS_PER_ZOOM_LEVEL = 240;
 /** Browsers report a trackpad pinch as small wheel deltas with the control key down. */
 const PINCH_PIXELS_PER_ZOOM_LEVEL = 70;

@@ -1,16 +1,13 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { getViewColors } from '@tornado/model/color-settings';
+import { useMutation } from '@tanstack/react-query';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
 import type { ShareFiles, ShareKind } from '@tornado/model/share-api';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../services/services';
-import { useColorSettings } from '../colors/use-color-settings';
-import { collectBundle } from '../library/collect-bundle';
 import { getDefaultTitle } from '../library/moment-text';
+import { useCollectBundle } from '../library/use-collect-bundle';
 import { useMomentStore } from '../library/use-moments';
 import type { MapLayer } from '../viewer/map-layer';
-import { useViewerSession } from '../viewer/viewer-context';
 import { useViewExporter } from './export/use-view-exporter';
 import { getPublicView } from './public-view';
 import { useShareQueue, useShares } from './use-shares';
@@ -25,9 +22,7 @@ export interface ShareDraftOptions {
 /** The steps of one share from the surrounding viewer: picture, optional video, upload. */
 export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
   const { clock, createUuid, systemShare, diagnostics } = useServices();
-  const queryClient = useQueryClient();
-  const session = useViewerSession();
-  const colorSettings = useColorSettings();
+  const collectBundle = useCollectBundle(layers);
   const exporter = useViewExporter();
   const momentStore = useMomentStore();
   const queue = useShareQueue();
@@ -55,12 +50,7 @@ export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
   const submission = useMutation({
     async mutationFn({ kind, ...media }: Omit<ShareFiles, 'bundle'> & { kind: ShareKind }) {
       const signal = createSignal();
-      const bundle = await collectBundle(
-        session,
-        layers,
-        queryClient,
-        getViewColors(colorSettings),
-      );
+      const bundle = await collectBundle();
       const moment = (await momentStore.listMoments()).find(({ id }) => id === momentId);
       const record = {
         id: createUuid(),

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useStoredValue } from '../../services/use-stored-value';
+import { useBestEffortStoredValue } from '../../services/use-stored-value';
 import { ToggleRow } from '../../ui/toggle-row';
 import type { FeedFreshness } from '../feeds/feed-freshness';
 import { WARNING_LAYERS_PREFERENCE } from './layer-preferences';
@@ -30,7 +30,7 @@ const PROBLEM_SUBTITLES: Partial<Record<FeedFreshness, string>> = {
 };
 
 export function WarningLayerOptions({ source }: { source: WarningSource }) {
-  const [layers, setLayers] = useStoredValue(WARNING_LAYERS_PREFERENCE);
+  const [layers, setLayers] = useBestEffortStoredValue(WARNING_LAYERS_PREFERENCE);
   return (
     <View>
       {LAYERS.map(({ key, title, subtitle }) => (
@@ -39,8 +39,7 @@ export function WarningLayerOptions({ source }: { source: WarningSource }) {
           title={title}
           subtitle={PROBLEM_SUBTITLES[(source[key] ?? source.warnings).freshness] ?? subtitle}
           isOn={layers[key]}
-          // After a failed write the choice still lasts until the app exits.
-          onChange={(isOn) => void setLayers({ ...layers, [key]: isOn }).catch(() => undefined)}
+          onChange={(isOn) => setLayers({ ...layers, [key]: isOn })}
         />
       ))}
     </View>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { getSliderStepProps } from '../../../ui/slider-steps';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
@@ -25,13 +26,6 @@ const TRACK_INSET = SELECTED_THUMB_SIZE / 2;
 /** More thumbs would cover each other, so only the selected one is drawn. */
 const MAX_THUMB_COUNT = 48;
 const DRAG_THRESHOLD_POINTS = 4;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const STEP_COUNT_BY_INPUT: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowRight: 1,
-  ArrowLeft: -1,
-};
 
 interface StopTrackProps {
   table: ColorTable;
@@ -83,9 +77,7 @@ export function StopTrack({ table, selectedIndex, unit, onSelect, onMove }: Stop
     },
     onFinalize: () => setDragStart(undefined),
   });
-  const handleInput = (inputName: string) => {
-    const stepCount = STEP_COUNT_BY_INPUT[inputName];
-    if (!stepCount) return;
+  const handleStep = (stepCount: number) => {
     onMove(moveStop(table, selectedIndex, snapValue(selectedStop.value + stepCount * step, step)));
   };
 
@@ -101,10 +93,8 @@ export function StopTrack({ table, selectedIndex, unit, onSelect, onMove }: Stop
         aria-valuemax={Math.round((range.max - range.min) / step)}
         aria-valuenow={Math.round((selectedStop.value - range.min) / step)}
         aria-valuetext={formatValueWithUnit(selectedStop.value, unit)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
         style={styles.touchArea}
-        onAccessibilityAction={(event) => handleInput(event.nativeEvent.actionName)}
-        onKeyDown={(event) => handleInput(event.nativeEvent.key)}
+        {...getSliderStepProps(handleStep)}
       >
         <View style={styles.labels}>
           {[range.min, range.max].map((value) => (

@@ -1,10 +1,9 @@
 import { zoomOrbitCamera } from '@tornado/render/volume/orbit-camera';
 import { useEffect, type RefObject } from 'react';
 
-import { getWheelZoomDelta } from '../../map/wheel-zoom';
+import { getWheelZoomDelta, SETTLE_DELAY_MS } from '../../map/wheel-zoom';
 import type { OrbitController } from './orbit-controller';
 
-const SETTLE_DELAY_MS = 150;
 
 export function useWheelZoom(viewRef: RefObject<unknown>, controller: OrbitController): void {
   useEffect(() => {

@@ -3,18 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { useServices } from '../../../services/services';
+import { getSliderStepProps } from '../../../ui/slider-steps';
 import { SIZE } from '../../../ui/tokens';
 import type { Frame } from '../frames/timeline';
 import { selectFrame, stepFrame } from '../playback';
 import { useFrameState, useViewerFormat, useViewerSession } from '../viewer-context';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const STEP_COUNT_BY_INPUT: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowRight: 1,
-  ArrowLeft: -1,
-};
 
 interface FrameScrubberProps {
   /** `position` is a fraction of the width, and may lie beyond either end. */
@@ -68,10 +62,6 @@ function AccessibleSlider({ children }: { children: ReactNode }) {
   const frame = frames[selectedIndex];
   if (!frame) return <View style={styles.slider}>{children}</View>;
 
-  const handleInput = (inputName: string) => {
-    const stepCount = STEP_COUNT_BY_INPUT[inputName];
-    if (stepCount) stepFrame(session, stepCount);
-  };
   return (
     <View
       accessible
@@ -82,10 +72,8 @@ function AccessibleSlider({ children }: { children: ReactNode }) {
       aria-valuemax={frames.length}
       aria-valuenow={selectedIndex + 1}
       aria-valuetext={`${formatTime(frame.timeMs)}, sweep ${selectedIndex + 1} of ${frames.length}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
       style={styles.slider}
-      onAccessibilityAction={(event) => handleInput(event.nativeEvent.actionName)}
-      onKeyDown={(event) => handleInput(event.nativeEvent.key)}
+      {...getSliderStepProps((stepCount) => stepFrame(session, stepCount))}
     >
       {children}
     </View>
