@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context.ts';
 import { deleteOldDiagnostics } from '../diagnostics/diagnostic-store.ts';
 import { ShareStore } from '../shares/share-store.ts';
-import { SessionStore } from './session-store.ts';
+import { deleteIdleSessions } from './idle-sessions.ts';
 import { deleteExpiredSignInCodes } from './sign-in-codes.ts';
 
 const QUEUE_NAME = 'delete-expired-personal-data';
@@ -11,7 +11,7 @@ export async function deleteExpiredData(context: ServerContext): Promise<void> {
   await deleteExpiredSignInCodes(context);
   await context.rateLimiter.deleteExpiredCounters();
   await deleteOldDiagnostics(context);
-  await new SessionStore(context).deleteIdleSessions();
+  await deleteIdleSessions(context);
   await new ShareStore(context).deleteExpiredData();
 }
 

@@ -1,6 +1,4 @@
 import type { Session } from '@tornado/model/account-api';
-import { MS_PER_DAY } from '@tornado/model/units';
-import { sql } from 'kysely';
 
 import type { ServerContext } from '../context.ts';
 import { enforceDeviceLimit, transferSubscriptions } from '../purchases/ownership.ts';
@@ -9,9 +7,6 @@ import { InvalidTokenError, type AccessClaims } from './access-control.ts';
 import { formatRefreshToken, parseRefreshToken } from './refresh-token.ts';
 import { getAccountDatabase, runOwnershipTransaction, type AccountDatabase } from './tables.ts';
 import { selectRotationAction } from './token-rotation.ts';
-
-/** Spans the gap between two storm seasons. */
-const SESSION_IDLE_LIFETIME_MS = 400 * MS_PER_DAY;
 
 interface SessionRow {
   id: string;
@@ -99,36 +94,6 @@ export class SessionStore {
       await assertSessionExists(transaction, claims);
       await transaction.deleteFrom('users').where('id', '=', claims.sub).execute();
     });
-  }
-
-  async deleteIdleSessions(): Promise<void> {
-    const cutoff = new Date(this.#context.clock.getTimeMs() - SESSION_IDLE_LIFETIME_MS);
-    await this.#database.deleteFrom('sessions').where('rotatedAt', '<', cutoff).execute();
-    await this.#deleteExcessAnonymousSessions();
-    await this.#database
-      .deleteFrom('users')
-      .where('email', 'is', null)
-      .where((builder) =>
-        builder.not(
-          builder.exists(
-            builder.selectFrom('sessions').select('id').whereRef('userId', '=', 'users.id'),
-          ),
-        ),
-      )
-      .execute();
-  }
-
-  /** These hold no address and no purchase, so the app loses nothing when it starts another. */
-  async #deleteExcessAnonymousSessions(): Promise<void> {
-    await sql`
-      delete from sessions where id in (
-        select sessions.id from sessions join users on users.id = sessions.user_id
-        where email is null
-          and not exists (select from subscription_holders where user_id = users.id)
-        order by rotated_at desc
-        offset ${this.#context.settings.MAX_ANONYMOUS_SESSIONS}
-      )
-    `.execute(this.#database);
   }
 
   #insertSession(transaction: AccountDatabase, userId: string): Promise<SessionRow> {

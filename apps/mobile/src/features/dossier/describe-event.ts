@@ -1,20 +1,11 @@
 // Plain sentences and headline figures composed from an event's recorded facts, and nothing else.
 import type { Survey } from '@tornado/model/dossier';
-import {
-  getHurricaneCategory,
-  type DerechoEvent,
-  type HistoricEvent,
-  type HurricaneEvent,
-  type Landfall,
-  type OutbreakEvent,
-  type TornadoEvent,
-} from '@tornado/model/historic-event';
+import { getHurricaneCategory, type DerechoEvent, type HistoricEvent, type HurricaneEvent, type OutbreakEvent, type TornadoEvent } from '@tornado/model/historic-event';
 import { MPS_PER_KNOT, MPS_PER_MPH } from '@tornado/model/units';
 import { getStrongestLandfall } from '@tornado/science/catalogue/related-events';
 
-import { formatEventDate, formatStates } from '../archive/event-text';
 import { DISCREPANCY_NOTES } from './discrepancy-notes';
-import type { EventFormat } from './event-format';
+import { formatHurricaneWind, formatLandfallPlace, type EventFormat } from './event-format';
 
 export interface Figure {
   label: string;
@@ -45,13 +36,6 @@ const TORNADO_SOURCES: Record<TornadoEvent['source'], string> = {
   ncei: 'NCEI Storm Events Database',
   dat: 'NWS Damage Assessment Toolkit (preliminary)',
 };
-
-/** "Oklahoma · May 20, 2013 · 39 min". */
-export function formatEventSubtitle(event: HistoricEvent, format: EventFormat): string {
-  const duration =
-    event.endTimeMs !== null && format.formatDuration(event.endTimeMs - event.timeMs);
-  return [formatStates(event), formatEventDate(event), duration].filter(Boolean).join(' · ');
-}
 
 export function describeEvent(
   event: HistoricEvent,
@@ -206,16 +190,6 @@ function describeHurricane(event: HurricaneEvent, format: EventFormat): EventDes
     ]),
     source: 'National Hurricane Center best track (HURDAT2)',
   };
-}
-
-export function formatLandfallPlace({ nearestTown, state }: Landfall): string {
-  return [nearestTown, formatStates({ states: [state] })].filter(Boolean).join(', ');
-}
-
-/** Rounded to 5, since the best track is no more exact than that. */
-export function formatHurricaneWind(windKt: number, format: EventFormat) {
-  const speed = format.convertQuantity('speed', windKt * MPS_PER_KNOT);
-  return { value: String(Math.round(speed / 5) * 5), unit: format.getUnit('speed').symbol };
 }
 
 function describeCasualties(

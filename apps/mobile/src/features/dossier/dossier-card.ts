@@ -8,8 +8,8 @@ import type { Theme } from '../../ui/theme';
 import type { Catalogue } from '../archive/catalogue-store';
 import { getIntensityColors } from '../archive/intensity-colors';
 import { getTrackLines } from '../archive/track-lines';
-import { describeEvent, formatEventSubtitle } from './describe-event';
-import type { EventFormat } from './event-format';
+import { describeEvent } from './describe-event';
+import { formatEventSubtitle, type EventFormat } from './event-format';
 import { MAX_FIT_ZOOM } from './event-map';
 import { createEventOverlay } from './event-overlay';
 

@@ -1,4 +1,7 @@
-import type { UnitFormat } from '../archive/event-text';
+import type { HistoricEvent, Landfall } from '@tornado/model/historic-event';
+import { MPS_PER_KNOT } from '@tornado/model/units';
+
+import { formatEventDate, formatStates, type UnitFormat } from '../archive/event-text';
 import { createTimeFormat } from '../settings/time-format';
 
 export type EventFormat = ReturnType<typeof createEventFormat>;
@@ -22,4 +25,21 @@ export function createEventFormat(unitFormat: UnitFormat, timeZone: string) {
         ? `${formatClock(timeMs)} standard time`
         : timeFormat.formatTimeWithZone(timeMs),
   };
+}
+
+/** "Oklahoma · May 20, 2013 · 39 min". */
+export function formatEventSubtitle(event: HistoricEvent, format: EventFormat): string {
+  const duration =
+    event.endTimeMs !== null && format.formatDuration(event.endTimeMs - event.timeMs);
+  return [formatStates(event), formatEventDate(event), duration].filter(Boolean).join(' · ');
+}
+
+export function formatLandfallPlace({ nearestTown, state }: Landfall): string {
+  return [nearestTown, formatStates({ states: [state] })].filter(Boolean).join(', ');
+}
+
+/** Rounded to 5, since the best track is no more exact than that. */
+export function formatHurricaneWind(windKt: number, format: EventFormat) {
+  const speed = format.convertQuantity('speed', windKt * MPS_PER_KNOT);
+  return { value: String(Math.round(speed / 5) * 5), unit: format.getUnit('speed').symbol };
 }

@@ -10,8 +10,7 @@ import { sortEvents } from '@tornado/science/catalogue/select-events';
 import { memo } from 'react';
 
 import type { Catalogue } from '../archive/catalogue-store';
-import { formatLandfallPlace } from './describe-event';
-import type { EventFormat } from './event-format';
+import { formatLandfallPlace, type EventFormat } from './event-format';
 import { EventListSection } from './event-list-section';
 
 interface RelatedEventsProps {

@@ -10,8 +10,7 @@ import { useTheme } from '../../ui/theme';
 import { FONT_FAMILY } from '../../ui/tokens';
 import { getIntensityColors } from '../archive/intensity-colors';
 import { ChartFrame } from '../sounding/chart-frame';
-import { formatHurricaneWind } from './describe-event';
-import type { EventFormat } from './event-format';
+import { formatHurricaneWind, type EventFormat } from './event-format';
 
 const PADDING = { top: 22, right: 8, bottom: 22, left: 36 };
 /** The lowest winds of categories 1, 3 and 5. */
