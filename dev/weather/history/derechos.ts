@@ -6,14 +6,14 @@ import { readHistoryCsv, type CsvRow } from './recorded-files.ts';
 const CONFIDENCES = ['Definitive', 'Likely', 'Possible', 'Hybrid'] as const;
 
 /** The 126 of 2020-08-10 is known as miles per hour, but is filed here as knots. */
-function hasSuspectUnit({ id, kt }: CsvRow): boolean {
+function hasAmbiguousUnit({ id, kt }: CsvRow): boolean {
   return id === 'definitive-069' && kt === '126';
 }
 
 /** The catalogue of Squitieri, Wade and Jirak, with the NCEI gust reports in each swath. */
 export function readDerechos(): DerechoRecord[] {
   const swathReports = readHistoryCsv('derechos/derecho_wind_reports.csv.gz').filter(
-    (report) => report.in_swath === '1' && !hasSuspectUnit(report),
+    (report) => report.in_swath === '1' && !hasAmbiguousUnit(report),
   );
   const reportsById = Map.groupBy(swathReports, ({ id }) => id);
 

@@ -69,8 +69,8 @@ function drawLabel(painter: Painter, { marker, labelPlacement }: PlacedMarker): 
   const alignment = badge ? 0.5 : ALIGNMENT_BY_SIDE[side];
   let top = box.minY + (badge ? BADGE_PADDING.y : 0);
   for (const { text, color = context.theme.text, size = DEFAULT_TEXT_SIZE } of marker.label.lines) {
-    const spareWidth = box.maxX - box.minX - measureTextWidth(context, text, size);
-    const x = box.minX + spareWidth * alignment;
+    const unusedWidth = box.maxX - box.minX - measureTextWidth(context, text, size);
+    const x = box.minX + unusedWidth * alignment;
     painter.drawText(
       text,
       { x, y: top + size * BASELINE_OFFSET },

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { ConfirmDialog } from '../ui/confirm-dialog';
 
-async function isScriptGone(url: string): Promise<boolean> {
+async function isScriptMissing(url: string): Promise<boolean> {
   const response = await fetch(url, { method: 'HEAD', cache: 'no-store' }).catch(() => undefined);
   return response?.status === 404;
 }
@@ -17,7 +17,7 @@ export function UpdatePrompt() {
   useEffect(() => {
     function handleError({ target }: Event) {
       if (!(target instanceof HTMLScriptElement)) return;
-      void isScriptGone(target.src).then((isGone) => isGone && setIsOpen(true));
+      void isScriptMissing(target.src).then((isMissing) => isMissing && setIsOpen(true));
     }
     // A script's error event does not bubble.
     window.addEventListener('error', handleError, { capture: true });

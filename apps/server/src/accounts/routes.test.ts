@@ -172,7 +172,7 @@ describe('rate limits', () => {
     expect([countStatus(responses, 204), countStatus(responses, 429)]).toEqual([50, 1]);
   });
 
-  const guessFrom = (serverUrl: string, address: string) =>
+  const submitWrongCode = (serverUrl: string, address: string) =>
     postJson(
       `${serverUrl}/auth/otp/verify`,
       { email: createEmail(), code: '000000' },
@@ -180,9 +180,9 @@ describe('rate limits', () => {
     );
 
   test('X-Forwarded-For counts only from a trusted proxy', async () => {
-    await runConcurrently(400, (index) => guessFrom(backend.url, `2001:db8:${index}::1`));
-    expect((await guessFrom(backend.url, '192.0.2.255')).status).toBe(429);
-    expect((await guessFrom(secondServer.url, '192.0.2.255')).status).toBe(400);
+    await runConcurrently(400, (index) => submitWrongCode(backend.url, `2001:db8:${index}::1`));
+    expect((await submitWrongCode(backend.url, '192.0.2.255')).status).toBe(429);
+    expect((await submitWrongCode(secondServer.url, '192.0.2.255')).status).toBe(400);
   });
 });
 

@@ -96,15 +96,15 @@ export class LiveScanCatalog extends ScanCatalog {
     return [...scansById.values()].sort((first, second) => first.startTimeMs - second.startTimeMs);
   }
 
-  /** Closes the log of each volume that the archive has overtaken, and returns the site's log. */
+  /** Closes the log of each volume that the archive has superseded, and returns the site's log. */
   async #reconcileLog(siteId: string, archivedScans: ScanSummary[]): Promise<LoggedVolume[]> {
     const loggedVolumes = await this.#liveVolumes.listLoggedVolumes(siteId);
-    const overtakenVolumes = loggedVolumes.filter(
+    const supersededVolumes = loggedVolumes.filter(
       ({ scanId, status, hasGap }) =>
         status === 'scanning' && !hasGap && archivedScans.some((scan) => scan.scanId === scanId),
     );
-    if (overtakenVolumes.length === 0) return loggedVolumes;
-    await this.#liveVolumes.continueFromArchive(overtakenVolumes);
+    if (supersededVolumes.length === 0) return loggedVolumes;
+    await this.#liveVolumes.continueFromArchive(supersededVolumes);
     return this.#liveVolumes.reloadLoggedVolumes(siteId);
   }
 }

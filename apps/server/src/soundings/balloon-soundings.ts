@@ -18,7 +18,7 @@ const SEARCH_WINDOWS_MS = [6 * MS_PER_HOUR, 15 * MS_PER_HOUR];
 const MAX_DISTANCE_M = 600_000;
 /** Ranks launches: an hour's difference counts as the distance that weather travels in it. */
 const METERS_PER_HOUR = 50_000;
-const MAX_LAUNCHES_TRIED = 5;
+const MAX_LAUNCH_CANDIDATES = 5;
 const MAX_TOWN_DISTANCE_M = 15_000;
 
 interface Launch {
@@ -57,7 +57,7 @@ export class BalloonSoundings {
   async fetchSounding(position: LatLon, timeMs: number): Promise<Sounding | null> {
     for (const windowMs of SEARCH_WINDOWS_MS) {
       const launches = await this.#rankLaunches(position, timeMs, windowMs);
-      for (const launch of launches.slice(0, MAX_LAUNCHES_TRIED)) {
+      for (const launch of launches.slice(0, MAX_LAUNCH_CANDIDATES)) {
         const sounding = await this.#fetchLaunch(launch);
         if (sounding) return sounding;
       }

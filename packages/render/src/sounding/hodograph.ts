@@ -62,11 +62,11 @@ export function drawHodographLabels(
     chart.drawBadge(String(topKm), curve.at(-1)!, color);
   }
 
-  const intake = inflowTube?.[0]?.center;
-  if (intake) {
+  const inflowStart = inflowTube?.[0]?.center;
+  if (inflowStart) {
     chart.drawLabel(
       'Inflow',
-      clampAnchor(view, { ...intake, y: intake.y + 14 }),
+      clampAnchor(view, { ...inflowStart, y: inflowStart.y + 14 }),
       'center',
       theme.inflow,
     );

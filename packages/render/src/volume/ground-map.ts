@@ -133,10 +133,10 @@ export function selectTowns(site: LatLon, box: GridBox): { name: string; positio
     if (town.lat < south || town.lat > north || town.lon < west || town.lon > east) continue;
     const position = projectToGround(site, town);
     const isInside = getPlaneDistanceM(box, position) < MAX_TOWN_DISTANCE * box.widthM;
-    const hasRoom = selected.every(
+    const isSeparated = selected.every(
       (other) => getPlaneDistanceM(other.position, position) > MIN_TOWN_SPACING * box.widthM,
     );
-    if (isInside && hasRoom) selected.push({ name: town.name, position });
+    if (isInside && isSeparated) selected.push({ name: town.name, position });
     if (selected.length === MAX_TOWN_COUNT) break;
   }
   return selected;

@@ -17,7 +17,7 @@ export function layOutLabels(
   insets = NO_INSETS,
 ): PlacedLabel[] {
   const placedLabels: PlacedLabel[] = [];
-  const hasRoom = (box: Box) =>
+  const canPlaceBox = (box: Box) =>
     box.minX >= insets.left &&
     box.minY >= insets.top &&
     box.maxX <= viewport.width - insets.right &&
@@ -34,7 +34,7 @@ export function layOutLabels(
       maxX: x + image.bounds.maxX,
       maxY: point.y + image.bounds.maxY,
     };
-    if (!isOptional || hasRoom(box)) placedLabels.push({ image, box });
+    if (!isOptional || canPlaceBox(box)) placedLabels.push({ image, box });
   }
   return placedLabels;
 }

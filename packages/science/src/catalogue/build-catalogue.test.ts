@@ -26,7 +26,7 @@ function createRecord(startMinute, endMinute, overrides = {}) {
   };
 }
 
-function build(sources, previousEvents = []) {
+function buildTestCatalogue(sources, previousEvents = []) {
   return buildCatalogue(
     { spcTornadoes: [], countySegments: [], surveyLines: [], cyclones: [], ...sources },
     previousEvents,
@@ -39,26 +39,26 @@ describe('tornadoes that SPC has not published', () => {
       createRecord(0, 10, { hasOtherSegment: true, magnitude: 1 }),
       createRecord(10, 30, { magnitude: 4 }),
     ];
-    expect(build({ countySegments }).events).toMatchObject([
+    expect(buildTestCatalogue({ countySegments }).events).toMatchObject([
       { rating: 'EF4', deathCount: 2, endTimeMs: getTimeMs(30), source: 'ncei' },
     ]);
   });
 
   it('keeps apart a new tornado that starts near where another ended', () => {
     expect(
-      build({ countySegments: [createRecord(0, 10), createRecord(11, 30)] }).events,
+      buildTestCatalogue({ countySegments: [createRecord(0, 10), createRecord(11, 30)] }).events,
     ).toHaveLength(2);
   });
 
   it('does not add a survey line that repeats a tornado in the wrong time zone', () => {
     const line = createRecord(0, 30, { startTimeMs: getTimeMs(-60), endTimeMs: getTimeMs(-30) });
     expect(
-      build({ countySegments: [createRecord(0, 30)], surveyLines: [line] }).events,
+      buildTestCatalogue({ countySegments: [createRecord(0, 30)], surveyLines: [line] }).events,
     ).toHaveLength(1);
   });
 
   it('adds a survey line only if NCEI does not list its tornado', () => {
-    const { events } = build({
+    const { events } = buildTestCatalogue({
       countySegments: [createRecord(0, 30)],
       surveyLines: [createRecord(15, 30), createRecord(90, 100)],
     });
@@ -69,7 +69,7 @@ describe('tornadoes that SPC has not published', () => {
 describe('surveys', () => {
   const spcTornadoes = [createRecord(0, 30, { endTimeMs: null })];
   const getSurvey = (sources) =>
-    [...build({ spcTornadoes, ...sources }).surveysByEventId.values()][0];
+    [...buildTestCatalogue({ spcTornadoes, ...sources }).surveysByEventId.values()][0];
 
   it('stops collecting narratives at the tornado’s end', () => {
     const countySegments = [
@@ -85,7 +85,7 @@ describe('surveys', () => {
       createRecord(0, 5, { endTimeMs: getTimeMs(0) }),
       createRecord(5, 30, { endTimeMs: getTimeMs(5) }),
     ];
-    expect(build({ spcTornadoes, countySegments }).events).toMatchObject([{ endTimeMs: null }]);
+    expect(buildTestCatalogue({ spcTornadoes, countySegments }).events).toMatchObject([{ endTimeMs: null }]);
   });
 
   it('takes no path or peak wind from a line that covers only part of the tornado', () => {
@@ -99,12 +99,12 @@ describe('outbreaks', () => {
   const FIRST_NINE_MINUTES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 
   it('forms when the tenth significant tornado follows within six hours', () => {
-    const { events } = build({ spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 360]) });
+    const { events } = buildTestCatalogue({ spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 360]) });
     expect(events).toMatchObject([{ type: 'outbreak', tornadoCount: 10, deathCount: 10 }]);
   });
 
   it('does not form across a longer gap', () => {
-    expect(build({ spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 361]) }).events).toEqual(
+    expect(buildTestCatalogue({ spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 361]) }).events).toEqual(
       [],
     );
   });
@@ -112,15 +112,15 @@ describe('outbreaks', () => {
 
 describe('ids', () => {
   it('survive a revision of the time and position', () => {
-    const previous = build({ countySegments: [createRecord(0, 30)] }).events;
-    const [revised] = build({ spcTornadoes: [createRecord(3, 30)] }, previous).events;
+    const previous = buildTestCatalogue({ countySegments: [createRecord(0, 30)] }).events;
+    const [revised] = buildTestCatalogue({ spcTornadoes: [createRecord(3, 30)] }, previous).events;
     expect(revised).toMatchObject({ id: 'tornado-20300501-2000-ks', timeMs: getTimeMs(3) });
   });
 
-  it('stay with their own tornado when a twin is added before it', () => {
-    const previous = build({ spcTornadoes: [createRecord(0, 30)] }).events;
-    const twin = createRecord(5, 30, { startTimeMs: getTimeMs(0) });
-    const { events } = build({ spcTornadoes: [twin, createRecord(0, 30)] }, previous);
+  it('stay with their own tornado when a similar record is added before it', () => {
+    const previous = buildTestCatalogue({ spcTornadoes: [createRecord(0, 30)] }).events;
+    const similarRecord = createRecord(5, 30, { startTimeMs: getTimeMs(0) });
+    const { events } = buildTestCatalogue({ spcTornadoes: [similarRecord, createRecord(0, 30)] }, previous);
     expect(events.map(({ id }) => id)).toEqual([
       'tornado-20300501-2000-ks-2',
       'tornado-20300501-2000-ks',

@@ -98,24 +98,24 @@ export function matchSegments<Segment extends TornadoRecord>(
 
 /** Combines the consecutive segments of one tornado. `chain` must not be empty. */
 export function joinSegments(chain: TornadoRecord[]): TornadoRecord {
-  const combine = (
+  const reduceSegments = (
     getValue: (segment: TornadoRecord) => number | null,
     reduce: (first: number, second: number) => number,
   ) => {
     const values = chain.flatMap((segment) => getValue(segment) ?? []);
     return values.length > 0 ? values.reduce((total, value) => reduce(total, value)) : null;
   };
-  const add = (first: number, second: number) => first + second;
+  const addValues = (first: number, second: number) => first + second;
   const { start, end } = getPathEnds(chain.flatMap(({ path }) => path));
   return {
     startTimeMs: Math.min(...chain.map(({ startTimeMs }) => startTimeMs)),
     endTimeMs: chain.at(-1)?.endTimeMs ?? null,
     path: start === end ? [start] : [start, end],
-    magnitude: combine(({ magnitude }) => magnitude, Math.max),
+    magnitude: reduceSegments(({ magnitude }) => magnitude, Math.max),
     states: [...new Set(chain.flatMap(({ states }) => states))],
-    deathCount: combine(({ deathCount }) => deathCount, add),
-    injuryCount: combine(({ injuryCount }) => injuryCount, add),
-    lengthM: combine(({ lengthM }) => lengthM, add),
-    widthM: combine(({ widthM }) => widthM, Math.max),
+    deathCount: reduceSegments(({ deathCount }) => deathCount, addValues),
+    injuryCount: reduceSegments(({ injuryCount }) => injuryCount, addValues),
+    lengthM: reduceSegments(({ lengthM }) => lengthM, addValues),
+    widthM: reduceSegments(({ widthM }) => widthM, Math.max),
   };
 }

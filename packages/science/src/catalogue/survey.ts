@@ -54,7 +54,7 @@ function createTrack(chain: TornadoRecord[]): TrackPoint[] {
   for (const { path, startTimeMs, endTimeMs } of chain) {
     if (endTimeMs === null || path.length < 2) return [];
     const points = createTimedTrack(simplifyPath(path), startTimeMs, endTimeMs);
-    if (!hasCredibleSpeed(points)) return [];
+    if (!hasPlausibleSpeed(points)) return [];
     const lastTimeMs = track.at(-1)?.timeMs ?? -Infinity;
     track.push(
       ...points.slice(track.length > 0 ? 1 : 0).filter(({ timeMs }) => timeMs >= lastTimeMs),
@@ -64,7 +64,7 @@ function createTrack(chain: TornadoRecord[]): TrackPoint[] {
 }
 
 /** Times are recorded to the minute, so each end may be off by one. */
-function hasCredibleSpeed(points: TrackPoint[]): boolean {
+function hasPlausibleSpeed(points: TrackPoint[]): boolean {
   const { start, end } = getPathEnds(points);
   const toleranceMs = (end.timeMs > start.timeMs ? 2 : 1) * MS_PER_MINUTE;
   const maxDurationSeconds = (end.timeMs - start.timeMs + toleranceMs) / MS_PER_SECOND;

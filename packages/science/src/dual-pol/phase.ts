@@ -138,9 +138,9 @@ export function unwrapPhase(
   let previousDeg = systemPhaseDeg;
   for (const segment of segments) {
     const jumpDeg = Math.abs(wrapPhaseDeg(getStartPhaseDeg(radial, segment) - previousDeg));
-    const isStrayTarget =
+    const isPhaseOutlier =
       jumpDeg > MAX_SHORT_SEGMENT_JUMP_DEG && !isLongSegment(segment, radial.gateSpacingM);
-    if (isStrayTarget) continue;
+    if (isPhaseOutlier) continue;
     for (let gate = segment.startGate; gate < segment.endGate; gate++) {
       previousDeg += wrapPhaseDeg(radial.phaseDeg[gate]! - previousDeg);
       unwrappedDeg[gate] = previousDeg - systemPhaseDeg;

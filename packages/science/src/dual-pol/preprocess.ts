@@ -73,7 +73,7 @@ function correctAttenuation(inputs: ClassifierInputs, smoothedPhaseDeg: number[]
 
 /** Smooths one radial, corrects it for attenuation, and derives KDP and the textures. */
 export function preprocessRadial(radial: DualPolRadial, systemPhaseDeg: number): ClassifierInputs {
-  const smooth = (values: number[], windowM: number) =>
+  const smoothValues = (values: number[], windowM: number) =>
     computeRunningMean(values, getHalfWidth(windowM, radial.gateSpacingM));
 
   const correlation = smoothCorrelation(radial);
@@ -81,13 +81,13 @@ export function preprocessRadial(radial: DualPolRadial, systemPhaseDeg: number):
   const segments = findPrecipitationSegments(radial, correlation, phaseTextureDeg);
   const propagationPhaseDeg = unwrapPhase(radial, segments, systemPhaseDeg);
   const inputs = {
-    reflectivityDbz: smooth(radial.reflectivityDbz, REFLECTIVITY_WINDOW_M),
-    zdrDb: smooth(radial.zdrDb, ZDR_WINDOW_M),
+    reflectivityDbz: smoothValues(radial.reflectivityDbz, REFLECTIVITY_WINDOW_M),
+    zdrDb: smoothValues(radial.zdrDb, ZDR_WINDOW_M),
     correlation,
     kdpDegPerKm: computeKdp(radial, propagationPhaseDeg, phaseTextureDeg),
     reflectivityTextureDb: computeReflectivityTexture(radial),
     phaseTextureDeg: applyPhaseNoiseFloor(phaseTextureDeg, correlation),
   };
-  correctAttenuation(inputs, smooth(propagationPhaseDeg, ATTENUATION_WINDOW_M));
+  correctAttenuation(inputs, smoothValues(propagationPhaseDeg, ATTENUATION_WINDOW_M));
   return inputs;
 }

@@ -61,7 +61,7 @@ function createTerm({ memberships }: ClassDefinition, variable: Variable, dbz = 
 }
 
 /** Indexed `axisIndex * CLASS_COUNT + classIndex`. */
-function tabulate(axis: Axis, getTerm: (definition: ClassDefinition) => Term): Float32Array {
+function tabulateTerms(axis: Axis, getTerm: (definition: ClassDefinition) => Term): Float32Array {
   const table = new Float32Array(axis.count * CLASS_COUNT);
   const values = getAxisValues(axis);
   Object.values(CLASS_DEFINITIONS).forEach((definition, classIndex) => {
@@ -73,7 +73,7 @@ function tabulate(axis: Axis, getTerm: (definition: ClassDefinition) => Term): F
 
 /** One table per reflectivity. It includes the reflectivity term and the vetoes. */
 const ZDR_TABLES = getAxisValues(REFLECTIVITY_AXIS).map((dbz) =>
-  tabulate(ZDR_AXIS, (definition) => {
+  tabulateTerms(ZDR_AXIS, (definition) => {
     const reflectivityScore = createTerm(definition, 'reflectivity')(dbz);
     const zdrTerm = createTerm(definition, 'zdr', dbz);
     return (zdrDb) =>
@@ -81,18 +81,18 @@ const ZDR_TABLES = getAxisValues(REFLECTIVITY_AXIS).map((dbz) =>
   }),
 );
 const LOG_KDP_TABLES = getAxisValues(REFLECTIVITY_AXIS).map((dbz) =>
-  tabulate(LOG_KDP_AXIS, (definition) => createTerm(definition, 'logKdp', dbz)),
+  tabulateTerms(LOG_KDP_AXIS, (definition) => createTerm(definition, 'logKdp', dbz)),
 );
-const CORRELATION_TABLE = tabulate(CORRELATION_AXIS, (definition) => {
+const CORRELATION_TABLE = tabulateTerms(CORRELATION_AXIS, (definition) => {
   const { minCorrelation = 0, maxCorrelation = Infinity } = definition;
   const term = createTerm(definition, 'correlation');
   return (correlation) =>
     correlation < minCorrelation || correlation > maxCorrelation ? VETO_SCORE : term(correlation);
 });
-const REFLECTIVITY_TEXTURE_TABLE = tabulate(REFLECTIVITY_TEXTURE_AXIS, (definition) =>
+const REFLECTIVITY_TEXTURE_TABLE = tabulateTerms(REFLECTIVITY_TEXTURE_AXIS, (definition) =>
   createTerm(definition, 'reflectivityTexture'),
 );
-const PHASE_TEXTURE_TABLE = tabulate(PHASE_TEXTURE_AXIS, (definition) =>
+const PHASE_TEXTURE_TABLE = tabulateTerms(PHASE_TEXTURE_AXIS, (definition) =>
   createTerm(definition, 'phaseTexture'),
 );
 

@@ -37,13 +37,13 @@ export const MapCanvas = memo(function MapCanvas({ scene, camera, draggedMotion 
 
   // A frame keeps its textures alive, so it must not wait for garbage collection. It is disposed
   // one frame late, because a mounting Canvas reads the current frame from the JavaScript thread.
-  const retiredFrame = useSharedValue<SkPicture | null>(null);
+  const frameToDispose = useSharedValue<SkPicture | null>(null);
   useAnimatedReaction(
     () => frame.get(),
     (current, previous) => {
       if (current === previous) return;
-      retiredFrame.get()?.dispose();
-      retiredFrame.set(previous);
+      frameToDispose.get()?.dispose();
+      frameToDispose.set(previous);
     },
   );
 

@@ -32,8 +32,8 @@ export function EventTimeline({ replay }: { replay: EventReplay }) {
       ? Boolean(view.gridView?.sectionLine)
       : tool !== null || isAdjustingMotion || Boolean(view.secondProduct),
   );
-  const isCrowded = isShort && isToolOpen;
-  const hasSlider = is3d || isCrowded;
+  const isCompact = isShort && isToolOpen;
+  const hasSlider = is3d || isCompact;
   // The analysis starts after the first picture, so that it cannot delay it.
   const hasPicture = useFrameState((state) => state.picture !== null);
   const { data: chart, isError } = useLifeChart(replay.eventId, hasPicture && isFocused);
@@ -63,7 +63,7 @@ export function EventTimeline({ replay }: { replay: EventReplay }) {
           warningPeriods={hasWarningArchive(replay) ? warningPeriods : undefined}
         />
       )}
-      {!isCrowded && <KeyMomentChips keyMoments={chart?.keyMoments} onSelect={jumpToMoment} />}
+      {!isCompact && <KeyMomentChips keyMoments={chart?.keyMoments} onSelect={jumpToMoment} />}
     </>
   );
 }

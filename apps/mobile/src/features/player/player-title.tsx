@@ -32,7 +32,7 @@ export function PlayerTitle({ eventTitle, isSiteFixed }: PlayerTitleProps) {
     view.frameTimeMs === 'live' ? '' : formatDate(view.frameTimeMs),
   );
   const { isNarrow } = useViewerLayout();
-  const hasRoomForSite = !is3d || !isNarrow;
+  const showsSiteId = !is3d || !isNarrow;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = (
     <>
@@ -40,7 +40,7 @@ export function PlayerTitle({ eventTitle, isSiteFixed }: PlayerTitleProps) {
         {eventTitle ?? 'Archive'}
       </Text>
       <Text variant="caption" color="muted">
-        {hasRoomForSite ? `${date} · ${site.id}` : date}
+        {showsSiteId ? `${date} · ${site.id}` : date}
       </Text>
     </>
   );

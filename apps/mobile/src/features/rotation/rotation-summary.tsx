@@ -51,7 +51,7 @@ export function RotationSummary() {
 function SummaryChip({ onPress }: { onPress: () => void }) {
   const format = useViewerFormat();
   const hasPicture = useFrameState((state) => state.picture !== null);
-  const isMapCrowded = useViewerState(
+  const isMapCompact = useViewerState(
     (state) => hasTwoPanes(state) || state.tool !== null || state.isAdjustingMotion,
   );
   const isOffline = useScanListStatus().status === 'offline';
@@ -64,7 +64,7 @@ function SummaryChip({ onPress }: { onPress: () => void }) {
   const isOff = couplets.status === 'off';
   if (!hasPicture || (isOff && !hasOfficialFailed)) return null;
   // The chip could cover a crosshair or an arrow, and the rings already show what was found.
-  if (isMapCrowded && couplets.markers.length > 0 && !hasOfficialFailed) return null;
+  if (isMapCompact && couplets.markers.length > 0 && !hasOfficialFailed) return null;
 
   const hasProblem = hasOfficialFailed || ['failed', 'noVelocity'].includes(couplets.status);
   return (

@@ -19,8 +19,8 @@ export function ColorPicker() {
   const { viewerStore } = useViewerSession();
   const colorProduct = useViewerState((state) => state.view.gridView?.colorProduct ?? 'REF');
   const [isOpen, setIsOpen] = useState(false);
-  const hasRoomForName = useWindowDimensions().fontScale <= 1 && colorProduct === 'REF';
-  const label = hasRoomForName ? PRODUCT_INFO.REF.shortName : colorProduct;
+  const showsShortName = useWindowDimensions().fontScale <= 1 && colorProduct === 'REF';
+  const label = showsShortName ? PRODUCT_INFO.REF.shortName : colorProduct;
   return (
     <>
       <Chip

@@ -59,8 +59,8 @@ export function StormControls() {
   const picture = useVolumePicture();
   const thresholdDbz = view?.thresholdDbz ?? THRESHOLD_DBZ.min;
   const preset = useStore(controller.store, ({ camera, targetCamera }) => {
-    const restingCamera = targetCamera ?? camera;
-    return restingCamera ? findPreset(restingCamera) : undefined;
+    const settledCamera = targetCamera ?? camera;
+    return settledCamera ? findPreset(settledCamera) : undefined;
   });
 
   const selectPreset = (name: PresetName) => {
