@@ -79,7 +79,7 @@ export function ListRow({
 export function OptionRow({
   isSelected,
   ...props
-}: ListRowProps & { isSelected: boolean }) {
+}: Omit<ListRowProps, 'trailing'> & { isSelected: boolean }) {
   const styles = useStyles();
   return (
     <ListRow

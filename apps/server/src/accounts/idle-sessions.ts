@@ -26,7 +26,10 @@ export async function deleteIdleSessions(context: ServerContext): Promise<void> 
 }
 
 /** These hold no address and no purchase, so the app loses nothing when it starts another. */
-async function deleteExcessAnonymousSessions(database: AccountDatabase, maxCount: number): Promise<void> {
+async function deleteExcessAnonymousSessions(
+  database: AccountDatabase,
+  maxCount: number,
+): Promise<void> {
   await sql`
     delete from sessions where id in (
       select sessions.id from sessions join users on users.id = sessions.user_id
@@ -37,4 +40,3 @@ async function deleteExcessAnonymousSessions(database: AccountDatabase, maxCount
     )
   `.execute(database);
 }
-

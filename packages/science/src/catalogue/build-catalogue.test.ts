@@ -85,7 +85,9 @@ describe('surveys', () => {
       createRecord(0, 5, { endTimeMs: getTimeMs(0) }),
       createRecord(5, 30, { endTimeMs: getTimeMs(5) }),
     ];
-    expect(buildTestCatalogue({ spcTornadoes, countySegments }).events).toMatchObject([{ endTimeMs: null }]);
+    expect(buildTestCatalogue({ spcTornadoes, countySegments }).events).toMatchObject([
+      { endTimeMs: null },
+    ]);
   });
 
   it('takes no path or peak wind from a line that covers only part of the tornado', () => {
@@ -99,14 +101,16 @@ describe('outbreaks', () => {
   const FIRST_NINE_MINUTES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 
   it('forms when the tenth significant tornado follows within six hours', () => {
-    const { events } = buildTestCatalogue({ spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 360]) });
+    const { events } = buildTestCatalogue({
+      spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 360]),
+    });
     expect(events).toMatchObject([{ type: 'outbreak', tornadoCount: 10, deathCount: 10 }]);
   });
 
   it('does not form across a longer gap', () => {
-    expect(buildTestCatalogue({ spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 361]) }).events).toEqual(
-      [],
-    );
+    expect(
+      buildTestCatalogue({ spcTornadoes: createSeries([...FIRST_NINE_MINUTES, 8 + 361]) }).events,
+    ).toEqual([]);
   });
 });
 
@@ -120,7 +124,10 @@ describe('ids', () => {
   it('stay with their own tornado when a similar record is added before it', () => {
     const previous = buildTestCatalogue({ spcTornadoes: [createRecord(0, 30)] }).events;
     const similarRecord = createRecord(5, 30, { startTimeMs: getTimeMs(0) });
-    const { events } = buildTestCatalogue({ spcTornadoes: [similarRecord, createRecord(0, 30)] }, previous);
+    const { events } = buildTestCatalogue(
+      { spcTornadoes: [similarRecord, createRecord(0, 30)] },
+      previous,
+    );
     expect(events.map(({ id }) => id)).toEqual([
       'tornado-20300501-2000-ks-2',
       'tornado-20300501-2000-ks',

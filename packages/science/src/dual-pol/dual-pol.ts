@@ -35,10 +35,7 @@ function createVelocityReader(cut: Cut, { azimuthsDeg, moments }: DualPolSweep) 
  * no later cut, and accepts a cut that is still being scanned: the Doppler sweep only serves to rule
  * out ground clutter.
  */
-export function computeClassField(
-  cut: Cut,
-  meltingLayer: MeltingHeights,
-): PolarField | null {
+export function computeClassField(cut: Cut, meltingLayer: MeltingHeights): PolarField | null {
   const sweep = cut.sweeps.find(isDualPolSweep);
   if (!sweep) return null;
 

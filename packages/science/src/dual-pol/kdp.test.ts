@@ -4,8 +4,7 @@ import { computeKdpField } from './dual-pol.ts';
 import { estimateSystemPhaseDeg } from './phase.ts';
 import { createSweep, getValuesAtRange } from './test/sweeps.ts';
 
-const computeKdp = (describeGate) =>
-  computeKdpField(createSweep(describeGate));
+const computeKdp = (describeGate) => computeKdpField(createSweep(describeGate));
 const getMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const dropMissing = (values) => values.filter((value) => !Number.isNaN(value));
 

@@ -1,7 +1,6 @@
 // Humidity is over liquid water at every temperature. Mixing ratios are in kg/kg.
 import { clamp } from '@tornado/model/clamp';
 
-
 export const ZERO_CELSIUS_K = 273.15;
 /** In J/(kg K). */
 export const DRY_AIR_GAS_CONSTANT = 287.047;

@@ -1,6 +1,13 @@
 // Plain sentences and headline figures composed from an event's recorded facts, and nothing else.
 import type { Survey } from '@tornado/model/dossier';
-import { getHurricaneCategory, type DerechoEvent, type HistoricEvent, type HurricaneEvent, type OutbreakEvent, type TornadoEvent } from '@tornado/model/historic-event';
+import {
+  getHurricaneCategory,
+  type DerechoEvent,
+  type HistoricEvent,
+  type HurricaneEvent,
+  type OutbreakEvent,
+  type TornadoEvent,
+} from '@tornado/model/historic-event';
 import { MPS_PER_KNOT, MPS_PER_MPH } from '@tornado/model/units';
 import { getStrongestLandfall } from '@tornado/science/catalogue/related-events';
 

@@ -13,7 +13,12 @@ import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { getIntensityColors } from '../archive/intensity-colors';
 import { RatingBadge } from '../archive/rating-badge';
-import { createEventFormat, formatHurricaneWind, formatLandfallPlace, type EventFormat } from './event-format';
+import {
+  createEventFormat,
+  formatHurricaneWind,
+  formatLandfallPlace,
+  type EventFormat,
+} from './event-format';
 
 const ESTIMATE_NOTE =
   'Entries marked “About” are estimated from the track between two recorded positions. Official figures may differ.';

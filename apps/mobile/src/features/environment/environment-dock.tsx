@@ -59,9 +59,7 @@ export function EnvironmentDock(props: EnvironmentDockProps) {
             icon={layers[key] ? Check : undefined}
             isOn={layers[key]}
             style={styles.chip}
-            onPress={() =>
-              setLayers({ ...layers, [key]: !layers[key] })
-            }
+            onPress={() => setLayers({ ...layers, [key]: !layers[key] })}
           />
         ))}
       </ScrollView>

@@ -17,11 +17,7 @@ interface OutlookSummaryProps {
   onOpenOutlook: () => void;
 }
 
-export function OutlookSummary({
-  product,
-  outlook,
-  onOpenOutlook,
-}: OutlookSummaryProps) {
+export function OutlookSummary({ product, outlook, onOpenOutlook }: OutlookSummaryProps) {
   const pendingStart = usePendingStart(outlook.value);
   const { headline, detail } = summarizeOutlook(product, outlook, pendingStart);
   return (

@@ -66,11 +66,7 @@ export function useLightningFeatures() {
     layer,
     notices: status && <LightningNotice status={status} flashCount={flashCount} />,
     layerOptions: isUnlocked ? (
-      <ToggleRow
-        {...ROW_TEXT}
-        isOn={isOn}
-        onChange={setIsOn}
-      />
+      <ToggleRow {...ROW_TEXT} isOn={isOn} onChange={setIsOn} />
     ) : (
       <ListRow {...ROW_TEXT} trailing={<LockBadge feature="lightning" />} onPress={openPaywall} />
     ),

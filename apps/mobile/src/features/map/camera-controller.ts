@@ -1,6 +1,13 @@
 import { clamp } from '@tornado/model/clamp';
 import type { MapCamera } from '@tornado/model/radar-view';
-import { getCameraForBounds, MAX_ZOOM, MIN_ZOOM, type FitOptions, type GeoBounds, type Size } from '@tornado/render/camera';
+import {
+  getCameraForBounds,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type FitOptions,
+  type GeoBounds,
+  type Size,
+} from '@tornado/render/camera';
 import { Dimensions } from 'react-native';
 import {
   cancelAnimation,

@@ -4,7 +4,6 @@ import { useEffect, type RefObject } from 'react';
 import { getWheelZoomDelta, SETTLE_DELAY_MS } from '../../map/wheel-zoom';
 import type { OrbitController } from './orbit-controller';
 
-
 export function useWheelZoom(viewRef: RefObject<unknown>, controller: OrbitController): void {
   useEffect(() => {
     const element = viewRef.current;

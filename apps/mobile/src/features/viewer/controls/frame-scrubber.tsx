@@ -9,7 +9,6 @@ import type { Frame } from '../frames/timeline';
 import { selectFrame, stepFrame } from '../playback';
 import { useFrameState, useViewerFormat, useViewerSession } from '../viewer-context';
 
-
 interface FrameScrubberProps {
   /** `position` is a fraction of the width, and may lie beyond either end. */
   findFrameIndex: (frames: Frame[], position: number) => number;
