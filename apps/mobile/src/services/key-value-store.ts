@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { FeatureSchema, Storage } from './database';
+import { createEmitter } from './emitter';
 
 const SCHEMA: FeatureSchema = {
   feature: 'key-value-store',
@@ -38,12 +39,8 @@ function parseStoredJson<Value>(json: string | undefined, definition: StoredValu
 export function createKeyValueStore(storage: Storage): KeyValueStore {
   const database = storage.getDatabase(SCHEMA);
   const valuesByKey = new Map<string, unknown>();
-  const listeners = new Set<() => void>();
+  const changes = createEmitter<void>();
   let loadedJsonByKey = new Map<string, string>();
-
-  function notifyListeners() {
-    for (const listener of listeners) listener();
-  }
 
   return {
     async loadValues() {
@@ -52,7 +49,7 @@ export function createKeyValueStore(storage: Storage): KeyValueStore {
       );
       loadedJsonByKey = new Map(rows.map(({ key, json }) => [key, json]));
       valuesByKey.clear();
-      notifyListeners();
+      changes.emitEvent();
     },
     getValue<Value>(definition: StoredValue<Value>) {
       const { key } = definition;
@@ -62,15 +59,12 @@ export function createKeyValueStore(storage: Storage): KeyValueStore {
     },
     async setValue({ key }, value) {
       valuesByKey.set(key, value);
-      notifyListeners();
+      changes.emitEvent();
       await database.runStatement('INSERT OR REPLACE INTO key_values VALUES (?, ?)', [
         key,
         JSON.stringify(value ?? null),
       ]);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
   };
 }

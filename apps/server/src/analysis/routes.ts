@@ -7,8 +7,9 @@ import { apiErrorSchema } from '@tornado/model/api-error';
 import { meltingLayerSchema } from '@tornado/model/hydrometeor';
 import type { PatchProduct } from '@tornado/model/product';
 
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
+import { getImmutableCacheControl } from '../http/cache-control.ts';
 import { SharedJsonBodies } from '../http/shared-json-bodies.ts';
 import type { Radar } from '../radar/radar.ts';
 import { cutParamsSchema } from '../radar/route-params.ts';
@@ -28,8 +29,7 @@ export function registerAnalysisRoutes(
 
   async function requireProduct(scan: Scan, cutIndex: number, product: PatchProduct) {
     if (await analysis.getProductSweep(scan, cutIndex, product)) return;
-    const message = `Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`;
-    throw new ApiError(404, { code: 'not-found', message });
+    throw createNotFoundError(`Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`);
   }
 
   app.get(
@@ -45,7 +45,7 @@ export function registerAnalysisRoutes(
       const { isLive, cacheScope } = await radar.authorizeScan(request);
       const { cutIndex, ...address } = request.params;
       const scan = { ...address, isLive };
-      reply.header('cache-control', `${cacheScope}, max-age=31536000, immutable`);
+      reply.header('cache-control', getImmutableCacheControl(cacheScope));
       return rotationBodies.sendBody(reply, getRotationPath(request.params), async () => {
         await requireProduct(scan, cutIndex, 'RAW_VEL');
         return { frames: await analysis.getRotation(scan, cutIndex) };
@@ -85,7 +85,7 @@ export function registerAnalysisRoutes(
       const scan = { ...address, isLive };
       await requireProduct(scan, cutIndex, 'CC');
       const meltingLayer = await analysis.getMeltingLayer(scan, cutIndex);
-      reply.header('cache-control', `${cacheScope}, max-age=31536000, immutable`);
+      reply.header('cache-control', getImmutableCacheControl(cacheScope));
       return meltingLayer;
     },
   );

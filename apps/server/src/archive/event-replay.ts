@@ -7,7 +7,7 @@ import { getTrackPosition } from '@tornado/science/life-chart/track';
 
 import type { Database } from '../database/connection.ts';
 import { getEventRecord } from '../history/event-record.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError, type ApiError } from '../http/api-error.ts';
 import type { ScanCatalog } from '../radar/scan-catalog.ts';
 
 /** A site saw the event if it has a scan this close to the event's middle. */
@@ -20,7 +20,7 @@ export function createEventReplayReader(database: Database, catalog: ScanCatalog
   return async (eventId) => {
     const { event, radarTarget: target } = await getEventRecord(database, eventId);
     if (!event.isRadarEra || target.siteIds.length === 0) {
-      throw new ApiError(404, { code: 'not-found', message: `${eventId} has no radar` });
+      throw createNotFoundError(`${eventId} has no radar`);
     }
     const track = { points: target.track, isTimeEstimated: target.isTrackTimeEstimated };
     const { siteId, scans } = await selectSite(catalog, target);

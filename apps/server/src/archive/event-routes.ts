@@ -6,7 +6,7 @@ import { getTrackPosition } from '@tornado/science/life-chart/track';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import type { LifeCharts } from '../life-chart/life-charts.ts';
 import { authorizeReplay } from '../radar/scan-access.ts';
@@ -54,7 +54,7 @@ export function registerEventRoutes(
       const cacheScope = await authorizeReplay(context, request, eventId);
       const replay = await getEventReplay(eventId);
       if (!replay.hasLifeChart) {
-        throw new ApiError(404, { code: 'not-found', message: `${eventId} is not a tornado` });
+        throw createNotFoundError(`${eventId} is not a tornado`);
       }
       const chart = await lifeCharts.readChart(replay);
       const isComplete = chart.status === 'complete';

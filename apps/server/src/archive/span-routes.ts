@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
 import type { App } from '../http/app.ts';
+import { getImmutableCacheControl } from '../http/cache-control.ts';
 import type { Radar } from '../radar/radar.ts';
 import { siteParamsSchema } from '../radar/route-params.ts';
 import { authorizeSpan } from '../radar/scan-access.ts';
@@ -130,7 +131,7 @@ export function registerSpanRoutes(
           return fetchWarningText(context, productId);
         },
       );
-      reply.header('cache-control', 'public, max-age=31536000, immutable');
+      reply.header('cache-control', getImmutableCacheControl('public'));
       return { text: text.toString() };
     },
   );

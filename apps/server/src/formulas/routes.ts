@@ -12,9 +12,10 @@ import { z } from 'zod';
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import type { ServerContext } from '../context.ts';
 import { createTiltStackReader } from '../grids/tilt-stack.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError, type ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
+import { getImmutableCacheControl } from '../http/cache-control.ts';
 import { chooseContentEncoding } from '../http/content-encoding.ts';
 import type { Radar } from '../radar/radar.ts';
 import { cutParamsSchema, revisionParamsSchema } from '../radar/route-params.ts';
@@ -24,8 +25,7 @@ import { Formulas } from './formulas.ts';
 const REVISION_ROUTE = '/sites/:siteId/scans/:scanId/:revision';
 
 function createMissingInputError({ scanId }: Scan, cutIndex: number): ApiError {
-  const message = `Scan ${scanId} lacks an input of the formula in cut ${cutIndex}`;
-  return new ApiError(404, { code: 'not-found', message });
+  return createNotFoundError(`Scan ${scanId} lacks an input of the formula in cut ${cutIndex}`);
 }
 
 export function registerFormulaRoutes(
@@ -89,7 +89,7 @@ export function registerFormulaRoutes(
       const { expression } = request.query;
       const summary = await formulas.getSummary({ userId, scan, cutIndex }, expression);
       if (!summary) throw createMissingInputError(scan, cutIndex);
-      reply.header('cache-control', 'private, max-age=31536000, immutable');
+      reply.header('cache-control', getImmutableCacheControl('private'));
       return summary;
     },
   );

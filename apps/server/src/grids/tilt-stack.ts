@@ -4,7 +4,7 @@ import { getCompleteCutCount, getScanStartTimeMs } from '@tornado/model/radar-ap
 import { selectTiltCuts } from '@tornado/science/gridding/select-tilts';
 import type { TiltStack } from '@tornado/science/gridding/tilt-sampler';
 
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { PackedSweep } from '../radar/packed-sweep.ts';
 import type { Radar } from '../radar/radar.ts';
 import type { Scan } from '../radar/scan.ts';
@@ -22,10 +22,6 @@ export interface SweepSource<StackProduct> {
   /** What a cut must have to supply a sweep. */
   inputProducts: PatchProduct[];
   readSweep: (cut: { scan: Scan; cutIndex: number }) => Promise<PackedSweep | null>;
-}
-
-function createNotFoundError(message: string): ApiError {
-  return new ApiError(404, { code: 'not-found', message });
 }
 
 export function createTiltStackReader({ catalog, volumes }: Radar) {

@@ -4,7 +4,7 @@ import type { HistoricEvent } from '@tornado/model/historic-event';
 import { getRadarTarget, type RadarTarget } from '@tornado/science/catalogue/radar-target';
 
 import type { Database } from '../database/connection.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError, type ApiError } from '../http/api-error.ts';
 import { getHistoryDatabase } from './tables.ts';
 
 export interface EventRecord {
@@ -31,7 +31,7 @@ export async function getEventRecord(database: Database, eventId: string): Promi
     .where('id', '=', eventId)
     .executeTakeFirst();
   const event = row?.event ?? (await loadBundledEvents()).find(({ id }) => id === eventId);
-  if (!event) throw new ApiError(404, { code: 'not-found', message: `No event has id ${eventId}` });
+  if (!event) throw createNotFoundError(`No event has id ${eventId}`);
 
   const survey = row?.survey ?? null;
   return { event, survey, radarTarget: getRadarTarget(event, survey?.track) };

@@ -18,6 +18,10 @@ export class ApiError extends Error {
   }
 }
 
+export function createNotFoundError(message: string): ApiError {
+  return new ApiError(404, { code: 'not-found', message });
+}
+
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, body } = toApiError(error);
   // Refusals under load and work cancelled by a shutdown are not faults.

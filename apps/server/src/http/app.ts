@@ -10,7 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 
 import type { Settings } from '../settings.ts';
-import { ApiError, handleError } from './api-error.ts';
+import { createNotFoundError, handleError } from './api-error.ts';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 const CHECKS_PER_REQUEST_TIMEOUT = 20;
@@ -37,7 +37,7 @@ export function createApp(logger: FastifyBaseLogger, settings: Settings) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
-    throw new ApiError(404, { code: 'not-found', message: 'No such route' });
+    throw createNotFoundError('No such route');
   });
   return app.withTypeProvider<ZodTypeProvider>();
 }

@@ -2,6 +2,7 @@ import { apiErrorSchema } from '@tornado/model/api-error';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
+import { getImmutableCacheControl } from './cache-control.ts';
 import type { ContentEncoding } from './content-encoding.ts';
 
 const CONTENT_TYPE = 'application/octet-stream';
@@ -24,7 +25,7 @@ export function sendImmutableBody(
   if (encoding !== 'identity') reply.header('content-encoding', encoding);
   return reply
     .type(CONTENT_TYPE)
-    .header('cache-control', `${cacheScope}, max-age=31536000, immutable`)
+    .header('cache-control', getImmutableCacheControl(cacheScope))
     .header('vary', 'accept-encoding')
     .send(body);
 }

@@ -8,7 +8,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
 import { siteParamsSchema } from '../radar/route-params.ts';
@@ -61,8 +61,9 @@ export function registerLightningRoutes(app: App, context: ServerContext): void 
       const site = findSite(siteId)!;
       const ageMs = clock.getTimeMs() - startTimeMs;
       if (ageMs < -BLOCK_DURATION_MS || !isInSatelliteView(site, startTimeMs)) {
-        const message = `No satellite covers siteId=${siteId} at startTimeMs=${startTimeMs}`;
-        throw new ApiError(404, { code: 'not-found', message });
+        throw createNotFoundError(
+          `No satellite covers siteId=${siteId} at startTimeMs=${startTimeMs}`,
+        );
       }
 
       if (ageMs < MAX_LIVE_AGE_MS) {

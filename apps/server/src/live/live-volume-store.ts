@@ -1,7 +1,7 @@
 import { getCompleteCutCount, type ScanDetail } from '@tornado/model/radar-api';
 
 import type { ServerContext } from '../context.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError, type ApiError } from '../http/api-error.ts';
 import type { PackedCut } from '../radar/packed-sweep.ts';
 import type { CutPredicate } from '../radar/pending-volume.ts';
 import type { ScanCatalog } from '../radar/scan-catalog.ts';
@@ -35,8 +35,7 @@ export class LiveVolumeStore extends VolumeStore {
 
     const cut = volume.getCut(cutIndex);
     if (cut && (cutIndex < getCompleteCutCount(volume.detail) || isSufficient?.(cut))) return cut;
-    const message = `Scan ${scan.scanId} has not finished cut ${cutIndex}`;
-    throw new ApiError(404, { code: 'not-found', message });
+    throw createNotFoundError(`Scan ${scan.scanId} has not finished cut ${cutIndex}`);
   }
 
   async #findGrowingVolume(scan: Scan): Promise<LiveVolume | undefined> {

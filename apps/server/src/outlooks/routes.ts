@@ -8,7 +8,7 @@ import type { ServerContext } from '../context.ts';
 import { registerFeedRoute } from '../feeds/feed-route.ts';
 import { FeedTable } from '../feeds/feed-table.ts';
 import { Feed, type FeedDefinition, type FeedSnapshot } from '../feeds/feed.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { getClientNetwork } from '../rate-limit/client-network.ts';
 import type { RateLimit } from '../rate-limit/rate-limiter.ts';
@@ -63,8 +63,9 @@ export function registerOutlookRoutes(app: App, context: ServerContext): void {
             (item) => item.day === day && item.issueTimeMs === issueTimeMs,
           );
           if (!outlook) {
-            const message = `No current outlook has day=${day} and issueTimeMs=${issueTimeMs}`;
-            throw new ApiError(404, { code: 'not-found', message });
+            throw createNotFoundError(
+              `No current outlook has day=${day} and issueTimeMs=${issueTimeMs}`,
+            );
           }
           await context.rateLimiter.countRequest(TEXT_DOWNLOAD_LIMIT, getClientNetwork(request));
           return Buffer.from(await fetchOutlookText(context, outlook));

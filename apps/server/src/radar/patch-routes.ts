@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import { getScanStorage } from '../cache/storage.ts';
 import type { ServerContext } from '../context.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
 import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
@@ -35,8 +35,7 @@ export function registerPatchRoutes(
     const { cutIndex, product, region, ...scan } = address;
     const sweep = await analysis.getProductSweep(scan, cutIndex, product);
     if (!sweep) {
-      const message = `Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`;
-      throw new ApiError(404, { code: 'not-found', message });
+      throw createNotFoundError(`Scan ${scan.scanId} has no ${product} in cut ${cutIndex}`);
     }
     const input = { sweep, product, region: parsePatchRegion(region)!, encoding };
     return workerPool.runTask('renderPatch', input, getScanPriority(scan, 'response'));

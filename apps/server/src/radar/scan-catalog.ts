@@ -7,7 +7,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 
 import { SingleFlight } from '../cache/single-flight.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError, type ApiError } from '../http/api-error.ts';
 import type { S3Bucket } from '../upstream/s3-bucket.ts';
 import type { ScanAddress } from './scan.ts';
 
@@ -94,7 +94,7 @@ export class ScanCatalog {
       const scan = scans.find((candidate) => candidate.scanId === scanId);
       if (scan) return scan;
     }
-    throw new ApiError(404, { code: 'not-found', message: `${siteId} has no scan ${scanId}` });
+    throw createNotFoundError(`${siteId} has no scan ${scanId}`);
   }
 
   /** Live means the last 12 volumes or the last two hours, whichever is longer. */

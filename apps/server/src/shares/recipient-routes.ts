@@ -9,7 +9,7 @@ import {
 } from '@tornado/model/share-api';
 import { z } from 'zod';
 
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import type { Settings } from '../settings.ts';
 import { getLinkOrigin } from './link-origin.ts';
@@ -33,7 +33,7 @@ export function registerRecipientRoutes(app: App, settings: Settings, store: Sha
 
   async function getShare(shareId: string) {
     const share = await findShare(shareId);
-    if (!share) throw new ApiError(404, { code: 'not-found', message: 'No such share' });
+    if (!share) throw createNotFoundError('No such share');
     return share;
   }
 

@@ -5,7 +5,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiError, createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import type { RateLimit } from '../rate-limit/rate-limiter.ts';
 import type { BalloonSoundings } from './balloon-soundings.ts';
@@ -59,8 +59,7 @@ export function registerSoundingRoutes(
           (await balloons.fetchSounding(position, timeMs));
       }
       if (!sounding) {
-        const message = 'No model hour or usable balloon covers this position and time';
-        throw new ApiError(404, { code: 'not-found', message });
+        throw createNotFoundError('No model hour or usable balloon covers this position and time');
       }
       reply.header('cache-control', 'private, max-age=60');
       return sounding;

@@ -7,7 +7,7 @@ import {
 import { z } from 'zod';
 
 import { registerFeedRoute } from '../feeds/feed-route.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import type { WarningSource } from './warning-source.ts';
 
@@ -46,7 +46,7 @@ export function registerWarningRoutes(app: App, warnings: WarningSource): void {
     async (request, reply) => {
       const texts = await warnings.getTexts(request.query.ids.split(','));
       if (texts.length === 0) {
-        throw new ApiError(404, { code: 'not-found', message: 'No warning text has these ids' });
+        throw createNotFoundError('No warning text has these ids');
       }
       reply.header('cache-control', 'public, max-age=86400, immutable');
       return { text: texts.join('\n\n') };

@@ -6,6 +6,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 
 import type { App } from '../http/app.ts';
+import { getImmutableCacheControl } from '../http/cache-control.ts';
 import { formatContentSecurityPolicy } from '../http/security-headers.ts';
 import { listTileOrigins } from '../map/settings.ts';
 import { SettingsError, type Settings } from '../settings.ts';
@@ -46,7 +47,7 @@ export async function registerWebRoutes(app: App, settings: Settings): Promise<v
     dotfiles: 'ignore',
     setHeaders(reply, filePath) {
       const isHashed = HASHED_NAME_PATTERN.test(path.basename(filePath));
-      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      reply.header('cache-control', isHashed ? getImmutableCacheControl('public') : 'no-cache');
       // A worker runs under the policy of its own script's response.
       reply.header('content-security-policy', policy);
     },

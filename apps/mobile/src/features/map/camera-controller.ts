@@ -18,6 +18,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { createEmitter } from '../../services/emitter';
+
 const ANIMATION_DURATION_MS = 450;
 
 export type SettledListener = (camera: MapCamera) => void;
@@ -103,11 +105,10 @@ function animateCameraChange(state: CameraState, change: Partial<MapCamera>): vo
 }
 
 export function createCameraController(state: CameraState): CameraController {
-  const listeners = new Set<SettledListener>();
+  const { emitEvent: notifySettled, subscribe } = createEmitter<MapCamera>();
   let viewport: Size | undefined;
   let pendingFit: { bounds: GeoBounds; options?: FitOptions } | undefined;
 
-  const notifySettled = (camera: MapCamera) => listeners.forEach((listener) => listener(camera));
   const getViewport = () => viewport ?? Dimensions.get('window');
   // Arguments are copied, because an object is frozen when it is passed to the UI thread.
   const jumpTo = ({ lat, lon, zoom }: MapCamera) =>
@@ -125,10 +126,7 @@ export function createCameraController(state: CameraState): CameraController {
       if (viewport) animateTo(getCameraForBounds(bounds, viewport, options));
       else pendingFit = { bounds, options };
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
     notifySettled,
     setViewport(size) {
       if (size.width === viewport?.width && size.height === viewport.height) return;
