@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 const MAX_AGE_MS = 10 * MS_PER_SECOND;
 const MAX_ENTRY_COUNT = 2000;
 
-/** Shares a request and its outcome for a few seconds. Failures too, to spare a failing source. */
+/** Reuses a request for `MAX_AGE_MS`. Failures too, to limit the load on a failing source. */
 export class RequestMemo<Value> {
   readonly #requests: LRUCache<string, Promise<Value>>;
 

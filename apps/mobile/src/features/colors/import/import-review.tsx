@@ -45,9 +45,9 @@ function describeSuggestion(file: PalFile, suggestion: ProductSuggestion | undef
   }
   const { name } = PRODUCT_INFO[suggestion.product];
   if (suggestion.source === 'productCode') return `This table says it’s for ${name}.`;
-  const clue =
+  const reason =
     suggestion.source === 'units' ? `Its units (${file.units}) suggest` : 'Its name suggests';
-  return `${clue} ${name}. Check that before you save.`;
+  return `${reason} ${name}. Check that before you save.`;
 }
 
 /** Shows a parsed file on the radar, and saves it for the product that the user confirms. */

@@ -4,7 +4,8 @@ import { drawExportCard, EXPORT_SIZE } from '@tornado/render/export-card';
 import type { VideoEncoderService } from '../../../services/video-encoder-service';
 import type { ExportContext, ExportFrame, VideoOptions } from './export-context';
 import { MAX_PIXEL_RATIO, renderBitmap, withImage } from './export-surface';
-import { captureMapFrame, captureTimeLoop } from './map-frames';
+import { captureMapFrame } from './map-frames';
+import { captureTimeLoop } from './time-loop';
 import { waitUntilDrawable } from './wait-until';
 
 const THUMBNAIL_SIZE = { width: 252, height: 252 };
