@@ -7,7 +7,7 @@ import { getTrackPosition } from '@tornado/science/life-chart/track';
 
 import type { Database } from '../database/connection.ts';
 import { getEventRecord } from '../history/event-record.ts';
-import { createNotFoundError, type ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { ScanCatalog } from '../radar/scan-catalog.ts';
 
 /** A site saw the event if it has a scan this close to the event's middle. */

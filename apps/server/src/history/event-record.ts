@@ -4,7 +4,7 @@ import type { HistoricEvent } from '@tornado/model/historic-event';
 import { getRadarTarget, type RadarTarget } from '@tornado/science/catalogue/radar-target';
 
 import type { Database } from '../database/connection.ts';
-import { createNotFoundError, type ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import { getHistoryDatabase } from './tables.ts';
 
 export interface EventRecord {

@@ -1,7 +1,7 @@
 import { getCompleteCutCount, type ScanDetail } from '@tornado/model/radar-api';
 
 import type { ServerContext } from '../context.ts';
-import { createNotFoundError, type ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { PackedCut } from '../radar/packed-sweep.ts';
 import type { CutPredicate } from '../radar/pending-volume.ts';
 import type { ScanCatalog } from '../radar/scan-catalog.ts';

@@ -7,7 +7,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 
 import { SingleFlight } from '../cache/single-flight.ts';
-import { createNotFoundError, type ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { S3Bucket } from '../upstream/s3-bucket.ts';
 import type { ScanAddress } from './scan.ts';
 
