@@ -47,5 +47,8 @@ export function computeFormulaSweep(
 }
 
 export function computeFormulaSummary(input: FormulaTaskInput): FormulaSummary {
-  return summarizeFormula(input.formula, unpackInputs(input));
+  const inputSweeps = unpackInputs(input);
+  const summary = summarizeFormula(input.formula, inputSweeps);
+  for (const inputSweep of inputSweeps) releaseGates(inputSweep.sweep);
+  return summary;
 }

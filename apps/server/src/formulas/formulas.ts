@@ -1,5 +1,3 @@
-import { deserialize, serialize } from 'node:v8';
-
 import type { FormulaParameters, FormulaSummary } from '@tornado/model/formula-api';
 import { parseFormula } from '@tornado/model/formula/parse';
 import { listFormulaInputs, type Formula } from '@tornado/model/formula/syntax';
@@ -10,7 +8,7 @@ import { LRUCache } from 'lru-cache';
 import type { VolumeAnalysis } from '../analysis/volume-analysis.ts';
 import { SingleFlight } from '../cache/single-flight.ts';
 import type { ServerContext } from '../context.ts';
-import type { PackedSweep } from '../radar/packed-sweep.ts';
+import { getSweepBytes, type PackedSweep } from '../radar/packed-sweep.ts';
 import { getScanKey, type Scan } from '../radar/scan.ts';
 import type { TaskInput, TaskName } from '../workers/tasks.ts';
 import type { FormulaTaskInput } from './formula-tasks.ts';
@@ -32,10 +30,10 @@ interface CutRequest {
 export class Formulas {
   readonly #context: ServerContext;
   readonly #analysis: VolumeAnalysis;
-  readonly #evaluations = new SingleFlight<Buffer>();
-  readonly #serializedSweeps = new LRUCache<string, Buffer>({
+  readonly #evaluations = new SingleFlight<PackedSweep | null>();
+  readonly #sweeps = new LRUCache<string, PackedSweep>({
     maxSize: SWEEP_CACHE_BYTES,
-    sizeCalculation: (bytes, key) => bytes.length + key.length,
+    sizeCalculation: (sweep, key) => getSweepBytes(sweep) + key.length,
   });
 
   constructor(context: ServerContext, analysis: VolumeAnalysis) {
@@ -52,19 +50,18 @@ export class Formulas {
     return userId;
   }
 
-  /** A sweep whose one moment is FORMULA. */
+  /** A sweep whose one moment is FORMULA. It is shared, so callers must not modify it. */
   async getSweep(request: CutRequest, parameters: FormulaParameters): Promise<PackedSweep | null> {
     const formula = parseFormula(parameters.expression);
     const range = { min: parameters.min, max: parameters.max };
     const key = JSON.stringify([getScanKey(request.scan), request.cutIndex, formula, range]);
     const evaluateSweep = async () => {
       const input = await this.#loadTaskInput(request, formula);
-      return serialize(input && (await this.runTask('computeFormulaSweep', { ...input, range })));
+      return input && this.runTask('computeFormulaSweep', { ...input, range });
     };
-    const bytes =
-      this.#serializedSweeps.get(key) ?? (await this.#evaluations.run(key, evaluateSweep));
-    this.#serializedSweeps.set(key, bytes);
-    return deserialize(bytes) as PackedSweep | null;
+    const sweep = this.#sweeps.get(key) ?? (await this.#evaluations.run(key, evaluateSweep));
+    if (sweep) this.#sweeps.set(key, sweep);
+    return sweep;
   }
 
   async getSummary(request: CutRequest, expression: string): Promise<FormulaSummary | null> {

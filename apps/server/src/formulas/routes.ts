@@ -69,7 +69,7 @@ export function registerFormulaRoutes(
         region,
         encoding,
       });
-      return sendImmutableBody(reply, Buffer.from(body), encoding, 'private');
+      return sendImmutableBody(reply, body, encoding, 'private');
     },
   );
 
@@ -116,7 +116,7 @@ export function registerFormulaRoutes(
       const line = getSectionLine(query);
       const encoding = chooseContentEncoding(request.headers['accept-encoding']);
       const body = await formulas.runTask('renderCrossSection', { stack, line, encoding });
-      return sendImmutableBody(reply, Buffer.from(body), encoding, 'private');
+      return sendImmutableBody(reply, body, encoding, 'private');
     },
   );
 }

@@ -18,7 +18,7 @@ export const BINARY_MESSAGE_RESPONSES = {
 /** `body` is already in `encoding`, so the route must set `compress: false`. */
 export function sendImmutableBody(
   reply: FastifyReply,
-  body: Buffer,
+  body: Uint8Array,
   encoding: ContentEncoding,
   cacheScope: 'public' | 'private',
 ): FastifyReply {

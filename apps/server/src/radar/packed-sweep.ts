@@ -29,6 +29,12 @@ const CHUNK_MARGIN_BYTES = Buffer.poolSize;
 export type PackedSweep = Sweep<SegmentedMoment>;
 export type PackedCut = Cut<SegmentedMoment>;
 
+export function getSweepBytes({ azimuthsDeg, nyquistMps, moments }: PackedSweep): number {
+  const parts = Object.values(moments).flatMap((moment) => moment.parts);
+  const arrays = [azimuthsDeg, nyquistMps, ...parts.map((part) => part.gateBytes)];
+  return arrays.reduce((totalBytes, array) => totalBytes + array.byteLength, 0);
+}
+
 /** A worker task: decodes one Level II record and compresses its gates. */
 export async function decodeAndPackRecord(record: Level2Record): Promise<DecodedRecord> {
   const decodedRecord = await decodeRecord(record);

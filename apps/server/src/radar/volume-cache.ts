@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { CacheTable } from '../cache/cache-table.ts';
 import { ObjectCache } from '../cache/object-cache.ts';
-import type { PackedCut } from './packed-sweep.ts';
+import { getSweepBytes, type PackedCut } from './packed-sweep.ts';
 
 /** Holds the live loop of every radar. */
 const MAX_DETAILS_IN_MEMORY = 2500;
@@ -24,9 +24,5 @@ export function createVolumeCache(cacheTable: CacheTable, maxCutBytes: number) {
 }
 
 function getCutBytes({ sweeps }: PackedCut): number {
-  const arrays = sweeps.flatMap(({ azimuthsDeg, moments }) => [
-    azimuthsDeg,
-    ...Object.values(moments).flatMap(({ parts }) => parts.map((part) => part.gateBytes)),
-  ]);
-  return arrays.reduce((totalBytes, array) => totalBytes + array.byteLength, 0);
+  return sweeps.reduce((totalBytes, sweep) => totalBytes + getSweepBytes(sweep), 0);
 }

@@ -23,17 +23,20 @@ export function createFormulaEvaluator(
     if (!values) throw new Error(`inputs has no ${formula.product}`);
     return () => values;
   }
-  const results = new Float64Array(capacity);
   if (formula.kind === 'number') {
-    results.fill(formula.value);
-    return () => results;
+    const values = new Float64Array(capacity).fill(formula.value);
+    return () => values;
   }
 
   const [evaluateFirst, ...otherEvaluators] = formula.operands.map((operand) =>
     createFormulaEvaluator(operand, inputs, capacity),
   );
+  // An operation's results have no other reader, so a chain of operations shares one array.
+  const ownResults = formula.operands[0]!.kind === 'operation' ? null : new Float64Array(capacity);
   return (gateCount) => {
-    results.set(evaluateFirst!(gateCount).subarray(0, gateCount));
+    const firstValues = evaluateFirst!(gateCount);
+    ownResults?.set(firstValues.subarray(0, gateCount));
+    const results = ownResults ?? firstValues;
     if (otherEvaluators.length === 0) applyOperation(formula.name, results, results, gateCount);
     for (const evaluateOperand of otherEvaluators) {
       applyOperation(formula.name, results, evaluateOperand(gateCount), gateCount);
@@ -67,8 +70,10 @@ function applyOperation(
       for (; gate < gateCount; gate++) results[gate]! *= operands[gate]!;
       break;
     case '/':
-      for (; gate < gateCount; gate++)
-        results[gate]! /= operands[gate] === 0 ? NaN : operands[gate]!;
+      for (; gate < gateCount; gate++) {
+        if (operands[gate] === 0) results[gate] = NaN;
+        else results[gate]! /= operands[gate]!;
+      }
       break;
     case 'min':
       for (; gate < gateCount; gate++) results[gate] = Math.min(results[gate]!, operands[gate]!);
