@@ -32,14 +32,23 @@ const migrations: Record<string, Migration> = {
   ...warningMigrations,
 };
 
-/** Safe under concurrent start: Kysely holds an advisory lock while it migrates. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const migrator = new Migrator({
+function createMigrator(database: Database): Migrator {
+  return new Migrator({
     db: database,
     provider: { getMigrations: () => Promise.resolve(migrations) },
     // Names sort by feature first, so a new migration can sort before an applied one.
     allowUnorderedMigrations: true,
   });
-  const { error } = await migrator.migrateToLatest();
+}
+
+/** When the first migration ran. A restored backup keeps the original time. */
+export async function getDatabaseCreationTimeMs(database: Database): Promise<number> {
+  const allMigrations = await createMigrator(database).getMigrations();
+  return Math.min(...allMigrations.map(({ executedAt }) => executedAt?.getTime() ?? Infinity));
+}
+
+/** Safe under concurrent start: Kysely holds an advisory lock while it migrates. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, utimes } from 'node:fs/promises';
 
 import { PUSH_SUBSCRIPTION_PATH } from '@tornado/model/places';
 import { getSharePath } from '@tornado/model/share-api';
@@ -79,6 +80,17 @@ test('past MAX_DELETED_SHARE_IDS, the oldest ids are deleted', async () => {
   await deleteExpiredData(context);
 
   expect(await backend.queryRows('select id from deleted_shares')).toEqual([{ id: shareIds[1] }]);
+});
+
+test('a server on a new database keeps the media of an earlier one', async () => {
+  const shareId = randomUUID();
+  const mediaPath = backend.environment.SHARE_MEDIA_DIRECTORY;
+  await mkdir(`${mediaPath}/${shareId}`);
+  await utimes(`${mediaPath}/${shareId}`, 0, 0);
+
+  await deleteExpiredData(context);
+
+  expect(await readdir(mediaPath)).toEqual([shareId]);
 });
 
 test('at MAX_PUSH_SUBSCRIPTIONS, only an install that has a subscription may save one', async () => {

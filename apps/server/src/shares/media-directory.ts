@@ -55,15 +55,19 @@ export class MediaDirectory {
     return deleteDirectory(this.getSharePath(shareId));
   }
 
-  /** Deletes what a killed process left: old uploads, and old shares that are not in `shareIds`. */
-  async deleteOrphans(shareIds: Set<string>): Promise<void> {
+  /**
+   * Deletes what a killed process left: old uploads, and old shares that are not in `shareIds`. Media
+   * older than the database is kept, because it belongs to one that may yet be restored.
+   */
+  async deleteOrphans(shareIds: Set<string>, databaseCreationTimeMs: number): Promise<void> {
     for (const name of await readdir(this.#rootPath)) {
       const isOwnEntry = name.startsWith(UPLOAD_PREFIX) || shareIdSchema.safeParse(name).success;
       if (!isOwnEntry || shareIds.has(name)) continue;
       const entryPath = path.join(this.#rootPath, name);
       const stats = await stat(entryPath).catch(() => undefined);
+      if (!stats || stats.mtimeMs < databaseCreationTimeMs) continue;
       // File times follow the system's clock, not the injected one.
-      if (stats && Date.now() - stats.mtimeMs > MIN_ORPHAN_AGE_MS) await deleteDirectory(entryPath);
+      if (Date.now() - stats.mtimeMs > MIN_ORPHAN_AGE_MS) await deleteDirectory(entryPath);
     }
   }
 }

@@ -2,6 +2,7 @@ import { BYTES_PER_MB, MS_PER_DAY } from '@tornado/model/units';
 import { sql, type Kysely } from 'kysely';
 
 import type { ServerContext } from '../context.ts';
+import { getDatabaseCreationTimeMs } from '../database/migrations.ts';
 import { ApiError } from '../http/api-error.ts';
 import { MediaDirectory } from './media-directory.ts';
 
@@ -87,7 +88,10 @@ export class ShareStore {
       .offset(this.#context.settings.MAX_DELETED_SHARE_IDS);
     await this.#database.deleteFrom('deletedShares').where('id', 'in', excessIds).execute();
     const rows = await this.#database.selectFrom('shares').select('id').execute();
-    await this.media.deleteOrphans(new Set(rows.map(({ id }) => id)));
+    await this.media.deleteOrphans(
+      new Set(rows.map(({ id }) => id)),
+      await getDatabaseCreationTimeMs(this.#context.database),
+    );
   }
 
   /** Serialises writers across processes, so that concurrent uploads cannot exceed a quota. */

@@ -270,7 +270,7 @@ describe('ownership and deletion', () => {
       await mkdir(path.join(rootPath, name), { recursive: true });
       if (name !== 'upload-recent') await utimes(path.join(rootPath, name), 0, 0);
     }
-    await new MediaDirectory(rootPath).deleteOrphans(new Set([listedId]));
+    await new MediaDirectory(rootPath).deleteOrphans(new Set([listedId]), 0);
     expect(await readdir(rootPath)).toEqual([listedId, 'unrelated', 'upload-recent']);
   });
 });
