@@ -42,7 +42,7 @@ test('SIGTERM fails readiness, closes sockets, drains requests and hands the sit
   volume.publishChunks(4);
   const child = spawnServer({
     ...environment,
-    SHUTDOWN_DELAY_MS: '2000',
+    SHUTDOWN_DELAY_MS: '1000',
     SHUTDOWN_DRAIN_MS: '600000',
   });
   const exit = once(child, 'exit');

@@ -313,3 +313,26 @@ describe('the server refuses to start', () => {
     await expect(startWith({ [name]: value })).rejects.toThrow(name);
   });
 });
+
+describe('a mail outage', () => {
+  async function requestCodesDuringOutage(email, requestCount) {
+    backend.accounts.mail.setFault('fail');
+    for (let index = 0; index < requestCount; index++) {
+      await backend.post('/auth/otp/request', { email });
+    }
+    backend.accounts.mail.setFault(undefined);
+  }
+
+  test('uses up none of the hour’s five codes', async () => {
+    const email = createEmail();
+    await requestCodesDuringOutage(email, 5);
+    expect((await backend.post('/auth/otp/request', { email })).status).toBe(204);
+  });
+
+  test('leaves the last delivered code valid', async () => {
+    const email = createEmail();
+    const code = await backend.requestCode(email);
+    await requestCodesDuringOutage(email, 1);
+    expect((await backend.post('/auth/otp/verify', { email, code })).status).toBe(200);
+  });
+});

@@ -16,8 +16,6 @@ import { HISTORY_CHECKS } from './history-checks.ts';
 import { RADAR_CHECKS } from './radar-checks.ts';
 import { SERVICE_CHECKS } from './service-checks.ts';
 
-const WORKER_THREAD_COUNT = 2;
-
 export const FEED_CHECKS = [
   ...RADAR_CHECKS,
   ...HAZARD_CHECKS,
@@ -50,10 +48,7 @@ export async function* runChecks(options: RunOptions): AsyncGenerator<CheckResul
   const settings = parseEnvironment(checkSettingsSchema, options.environment);
   const logger = pino({ level: 'silent' });
   await using cleanup = new AsyncDisposableStack();
-  const workerPool = new WorkerPool(
-    { WORKER_THREADS: WORKER_THREAD_COUNT, ARCHIVE_THREAD_NICENESS: 0 },
-    logger,
-  );
+  const workerPool = new WorkerPool({ WORKER_THREADS: 1, ARCHIVE_THREAD_NICENESS: 0 }, logger);
   cleanup.defer(() => workerPool.destroy());
   const httpClient = new HttpClient({
     userAgent: settings.UPSTREAM_USER_AGENT,

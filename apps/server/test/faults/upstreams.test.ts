@@ -18,7 +18,7 @@ const RECOVERY_WAIT_OPTIONS = { ...WAIT_OPTIONS, interval: 200 };
 const ARCHIVE_TIME_MS = Date.parse('2016-05-09T21:00Z');
 const ARCHIVE_QUERY = `startTimeMs=${ARCHIVE_TIME_MS}&endTimeMs=${ARCHIVE_TIME_MS + MS_PER_MINUTE}`;
 
-let radar, backend;
+let radar, backend, ultraSession;
 beforeAll(async () => {
   radar = await startRadarBackend({
     SERVER_ROLE: 'api',
@@ -28,6 +28,7 @@ beforeAll(async () => {
   });
   radar.clock.advanceTime(START_TIME_MS - radar.clock.getTimeMs());
   backend = radar.backend;
+  ultraSession = await backend.createSession('ultra');
 });
 afterAll(() => radar.stop());
 
@@ -36,11 +37,14 @@ afterAll(() => radar.stop());
 const getOutcome = ({ status, body }) => (status < 300 ? 'ok' : body.code);
 const postToServer = (path, body, headers?) => postJson(backend.url + path, body, headers);
 
-async function createRouteProbe(path, readOutcome = async (_response) => 'ok') {
-  const { headers } = await backend.createSession('ultra');
+async function createRouteProbe(path, readOutcome?) {
+  // Refreshed, because the tests advance the clock past the access token's expiry.
+  const { refreshToken } = ultraSession;
+  ultraSession = (await postToServer('/auth/token/refresh', { refreshToken })).body;
+  const headers = { authorization: `Bearer ${ultraSession.accessToken}` };
   return async () => {
     const response = await radar.request(path, headers);
-    return response.ok ? readOutcome(response) : (await response.json()).code;
+    return response.ok ? (readOutcome?.(response) ?? 'ok') : (await response.json()).code;
   };
 }
 
@@ -178,14 +182,10 @@ const UPSTREAMS = [
       ),
   },
   {
-    name: 'Level III rainfall',
-    urlPattern: /^\/level3\/DMX_(DAA|DU3)/,
-    expectedFailure: 'failed',
-    createProbe: () => createFloodProbe('KDMX', 'threeHourRain'),
-  },
-  {
     name: 'IEM flash flood guidance',
-    urlPattern: /ffg_bypoint/,
+    // The wettest of dozens of blocks, because each stalled request waits for the timeout.
+    getUrlPattern: () =>
+      new RegExp(RegExp.escape(backend.weather.requestUrls.find((url) => url.includes('ffg_')))),
     expectedFailure: 'failed',
     async createProbe() {
       // Guidance is requested only once rainfall has loaded.
@@ -195,6 +195,12 @@ const UPSTREAMS = [
       backend.weather.clearFaults();
       return runProbe;
     },
+  },
+  {
+    name: 'Level III rainfall',
+    urlPattern: /^\/level3\/DMX_(DAA|DU3)/,
+    expectedFailure: 'failed',
+    createProbe: () => createFloodProbe('KDMX', 'threeHourRain'),
   },
   {
     name: 'Google’s token endpoint',
@@ -214,9 +220,10 @@ const UPSTREAMS = [
 
 // The faults precede the first success, so an invalid response that was cached reads as "ok".
 test.each(UPSTREAMS)('every fault of $name is reported, and is not cached', async (upstream) => {
-  const { urlPattern, expectedFailure = 'upstream-unavailable' } = upstream;
+  const { expectedFailure = 'upstream-unavailable' } = upstream;
   const provider = upstream.getProvider?.() ?? backend.weather;
   const runProbe = await upstream.createProbe();
+  const urlPattern = upstream.urlPattern ?? upstream.getUrlPattern();
 
   for (const mode of FAULT_MODES) {
     provider.addFault(urlPattern, mode);
