@@ -53,6 +53,8 @@ process.env.TZ = 'America/Chicago';
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: './test/worklet-coverage/global-setup.js',
+  globalTeardown: './test/worklet-coverage/global-teardown.js',
   // With a cold cache, a test's first render compiles the modules that it loads lazily.
   testTimeout: 120_000,
   maxWorkers: 2,

@@ -1,4 +1,8 @@
-import { startRecordingWorklets, takeWorkletViolations } from './worklet-closure';
+import {
+  logRecordedWorklets,
+  startRecordingWorklets,
+  takeWorkletViolations,
+} from './worklet-closure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -8,8 +12,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
-// jest-expo has no mock of the native player.
+// jest-expo has no mock of the native player or date picker.
 jest.mock('expo-video', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 // Jest has no UI runtime for Gesture Handler to install its bindings in.
 jest.mock(
   'react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings',
@@ -23,3 +32,4 @@ jest.mock('react-native-gesture-handler', () =>
 );
 startRecordingWorklets();
 afterEach(() => expect(takeWorkletViolations()).toEqual([]));
+afterAll(logRecordedWorklets);

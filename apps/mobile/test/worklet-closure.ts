@@ -1,9 +1,11 @@
 // A worklet that calls a plain function works in a browser, which has one thread, and throws on a
 // phone's UI thread. This module finds such calls from the metadata that the Babel plugin attaches.
+import { appendFileSync } from 'node:fs';
 
 const CLOSURE_NAMES_PATTERN = /\[([\w$,]+)\]=this\.__closure/;
 
 const recordedWorklets = new Set();
+const recordedHashes = new Set();
 
 /** Records each of our worklets as it is created, including gesture and animation callbacks. */
 export function startRecordingWorklets(): void {
@@ -16,9 +18,16 @@ export function startRecordingWorklets(): void {
         enumerable: true,
         configurable: true,
       });
-      if (!initData.location.includes('node_modules')) recordedWorklets.add(this);
+      if (initData.location.includes('node_modules')) return;
+      recordedWorklets.add(this);
+      recordedHashes.add(this.__workletHash);
     },
   });
+}
+
+/** `worklet-coverage/global-teardown.js` compares these with the worklets in the sources. */
+export function logRecordedWorklets(): void {
+  appendFileSync(process.env.WORKLET_LOG_PATH, `${[...recordedHashes].join('\n')}\n`);
 }
 
 /** Under Jest these libraries export plain functions in place of their phone worklets. */

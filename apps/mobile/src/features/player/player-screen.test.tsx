@@ -11,13 +11,6 @@ import { createPatch, createScanDetails } from '../viewer/test/manual-frame-sour
 import { DateAndSiteScreen } from './date-and-site-screen';
 import { PlayerScreen } from './player-screen';
 
-// Jest has no native pickers.
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const Stack = createNativeStackNavigator();
 
 const FEATURED_EVENT = { eventId: 'tornado-20130520-1956-ok' };
