@@ -41,11 +41,8 @@ export function FeaturedCard({ event, catalogue, onPress }: FeaturedCardProps) {
   const subtitle = `${formatEventDate(event)} · ${event.states.length > 1 ? event.states.join('–') : formatStates(event)}`;
   return (
     <ThemeNameContext value="dark">
-      <Touchable
-        aria-label={`Featured: ${event.name}, ${subtitle}, ${event.rating}`}
-        style={styles.card}
-        onPress={onPress}
-      >
+      <View style={styles.card}>
+        {/* Outside the button, since the town names are not part of its label. */}
         <View style={StyleSheet.absoluteFill}>
           <TrackPicture
             event={event}
@@ -54,16 +51,22 @@ export function FeaturedCard({ event, catalogue, onPress }: FeaturedCardProps) {
             renderLabels={renderLabels}
           />
         </View>
-        <View style={styles.caption}>
-          <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
-            {event.name}
-          </Text>
-          <Text variant="detail" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
-            {subtitle}
-          </Text>
-        </View>
-        <RatingBadge event={event} />
-      </Touchable>
+        <Touchable
+          aria-label={`Featured: ${event.name}, ${subtitle}, ${event.rating}`}
+          style={styles.button}
+          onPress={onPress}
+        >
+          <View style={styles.caption}>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+              {event.name}
+            </Text>
+            <Text variant="detail" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+              {subtitle}
+            </Text>
+          </View>
+          <RatingBadge event={event} />
+        </Touchable>
+      </View>
     </ThemeNameContext>
   );
 }
@@ -124,15 +127,18 @@ function placeTownLabels(event: HistoricEvent, { camera, size }: PictureView) {
 const styles = StyleSheet.create({
   card: {
     ...FEATURED_CARD_SIZE,
-    flexDirection: 'column-reverse',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    padding: SPACING.md,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: COLORS.dark.line,
     backgroundColor: BACKGROUND_COLOR,
+  },
+  button: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    padding: SPACING.md,
   },
   caption: { maxWidth: '100%' },
 });
