@@ -1,11 +1,10 @@
 // Reads roads and water from Mapbox Vector Tiles in the OpenMapTiles schema.
-import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
-import { PbfReader } from 'pbf';
+import type { VectorTileFeature } from '@mapbox/vector-tile';
 
 import type { Point } from './camera.ts';
 import { ROAD_CLASSES, type RoadClass } from './road-classes.ts';
 import type { SkiaApi, SkPath } from './skia.ts';
-import { TILE_EXTENT } from './tile-address.ts';
+import { TileReader } from './tile-reader.ts';
 import { createPath, PATH_BYTES_PER_POINT } from './world-path.ts';
 
 export type FeatureClass = 'ocean' | 'lake' | 'river' | RoadClass;
@@ -29,27 +28,21 @@ export interface DecodedTile {
 }
 
 export function readTileLines(bytes: Uint8Array): Map<FeatureClass, Point[][]> {
-  const { layers } = new VectorTile(new PbfReader(bytes));
+  const tile = new TileReader(bytes);
   const linesByClass = new Map<FeatureClass, Point[][]>();
   for (const [layerName, classify] of Object.entries(CLASSIFIERS_BY_LAYER)) {
-    const layer = layers[layerName];
-    if (!layer) continue;
-    const scale = TILE_EXTENT / layer.extent;
-    for (let index = 0; index < layer.length; index++) {
-      const feature = layer.feature(index);
-      const featureClass = classify(feature.properties);
-      if (!featureClass) continue;
+    const features = tile.readFeatures(layerName, ({ properties }) => Boolean(classify(properties)));
+    for (const feature of features) {
+      const featureClass = classify(feature.properties)!;
       const lines = linesByClass.get(featureClass) ?? [];
       linesByClass.set(featureClass, lines);
-      for (const line of feature.loadGeometry()) {
-        lines.push(scale === 1 ? line : line.map((point) => point.mult(scale)));
-      }
+      for (const line of feature.lines) lines.push(line);
     }
   }
   return linesByClass;
 }
 
-/** Empty `bytes` are an empty tile. Throws on malformed input. Release with disposeTile. */
+/** Empty `bytes` are an empty tile. Throws FormatError. Release with disposeTile. */
 export function decodeTile(skia: SkiaApi, bytes: Uint8Array): DecodedTile {
   const tile: DecodedTile = { paths: new Map(), bytes, byteCount: bytes.length };
   for (const [featureClass, lines] of readTileLines(bytes)) {

@@ -1,11 +1,11 @@
 // Reads one OpenMapTiles tile's roads, with their names and what crosses them, in world units.
-import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
-import { PbfReader } from 'pbf';
+import type { VectorTileFeature } from '@mapbox/vector-tile';
 import RBush from 'rbush';
 
 import type { Box, Point } from '../camera.ts';
 import { ROAD_CLASSES } from '../road-classes.ts';
 import { TILE_EXTENT } from '../tile-address.ts';
+import { TileReader } from '../tile-reader.ts';
 import {
   findIntersection,
   getAngleSine,
@@ -66,7 +66,7 @@ export class TileRoads {
   /** The roads that the base map draws. */
   readonly roads: TileLine[];
 
-  private readonly tile: VectorTile;
+  private readonly tile: TileReader;
   private readonly box: Box;
   /** World units per tile unit. */
   private readonly unitSize: number;
@@ -77,7 +77,7 @@ export class TileRoads {
   /** `box` is the tile's extent in world units. */
   constructor(bytes: Uint8Array, box: Box) {
     const size = box.maxX - box.minX;
-    this.tile = new VectorTile(new PbfReader(bytes));
+    this.tile = new TileReader(bytes);
     this.box = box;
     this.unitSize = size / TILE_EXTENT;
 
@@ -145,21 +145,11 @@ export class TileRoads {
     layerName: string,
     isIncluded: (properties: TileLine['properties']) => boolean,
   ): TileLine[] {
-    const lines: TileLine[] = [];
-    const layer = this.tile.layers[layerName];
-    if (!layer) return lines;
-    const { minX, minY, maxX } = this.box;
-    const scale = (maxX - minX) / layer.extent;
-    for (let index = 0; index < layer.length; index++) {
-      const feature = layer.feature(index);
-      const { properties } = feature;
-      if (feature.type !== LINE_FEATURE_TYPE || !isIncluded(properties)) continue;
-      for (const line of feature.loadGeometry()) {
-        const points = line.map(({ x, y }) => ({ x: minX + x * scale, y: minY + y * scale }));
-        lines.push({ points, properties });
-      }
-    }
-    return lines;
+    const { minX, minY } = this.box;
+    const convertToWorld = ({ x, y }: Point) => ({ x: minX + x * this.unitSize, y: minY + y * this.unitSize });
+    return this.tile
+      .readFeatures(layerName, ({ type, properties }) => type === LINE_FEATURE_TYPE && isIncluded(properties))
+      .flatMap(({ lines, properties }) => lines.map((line) => ({ points: line.map(convertToWorld), properties })));
   }
 }
 
