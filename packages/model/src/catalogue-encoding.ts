@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { MAX_TIME_MS } from './clock.ts';
 import type { LatLon } from './geo.ts';
 import { EVENT_TYPES, type HistoricEvent } from './historic-event.ts';
+import { FormatError } from './problem.ts';
 
 /** The same form is bundled, stored and sent. `tables` is JSON text, parsed only when needed. */
 export const encodedCatalogueSchema = z.object({ revision: z.string(), tables: z.string() });
@@ -44,14 +46,28 @@ export function encodeEvents(events: readonly HistoricEvent[]): string {
   );
 }
 
+/** Throws FormatError. Only the layout is checked, since a schema for every field is slow on a phone. */
 export function decodeEvents(tables: string): HistoricEvent[] {
-  return (JSON.parse(tables) as EventTable[]).flatMap(({ paths, columns }) =>
-    paths.map((path, row) => {
+  try {
+    return (JSON.parse(tables) as EventTable[]).flatMap(decodeTable);
+  } catch (cause) {
+    throw new FormatError(`Invalid catalogue of ${tables.length} characters`, { cause });
+  }
+}
+
+function decodeTable({ paths, columns }: EventTable): HistoricEvent[] {
+    return paths.map((path, row) => {
       const event: Record<string, unknown> = { path: decodePath(path) };
-      for (const { name, values, indexes } of columns) event[name] = values[indexes?.[row] ?? row];
+      for (const { name, values, indexes } of columns) {
+ const value = values[indexes?.[row] ?? row];
+ // Times are the largest numbers in the catalogue.
+ if (value === undefined || (typeof value === 'number' && Math.abs(value) > MAX_TIME_MS)) {
+   throw new Error(`Row ${row} has no valid ${name}`);
+ }
+ event[name] = value;
+}
       return event as unknown as HistoricEvent;
-    }),
-  );
+    });
 }
 
 function encodeColumn(name: string, values: unknown[]): Column {
@@ -67,7 +83,10 @@ function encodeColumn(name: string, values: unknown[]): Column {
 function decodePath(coordinates: number[]): LatLon[] {
   const path: LatLon[] = [];
   for (let index = 0; index < coordinates.length; index += 2) {
-    path.push({ lat: coordinates[index]!, lon: coordinates[index + 1]! });
+    const lat = coordinates[index]!;
+    const lon = coordinates[index + 1]!;
+    if (!Number.isFinite(lat + lon)) throw new Error(`Invalid position ${lat}, ${lon}`);
+    path.push({ lat, lon });
   }
   return path;
 }

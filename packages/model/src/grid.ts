@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { decodeBinaryMessage } from './binary-message.ts';
+import { epochMsSchema } from './clock.ts';
 import { stormMotionSchema } from './storm-motion.ts';
 
 /** Grids and cross-sections run from the antenna's height to this far above it. */
@@ -29,7 +30,7 @@ const gridHeaderSchema = z.object({
   product: gridProductSchema,
   box: gridBoxSchema,
   /** Every sweep was shifted to this time by `motion`. */
-  timeMs: z.number(),
+  timeMs: epochMsSchema,
   motion: stormMotionSchema,
   /** The measured elevations of the sweeps, ascending. */
   elevationsDeg: z.array(z.number()).min(1),

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { encodeBinaryMessage } from './binary-message.ts';
 import { decodeLightningBlock, encodeLightningBlock } from './lightning.ts';
 
 test('a flash survives encoding to within 0.0025° and one second', () => {
@@ -20,4 +21,10 @@ test('a flash survives encoding to within 0.0025° and one second', () => {
       expect(Math.abs(decoded.timeMs - flash.timeMs)).toBeLessThanOrEqual(1000);
     }),
   );
+});
+
+test('a gap outside the block is refused', () => {
+  const header = { lat: 35, lon: -97, startTimeMs: 0, gapIndices: [1e308], flashCount: 0 };
+  const bytes = encodeBinaryMessage({ ...header, codes: new Uint8Array() });
+  expect(() => decodeLightningBlock(bytes)).toThrow('Invalid lightning block header');
 });

@@ -2,7 +2,8 @@
 import { z } from 'zod';
 
 import { decodeBinaryMessage, encodeBinaryMessage } from './binary-message.ts';
-import type { LatLon } from './geo.ts';
+import { epochMsSchema } from './clock.ts';
+import { latLonSchema, type LatLon } from './geo.ts';
 import { MS_PER_MINUTE, MS_PER_SECOND } from './units.ts';
 
 export const LIGHTNING_ARCHIVE_START_MS = Date.parse('2018-01-01T00:00Z');
@@ -34,12 +35,10 @@ export interface LightningBlock {
   gapTimesMs: number[];
 }
 
-const headerSchema = z.object({
-  lat: z.number(),
-  lon: z.number(),
-  startTimeMs: z.number(),
-  gapIndices: z.array(z.number()),
-  flashCount: z.number(),
+const headerSchema = latLonSchema.extend({
+  startTimeMs: epochMsSchema,
+  gapIndices: z.array(z.number().min(0).max(BLOCK_DURATION_MS / GLM_FILE_DURATION_MS)),
+  flashCount: z.int(),
 });
 
 /** False for Alaska, the western Pacific and the Azores. */

@@ -1,18 +1,22 @@
 // The WebSocket protocol of live radar. Text messages are JSON, and binary messages are wedges.
-import { inflateSync } from 'fflate';
 import { z } from 'zod';
 
+import { inflateWithLimit } from './decompress.ts';
 import { patchRegionNameSchema } from './patch-window.ts';
 import { decodePatch, type Patch } from './patch.ts';
+import { FormatError } from './problem.ts';
 import { patchProductSchema } from './product.ts';
 import { scanDetailSchema } from './radar-api.ts';
 import { siteIdSchema } from './site.ts';
+import { BYTES_PER_MB } from './units.ts';
 
 export const LIVE_SOCKET_PATH = '/live';
 /** The server sends a message at least this often, since an app cannot observe WebSocket pings. */
 export const SOCKET_HEARTBEAT_INTERVAL_MS = 15_000;
 
 const MAX_SUBSCRIBED_PRODUCTS = 4;
+/** A whole sweep has at most 1.5 MB of gates. */
+const MAX_WEDGE_PATCH_BYTES = 4 * BYTES_PER_MB;
 const LINE_FEED = 0x0a;
 
 /** The only message that a client sends. Each one replaces the one before it. */
@@ -60,12 +64,16 @@ export function encodeWedge(header: WedgeHeader, deflatedPatch: Uint8Array): Uin
   return bytes;
 }
 
-/** Throws on invalid input. */
+/** Throws FormatError on invalid input. */
 export function decodeWedge(bytes: Uint8Array): Wedge {
   const headerLength = bytes.indexOf(LINE_FEED);
-  const json = new TextDecoder().decode(bytes.subarray(0, headerLength));
-  return {
-    ...wedgeHeaderSchema.parse(JSON.parse(json)),
-    patch: decodePatch(inflateSync(bytes.subarray(headerLength + 1))),
-  };
+  try {
+    const json = new TextDecoder().decode(bytes.subarray(0, headerLength));
+    return {
+      ...wedgeHeaderSchema.parse(JSON.parse(json)),
+      patch: decodePatch(inflateWithLimit(bytes.subarray(headerLength + 1), MAX_WEDGE_PATCH_BYTES)),
+    };
+  } catch (cause) {
+    throw new FormatError(`Invalid wedge of ${bytes.length} bytes`, { cause });
+  }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { decodeBinaryMessage, encodeBinaryMessage } from './binary-message.ts';
+import { epochMsSchema } from './clock.ts';
 
 /** The highest code that holds a value; codes 0 and 1 are the flags defined in volume.ts. */
 export const MAX_VALUE_CODE = 254;
@@ -14,7 +15,7 @@ export const CODE_NOT_SCANNED = 255;
  */
 const patchHeaderSchema = z.object({
   /** When the antenna started this sweep. */
-  sweepTimeMs: z.number(),
+  sweepTimeMs: epochMsSchema,
   elevationDeg: z.number(),
   firstAzimuthDeg: z.number().min(0).lt(360),
   azimuthStepDeg: z.number().positive(),

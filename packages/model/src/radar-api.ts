@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { epochMsSchema } from './clock.ts';
 import { isFormulaQuery } from './formula-api.ts';
 import { patchProductSchema, type SweepProduct } from './product.ts';
 
@@ -33,16 +34,16 @@ export const cutSummarySchema = z.object({
   /** The nominal angle to 0.1°; equal for SAILS and MRLE repeats of one tilt. */
   tiltDeg: z.number(),
   /** The start time of the sweep behind each product that this cut has. */
-  sweepTimesMs: z.partialRecord(patchProductSchema, z.number()),
+  sweepTimesMs: z.partialRecord(patchProductSchema, epochMsSchema),
   /** In a saved moment: the time of each custom product that it holds, by FormulaQuery. */
-  formulaTimesMs: z.record(z.string(), z.number()).optional(),
+  formulaTimesMs: z.record(z.string(), epochMsSchema).optional(),
 });
 export type CutSummary = z.infer<typeof cutSummarySchema>;
 
 /** GET /sites/:siteId/scans/:scanId, which decodes the volume if necessary. */
 export const scanDetailSchema = z.object({
   scanId: scanIdSchema,
-  startTimeMs: z.number(),
+  startTimeMs: epochMsSchema,
   /** Changes when the source file or its processing changes, so patch URLs are immutable. */
   revision: z.string(),
   vcp: z.number().nullable(),

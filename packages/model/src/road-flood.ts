@@ -1,6 +1,7 @@
 // The estimated flood risk around one radar, as areas of grid cells.
 import { z } from 'zod';
 
+import { epochMsSchema } from './clock.ts';
 import type { FeedEndpoint } from './feed.ts';
 import { siteIdSchema } from './site.ts';
 import type { StormReport } from './storm-report.ts';
@@ -34,7 +35,7 @@ const floodInputSchema = z.object({
    */
   status: z.enum(['current', 'stale', 'missing', 'failed', 'notNeeded']),
   /** The time of the data in use; null when there is none. */
-  timeMs: z.number().nullable(),
+  timeMs: epochMsSchema.nullable(),
 });
 export type FloodInput = z.infer<typeof floodInputSchema>;
 
@@ -56,9 +57,9 @@ const floodAreaSchema = z.object({
   level: z.enum(FLOOD_LEVELS),
   rain: floodRainSchema.optional(),
   warning: warningSchema.pick({ level: true, expiryTimeMs: true }).optional(),
-  report: z.object({ timeMs: z.number(), locationName: z.string(), remark: z.string() }).optional(),
+  report: z.object({ timeMs: epochMsSchema, locationName: z.string(), remark: z.string() }).optional(),
   /** Each is a row, its westernmost column and a cell count. */
-  runs: z.array(z.tuple([z.number(), z.number(), z.number()])),
+  runs: z.array(z.tuple([z.int(), z.int(), z.int().positive()])),
 });
 export type FloodArea = z.infer<typeof floodAreaSchema>;
 

@@ -1,9 +1,11 @@
 // Everything needed to draw one moment without a server, as a ZIP archive: `moment.json`, the
 // patch of each entry in its `patchProducts` as `<index>.patch`, and each lightning block as
 // `<index>.lightning`. The library and links both hold it.
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import { z } from 'zod';
 
+import { MAX_TIME_MS } from './clock.ts';
+import { unzipWithLimits } from './decompress.ts';
 import { decodeLightningBlock, encodeLightningBlock, type LightningBlock } from './lightning.ts';
 import { decodePatch, encodePatch, type Patch } from './patch.ts';
 import { FormatError } from './problem.ts';
@@ -16,6 +18,8 @@ import { BYTES_PER_MB } from './units.ts';
 
 /** Four full sweeps take about 5 MB. */
 const MAX_UNCOMPRESSED_BYTES = 16 * BYTES_PER_MB;
+/** MAX_REPORT_COUNT reports take about 1 MB. Parsed JSON can need 50 times its size. */
+const MAX_MANIFEST_BYTES = 4 * BYTES_PER_MB;
 const MAX_PATCH_COUNT = 8;
 /** The ten minutes of flashes on the map overlap up to three blocks. */
 const MAX_LIGHTNING_BLOCK_COUNT = 3;
@@ -26,12 +30,12 @@ const MANIFEST_NAME = 'moment.json';
 /** Higher levels save little on radar data and take several times longer on a phone. */
 const COMPRESSION_LEVEL = 1;
 
-const timeSchema = z.number().min(0).max(Date.UTC(2200, 0));
+const timeSchema = z.number().min(0).max(MAX_TIME_MS);
 const colorSchema = z.string().max(32);
 const lengthSchema = z.number().min(0).max(100);
 
 const shapeSchema = z.object({
-  coordinates: z.array(z.array(z.array(z.number()).min(2).readonly()).readonly()).readonly(),
+  coordinates: z.array(z.array(z.array(z.number()).min(2, { abort: true }).readonly()).readonly()).readonly(),
   fillColor: colorSchema.optional(),
   strokes: z
     .array(
@@ -99,7 +103,7 @@ export function encodeMomentBundle({ patches, lightning, ...fields }: MomentBund
   const blocks = lightning?.blocks ?? [];
   return zipSync(
     {
-      [MANIFEST_NAME]: strToU8(JSON.stringify(manifest)),
+      [MANIFEST_NAME]: checkManifestSize(strToU8(JSON.stringify(manifest))),
       ...Object.fromEntries(
         patches.map(({ patch }, index) => [`${index}.patch`, encodePatch(patch)]),
       ),
@@ -114,9 +118,11 @@ export function encodeMomentBundle({ patches, lightning, ...fields }: MomentBund
 /** Throws FormatError on invalid input. */
 export function decodeMomentBundle(bytes: Uint8Array): MomentBundle {
   try {
-    const entries = extractEntries(bytes);
-    const getEntry = (name: string) => entries[name] ?? new Uint8Array();
-    const json: unknown = JSON.parse(strFromU8(getEntry(MANIFEST_NAME)));
+    const entries = unzipWithLimits(bytes, { maxBytes: MAX_UNCOMPRESSED_BYTES, maxEntryCount: MAX_ENTRY_COUNT });
+    const getEntry = (name: string) => entries.get(name) ?? new Uint8Array();
+    const json: unknown = JSON.parse(strFromU8(checkManifestSize(getEntry(MANIFEST_NAME))));
+    // `validate` stops at the first issue; `parse` would build one for each of millions of elements.
+    if (!z.validate(manifestSchema, json)) throw new Error(`Invalid ${MANIFEST_NAME}`);
     const { patchProducts, lightning, ...manifest } = manifestSchema.parse(json);
     const patches = patchProducts.map((product, index) => ({
       product,
@@ -134,17 +140,7 @@ export function decodeMomentBundle(bytes: Uint8Array): MomentBundle {
   }
 }
 
-function extractEntries(bytes: Uint8Array): Unzipped {
-  let entryCount = 0;
-  let totalBytes = 0;
-  return unzipSync(bytes, {
-    filter: ({ size, originalSize }) => {
-      entryCount += 1;
-      totalBytes += Math.max(size, originalSize);
-      if (entryCount > MAX_ENTRY_COUNT || totalBytes > MAX_UNCOMPRESSED_BYTES) {
-        throw new RangeError(`Archive too large: ${entryCount} entries of ${totalBytes} bytes`);
-      }
-      return true;
-    },
-  });
+function checkManifestSize(bytes: Uint8Array): Uint8Array {
+  if (bytes.length <= MAX_MANIFEST_BYTES) return bytes;
+  throw new FormatError(`${MANIFEST_NAME} has ${bytes.length} bytes; the limit is ${MAX_MANIFEST_BYTES}`);
 }

@@ -71,3 +71,24 @@ test('a bundle that expands past the limit is refused', () => {
   const bytes = zipSync({ ...entries, extra: new Uint8Array(17_000_000) }, { level: 1 });
   expect(() => decodeMomentBundle(bytes)).toThrow(FormatError);
 });
+
+const matchCause = (text) =>
+  expect.objectContaining({ cause: expect.objectContaining({ message: expect.stringContaining(text) }) });
+
+test('an entry that understates its size stops expanding at the limit', () => {
+  const bytes = Buffer.from(zipSync({ extra: new Uint8Array(17_000_000) }, { level: 1 }));
+  // The uncompressed size, in the local header and in the central directory.
+  for (const offset of [22, bytes.lastIndexOf('PK\x01\x02') + 24]) bytes.writeUInt32LE(1, offset);
+  expect(() => decodeMomentBundle(bytes)).toThrow(matchCause('expands past'));
+});
+
+test('an oversized manifest is refused before it is parsed', () => {
+  const bytes = zipSync({ 'moment.json': new Uint8Array(5_000_000) }, { level: 0 });
+  expect(() => decodeMomentBundle(bytes)).toThrow(matchCause('has 5000000 bytes'));
+});
+
+test('a bundle whose sweep time cannot be formatted is refused', () => {
+  const bundle = createMomentBundle();
+  bundle.patches[0].patch.sweepTimeMs = 1e308;
+  expect(() => decodeMomentBundle(encodeMomentBundle(bundle))).toThrow(FormatError);
+});
