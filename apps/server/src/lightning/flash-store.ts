@@ -1,19 +1,18 @@
 import type { S3Object } from '@tornado/formats/s3-listing';
 import type { Flash } from '@tornado/model/lightning';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
+import { MS_PER_SECOND } from '@tornado/model/units';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
-import { Piscina } from 'piscina';
 
 import { ObjectCache } from '../cache/object-cache.ts';
 import { SingleFlight } from '../cache/single-flight.ts';
 import type { ServerContext } from '../context.ts';
 import { GlmBucket, type GlmFileAddress } from './glm-bucket.ts';
+import { GlmDecoder } from './glm-decoder.ts';
 
 /** About 16 MB. */
 const MAX_CACHED_FLASHES = 150_000;
 const MAX_CONCURRENT_DOWNLOADS = 8;
-const DECODER_IDLE_TIMEOUT_MS = 2 * MS_PER_MINUTE;
 
 function getCacheKey({ satelliteNumber, startTimeMs }: GlmFileAddress): string {
   return `lightning/${satelliteNumber}/${startTimeMs}`;
@@ -28,19 +27,12 @@ export class FlashStore {
   readonly #downloads = new PQueue({ concurrency: MAX_CONCURRENT_DOWNLOADS });
   readonly #stopController = new AbortController();
   readonly #newestFileTimesMsBySatellite = new Map<number, number>();
-  /** h5wasm keeps about 50 MB in each thread that loads it, so it gets one that ends when idle. */
-  readonly #decoder = new Piscina<Uint8Array, Flash[]>({
-    filename: new URL('./decode-task.ts', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: DECODER_IDLE_TIMEOUT_MS,
-    atomics: 'disabled',
-  });
+  readonly #decoder: GlmDecoder;
 
   constructor(context: ServerContext) {
     this.#context = context;
     this.#bucket = new GlmBucket(context);
-    this.#decoder.on('error', (error: Error) =>
+    this.#decoder = new GlmDecoder((error) =>
       context.logger.error({ err: error }, 'GLM decoder failed'),
     );
     this.#cache = new ObjectCache(
@@ -66,7 +58,7 @@ export class FlashStore {
 
   close(): Promise<void> {
     this.#stopController.abort();
-    return this.#decoder.destroy();
+    return this.#decoder.close();
   }
 
   async hasFile(address: GlmFileAddress): Promise<boolean> {
@@ -106,13 +98,12 @@ export class FlashStore {
   }
 
   async #loadFile(address: GlmFileAddress, object: S3Object): Promise<Flash[]> {
-    const { signal } = this.#stopController;
-    signal.throwIfAborted();
+    this.#stopController.signal.throwIfAborted();
     const cachedFlashes = await this.#cache.get(getCacheKey(address));
     if (cachedFlashes) return cachedFlashes;
 
     const bytes = await this.#bucket.downloadObject(address, object);
-    const flashes = await this.#decoder.run(bytes, { signal });
+    const flashes = await this.#decoder.decodeFile(bytes);
     await this.#cache.set(getCacheKey(address), flashes);
     return flashes;
   }

@@ -20,6 +20,11 @@ test('a file without flashes is empty, not invalid', async () => {
   expect(await parseGlmFile(await writeGlmFile([], START_TIME_MS))).toEqual([]);
 });
 
+test('a flash without a position is skipped', async () => {
+  const bytes = await writeGlmFile([{ ...LATE_FLASH, lon: NaN }, LATE_FLASH], START_TIME_MS);
+  expect(await parseGlmFile(bytes)).toMatchObject([LATE_FLASH]);
+});
+
 test('a file truncated at any length is a FormatError', async () => {
   const bytes = await writeGlmFile([LATE_FLASH], START_TIME_MS);
   await fc.assert(

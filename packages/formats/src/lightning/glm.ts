@@ -1,4 +1,5 @@
 // GOES GLM Level 2 "LCFA" files: netCDF-4, which is HDF5, with CF-packed 16-bit variables.
+import { MAX_TIME_MS } from '@tornado/model/clock';
 import type { Flash } from '@tornado/model/lightning';
 import { FormatError } from '@tornado/model/problem';
 import { MS_PER_SECOND } from '@tornado/model/units';
@@ -6,6 +7,8 @@ import type { Dataset, File } from 'h5wasm';
 
 /** In h5wasm's in-memory file system. Reading is synchronous, so one path serves every call. */
 const MEMORY_FILE_PATH = '/glm-input.nc';
+/** A 20-second file holds a few hundred. */
+const MAX_FLASH_COUNT = 100_000;
 const TIME_UNITS_PATTERN = /^(seconds|milliseconds) since (\S+) (\S+)$/;
 
 export interface GlmFlash extends Flash {
@@ -17,7 +20,10 @@ export interface GlmFlash extends Flash {
   qualityFlag: number;
 }
 
-/** Loads h5wasm on the first call. Throws FormatError on invalid input. */
+/**
+ * Loads h5wasm on the first call. Throws FormatError on invalid input, except that the HDF5 library
+ * never returns from some corrupt files: call this on a thread that can be terminated.
+ */
 export async function parseGlmFile(bytes: Uint8Array): Promise<GlmFlash[]> {
   const h5wasm = await import('h5wasm');
   const module = await h5wasm.ready;
@@ -37,16 +43,20 @@ export async function parseGlmFile(bytes: Uint8Array): Promise<GlmFlash[]> {
 
 function readFlashes(file: File): GlmFlash[] {
   const getVariable = (name: string) => {
-    const variable = file.get(name);
+    const variable = file.get(name) as Dataset | null;
     if (!variable) throw new Error(`Variable ${name} is missing`);
-    return variable as Dataset;
+    const { shape } = variable;
+    if (shape?.length !== 1 || shape[0]! > MAX_FLASH_COUNT) {
+ throw new Error(`Variable ${name} has the unexpected shape ${String(shape)}`);
+}
+    return variable;
   };
   const lats = unpackValues(getVariable('flash_lat'));
   const lons = unpackValues(getVariable('flash_lon'));
   const timesMs = readTimesMs(getVariable('flash_time_offset_of_first_event'));
   const energiesJ = unpackValues(getVariable('flash_energy'));
   const qualityFlags = unpackValues(getVariable('flash_quality_flag'));
-  return unpackValues(getVariable('flash_id')).map((id, index) => ({
+  const flashes = unpackValues(getVariable('flash_id')).map((id, index) => ({
     id,
     lat: lats[index]!,
     lon: lons[index]!,
@@ -54,6 +64,14 @@ function readFlashes(file: File): GlmFlash[] {
     energyJ: energiesJ[index]!,
     qualityFlag: qualityFlags[index]!,
   }));
+  if ([lats, lons, timesMs, energiesJ, qualityFlags].some(({ length }) => length !== flashes.length)) {
+ throw new Error('The flash variables differ in length');
+}
+  return flashes.filter(hasPositionAndTime);
+}
+
+function hasPositionAndTime({ lat, lon, timeMs }: Flash): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Math.abs(timeMs) <= MAX_TIME_MS;
 }
 
 /** The packing has changed over the years, so it is read from each variable's attributes. */
@@ -64,6 +82,7 @@ function unpackValues(variable: Dataset): number[] {
   const fillValue = Number(attrs._FillValue?.value);
   const scale = Number(attrs.scale_factor?.value ?? 1);
   const offset = Number(attrs.add_offset?.value ?? 0);
+  if (!Number.isFinite(scale + offset)) throw new Error(`Invalid scale ${scale} or offset ${offset}`);
   return Array.from(variable.value as Int16Array | Float32Array, (rawValue) => {
     if (rawValue === fillValue) return NaN;
     return (isUnsigned ? rawValue & 0xffff : rawValue) * scale + offset;
