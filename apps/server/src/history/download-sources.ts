@@ -14,6 +14,7 @@ import type {
   TornadoRecord,
 } from '@tornado/model/historic-records';
 import type { Problem } from '@tornado/model/problem';
+import { BYTES_PER_MB } from '@tornado/model/units';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
@@ -26,6 +27,8 @@ const OLDEST_SPC_EDITION_YEAR = 2023;
 const FIRST_SURVEY_YEAR = 2010;
 const SURVEY_PAGE_SIZE = 1000;
 const MAX_SURVEY_PAGES = 20;
+/** A year of Storm Events expands to about 70 MB. */
+const MAX_STORM_EVENTS_BYTES = 256 * BYTES_PER_MB;
 
 const featurePageSchema = z.object({ features: z.array(z.unknown()) });
 
@@ -106,7 +109,8 @@ export async function fetchCountySegments(
   fileName: string,
 ): Promise<CountySegment[]> {
   const bytes = await fetchBytes(context, `${context.settings.STORM_EVENTS_URL}/${fileName}`);
-  return logProblems(context, fileName, parseStormEvents(gunzipSync(bytes)));
+  const csvBytes = gunzipSync(bytes, { maxOutputLength: MAX_STORM_EVENTS_BYTES });
+  return logProblems(context, fileName, parseStormEvents(csvBytes));
 }
 
 /**

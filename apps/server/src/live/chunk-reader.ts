@@ -1,4 +1,5 @@
 import { openContainer } from '@tornado/formats/level2/container';
+import { enforceLimit } from '@tornado/formats/level2/limits';
 import type { DecodedRecord } from '@tornado/formats/level2/record';
 import { FormatError } from '@tornado/model/problem';
 
@@ -8,6 +9,8 @@ import type { Chunk, ChunkBucket } from './chunk-bucket.ts';
 
 /** Hides the bucket's latency when a follower joins in the middle of a volume. */
 const READ_AHEAD_COUNT = 4;
+/** A chunk normally holds one record. Its records are all decoded before any volume limit applies. */
+const MAX_CHUNK_RECORD_COUNT = 16;
 
 export async function decodeChunk(
   workerPool: WorkerPool,
@@ -18,9 +21,10 @@ export async function decodeChunk(
   const { records } = await openContainer([bytes], ({ message }) => {
     throw new FormatError(message);
   });
-  return Array.fromAsync(records, (record) =>
-    workerPool.runTask('decodeAndPackRecord', record, priority),
-  );
+  return Array.fromAsync(records, (record, index) => {
+ enforceLimit(index + 1, MAX_CHUNK_RECORD_COUNT, 'records in a chunk');
+ return workerPool.runTask('decodeAndPackRecord', record, priority);
+ });
 }
 
 /** Downloads and decodes chunks. One that was read ahead is kept until it is taken. */

@@ -4,6 +4,9 @@ import { unpackCodes } from '@tornado/formats/grib2/unpack';
 import { findRapFieldName } from '@tornado/formats/soundings/rap';
 import { FormatError } from '@tornado/model/problem';
 
+/** A message holds one field or two. A constant field takes 5 bytes and decodes to a whole grid. */
+const MAX_FIELD_COUNT = 8;
+
 export interface DecodedField {
   name: string;
   grid: LambertGrid;
@@ -13,8 +16,12 @@ export interface DecodedField {
 
 /** Decodes the fields of a GRIB2 message that a sounding uses. */
 export async function decodeRapMessage(message: Uint8Array): Promise<DecodedField[]> {
+  const fields = readGribFields(message);
+  if (fields.length > MAX_FIELD_COUNT) {
+    throw new FormatError(`Message has ${fields.length} fields; the limit is ${MAX_FIELD_COUNT}`);
+  }
   const decodedFields: DecodedField[] = [];
-  for (const field of readGribFields(message)) {
+  for (const field of fields) {
     const name = findRapFieldName(field);
     if (!name) continue;
     const { grid, scale, pointCount } = field;

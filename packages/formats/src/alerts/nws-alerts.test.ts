@@ -58,3 +58,8 @@ it('keeps a valid alert beside any malformed one', () => {
     }),
   );
 });
+
+it('reads a hail size that overflows as missing', () => {
+  const alert = changeParameters({ maxHailSize: ['9'.repeat(400)] });
+  expect(parseAlerts(alert).items[0].hailDiameterM).toBeNull();
+});

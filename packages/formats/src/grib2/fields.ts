@@ -107,7 +107,6 @@ function readField(discipline: number, sections: Map<number, DataView>): GribFie
   if (pointCount > MAX_POINT_COUNT) {
     throw new FormatError(`GRIB2 grid has ${pointCount} points; the limit is ${MAX_POINT_COUNT}`);
   }
-  const decimalFactor = 10 ** -readSignMagnitude16(packing, 17);
   return {
     parameter: [discipline, product.getUint8(9), product.getUint8(10)],
     surfaceType: product.getUint8(22),
@@ -116,13 +115,20 @@ function readField(discipline: number, sections: Map<number, DataView>): GribFie
     pointCount,
     packingTemplate: packing.getUint16(9),
     bitsPerCode: packing.getUint8(19),
-    scale: {
-      offset: packing.getFloat32(11) * decimalFactor,
-      step: 2 ** readSignMagnitude16(packing, 15) * decimalFactor,
-    },
+    scale: readCodeScale(packing),
     hasBitmap: getSection('bitmap').getUint8(5) !== NO_BITMAP,
     packedBytes: new Uint8Array(buffer, byteOffset, byteLength).subarray(SECTION_HEADER_BYTES),
   };
+}
+
+function readCodeScale(packing: DataView): CodeScale {
+  const decimalFactor = 10 ** -readSignMagnitude16(packing, 17);
+  const offset = packing.getFloat32(11) * decimalFactor;
+  const step = 2 ** readSignMagnitude16(packing, 15) * decimalFactor;
+  if (!Number.isFinite(offset + step)) {
+    throw new FormatError(`GRIB2 field has an invalid offset ${offset} or step ${step}`);
+  }
+  return { offset, step };
 }
 
 /** Grid template 3.30. */

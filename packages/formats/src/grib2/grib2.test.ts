@@ -56,6 +56,24 @@ describe('GRIB2 fields', () => {
     await expect(unpackCodes(field)).rejects.toThrow(reason);
   });
 
+  it('refuses a reference value that is not a number', async () => {
+    const dataSections = await packValues(GRID, PRESSURES_PA, -2);
+    dataSections.writeFloatBE(NaN, 11);
+    const field = { parameter: [0, 3, 0], surfaceType: 1, surfaceValue: 0, dataSections };
+    const message = writeGribMessage({ runTimeMs: 0, forecastHour: 0 }, GRID, [field]);
+    expect(() => readGribFields(message)).toThrow('invalid offset NaN');
+  });
+
+  it.each([
+    ['width', 8, 2 ** 24],
+    ['tile width', 24, 1],
+  ])('refuses a corrupt image %s before decoding', async (_, offset, value) => {
+    const [field] = readGribFields(await createMessage());
+    const packedBytes = Buffer.from(field.packedBytes);
+    packedBytes.writeUInt32BE(value, offset);
+    await expect(unpackCodes({ ...field, packedBytes })).rejects.toThrow('not one tile of 1024');
+  });
+
   it('refuses a message truncated at any length', async () => {
     const message = await createMessage();
     fc.assert(
@@ -93,6 +111,11 @@ describe('findMessageRanges', () => {
 
   it('leaves the range of the last message open', () => {
     expect(findMessageRanges(inventory, ['HGT:1000 mb'])).toEqual([{ start: 250, end: undefined }]);
+  });
+
+  it('ignores a line whose offset overflows', () => {
+    const corruptInventory = inventory.replace('250', '9'.repeat(400));
+    expect(() => findMessageRanges(corruptInventory, ['HGT:1000 mb'])).toThrow(FormatError);
   });
 
   it('matches a level exactly', () => {

@@ -1,7 +1,7 @@
 import { FormatError } from '@tornado/model/problem';
 
 /** `number:offset:d=YYYYMMDDHH:VARIABLE:level:time:` */
-const LINE_PATTERN = /^[\d.]+:(\d+):d=\d+:([^:\n]+:[^:\n]+):/gm;
+const LINE_PATTERN = /^[\d.]+:(\d{1,15}):d=\d+:([^:\n]+:[^:\n]+):/gm;
 
 export interface ByteRange {
   start: number;

@@ -7,6 +7,9 @@ const SIMPLE_PACKING = 0;
 const JPEG_2000_PACKING = 40;
 /** The most that the OpenJPEG build returns. */
 const MAX_BITS_PER_CODE = 16;
+/** The markers SOC and SIZ, and the length up to the SIZ segment's component count. */
+const CODESTREAM_SIGNATURE = 0xff4fff51;
+const IMAGE_HEADER_BYTES = 42;
 
 let openJpeg: ReturnType<typeof loadOpenJpeg> | undefined;
 
@@ -45,7 +48,26 @@ function unpackBits({ packedBytes, bitsPerCode, pointCount }: GribField): Uint16
   return codes;
 }
 
+/** OpenJPEG allocates for every sample, tile and component that the SIZ segment declares. */
+function hasValidImageHeader(image: Uint8Array, pointCount: number): boolean {
+  if (image.length < IMAGE_HEADER_BYTES) return false;
+  const header = new DataView(image.buffer, image.byteOffset, IMAGE_HEADER_BYTES);
+  const [width, height] = [header.getUint32(8), header.getUint32(12)];
+  const [tileWidth, tileHeight] = [header.getUint32(24), header.getUint32(28)];
+  const componentCount = header.getUint16(40);
+  return (
+    header.getUint32(0) === CODESTREAM_SIGNATURE &&
+    width * height === pointCount &&
+    tileWidth >= width &&
+    tileHeight >= height &&
+    componentCount === 1
+  );
+}
+
 async function decodeJpeg2000({ packedBytes, pointCount }: GribField): Promise<Uint16Array> {
+  if (!hasValidImageHeader(packedBytes, pointCount)) {
+    throw new FormatError(`JPEG 2000 image is not one tile of ${pointCount} samples`);
+  }
   // Without `print`, OpenJPEG logs its progress to standard output.
   openJpeg ??= loadOpenJpeg({ print: () => {} });
   const decoder = new (await openJpeg).J2KDecoder();

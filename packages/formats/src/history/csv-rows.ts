@@ -54,10 +54,10 @@ export function parseCsvRows<Column extends string, Item>(
   return result;
 }
 
-/** Null for an empty field and for the negative codes that providers use for "missing". */
+/** Null for an empty field, a number past 2^53, and the negative codes that mean "missing". */
 export function parseCount(field: string | number | null | undefined): number | null {
   const count = Number.parseFloat(String(field));
-  return count >= 0 ? count : null;
+  return count >= 0 && count <= Number.MAX_SAFE_INTEGER ? count : null;
 }
 
 /** Whole metres. Providers write an unknown length or width as 0. */

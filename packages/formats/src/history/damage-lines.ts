@@ -1,4 +1,5 @@
 // Layer 1 of the NWS Damage Assessment Toolkit's ArcGIS service, queried as GeoJSON.
+import { epochMsSchema } from '@tornado/model/clock';
 import type { SurveyLine } from '@tornado/model/historic-records';
 import { METERS_PER_MILE, METERS_PER_YARD, MPS_PER_MPH } from '@tornado/model/units';
 import { z } from 'zod';
@@ -19,8 +20,8 @@ const lineSchema = z.object({
     coordinates: z.array(positionSchema).min(2),
   }),
   properties: z.object({
-    starttime: z.number(),
-    endtime: measurementSchema,
+    starttime: epochMsSchema,
+    endtime: epochMsSchema.nullish(),
     efscale: z.string().nullable(),
     maxwind: measurementSchema,
     length: measurementSchema,

@@ -60,6 +60,18 @@ describe('parseSpcTornadoes', () => {
     expect(items).toHaveLength(expectedCount);
   });
 
+  it('reads an infinite count as missing', () => {
+    const { items } = parseRows('1,1980,1980-06-03,19:30:00,3,NE,3,0,1e999,41,-98,0,0,7,50,1,1');
+    expect(items[0].deathCount).toBeNull();
+  });
+
+  it('refuses an archive that expands past the limit', () => {
+    const bytes = Buffer.from(zipSync({ 'torn.csv': Buffer.from(SPC_HEADER) }, { level: 0 }));
+    // The uncompressed size in the central directory.
+    bytes.writeUInt32LE(1e9, bytes.lastIndexOf('PK\x01\x02') + 24);
+    expect(() => parseSpcTornadoes(bytes)).toThrow('expands past');
+  });
+
   it('names the columns that a changed format lacks', () => {
     expect(() => parseSpcTornadoes(zipCsv(SPC_HEADER.replace('mag', 'rating')))).toThrow(
       /columns mag/,
@@ -94,8 +106,8 @@ describe('parseStormEvents', () => {
     );
   });
 
-  it('does not guess an unknown time zone', () => {
-    expect(parseRow({ CZ_TIMEZONE: 'UNK' })).toBeUndefined();
+  it.each(['UNK', 'CST-4294967296'])('does not guess the unknown time zone %s', (zone) => {
+    expect(parseRow({ CZ_TIMEZONE: zone })).toBeUndefined();
   });
 
   it('skips other kinds of event', () => {
@@ -147,6 +159,17 @@ describe('parseHurdat', () => {
         },
       ],
     });
+  });
+
+  it.each([
+    ['date', FIX.replace('0909', '9999')],
+    ['position', FIX.replace('29.1', '1.2.3')],
+  ])('reports a fix with an impossible %s', (_, line) => {
+    expect(parseHurdat(`AL011900,   UNNAMED,   1,\n${line}\n`).problems).toHaveLength(1);
+  });
+
+  it('does not backtrack through a long run of spaces', () => {
+    expect(() => parseHurdat(`AL011900,${' '.repeat(1e6)}!`)).toThrow(FormatError);
   });
 
   it('rejects a file that ends inside a storm', () => {

@@ -4,7 +4,7 @@ import { FormatError } from '@tornado/model/problem';
 
 import { parseCount, type ParsedRows } from './csv-rows.ts';
 
-const HEADER_PATTERN = /^([A-Z]{2}\d{6}),\s*([^,]+),\s*(\d+),/;
+const HEADER_PATTERN = /^([A-Z]{2}\d{6}),\s*([^,\s][^,]*),\s*(\d+),/;
 const FIX_PATTERN =
   /^(\d{4})(\d\d)(\d\d),\s*(\d\d)(\d\d),\s*(\w?),\s*(\w\w),\s*([\d.]+)([NS]),\s*(-?[\d.]+)([EW]),\s*(-?\d+),\s*(-?\d+)/;
 const FILE_NAME_PATTERN = /hurdat2-(nepac-1949|1851)-(\d{4})-(\d\d)(\d\d)(?:20)?(\d\d)\.txt/g;
@@ -50,7 +50,7 @@ function parseFix(line: string): CycloneFix | null {
   if (!match) return null;
   const [, year, month, day, hour, minute, identifier, status = '', ...rest] = match;
   const [lat, northOrSouth, lon, eastOrWest, wind, pressure] = rest;
-  return {
+  const fix = {
     timeMs: Date.parse(`${year}-${month}-${day}T${hour}:${minute}Z`),
     lat: Number(lat) * (northOrSouth === 'N' ? 1 : -1),
     lon: Number(lon) * (eastOrWest === 'E' ? 1 : -1),
@@ -59,4 +59,7 @@ function parseFix(line: string): CycloneFix | null {
     windKt: parseCount(wind),
     pressureHpa: parseCount(pressure),
   };
+  // Some tracks that cross the prime meridian continue past 180° W.
+  const hasValidPosition = Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 360;
+  return hasValidPosition && !Number.isNaN(fix.timeMs) ? fix : null;
 }

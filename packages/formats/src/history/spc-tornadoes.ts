@@ -1,7 +1,7 @@
 // The Storm Prediction Center's tornado database, `1950-YYYY_torn.csv.zip`.
 import type { TornadoRecord } from '@tornado/model/historic-records';
 import { FormatError } from '@tornado/model/problem';
-import { METERS_PER_MILE, METERS_PER_YARD } from '@tornado/model/units';
+import { BYTES_PER_MB, METERS_PER_MILE, METERS_PER_YARD } from '@tornado/model/units';
 import { unzipSync } from 'fflate';
 
 import {
@@ -38,6 +38,8 @@ const WHOLE_TRACK = '1';
 const STATE_SEGMENT = '2';
 /** Every other value of `tz` is read as CST, which the database uses in all states and seasons. */
 const GMT_ZONE_CODE = '9';
+/** The whole database is about 8 MB. */
+const MAX_EXPANDED_BYTES = 64 * BYTES_PER_MB;
 
 export function parseSpcTornadoes(zipBytes: Uint8Array): ParsedRows<TornadoRecord> {
   const { items, problems } = parseCsvRows(extractCsv(zipBytes), COLUMNS, (row) =>
@@ -68,11 +70,17 @@ export function parseSpcTornadoes(zipBytes: Uint8Array): ParsedRows<TornadoRecor
 
 function extractCsv(zipBytes: Uint8Array): Uint8Array {
   let files;
+  let expandedBytes = 0;
   try {
-    files = unzipSync(zipBytes, { filter: ({ name }) => /^[^/]+\.csv$/.test(name) });
+    files = unzipSync(zipBytes, { filter: ({ name, size, originalSize }) => {
+ expandedBytes += Math.max(size, originalSize);
+ return expandedBytes <= MAX_EXPANDED_BYTES && /^[^/]+\.csv$/.test(name); } });
   } catch (cause) {
     throw new FormatError('Not a complete ZIP archive', { cause });
   }
+  if (expandedBytes > MAX_EXPANDED_BYTES) {
+ throw new FormatError(`ZIP archive expands past the limit of ${MAX_EXPANDED_BYTES} bytes`);
+}
   const [csvBytes] = Object.values(files);
   if (!csvBytes) throw new FormatError('ZIP archive holds no CSV file');
   return csvBytes;

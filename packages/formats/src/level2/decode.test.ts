@@ -92,6 +92,13 @@ describe('a damaged file', () => {
     expect(volume.sweeps.map((sweep) => sweep.targetElevationDeg)).toEqual([null, null, null]);
   });
 
+  test('ignores an antenna position that is not a number', async () => {
+    const bytes = Buffer.from(plainRecords[1]);
+    bytes.writeFloatBE(NaN, bytes.lastIndexOf('RVOL') + 8);
+    const { metadata } = await decodeRecord({ compression: 'none', bytes });
+    expect(metadata.antenna.lat).toBeCloseTo(35.33);
+  });
+
   test('skips a radial whose azimuth is not a number', async () => {
     const azimuthOffset = 28 + 12;
     const damagedRecord = overwriteBytes(plainRecords[2], azimuthOffset, [0xff, 0xff]);
@@ -157,6 +164,18 @@ describe('an unusable file', () => {
   test('is refused when its records together expand past the limit', async () => {
     const record = await compressLdmRecord(Buffer.alloc(2 ** 20));
     await expect(decodeRecords(Array(900).fill(record))).rejects.toThrow('expanded bytes');
+  });
+
+  test('is refused when it has too many damaged record headers', async () => {
+    const recordHeader = Buffer.from('\x7f\x7f\x7f\x7fBZh91AY&SY');
+    await expect(decodeRecords(Array(6000).fill(recordHeader))).rejects.toThrow('5000 problems');
+  });
+
+  test('is refused as soon as an open sweep has too many radials', async () => {
+    function* sendEndlessSweep() {
+      while (true) yield compressedRecords[1];
+    }
+    await expect(decodeLevel2Stream(sendEndlessSweep())).rejects.toThrow('radials in a sweep');
   });
 
   test('is refused when it has too many records', async () => {

@@ -19,6 +19,8 @@ export const MAX_GATE_COUNT = 2048;
 
 /** The longest scan plans have fewer than 30 sweeps. */
 export const MAX_SWEEP_COUNT = 100;
+/** Damaged data adds problems without adding records or radials, so it needs a limit of its own. */
+export const MAX_PROBLEM_COUNT = 5000;
 
 export function enforceLimit(count: number, limit: number, unit: string): void {
   if (count > limit) throw new FormatError(`The file exceeds the limit of ${limit} ${unit}`);

@@ -43,7 +43,8 @@ export function readRadialMessage(body: Buffer): MessageContent {
     } else if (blockName === RADIAL_BLOCK) {
       nyquistMps = block.readUInt16BE(16) / 100;
     } else if (blockName === VOLUME_BLOCK) {
-      metadata.antenna = readAntennaLocation(block);
+      const antenna = readAntennaLocation(block);
+      if (Math.abs(antenna.lat) <= 90 && Math.abs(antenna.lon) <= 180) metadata.antenna = antenna;
       metadata.vcp = block.readUInt16BE(40);
     }
   }

@@ -3,6 +3,7 @@ import type { Moment, Sweep, Volume } from '@tornado/model/volume';
 
 import {
   enforceLimit,
+  MAX_PROBLEM_COUNT,
   MAX_RADIAL_COUNT,
   MAX_RECORD_COUNT,
   MAX_SWEEP_COUNT,
@@ -40,8 +41,10 @@ export class VolumeAssembler {
     this.#metadata = { ...metadata, ...this.#metadata };
   }
 
+  /** Throws FormatError past MAX_PROBLEM_COUNT. */
   addProblem(problem: Problem): void {
     this.#problems.push(problem);
+    enforceLimit(this.#problems.length, MAX_PROBLEM_COUNT, 'problems');
   }
 
   /** Throws FormatError when the volume exceeds a limit. */
@@ -51,7 +54,7 @@ export class VolumeAssembler {
     enforceLimit(this.#recordCount, MAX_RECORD_COUNT, 'records');
     enforceLimit(this.#expandedBytes, MAX_VOLUME_BYTES, 'expanded bytes');
     this.addMetadata(record.metadata);
-    this.#problems.push(...record.problems);
+    for (const problem of record.problems) this.addProblem(problem);
     for (const segment of record.segments) this.#addSegment(segment);
   }
 
@@ -89,6 +92,8 @@ export class VolumeAssembler {
 
     if (this.#openSegments.every((openSegment) => haveSameLayout(openSegment, segment))) {
       this.#openSegments.push(segment);
+      const radialCount = this.#openSegments.reduce((sum, { radials }) => sum + radials.length, 0);
+      enforceLimit(radialCount, MAX_RADIAL_COUNT, 'radials in a sweep');
     } else {
       const message = `Skipped ${segment.radials.length} radial(s) whose gate layout differs from the rest of elevation ${segment.elevationNumber}`;
       this.addProblem({ code: 'inconsistent-radials', message });
@@ -129,7 +134,6 @@ export class VolumeAssembler {
 
   #enforceSweepLimits({ azimuthsDeg, moments }: Sweep<SegmentedMoment>): void {
     enforceLimit(this.#sweeps.length, MAX_SWEEP_COUNT, 'sweeps');
-    enforceLimit(azimuthsDeg.length, MAX_RADIAL_COUNT, 'radials in a sweep');
     // Padding of short radials can make the sweeps larger than the messages that they came from.
     for (const { gateCount, bytesPerGate } of Object.values(moments)) {
       this.#sweepBytes += azimuthsDeg.length * gateCount * bytesPerGate;

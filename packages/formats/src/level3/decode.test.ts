@@ -170,3 +170,15 @@ describe('limits', () => {
     expect(() => decodeLevel3(createFile())).toThrow(expectedMessage);
   });
 });
+
+it('refuses a product of thousands of zlib streams', () => {
+  const streams = [deflateSync(createVelocityProduct()), ...Array(2000).fill(deflateSync('a'))];
+  expect(() => decodeLevel3(Buffer.concat(streams))).toThrow(FormatError);
+});
+
+it.each([0, NaN, Infinity])('refuses an accumulation whose scale is %d', (scale) => {
+  const message = createVelocityProduct().subarray(HEADING_BYTES);
+  for (const offset of [0, 30]) message.writeInt16BE(170, offset);
+  message.writeFloatBE(scale, 60);
+  expect(() => decodeLevel3(message)).toThrow('invalid scale');
+});

@@ -22,3 +22,7 @@ it('orders the numbered files by their UTC time', () => {
 it('rejects a page that is not an index', () => {
   expect(() => parseDirectoryIndex('<html>Maintenance</html>')).toThrow(FormatError);
 });
+
+it('rejects an impossible time', () => {
+  expect(() => parseDirectoryIndex(formatRow('sn.0001', '99-Jan-2027 00:03'))).toThrow('sn.0001');
+});

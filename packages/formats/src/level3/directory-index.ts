@@ -17,5 +17,9 @@ export function parseDirectoryIndex(html: string): DirectoryEntry[] {
     modifiedTimeMs: Date.parse(`${modifiedTime.replaceAll('-', ' ')} GMT`),
   }));
   if (entries.length === 0) throw new FormatError('The directory index lists no sn.NNNN file');
+  const invalidEntry = entries.find(({ modifiedTimeMs }) => Number.isNaN(modifiedTimeMs));
+  if (invalidEntry) {
+    throw new FormatError(`The directory index has an invalid time for ${invalidEntry.fileName}`);
+  }
   return entries.sort((first, second) => first.modifiedTimeMs - second.modifiedTimeMs);
 }

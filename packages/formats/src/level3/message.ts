@@ -13,6 +13,8 @@ export const HEADER_BYTES = 120;
 export const BLOCK_DIVIDER = -1;
 
 const ZLIB_FIRST_BYTE = 0x78;
+/** A stream holds 4,000 bytes, so a product of MAX_PRODUCT_BYTES needs about half of these. */
+const MAX_ZLIB_STREAM_COUNT = 2000;
 const MAX_HEADING_BYTES = 128;
 const WMO_HEADING = /[A-Z]{4}\d\d [A-Z]{4} \d{6}[ A-Z]*\r\r\n[A-Z0-9 ]{6}\r\r\n/;
 
@@ -47,6 +49,7 @@ function inflateStreams(compressed: Buffer): Buffer {
   let remainingBytes = MAX_PRODUCT_BYTES;
   let offset = 0;
   while (compressed[offset] === ZLIB_FIRST_BYTE) {
+    if (parts.length === MAX_ZLIB_STREAM_COUNT) throw new Error('Too many zlib streams');
     // With `info`, Node also returns the engine, which counts the input bytes that it consumed.
     const { buffer, engine } = inflateSync(compressed.subarray(offset), {
       info: true,

@@ -41,7 +41,12 @@ const decodeIncrementLevel: LevelDecoder = (level, header) => {
 const applyScale: LevelDecoder = (level, header) => {
   const scale = header.readFloatBE(THRESHOLDS_OFFSET);
   const offset = header.readFloatBE(THRESHOLDS_OFFSET + 4);
-  return (level - offset) / scale;
+  const value = (level - offset) / scale;
+  // NaN would read as no echo or no rain.
+  if (!Number.isFinite(scale) || !Number.isFinite(Math.fround(value))) {
+    throw new FormatError(`Level III product has an invalid scale ${scale} or offset ${offset}`);
+  }
+  return value;
 };
 
 const decodeScaledLevel: LevelDecoder = (level, header) =>
