@@ -27,8 +27,9 @@ export function parseDisplayValue(
   const normalizedText = text.trim().replace(/^[−–]/, '-');
   // 1,000 is one in some countries and a thousand in others.
   if (/^[+-]?[1-9]\d{0,2},\d{3}$/.test(normalizedText)) return { error: 'Use a point or no comma' };
-  if (!/^[+-]?(\d+[.,]?\d*|[.,]\d+)$/.test(normalizedText)) return { error: 'Enter a number' };
-  return { value: Number(normalizedText.replace(',', '.')) / factor };
+  if (!/^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/.test(normalizedText)) return { error: 'Enter a number' };
+  const value = Number(normalizedText.replace(',', '.')) / factor;
+  return Number.isFinite(value) ? { value } : { error: 'That number is too large' };
 }
 
 /** The table's range, widened if all of its stops have one value. */
