@@ -56,18 +56,18 @@ export function decodeEvents(tables: string): HistoricEvent[] {
 }
 
 function decodeTable({ paths, columns }: EventTable): HistoricEvent[] {
-    return paths.map((path, row) => {
-      const event: Record<string, unknown> = { path: decodePath(path) };
-      for (const { name, values, indexes } of columns) {
- const value = values[indexes?.[row] ?? row];
- // Times are the largest numbers in the catalogue.
- if (value === undefined || (typeof value === 'number' && Math.abs(value) > MAX_TIME_MS)) {
-   throw new Error(`Row ${row} has no valid ${name}`);
- }
- event[name] = value;
-}
-      return event as unknown as HistoricEvent;
-    });
+  return paths.map((path, row) => {
+    const event: Record<string, unknown> = { path: decodePath(path) };
+    for (const { name, values, indexes } of columns) {
+      const value = values[indexes?.[row] ?? row];
+      // Times are the largest numbers in the catalogue.
+      if (value === undefined || (typeof value === 'number' && Math.abs(value) > MAX_TIME_MS)) {
+        throw new Error(`Row ${row} has no valid ${name}`);
+      }
+      event[name] = value;
+    }
+    return event as unknown as HistoricEvent;
+  });
 }
 
 function encodeColumn(name: string, values: unknown[]): Column {

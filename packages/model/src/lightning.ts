@@ -37,7 +37,12 @@ export interface LightningBlock {
 
 const headerSchema = latLonSchema.extend({
   startTimeMs: epochMsSchema,
-  gapIndices: z.array(z.number().min(0).max(BLOCK_DURATION_MS / GLM_FILE_DURATION_MS)),
+  gapIndices: z.array(
+    z
+      .number()
+      .min(0)
+      .max(BLOCK_DURATION_MS / GLM_FILE_DURATION_MS),
+  ),
   flashCount: z.int(),
 });
 

@@ -57,7 +57,9 @@ const floodAreaSchema = z.object({
   level: z.enum(FLOOD_LEVELS),
   rain: floodRainSchema.optional(),
   warning: warningSchema.pick({ level: true, expiryTimeMs: true }).optional(),
-  report: z.object({ timeMs: epochMsSchema, locationName: z.string(), remark: z.string() }).optional(),
+  report: z
+    .object({ timeMs: epochMsSchema, locationName: z.string(), remark: z.string() })
+    .optional(),
   /** Each is a row, its westernmost column and a cell count. */
   runs: z.array(z.tuple([z.int(), z.int(), z.int().positive()])),
 });

@@ -35,7 +35,9 @@ const colorSchema = z.string().max(32);
 const lengthSchema = z.number().min(0).max(100);
 
 const shapeSchema = z.object({
-  coordinates: z.array(z.array(z.array(z.number()).min(2, { abort: true }).readonly()).readonly()).readonly(),
+  coordinates: z
+    .array(z.array(z.array(z.number()).min(2, { abort: true }).readonly()).readonly())
+    .readonly(),
   fillColor: colorSchema.optional(),
   strokes: z
     .array(
@@ -118,7 +120,10 @@ export function encodeMomentBundle({ patches, lightning, ...fields }: MomentBund
 /** Throws FormatError on invalid input. */
 export function decodeMomentBundle(bytes: Uint8Array): MomentBundle {
   try {
-    const entries = unzipWithLimits(bytes, { maxBytes: MAX_UNCOMPRESSED_BYTES, maxEntryCount: MAX_ENTRY_COUNT });
+    const entries = unzipWithLimits(bytes, {
+      maxBytes: MAX_UNCOMPRESSED_BYTES,
+      maxEntryCount: MAX_ENTRY_COUNT,
+    });
     const getEntry = (name: string) => entries.get(name) ?? new Uint8Array();
     const json: unknown = JSON.parse(strFromU8(checkManifestSize(getEntry(MANIFEST_NAME))));
     // `validate` stops at the first issue; `parse` would build one for each of millions of elements.
@@ -142,5 +147,7 @@ export function decodeMomentBundle(bytes: Uint8Array): MomentBundle {
 
 function checkManifestSize(bytes: Uint8Array): Uint8Array {
   if (bytes.length <= MAX_MANIFEST_BYTES) return bytes;
-  throw new FormatError(`${MANIFEST_NAME} has ${bytes.length} bytes; the limit is ${MAX_MANIFEST_BYTES}`);
+  throw new FormatError(
+    `${MANIFEST_NAME} has ${bytes.length} bytes; the limit is ${MAX_MANIFEST_BYTES}`,
+  );
 }

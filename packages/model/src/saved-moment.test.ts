@@ -73,7 +73,9 @@ test('a bundle that expands past the limit is refused', () => {
 });
 
 const matchCause = (text) =>
-  expect.objectContaining({ cause: expect.objectContaining({ message: expect.stringContaining(text) }) });
+  expect.objectContaining({
+    cause: expect.objectContaining({ message: expect.stringContaining(text) }),
+  });
 
 test('an entry that understates its size stops expanding at the limit', () => {
   const bytes = Buffer.from(zipSync({ extra: new Uint8Array(17_000_000) }, { level: 1 }));

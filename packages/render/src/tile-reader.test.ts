@@ -19,7 +19,11 @@ function readFeatures({ geometry = LINE_GEOMETRY, extent = 4096 }) {
 
 test('scales geometry to the standard extent', () => {
   expect(readFeatures({ extent: 2048 })[0].lines).toMatchObject([
-    [{ x: 4, y: 4 }, { x: 4, y: 20 }, { x: 20, y: 20 }],
+    [
+      { x: 4, y: 4 },
+      { x: 4, y: 20 },
+      { x: 20, y: 20 },
+    ],
   ]);
 });
 

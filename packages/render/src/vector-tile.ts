@@ -31,7 +31,9 @@ export function readTileLines(bytes: Uint8Array): Map<FeatureClass, Point[][]> {
   const tile = new TileReader(bytes);
   const linesByClass = new Map<FeatureClass, Point[][]>();
   for (const [layerName, classify] of Object.entries(CLASSIFIERS_BY_LAYER)) {
-    const features = tile.readFeatures(layerName, ({ properties }) => Boolean(classify(properties)));
+    const features = tile.readFeatures(layerName, ({ properties }) =>
+      Boolean(classify(properties)),
+    );
     for (const feature of features) {
       const featureClass = classify(feature.properties)!;
       const lines = linesByClass.get(featureClass) ?? [];

@@ -17,5 +17,8 @@ test('decodes the next file after one that hangs the HDF5 library', async () => 
     decoder.decodeFile(validFile),
   ]);
 
-  expect(results).toMatchObject([{ reason: { cause: { name: 'AbortError' } } }, { value: [{ lat: 35 }] }]);
+  expect(results).toMatchObject([
+    { reason: { cause: { name: 'AbortError' } } },
+    { value: [{ lat: 35 }] },
+  ]);
 });

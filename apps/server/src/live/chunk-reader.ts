@@ -22,9 +22,9 @@ export async function decodeChunk(
     throw new FormatError(message);
   });
   return Array.fromAsync(records, (record, index) => {
- enforceLimit(index + 1, MAX_CHUNK_RECORD_COUNT, 'records in a chunk');
- return workerPool.runTask('decodeAndPackRecord', record, priority);
- });
+    enforceLimit(index + 1, MAX_CHUNK_RECORD_COUNT, 'records in a chunk');
+    return workerPool.runTask('decodeAndPackRecord', record, priority);
+  });
 }
 
 /** Downloads and decodes chunks. One that was read ahead is kept until it is taken. */

@@ -137,5 +137,7 @@ function convertAlert({ geometry, properties }: z.infer<typeof alertSchema>): Al
 /** Reads "1.00", "Up to .75" or "70 MPH". Zero means that the hazard is not expected. */
 function parseMagnitude(text: string | undefined, unitSize: number): number | null {
   const magnitude = Number(/\d*\.?\d+/.exec(text ?? '')?.[0]);
-  return magnitude > 0 && magnitude < Infinity ? Number((magnitude * unitSize).toPrecision(4)) : null;
+  return magnitude > 0 && magnitude < Infinity
+    ? Number((magnitude * unitSize).toPrecision(4))
+    : null;
 }

@@ -72,15 +72,18 @@ function extractCsv(zipBytes: Uint8Array): Uint8Array {
   let files;
   let expandedBytes = 0;
   try {
-    files = unzipSync(zipBytes, { filter: ({ name, size, originalSize }) => {
- expandedBytes += Math.max(size, originalSize);
- return expandedBytes <= MAX_EXPANDED_BYTES && /^[^/]+\.csv$/.test(name); } });
+    files = unzipSync(zipBytes, {
+      filter: ({ name, size, originalSize }) => {
+        expandedBytes += Math.max(size, originalSize);
+        return expandedBytes <= MAX_EXPANDED_BYTES && /^[^/]+\.csv$/.test(name);
+      },
+    });
   } catch (cause) {
     throw new FormatError('Not a complete ZIP archive', { cause });
   }
   if (expandedBytes > MAX_EXPANDED_BYTES) {
- throw new FormatError(`ZIP archive expands past the limit of ${MAX_EXPANDED_BYTES} bytes`);
-}
+    throw new FormatError(`ZIP archive expands past the limit of ${MAX_EXPANDED_BYTES} bytes`);
+  }
   const [csvBytes] = Object.values(files);
   if (!csvBytes) throw new FormatError('ZIP archive holds no CSV file');
   return csvBytes;

@@ -96,7 +96,9 @@ export function parseStormEvents(csvBytes: Uint8Array): ParsedRows<CountySegment
 }
 
 function parseUtcOffsetHours(zone: string): number {
-  const offsetHours = Number(/-?(?<!\d)\d\d?$/.exec(zone)?.[0] ?? UTC_OFFSETS_HOURS[zone.toUpperCase()]);
+  const offsetHours = Number(
+    /-?(?<!\d)\d\d?$/.exec(zone)?.[0] ?? UTC_OFFSETS_HOURS[zone.toUpperCase()],
+  );
   if (Number.isNaN(offsetHours)) throw new Error(`Unknown CZ_TIMEZONE "${zone}"`);
   return offsetHours;
 }

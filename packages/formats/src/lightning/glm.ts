@@ -47,8 +47,8 @@ function readFlashes(file: File): GlmFlash[] {
     if (!variable) throw new Error(`Variable ${name} is missing`);
     const { shape } = variable;
     if (shape?.length !== 1 || shape[0]! > MAX_FLASH_COUNT) {
- throw new Error(`Variable ${name} has the unexpected shape ${String(shape)}`);
-}
+      throw new Error(`Variable ${name} has the unexpected shape ${String(shape)}`);
+    }
     return variable;
   };
   const lats = unpackValues(getVariable('flash_lat'));
@@ -64,9 +64,11 @@ function readFlashes(file: File): GlmFlash[] {
     energyJ: energiesJ[index]!,
     qualityFlag: qualityFlags[index]!,
   }));
-  if ([lats, lons, timesMs, energiesJ, qualityFlags].some(({ length }) => length !== flashes.length)) {
- throw new Error('The flash variables differ in length');
-}
+  if (
+    [lats, lons, timesMs, energiesJ, qualityFlags].some(({ length }) => length !== flashes.length)
+  ) {
+    throw new Error('The flash variables differ in length');
+  }
   return flashes.filter(hasPositionAndTime);
 }
 
@@ -82,7 +84,8 @@ function unpackValues(variable: Dataset): number[] {
   const fillValue = Number(attrs._FillValue?.value);
   const scale = Number(attrs.scale_factor?.value ?? 1);
   const offset = Number(attrs.add_offset?.value ?? 0);
-  if (!Number.isFinite(scale + offset)) throw new Error(`Invalid scale ${scale} or offset ${offset}`);
+  if (!Number.isFinite(scale + offset))
+    throw new Error(`Invalid scale ${scale} or offset ${offset}`);
   return Array.from(variable.value as Int16Array | Float32Array, (rawValue) => {
     if (rawValue === fillValue) return NaN;
     return (isUnsigned ? rawValue & 0xffff : rawValue) * scale + offset;

@@ -146,10 +146,18 @@ export class TileRoads {
     isIncluded: (properties: TileLine['properties']) => boolean,
   ): TileLine[] {
     const { minX, minY } = this.box;
-    const convertToWorld = ({ x, y }: Point) => ({ x: minX + x * this.unitSize, y: minY + y * this.unitSize });
+    const convertToWorld = ({ x, y }: Point) => ({
+      x: minX + x * this.unitSize,
+      y: minY + y * this.unitSize,
+    });
     return this.tile
-      .readFeatures(layerName, ({ type, properties }) => type === LINE_FEATURE_TYPE && isIncluded(properties))
-      .flatMap(({ lines, properties }) => lines.map((line) => ({ points: line.map(convertToWorld), properties })));
+      .readFeatures(
+        layerName,
+        ({ type, properties }) => type === LINE_FEATURE_TYPE && isIncluded(properties),
+      )
+      .flatMap(({ lines, properties }) =>
+        lines.map((line) => ({ points: line.map(convertToWorld), properties })),
+      );
   }
 }
 
