@@ -1,6 +1,6 @@
 // The one-call functions of fflate inflate a whole DEFLATE block before they check any size, and a
 // block can expand a thousandfold. These feed its streams in slices, and stop past a limit.
-import { Inflate, Unzip, UnzipInflate } from 'fflate';
+import { Inflate, Unzip, UnzipInflate, unzipSync } from 'fflate';
 
 import { FormatError } from './problem.ts';
 
@@ -47,6 +47,9 @@ export function unzipWithLimits(
   bytes: Uint8Array,
   { maxBytes, maxEntryCount }: { maxBytes: number; maxEntryCount: number },
 ): Map<string, Uint8Array> {
+  // Unzip never reads the central directory, so it would accept a truncated archive.
+  unzipSync(bytes, { filter: () => false });
+
   const limitOutput = createOutputLimiter(maxBytes);
   const entries: { name: string; chunks: Uint8Array[] }[] = [];
   const archive = new Unzip((file) => {
