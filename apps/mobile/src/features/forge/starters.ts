@@ -36,7 +36,8 @@ export const STARTERS: Starter[] = [
     name: 'Wind speed, mph',
     description: 'Speed along the beam, whether toward or away. The true wind may be faster.',
     expression: 'abs(VEL) × 2.237',
-    colorTable: createRamp(0, 20),
+    // Encodes up to 200 mph, so that the inspector reads a violent tornado's speed.
+    colorTable: createRamp(0, 30),
   },
   {
     name: 'Turbulent cores',

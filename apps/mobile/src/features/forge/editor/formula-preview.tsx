@@ -1,5 +1,5 @@
 import { getFormulaQuery } from '@tornado/model/formula-api';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { RadarPreview } from '../../colors/preview/radar-preview';
 import { LockedState } from '../../paywall/locked-state';
@@ -18,8 +18,10 @@ export function FormulaPreview({ draft }: { draft: ProductDraft }) {
   // A change that needs a request waits for a pause. Any other, such as a colour, shows at once.
   const query = validProduct && getFormulaQuery(validProduct);
   const hasSettled = useDebouncedValue(query, REQUEST_DELAY_MS) === query;
-  const [shownProduct, setShownProduct] = useState(validProduct);
-  if (hasSettled && validProduct && validProduct !== shownProduct) setShownProduct(validProduct);
+  const [settledProduct, setSettledProduct] = useState(validProduct);
+  if (hasSettled && validProduct && validProduct !== settledProduct)
+    setSettledProduct(validProduct);
+  const shownProduct = useDeferredValue(settledProduct);
   const view = useMemo(() => ({ product: shownProduct ?? ('REF' as const) }), [shownProduct]);
 
   if (!isUnlocked) return <LockedState feature="customProducts" />;

@@ -1,5 +1,10 @@
 import { getColorTableRange } from '@tornado/model/color-table';
-import { canBeRangeFolded, isVelocityProduct, type Product } from '@tornado/model/product';
+import {
+  canBeRangeFolded,
+  isCustomProduct,
+  isVelocityProduct,
+  type Product,
+} from '@tornado/model/product';
 import { getPaneProducts } from '@tornado/model/radar-view';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +19,7 @@ import { getLegendTicks } from './legend-ticks';
 
 const BAR_HEIGHT = 5;
 const TICK_WIDTH = 80;
-/** A label farther along would overlap the range-folded key. */
+const MIN_POSITION_BESIDE_LONG_UNIT = 0.19;
 const MAX_POSITION_BESIDE_KEY = 0.82;
 /** Larger labels would overlap their neighbours. */
 const LABEL_PROPS = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
@@ -29,14 +34,19 @@ export function ProductLegend({ product }: { product: Product }) {
   return product === 'HCA' ? <ClassLegend /> : <ScaleLegend product={product} />;
 }
 
+/** A custom product's unit label is long, and the range-folded key takes the other end. */
+function hasRoomForTick(product: Product, position: number): boolean {
+  if (isCustomProduct(product) && position < MIN_POSITION_BESIDE_LONG_UNIT) return false;
+  return !canBeRangeFolded(product) || position <= MAX_POSITION_BESIDE_KEY;
+}
+
 function ScaleLegend({ product }: { product: Product }) {
   const format = useViewerFormat();
   const colorTable = useColorTable(product);
   const { symbol, factor } = getDisplayUnit(product, format);
   const { min, max } = getColorTableRange(colorTable);
-  const hasRangeFoldedKey = canBeRangeFolded(product);
-  const ticks = getLegendTicks(min * factor, max * factor).filter(
-    ({ position }) => !hasRangeFoldedKey || position <= MAX_POSITION_BESIDE_KEY,
+  const ticks = getLegendTicks(min * factor, max * factor).filter(({ position }) =>
+    hasRoomForTick(product, position),
   );
 
   const formatValue = (value: number) =>
@@ -61,7 +71,7 @@ function ScaleLegend({ product }: { product: Product }) {
             {formatTick(value, index)}
           </Text>
         ))}
-        {hasRangeFoldedKey && (
+        {canBeRangeFolded(product) && (
           <View style={styles.rangeFolded}>
             <View style={[styles.swatch, { backgroundColor: colorTable.rangeFoldedColor }]} />
             <Text {...LABEL_PROPS}>RF</Text>
