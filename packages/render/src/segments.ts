@@ -33,15 +33,15 @@ export function getPointAt({ start, end }: Segment, fraction: number): Point {
   };
 }
 
-export function getDistanceToSegment(point: Point, segment: Segment): number {
+export function getNearestPoint(point: Point, segment: Segment): Point {
   const { start, end } = segment;
   const dotProduct =
     (point.x - start.x) * (end.x - start.x) + (point.y - start.y) * (end.y - start.y);
-  const nearest = getPointAt(
-    segment,
-    clamp(dotProduct / getSegmentLength(segment) ** 2 || 0, 0, 1),
-  );
-  return Math.hypot(point.x - nearest.x, point.y - nearest.y);
+  return getPointAt(segment, clamp(dotProduct / getSegmentLength(segment) ** 2 || 0, 0, 1));
+}
+
+export function getDistanceToSegment(point: Point, segment: Segment): number {
+  return getSegmentLength({ start: point, end: getNearestPoint(point, segment) });
 }
 
 function getCrossProduct(first: Segment, second: Segment): number {

@@ -22,7 +22,12 @@ const EDGE_WIDTH = 0.7;
 const MIN_SEGMENT_LENGTH = 2;
 
 /** Texture coordinates are screen points along the line (x) and across it (y). */
-function buildMesh(lines: Point[][], region: LayoutRegion, halfWidth: number, capLength: number) {
+export function buildStrokeMesh(
+  lines: Point[][],
+  region: LayoutRegion,
+  halfWidth: number,
+  capLength: number,
+) {
   const regionBox = projectBoxToRegion(region.box, region);
   const corners: Point[] = [];
   const textureCorners: Point[] = [];
@@ -100,7 +105,12 @@ export function drawStrokeMesh(
   const { skia } = painter.context;
   const widths = strokes.map(({ width }) => width);
   const halfWidth = (Math.max(...widths) + EDGE_WIDTH) / 2;
-  const { corners, textureCorners } = buildMesh(lines, region, halfWidth, Math.min(...widths) / 2);
+  const { corners, textureCorners } = buildStrokeMesh(
+    lines,
+    region,
+    halfWidth,
+    Math.min(...widths) / 2,
+  );
   if (corners.length === 0) return;
 
   const vertices = skia.MakeVertices(VERTEX_MODE_TRIANGLES, corners, textureCorners);

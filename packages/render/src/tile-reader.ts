@@ -41,16 +41,21 @@ export class TileReader {
 
   /** Empty if the tile has no such layer. */
   readFeatures(layerName: string, isIncluded: (feature: FeatureHeader) => boolean): TileFeature[] {
+    return [...this.iterateFeatures(layerName, isIncluded)];
+  }
+
+  /** Like `readFeatures`, but decodes each feature when the iteration reaches it. */
+  *iterateFeatures(layerName: string, isIncluded: (feature: FeatureHeader) => boolean) {
     const layerBytes = this.layersByName.get(layerName);
     try {
-      return layerBytes ? decodeLayer(layerBytes, isIncluded) : [];
+      if (layerBytes) yield* decodeLayer(layerBytes, isIncluded);
     } catch (cause) {
       throw new FormatError(`Invalid vector tile layer ${layerName}`, { cause });
     }
   }
 }
 
-function decodeLayer(bytes: Uint8Array, isIncluded: (feature: FeatureHeader) => boolean) {
+function* decodeLayer(bytes: Uint8Array, isIncluded: (feature: FeatureHeader) => boolean) {
   const layer = new VectorTileLayer(new PbfReader(bytes));
   if (layer.extent === 0) throw new Error('The extent is 0');
   const reader = new PbfReader(bytes);
@@ -61,16 +66,14 @@ function decodeLayer(bytes: Uint8Array, isIncluded: (feature: FeatureHeader) => 
   );
 
   const scale = TILE_EXTENT / layer.extent;
-  const features: TileFeature[] = [];
   for (let index = 0; index < layer.length; index++) {
     const feature = layer.feature(index);
     if (!isIncluded(feature)) continue;
     const lines = feature
       .loadGeometry()
       .map((line) => (scale === 1 ? line : line.map((point) => point.mult(scale))));
-    features.push({ type: feature.type, properties: feature.properties, lines });
+    yield { type: feature.type, properties: feature.properties, lines };
   }
-  return features;
 }
 
 /** Calls `visit` with `reader` at the content of each field with `expectedTag`, up to `end`. */

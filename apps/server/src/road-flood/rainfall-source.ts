@@ -18,7 +18,7 @@ import { InputCache } from './input-cache.ts';
 import { FLOOD_TASK_PRIORITY, type Rainfall } from './rainfall-task.ts';
 
 /** Increment when the same file would decode to a different value. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 /** Both products of every WSR-88D. */
 const MAX_PRODUCTS_IN_MEMORY = 400;
 /** DAA follows each volume, which takes up to 10 minutes. DU3 follows each hour. */

@@ -1,16 +1,19 @@
 import { readFileSync } from 'node:fs';
 
 import { getRecordingPath, hasRecordings } from '@tornado/dev/recordings';
+import { createLineTile } from '@tornado/dev/weather/line-tile';
 import { createGridTile } from '@tornado/dev/weather/tiles';
 import { FloodAreaIndex } from '@tornado/science/flood/area-index';
 import { describe, expect, test } from 'vitest';
 
 import { isPointInBox, projectToWorld, unprojectFromWorld } from '../camera.ts';
 import { getCoveringTiles, getTileBox } from '../tile-address.ts';
-import { findNearestStretch, findRoadStretches } from './road-risk.ts';
+import { assessRoads, findNearestStretch } from './road-risk.ts';
 
 /** About 15 m. */
 const TOLERANCE = 4.6e-7;
+
+const findRoadStretches = (...parameters) => [...assessRoads(...parameters)].flat();
 
 function createIndex({ south = 35, north = 36, west = -98, east = -97, level = 'elevated' } = {}) {
   const runs = Array.from({ length: Math.round((north - south) * 100) }, (_, offset) =>
@@ -65,6 +68,33 @@ test('a road is cut at the edges of the area', () => {
     expect.closeTo(-97.54, 6),
     expect.closeTo(-97.51, 6),
   ]);
+});
+
+test('a line that merges two streets has the name of each along its own part', () => {
+  const createStreet = (xs: number[], name?: string) => ({
+    points: xs.map((x) => [x, 2000]),
+    properties: { class: 'minor', ...(name && { name }) },
+  });
+  const bytes = createLineTile({
+    transportation: [createStreet([100, 500, 900, 1300])],
+    transportation_name: [
+      createStreet([100, 900], 'Main Street'),
+      createStreet([900, 1300], 'Oak Road'),
+    ],
+  });
+  const box = getTileBox({ z: 13, x: 1877, y: 3236 });
+
+  const stretches = findRoadStretches(bytes, { box, clipBox: box }, createIndex());
+  const getTileX = ({ x }) => Math.round((x - box.minX) * 2 ** 13 * 4096);
+  expect(stretches.map(({ name, points }) => [name, getTileX(points.at(-1))])).toEqual([
+    ['Main Street', 900],
+    ['Oak Road', 1300],
+  ]);
+});
+
+test('a selected stretch is centred where it was selected', () => {
+  const { stretch } = assessGrid(2261.2, 6241);
+  expect(unprojectFromWorld(stretch.center).lat).toBeCloseTo(2261.2 / 64, 5);
 });
 
 test('an ancestor tile is assessed only where it substitutes', () => {

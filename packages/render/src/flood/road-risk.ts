@@ -13,7 +13,7 @@ import {
   type Point,
 } from '../camera.ts';
 import {
-  getDistanceToSegment,
+  getNearestPoint,
   getPointAt,
   getSegmentBox,
   getSegmentLength,
@@ -32,7 +32,7 @@ const LOW_SPOTS_BY_BRUNNEL = new Map<unknown, LowSpot>([
   ['tunnel', { kind: 'underpass' }],
 ]);
 
-/** A length of one road inside one risk area. */
+/** A length of road with one name, inside one risk area. */
 export interface RoadStretch {
   /** In world units. */
   points: Point[];
@@ -58,10 +58,15 @@ export function hasAreaInBox(index: FloodAreaIndex, box: Box): boolean {
 /** The parts of `segment` that are inside both `clipBox` and a risk area, one for each cell. */
 function findRiskParts(segment: Segment, clipBox: Box, index: FloodAreaIndex) {
   const [southWest, northEast] = getCorners(getSegmentBox(segment));
-  if (!index.hasAreaWithin(southWest, northEast)) return [];
-
   const first = getCell(southWest);
   const last = getCell(northEast);
+  const isInOneCell = first.row === last.row && first.column === last.column;
+  if (isInOneCell && isPointInBox(segment.start, clipBox) && isPointInBox(segment.end, clipBox)) {
+    const area = index.findArea(southWest);
+    return area ? [{ part: segment, area }] : [];
+  }
+  if (!index.hasAreaWithin(southWest, northEast)) return [];
+
   const xs = [clipBox.minX, clipBox.maxX];
   const ys = [clipBox.minY, clipBox.maxY];
   for (let column = first.column + 1; column <= last.column; column++) {
@@ -77,26 +82,45 @@ function findRiskParts(segment: Segment, clipBox: Box, index: FloodAreaIndex) {
   });
 }
 
-type StretchPlan = Pick<RoadStretch, 'points' | 'area' | 'lowSpot'> & { center?: Point };
+type Run = Pick<RoadStretch, 'points' | 'area' | 'name'>;
+type StretchPlan = Omit<RoadStretch, 'level' | 'roadClass'>;
 
-function planStretches(tile: TileRoads, road: TileLine, clipBox: Box, index: FloodAreaIndex) {
+/**
+ * Extends the last of `runs`, or starts another. Tiles merge consecutive streets into one line,
+ * so a new name starts a run. A gap in the name layer does not.
+ */
+function appendPart(runs: Run[], part: Segment, area: FloodArea, name: string | undefined): void {
+  const run = runs.at(-1);
+  const isRenamed = name !== undefined && run?.name !== undefined && name !== run.name;
+  if (run?.area === area && run.points.at(-1) === part.start && !isRenamed) {
+    run.points.push(part.end);
+    run.name ??= name;
+  } else {
+    runs.push({ points: [part.start, part.end], area, name });
+  }
+}
+
+function getMiddlePoint(points: Point[]): Point {
+  const index = Math.floor(points.length / 2);
+  return getPointAt({ start: points[index - 1]!, end: points[index]! }, 0.5);
+}
+
+function assessRoad(
+  tile: TileRoads,
+  road: TileLine,
+  clipBox: Box,
+  index: FloodAreaIndex,
+): RoadStretch[] {
   const { brunnel } = road.properties;
-  const runs: StretchPlan[] = [];
-  const crossings: Required<StretchPlan>[] = [];
+  const runs: Run[] = [];
+  const crossings: StretchPlan[] = [];
 
   for (const segment of listSegments(road.points)) {
     const riskParts = findRiskParts(segment, clipBox, index);
-    for (const { part, area } of riskParts) {
-      const run = runs.at(-1);
-      if (run?.area === area && run.points.at(-1) === part.start) run.points.push(part.end);
-      else
-        runs.push({
-          points: [part.start, part.end],
-          area,
-          lowSpot: LOW_SPOTS_BY_BRUNNEL.get(brunnel),
-        });
-    }
-    if (riskParts.length === 0 || brunnel) continue;
+    if (riskParts.length === 0) continue;
+    const name = tile.findName(road, segment);
+    for (const { part, area } of riskParts) appendPart(runs, part, area, name);
+    if (brunnel) continue;
 
     for (const { fraction, lowSpot } of tile.findCrossings(segment)) {
       const center = getPointAt(segment, fraction);
@@ -110,60 +134,61 @@ function planStretches(tile: TileRoads, road: TileLine, clipBox: Box, index: Flo
       if (!area || isRepeated) continue;
       const margin = CROSSING_RADIUS / getSegmentLength(segment);
       const fractions = [Math.max(0, fraction - margin), Math.min(1, fraction + margin)];
-      crossings.push({
-        points: fractions.map((end) => getPointAt(segment, end)),
-        center,
-        area,
-        lowSpot,
-      });
+      const points = fractions.map((end) => getPointAt(segment, end));
+      crossings.push({ points, center, area, lowSpot, name: runs.at(-1)!.name });
     }
   }
-  return [...runs, ...crossings];
+
+  const lowSpot = LOW_SPOTS_BY_BRUNNEL.get(brunnel);
+  const plans: StretchPlan[] = runs.map(({ points, area, name }) => ({
+    points,
+    area,
+    name,
+    lowSpot,
+    center: getMiddlePoint(points),
+  }));
+  return [...plans, ...crossings].map((plan) => ({
+    ...plan,
+    level: plan.lowSpot ? RAISED_LEVELS[plan.area.level] : plan.area.level,
+    roadClass: String(road.properties.class),
+  }));
 }
 
 /**
- * Returns the stretches inside `clipBox` of the tile that spans `box`. A crossing is a short
- * stretch that overlaps its road's. A bridge takes its area's level, and is never raised.
+ * Yields each road's stretches inside `clipBox` of the tile that spans `box`, also when it has
+ * none, so that the caller can pause between roads. A crossing is a short stretch that overlaps
+ * its road's. A bridge takes its area's level, and is never raised.
  */
-export function findRoadStretches(
+export function* assessRoads(
   bytes: Uint8Array,
   { box, clipBox }: { box: Box; clipBox: Box },
   index: FloodAreaIndex,
-): RoadStretch[] {
-  if (!hasAreaInBox(index, clipBox)) return [];
+): Generator<RoadStretch[]> {
+  if (!hasAreaInBox(index, clipBox)) return;
   const tile = new TileRoads(bytes, box);
-  return tile.roads.flatMap((road) =>
-    planStretches(tile, road, clipBox, index).map(({ points, center, area, lowSpot }) => {
-      const middleIndex = Math.floor(points.length / 2);
-      const middleSegment = { start: points[middleIndex - 1]!, end: points[middleIndex]! };
-      return {
-        points,
-        center: center ?? getPointAt(middleSegment, 0.5),
-        level: lowSpot ? RAISED_LEVELS[area.level] : area.level,
-        area,
-        lowSpot,
-        name: tile.findName(road, middleSegment),
-        roadClass: String(road.properties.class),
-      };
-    }),
-  );
+  for (const road of tile.readRoads()) yield assessRoad(tile, road, clipBox, index);
 }
 
-/** The nearest stretch within `tolerance` of `point`. A low spot wins over the road that it is on. */
+/**
+ * The nearest stretch within `tolerance` of `point`, with its nearest point as its `center`.
+ * A low spot wins over the road that it is on.
+ */
 export function findNearestStretch(
   stretches: readonly RoadStretch[],
   point: Point,
   tolerance: number,
 ): RoadStretch | undefined {
-  let nearest: { stretch: RoadStretch; rank: number } | undefined;
+  let nearest: { stretch: RoadStretch; center: Point; rank: number } | undefined;
   for (const stretch of stretches) {
     for (const segment of listSegments(stretch.points)) {
-      const distance = getDistanceToSegment(point, segment);
+      const center = getNearestPoint(point, segment);
+      const distance = getSegmentLength({ start: point, end: center });
       const rank = stretch.lowSpot ? distance - tolerance / 2 : distance;
-      if (distance <= tolerance && (!nearest || rank < nearest.rank)) nearest = { stretch, rank };
+      if (distance <= tolerance && (!nearest || rank < nearest.rank))
+        nearest = { stretch, center, rank };
     }
   }
-  return nearest?.stretch;
+  return nearest && { ...nearest.stretch, center: nearest.center };
 }
 
 export function isStretchInBox({ points, center }: RoadStretch, box: Box): boolean {

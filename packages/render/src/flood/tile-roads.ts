@@ -46,10 +46,12 @@ export interface LowSpot {
 
 type IndexedSegment = Segment & Box & { line: TileLine };
 
-function indexSegments(lines: TileLine[]): RBush<IndexedSegment> {
+function indexSegments(lines: Iterable<TileLine>): RBush<IndexedSegment> {
   return new RBush<IndexedSegment>().load(
-    lines.flatMap((line) =>
-      listSegments(line.points).map((segment) => ({ ...segment, ...getSegmentBox(segment), line })),
+    [...lines].flatMap((line) =>
+      listSegments(line.points).map((segment) =>
+        Object.assign(getSegmentBox(segment), segment, { line }),
+      ),
     ),
   );
 }
@@ -63,9 +65,6 @@ function formatName({ name, ref, network }: TileLine['properties']): string | un
 }
 
 export class TileRoads {
-  /** The roads that the base map draws. */
-  readonly roads: TileLine[];
-
   private readonly tile: TileReader;
   private readonly box: Box;
   /** World units per tile unit. */
@@ -81,17 +80,17 @@ export class TileRoads {
     this.box = box;
     this.unitSize = size / TILE_EXTENT;
 
-    const ways = this.readLines(
-      'transportation',
-      (properties) => ROAD_CLASSES.has(properties.class) || properties.brunnel === 'bridge',
-    );
-    this.roads = ways.filter(({ properties }) => ROAD_CLASSES.has(properties.class));
     if (size > 2 ** -MIN_CROSSING_ZOOM) return;
     this.bridges = indexSegments(
       // A road does not dip to pass under a footbridge.
-      ways.filter(({ properties }) => properties.brunnel === 'bridge' && !isFootpath(properties)),
+      this.readLines('transportation', (way) => way.brunnel === 'bridge' && !isFootpath(way)),
     );
     this.streams = indexSegments(this.readLines('waterway', ({ brunnel }) => brunnel !== 'bridge'));
+  }
+
+  /** The roads that the base map draws. Each feature is decoded when the iteration reaches it. */
+  readRoads(): Iterable<TileLine> {
+    return this.readLines('transportation', (way) => ROAD_CLASSES.has(way.class));
   }
 
   /** Undefined when the tile does not name `road` along `segment`. */
@@ -141,23 +140,22 @@ export class TileRoads {
     );
   }
 
-  private readLines(
+  private *readLines(
     layerName: string,
     isIncluded: (properties: TileLine['properties']) => boolean,
-  ): TileLine[] {
+  ): Generator<TileLine> {
     const { minX, minY } = this.box;
     const convertToWorld = ({ x, y }: Point) => ({
       x: minX + x * this.unitSize,
       y: minY + y * this.unitSize,
     });
-    return this.tile
-      .readFeatures(
-        layerName,
-        ({ type, properties }) => type === LINE_FEATURE_TYPE && isIncluded(properties),
-      )
-      .flatMap(({ lines, properties }) =>
-        lines.map((line) => ({ points: line.map(convertToWorld), properties })),
-      );
+    const features = this.tile.iterateFeatures(
+      layerName,
+      ({ type, properties }) => type === LINE_FEATURE_TYPE && isIncluded(properties),
+    );
+    for (const { lines, properties } of features) {
+      for (const line of lines) yield { points: line.map(convertToWorld), properties };
+    }
   }
 }
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { getBearingDeg, getDestination, getDistanceM } from '../geodesy.ts';
+import { getDestination, getDistanceM } from '../geodesy.ts';
 import { FloodAreaIndex } from './area-index.ts';
 import { getCell, getCellCenter, getCellKey, getGuidanceCell } from './cells.ts';
 import { findRainCells } from './rain-cells.ts';
@@ -69,6 +69,17 @@ describe('findRiskAreas', () => {
     expect(index.findArea({ lat: 35.365, lon: -97.552 })).toBeUndefined();
   });
 
+  test('a warning narrower than a cell is covered along its length', () => {
+    const ring = [
+      [-97.55, 35.303],
+      [-97.45, 35.305],
+      [-97.55, 35.307],
+      [-97.55, 35.303],
+    ];
+    const index = createIndex({ warnings: [{ level: 'base', polygons: [[ring]] }] });
+    expect(index.findArea(POSITION)?.level).toBe('high');
+  });
+
   test('a warning does not lower the level from rain', () => {
     const index = createIndex({
       rainfalls: [createRainfall(1, 0.1)],
@@ -124,25 +135,56 @@ test('the boundary of adjacent areas has no inner edge', () => {
   expect(lengthsDeg.reduce((sum, length) => sum + length)).toBeCloseTo(0.08, 6);
 });
 
-test('findRainCells places a sector of rain at its azimuth and range', () => {
+describe('findRainCells, with rain at one gate', () => {
   const gateCount = 920;
-  const azimuthsDeg = Float32Array.from({ length: 360 }, (_, index) => (index + 100.5) % 360);
-  const values = new Float32Array(360 * gateCount).fill(NaN);
-  // 120° to 130°, from 50 to 60 km: 96 km², and a cell here has 1.01 km².
-  for (let index = 20; index < 30; index++)
-    values.fill(0.03, index * gateCount + 200, index * gateCount + 240);
+  const gateArbitrary = fc.record({
+    azimuthDeg: fc.integer({ min: 0, max: 359 }).map((index) => index + 0.5),
+    gateIndex: fc.integer({ min: 0, max: gateCount - 1 }),
+  });
+  const offsetArbitrary = fc.integer({ min: -49, max: 49 }).map((percent) => percent / 100);
 
-  const cells = findRainCells(POSITION, {
-    azimuthsDeg,
-    gateCount,
-    firstGateM: 125,
-    gateSpacingM: 250,
-    values,
+  function findGateCells({ azimuthDeg, gateIndex }) {
+    const values = new Float32Array(gateCount).fill(NaN).fill(0.0625, gateIndex, gateIndex + 1);
+    const azimuthsDeg = Float32Array.of(azimuthDeg);
+    return findRainCells(POSITION, {
+      azimuthsDeg,
+      gateCount,
+      firstGateM: 125,
+      gateSpacingM: 250,
+      values,
+    });
+  }
+
+  /** The offsets are fractions of the gate's width and length, from its centre. */
+  const getGatePosition = ({ azimuthDeg, gateIndex }, azimuthOffset: number, rangeOffset = 0) =>
+    getDestination(POSITION, azimuthDeg + azimuthOffset, 125 + 250 * (gateIndex + rangeOffset));
+
+  test('every position under the gate gets its full depth', () => {
+    fc.assert(
+      fc.property(
+        gateArbitrary,
+        offsetArbitrary,
+        offsetArbitrary,
+        (gate, azimuthOffset, rangeOffset) => {
+          const cell = getCell(getGatePosition(gate, azimuthOffset, rangeOffset));
+          expect(findGateCells(gate)).toContainEqual({ ...cell, depthM: 0.0625 });
+        },
+      ),
+    );
   });
 
-  expect(cells.length).toBeCloseTo(96, -1);
-  for (const center of cells.map(getCellCenter)) {
-    expect(Math.abs(getBearingDeg(POSITION, center) - 125)).toBeLessThan(5.2);
-    expect(Math.abs(getDistanceM(POSITION, center) - 55_000)).toBeLessThan(5200);
-  }
+  test('no cell is centred over 1 km from the gate', () => {
+    fc.assert(
+      fc.property(gateArbitrary, (gate) => {
+        const arc = Array.from({ length: 41 }, (_, index) =>
+          getGatePosition(gate, index / 40 - 0.5),
+        );
+        for (const center of findGateCells(gate).map(getCellCenter)) {
+          expect(Math.min(...arc.map((position) => getDistanceM(position, center)))).toBeLessThan(
+            1000,
+          );
+        }
+      }),
+    );
+  });
 });

@@ -1,44 +1,68 @@
-import { clamp } from '@tornado/model/clamp';
 import type { LatLon } from '@tornado/model/geo';
-import { FLOOD_RANGE_M } from '@tornado/model/road-flood';
 import { METERS_PER_INCH, RADIANS_PER_DEGREE } from '@tornado/model/units';
 import type { PolarField } from '@tornado/model/volume';
 
-import { getBearingDeg, normalizeAzimuthDeg } from '../geodesy.ts';
-import { matchRadials } from '../match-radials.ts';
-import { getCellCenter, iterateCellsInCircle, type Cell } from './cells.ts';
+import { getDestination } from '../geodesy.ts';
+import { getCell, getCellKey, getCircleBounds, type Cell } from './cells.ts';
 
 /** Lighter rain is ignored, which bounds the number of guidance requests. */
 const MIN_RAIN_DEPTH_M = 0.5 * METERS_PER_INCH;
-/** Guidance applies to a basin's mean rainfall, so a cell averages 4 by 4 samples over 1 km². */
-const SAMPLE_OFFSETS_M = [-375, -125, 125, 375];
-const BIN_AZIMUTHS_DEG = Float32Array.from({ length: 360 }, (_, index) => index + 0.5);
+const RADIAL_WIDTH_DEG = 1;
 
 export interface RainCell extends Cell {
   depthM: number;
 }
 
-/** The cells with heavy rain. `field` holds metres by ground range, and NaN where none fell. */
+/**
+ * The cells with heavy rain. `field` holds metres by ground range, and NaN where none fell.
+ * A cell takes the largest depth of the gates that overlap it. A mean would hide narrow cores:
+ * in KTLX's products of 2013-05-20, it left ground under 2.5 in of rain outside every risk area.
+ */
 export function findRainCells(radar: LatLon, field: PolarField): RainCell[] {
   const { azimuthsDeg, gateCount, firstGateM, gateSpacingM, values } = field;
-  const radialIndexes = matchRadials(BIN_AZIMUTHS_DEG, azimuthsDeg);
+  // Every point of a gate is within this circle's radius of one of its samples.
+  const { north, east } = getCircleBounds(radar, gateSpacingM * Math.SQRT1_2);
+  const marginDeg = { lat: north - radar.lat, lon: east - radar.lon };
+  const cellsByKey = new Map<number, RainCell>();
 
-  function getDepthM(azimuthDeg: number, rangeM: number): number {
-    const radialIndex = radialIndexes[Math.floor(normalizeAzimuthDeg(azimuthDeg))]!;
-    const gateIndex = clamp(Math.round((rangeM - firstGateM) / gateSpacingM), 0, gateCount - 1);
-    return radialIndex < 0 ? 0 : values[radialIndex * gateCount + gateIndex]! || 0;
-  }
-
-  const rainCells: RainCell[] = [];
-  for (const { cell, distanceM } of iterateCellsInCircle(radar, FLOOD_RANGE_M)) {
-    const bearingDeg = getBearingDeg(radar, getCellCenter(cell));
-    let sumM = 0;
-    for (const acrossM of SAMPLE_OFFSETS_M) {
-      const azimuthDeg = bearingDeg + Math.atan2(acrossM, distanceM) / RADIANS_PER_DEGREE;
-      for (const alongM of SAMPLE_OFFSETS_M) sumM += getDepthM(azimuthDeg, distanceM + alongM);
+  function addSample({ lat, lon }: LatLon, depthM: number): void {
+    const first = getCell({ lat: lat - marginDeg.lat, lon: lon - marginDeg.lon });
+    const last = getCell({ lat: lat + marginDeg.lat, lon: lon + marginDeg.lon });
+    for (let row = first.row; row <= last.row; row++) {
+      for (let column = first.column; column <= last.column; column++) {
+        const key = getCellKey({ row, column });
+        const cell = cellsByKey.get(key);
+        if (cell) cell.depthM = Math.max(cell.depthM, depthM);
+        else cellsByKey.set(key, { row, column, depthM });
+      }
     }
-    const depthM = sumM / SAMPLE_OFFSETS_M.length ** 2;
-    if (depthM >= MIN_RAIN_DEPTH_M) rainCells.push({ ...cell, depthM });
   }
-  return rainCells;
+
+  azimuthsDeg.forEach((azimuthDeg, radialIndex) => {
+    for (let gateIndex = 0; gateIndex < gateCount; gateIndex++) {
+      const depthM = values[radialIndex * gateCount + gateIndex]!;
+      if (Number.isNaN(depthM) || depthM < MIN_RAIN_DEPTH_M) continue;
+      const rangeM = firstGateM + gateIndex * gateSpacingM;
+      for (const sample of sampleGate(radar, azimuthDeg, rangeM, gateSpacingM)) {
+        addSample(sample, depthM);
+      }
+    }
+  });
+  return [...cellsByKey.values()];
+}
+
+/** Positions across a gate, which is 4 km wide at full range, at most `spacingM` apart. */
+function sampleGate(radar: LatLon, azimuthDeg: number, rangeM: number, spacingM: number): LatLon[] {
+  const start = getDestination(radar, azimuthDeg - RADIAL_WIDTH_DEG / 2, rangeM);
+  const end = getDestination(radar, azimuthDeg + RADIAL_WIDTH_DEG / 2, rangeM);
+  const sampleCount = Math.ceil((rangeM * RADIAL_WIDTH_DEG * RADIANS_PER_DEGREE) / spacingM);
+  const samples: LatLon[] = [];
+  for (let index = 0; index < sampleCount; index++) {
+    const fraction = (index + 0.5) / sampleCount;
+    samples.push({
+      lat: start.lat + fraction * (end.lat - start.lat),
+      lon: start.lon + fraction * (end.lon - start.lon),
+    });
+  }
+  return samples;
 }

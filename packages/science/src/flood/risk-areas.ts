@@ -13,6 +13,7 @@ import type { Warning } from '@tornado/model/warning';
 
 import { getPolygonBounds, isInsidePolygons } from '../polygons.ts';
 import {
+  getCell,
   getCellKey,
   getGuidanceCell,
   iterateCells,
@@ -31,6 +32,8 @@ const RAIN_LEVELS = [
 const DEFAULT_GUIDANCE_M = { 1: 2 * METERS_PER_INCH, 3: 2.5 * METERS_PER_INCH };
 /** One kilometre, plus the rounding of a report's position to 0.01°. */
 const REPORT_RADIUS_M = 1500;
+/** About 20 m apart. */
+const EDGE_SAMPLES_PER_DEGREE = 50 * CELLS_PER_DEGREE;
 /** 0.1 mm. */
 const DEPTH_DECIMALS = 4;
 
@@ -109,8 +112,25 @@ function findRiskCells({ rainfalls, guidanceDepthsM, warnings, reports }: RiskIn
   return [...cellsByKey.values()].sort((first, second) => getCellKey(first) - getCellKey(second));
 }
 
-/** Every cell with a corner inside the warning, so that its edges are covered. Cells repeat. */
+/** The cells that a ring of `[lon, lat]` passes through. Cells repeat. */
+function* iterateRingCells(ring: number[][]): Generator<Cell> {
+  for (const [index, [endLon = 0, endLat = 0]] of ring.slice(1).entries()) {
+    const [lon = 0, lat = 0] = ring[index]!;
+    const sampleCount = Math.ceil(Math.hypot(endLon - lon, endLat - lat) * EDGE_SAMPLES_PER_DEGREE);
+    for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
+      const fraction = sampleIndex / sampleCount;
+      yield getCell({ lat: lat + fraction * (endLat - lat), lon: lon + fraction * (endLon - lon) });
+    }
+  }
+}
+
+/**
+ * The cells on the warning's edges, and those with a corner inside it. A warning for a canyon or a
+ * dam break can be too narrow to contain a corner. Cells repeat.
+ */
 function* iterateWarnedCells({ polygons }: FloodWarning): Generator<Cell> {
+  for (const ring of polygons.flat()) yield* iterateRingCells(ring);
+
   const { west, south, east, north } = getPolygonBounds(polygons);
   const cells = iterateCells({ lat: south, lon: west }, { lat: north, lon: east });
   for (const { row, column } of cells) {

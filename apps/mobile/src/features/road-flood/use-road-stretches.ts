@@ -1,9 +1,9 @@
-import { findRoadStretches, type RoadStretch } from '@tornado/render/flood/road-risk';
+import { getVisibleWorldBox } from '@tornado/render/camera';
+import type { RoadStretch } from '@tornado/render/flood/road-risk';
+import { TileAssessor } from '@tornado/render/flood/tile-assessor';
 import { getLayoutRegion } from '@tornado/render/layout-region';
-import { getObjectId } from '@tornado/render/object-id';
 import { selectVisibleTiles } from '@tornado/render/tile-layer';
 import type { FloodAreaIndex } from '@tornado/science/flood/area-index';
-import { LRUCache } from 'lru-cache';
 import { useEffect, useMemo, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -11,12 +11,12 @@ import type { TileViewStatus } from '../map/tile-store';
 import { useTileStore } from '../map/use-tile-store';
 import { useViewerSession } from '../viewer/viewer-context';
 
-/** Several views of a tablet. */
-const MAX_CACHED_TILE_COUNT = 96;
+/** The assessment yields the JavaScript thread after this long, to presses and radar frames. */
+const TIME_SLICE_MS = 12;
 
 /**
  * The stretches at risk in the map's tiles; none while `index` is undefined. A tile is assessed once
- * for each index, after the camera has come to rest, so nothing here runs during a gesture's frames.
+ * for each index, after the camera has come to rest.
  */
 export function useRoadStretches(index: FloodAreaIndex | undefined) {
   const tileStore = useTileStore();
@@ -26,9 +26,13 @@ export function useRoadStretches(index: FloodAreaIndex | undefined) {
 
   useEffect(() => {
     if (!index) return;
-    const cache = new LRUCache<string, RoadStretch[]>({ max: MAX_CACHED_TILE_COUNT });
+    const assessor = new TileAssessor(index);
     let timer: ReturnType<typeof setTimeout> | undefined;
 
+    const setStatus = (status: TileViewStatus) =>
+      setAssessment((previous) =>
+        shallow(previous, { index, status }) ? previous : { index, status },
+      );
     const assessView = () => {
       const {
         view: { camera },
@@ -36,35 +40,22 @@ export function useRoadStretches(index: FloodAreaIndex | undefined) {
       } = viewerStore.getState();
       const tileSet = tileStore.getTileSet();
       const tiles = tileSet ? selectVisibleTiles(tileSet, getLayoutRegion(camera, viewport)) : [];
-      let status = tileStore.getViewStatus({ camera, viewport });
-      const results: RoadStretch[][] = [];
-
-      const assessRemainingTiles = () => {
-        for (const { tile, box, clipBox } of tiles.slice(results.length)) {
-          const key = [getObjectId(tile), clipBox.minX, clipBox.minY, clipBox.maxX].join();
-          const cachedStretches = cache.get(key);
-          try {
-            if (!cachedStretches)
-              cache.set(key, findRoadStretches(tile.bytes, { box, clipBox }, index));
-          } catch {
-            // The base map does not read the name layer, so it accepts a tile whose names are corrupt.
-            status = 'failed';
-          }
-          results.push(cache.get(key) ?? []);
-          if (cachedStretches) continue;
-          // One tile for each task, so that presses are handled in between.
-          timer = setTimeout(assessRemainingTiles);
-          return;
-        }
-        setStretchesByTile((previous) => {
-          const next = results.filter((stretches) => stretches.length > 0);
-          return shallow(previous, next) ? previous : next;
-        });
-        setAssessment((previous) =>
-          shallow(previous, { index, status }) ? previous : { index, status },
-        );
-      };
-      assessRemainingTiles();
+      const downloadStatus = tileStore.getViewStatus({ camera, viewport });
+      const deadlineMs = performance.now() + TIME_SLICE_MS;
+      const result = assessor.assessTiles(
+        tiles,
+        getVisibleWorldBox(camera, viewport),
+        () => performance.now() > deadlineMs,
+      );
+      if (!result?.isFinished) scheduleAssessment();
+      if (!result) {
+        setStatus(downloadStatus === 'failed' ? 'failed' : 'loading');
+        return;
+      }
+      setStretchesByTile((previous) =>
+        shallow(previous, result.stretchesByTile) ? previous : result.stretchesByTile,
+      );
+      setStatus(result.hasFailed ? 'failed' : downloadStatus);
     };
     const scheduleAssessment = () => {
       clearTimeout(timer);
