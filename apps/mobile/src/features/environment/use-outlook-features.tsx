@@ -6,7 +6,7 @@ import { useStoredValue } from '../../services/use-stored-value';
 import { useTheme } from '../../ui/theme';
 import type { ThemeName } from '../../ui/tokens';
 import type { MapLayer } from '../viewer/map-layer';
-import { useFrameState } from '../viewer/viewer-context';
+import { useIsAwaitingPicture } from '../viewer/viewer-context';
 import { createDiscussionOverlay } from './discussion-overlay';
 import { DiscussionSheet } from './discussion-sheet';
 import { FeedProblemBanner } from './feed-problem-banner';
@@ -25,7 +25,7 @@ export function useOutlookFeatures() {
   const [visibleLayers] = useStoredValue(RADAR_OUTLOOK_LAYERS_PREFERENCE);
   const [kind] = useStoredValue(OUTLOOK_KIND_PREFERENCE);
   const [openProductId, setOpenProductId] = useState<string>();
-  const isAwaitingPicture = useFrameState(({ frames, picture }) => frames.length > 0 && !picture);
+  const isAwaitingPicture = useIsAwaitingPicture();
   const product = { day: 1, kind } as const;
   const outlook = useOutlook(product, visibleLayers.outlook && !isAwaitingPicture);
   const discussions = useDiscussions(visibleLayers.discussions && !isAwaitingPicture);

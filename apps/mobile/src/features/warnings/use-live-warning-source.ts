@@ -9,7 +9,7 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { useFeed } from '../feeds/use-feed';
-import { useFrameState, useViewerState } from '../viewer/viewer-context';
+import { useFrameState, useIsAwaitingPicture, useViewerState } from '../viewer/viewer-context';
 import { useIsShowingNow } from './use-map-time';
 import type { WarningSource } from './warning-source';
 
@@ -25,7 +25,7 @@ export function getTextPath({ textIds }: Warning): string {
 /** Warnings in force load at once. The history and reports wait for the first radar picture. */
 export function useLiveWarningSource(isSocketConnected: boolean): WarningSource {
   const hasPicture = useFrameState((state) => state.picture !== null);
-  const isAwaitingPicture = useFrameState((state) => state.frames.length > 0) && !hasPicture;
+  const isAwaitingPicture = useIsAwaitingPicture();
   const isPlaying = useViewerState((state) => state.isPlaying);
   const needsHistory = !useIsShowingNow() || isPlaying;
 

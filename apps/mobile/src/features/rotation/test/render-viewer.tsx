@@ -41,6 +41,7 @@ export async function renderViewer({
   view = {},
   responders = {},
   isLive = true,
+  hasFailingPatches = false,
   serviceOptions = {},
   viewer = <Viewer title={null} />,
 } = {}) {
@@ -53,7 +54,10 @@ export async function renderViewer({
       serverTimeMs: timeMs,
       scans: details.map((detail) => ({ ...detail, detail })),
     }),
-    fetchPatch: async (address) => createPatch(details, { ...address, region: 'overview' }),
+    fetchPatch: async (address) => {
+      if (hasFailingPatches) throw new Error('Patch request failed');
+      return createPatch(details, { ...address, region: 'overview' });
+    },
     async fetchAnalysis(path: string) {
       const respond = { ...DEFAULT_RESPONDERS, ...responders }[path.split('/').at(-1)];
       return respond(details.findIndex(({ scanId }) => path.includes(scanId)));
@@ -71,7 +75,7 @@ export async function renderViewer({
     </Stack.Navigator>,
     { timeMs, ...serviceOptions },
   );
-  await screen.findByTestId('sweep-time');
+  if (!hasFailingPatches) await screen.findByTestId('sweep-time');
   return services;
 }
 
