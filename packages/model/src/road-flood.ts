@@ -31,11 +31,15 @@ const floodInputSchema = z.object({
    * - `stale`: the provider's newest data is overdue, and is still used.
    * - `missing`: the provider answered, and has no data.
    * - `failed`: the latest request failed or timed out. Earlier data is used if `timeMs` is set.
+   * - `partial`: guidance only, when some of the land under heavy rain has none.
    * - `notNeeded`: guidance only, when no rain is heavy enough to compare with it.
    */
-  status: z.enum(['current', 'stale', 'missing', 'failed', 'notNeeded']),
-  /** The time of the data in use; null when there is none. */
-  timeMs: epochMsSchema.nullable(),
+  status: z.enum(['current', 'stale', 'missing', 'failed', 'partial', 'notNeeded']),
+  /**
+   * The time of the data in use; null when there is none. Current warnings and reports omit it and
+   * use the response's `lastSuccessTimeMs`, so that a poll alone does not change the revision.
+   */
+  timeMs: epochMsSchema.nullish(),
 });
 export type FloodInput = z.infer<typeof floodInputSchema>;
 

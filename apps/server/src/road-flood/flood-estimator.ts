@@ -51,14 +51,10 @@ export class FloodEstimator {
 
   /** A failed provider does not reject the call: it is reported in the estimate's `inputs`. */
   getSnapshot(site: RadarSite): Promise<EstimateSnapshot> {
-    return this.#snapshots.getOrRequest(site.id, async () => ({
-      value: await this.#createEstimate(findRainSite(site)),
-      lastSuccessTimeMs: this.#context.clock.getTimeMs(),
-      hasError: false,
-    }));
+    return this.#snapshots.getOrRequest(site.id, () => this.#createSnapshot(findRainSite(site)));
   }
 
-  async #createEstimate(site: RadarSite): Promise<FloodEstimate> {
+  async #createSnapshot(site: RadarSite): Promise<EstimateSnapshot> {
     const rainfalls = await Promise.all([
       this.#rainfall.getRainfall(site.id, 1),
       this.#rainfall.getRainfall(site.id, 3),
@@ -78,7 +74,7 @@ export class FloodEstimator {
       .filter(({ timeMs }) => nowMs - timeMs < MAX_FLOOD_DATA_AGE_MS)
       .filter((report) => getDistanceM(site, report) <= FLOOD_RANGE_M);
 
-    return {
+    const value: FloodEstimate = {
       rainSiteId: site.id,
       inputs: {
         oneHourRain: rainfalls[0].input,
@@ -94,9 +90,13 @@ export class FloodEstimator {
         reports,
       }),
     };
+    const pollTimesMs = [warningSnapshot, reportSnapshot]
+      .filter((snapshot) => !isFeedStale(snapshot, nowMs))
+      .map(({ lastSuccessTimeMs }) => lastSuccessTimeMs!);
+    return { value, lastSuccessTimeMs: Math.min(nowMs, ...pollTimesMs), hasError: false };
   }
 
-  /** Most estimates differ from the previous one only in the times of their inputs. */
+  /** Most estimates have the same inputs as the previous one. */
   async #getAreas(site: RadarSite, inputs: RiskInputs): Promise<FloodArea[]> {
     const previous = this.#resultsBySite.get(site.id);
     if (previous && isDeepStrictEqual(previous.inputs, inputs)) return previous.areas;
@@ -122,5 +122,5 @@ function describeFeed(feedStatus: FeedStatus, nowMs: number): FloodInput {
   const timeMs = feedStatus.lastSuccessTimeMs;
   if (feedStatus.hasError) return { status: 'failed', timeMs };
   if (timeMs === null) return { status: 'missing', timeMs };
-  return { status: isFeedStale(feedStatus, nowMs) ? 'stale' : 'current', timeMs };
+  return isFeedStale(feedStatus, nowMs) ? { status: 'stale', timeMs } : { status: 'current' };
 }

@@ -10,6 +10,8 @@ import {
 } from '@tornado/science/flood/cells';
 import type { RainCell } from '@tornado/science/flood/rain-cells';
 import type { RiskInputs } from '@tornado/science/flood/risk-areas';
+import { getDistanceM } from '@tornado/science/geodesy';
+import { findNearestTown } from '@tornado/science/nearest-town';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 
@@ -28,6 +30,8 @@ const MAX_CONCURRENT_REQUESTS = 4;
 /** More than the contiguous United States has. */
 const MAX_BLOCKS_IN_MEMORY = 20_000;
 const MAX_RESPONSE_BYTES = 100_000;
+/** From the middle of a block to its corners. */
+const BLOCK_RADIUS_M = 18_000;
 
 /** Resolves to null when IEM has no grid from the last 24 hours. */
 export async function fetchGuidance(
@@ -71,18 +75,19 @@ export class GuidanceSource {
   async getGuidance(rainfalls: RiskInputs['rainfalls']) {
     const nowMs = this.#context.clock.getTimeMs();
     const depthsM: RiskInputs['guidanceDepthsM'] = new Map();
-    const snapshots = await Promise.all(
+    const blocks = await Promise.all(
       listGuidanceCells(rainfalls).map(async (cell) => {
         const key = `guidance/${getCellKey(cell)}`;
         const { value, hasError } = await this.#blocks.getSnapshot(key, () =>
           this.#loadGuidance(key, cell),
         );
-        if (!value || nowMs - value.issueTimeMs > MAX_AGE_MS) return { value: null, hasError };
+        if (!value || nowMs - value.issueTimeMs > MAX_AGE_MS)
+          return { cell, value: null, hasError };
         depthsM.set(getCellKey(cell), value.depthsM);
-        return { value, hasError };
+        return { cell, value, hasError };
       }),
     );
-    return { depthsM, input: describeGuidance(snapshots, nowMs) };
+    return { depthsM, input: describeGuidance(blocks, nowMs) };
   }
 
   #loadGuidance(key: string, cell: Cell): Promise<PointGuidance | null> {
@@ -125,19 +130,35 @@ function listGuidanceCells(rainfalls: RiskInputs['rainfalls']): Cell[] {
     .map(getGuidanceCell);
 }
 
-function describeGuidance(
-  snapshots: InputSnapshot<PointGuidance | null>[],
-  nowMs: number,
-): FloodInput {
-  if (snapshots.length === 0) return { status: 'notNeeded', timeMs: null };
-  // Blocks at sea have no values, so guidance is missing only when no block has one.
-  const issueTimesMs = snapshots.flatMap(({ value }) =>
-    value && Object.values(value.depthsM).some((depthM) => depthM !== null)
-      ? value.issueTimeMs
-      : [],
-  );
+/** Each search reads every town. */
+const hasTownByBlock = new Map<number, boolean>();
+
+function hasTown(guidanceCell: Cell): boolean {
+  const key = getCellKey(guidanceCell);
+  if (!hasTownByBlock.has(key)) {
+    const center = getCellCenter(guidanceCell);
+    const town = findNearestTown(center);
+    hasTownByBlock.set(key, town !== undefined && getDistanceM(center, town) <= BLOCK_RADIUS_M);
+  }
+  return hasTownByBlock.get(key)!;
+}
+
+type GuidanceBlock = InputSnapshot<PointGuidance | null> & { cell: Cell };
+
+function listDepthsM({ value }: GuidanceBlock): (number | null)[] {
+  return value ? Object.values(value.depthsM) : [null];
+}
+
+export function describeGuidance(blocks: GuidanceBlock[], nowMs: number): FloodInput {
+  if (blocks.length === 0) return { status: 'notNeeded', timeMs: null };
+  const issueTimesMs = blocks
+    .filter((block) => listDepthsM(block).some((depthM) => depthM !== null))
+    .map(({ value }) => value!.issueTimeMs);
   const timeMs = issueTimesMs.length > 0 ? Math.min(...issueTimesMs) : null;
-  if (snapshots.some(({ hasError }) => hasError)) return { status: 'failed', timeMs };
+  if (blocks.some(({ hasError }) => hasError)) return { status: 'failed', timeMs };
   if (timeMs === null) return { status: 'missing', timeMs };
-  return { status: nowMs - timeMs > GUIDANCE_STALE_AGE_MS ? 'stale' : 'current', timeMs };
+  if (nowMs - timeMs > GUIDANCE_STALE_AGE_MS) return { status: 'stale', timeMs };
+  // The sea never has guidance, and has no roads that need it.
+  const hasGap = blocks.some((block) => listDepthsM(block).includes(null) && hasTown(block.cell));
+  return { status: hasGap ? 'partial' : 'current', timeMs };
 }

@@ -14,6 +14,9 @@ import { LEVEL_NAMES } from './flood-text';
 import { useFloodProblems } from './use-flood-problems';
 import type { RoadFlood } from './use-road-flood';
 
+/** Beside a road's line, "Elevated" alone would read as a raised road. */
+const KEY_LABELS = { ...LEVEL_NAMES, elevated: 'Elevated risk' };
+
 /** The key, the estimate's time and its problems, floating over the map. */
 export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () => void }) {
   const styles = useStyles();
@@ -27,12 +30,10 @@ export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () 
   let title = problems.length > 0 ? 'Road flood estimate' : 'Loading road flood estimate…';
   if (estimate) title = `Road flood estimate · ${format.formatTime(estimate.timeMs)}`;
   if (estimate && flood.tileStatus === 'loading') title += ' · loading…';
-  const timeNote = estimate && isReplaying ? 'For that time, not this radar frame.' : undefined;
 
   return (
     <Touchable
       testID="flood-legend"
-      aria-label={[title, timeNote, ...problems].filter(Boolean).join(' ')}
       accessibilityHint="Lists the roads at risk"
       style={styles.card}
       onPress={onPress}
@@ -41,24 +42,24 @@ export function FloodLegend({ flood, onPress }: { flood: RoadFlood; onPress: () 
         <Text variant="label" isTabular>
           {title}
         </Text>
-        {timeNote && <Text variant="caption">{timeNote}</Text>}
+        {estimate && isReplaying && (
+          <Text variant="caption">For that time, not this radar frame.</Text>
+        )}
         {estimate && (
           <View style={styles.key}>
             {FLOOD_LEVELS.map((level) => (
               <View key={level} style={styles.keyItem}>
                 <LevelSwatch level={level} />
                 <Text variant="caption" color="muted">
-                  {LEVEL_NAMES[level]}
+                  {KEY_LABELS[level]}
                 </Text>
               </View>
             ))}
           </View>
         )}
-        {problems.length > 0 && (
-          <Text variant="caption" color="caution">
-            {problems.join(' ')}
-          </Text>
-        )}
+        <Text variant="caption" color={problems.length > 0 ? 'caution' : 'muted'}>
+          {problems.join(' ') || 'Unmarked roads can flood too.'}
+        </Text>
       </View>
       <Icon icon={ChevronRight} color="muted" size={SIZE.smallIcon} />
     </Touchable>

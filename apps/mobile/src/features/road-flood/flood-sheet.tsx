@@ -18,12 +18,12 @@ import { LevelKey } from './level-key';
 import { RoadDetails } from './road-details';
 import { RoadList } from './road-list';
 import { useFloodProblems } from './use-flood-problems';
-import type { RoadFlood } from './use-road-flood';
+import type { RoadFlood, TimedEstimate } from './use-road-flood';
 
 /** A road keeps the estimate that it was selected from, so that its reasons and ages agree. */
 export interface SelectedRoad {
   stretch: RoadStretch;
-  estimate: NonNullable<RoadFlood['estimate']>;
+  estimate: TimedEstimate;
 }
 
 /** Returns a function that closes the sheet and moves the map to street level at a position. */
@@ -84,7 +84,7 @@ export function FloodSheet({ flood, isOpen, onSelectRoad, onClose }: FloodSheetP
               onSelectRoad={(stretch) => onSelectRoad({ stretch, estimate })}
               onSelectArea={showOnMap}
             />
-            <InputList inputs={estimate.inputs} />
+            <InputList estimate={estimate} />
             <LevelKey rainSiteId={estimate.rainSiteId} />
           </>
         )}
@@ -96,11 +96,12 @@ export function FloodSheet({ flood, isOpen, onSelectRoad, onClose }: FloodSheetP
 interface RoadSheetProps {
   /** The sheet is closed while this is undefined. */
   road: SelectedRoad | undefined;
+  isStale: boolean;
   onOpenList: () => void;
   onClose: () => void;
 }
 
-export function RoadSheet({ road, onOpenList, onClose }: RoadSheetProps) {
+export function RoadSheet({ road, isStale, onOpenList, onClose }: RoadSheetProps) {
   const format = useViewerFormat();
   const showOnMap = useShowOnMap(onClose);
   const place = useMemo(() => road && describePlace(road.stretch), [road]);
@@ -115,9 +116,15 @@ export function RoadSheet({ road, onOpenList, onClose }: RoadSheetProps) {
     >
       {road && (
         <View style={styles.sections}>
+          {isStale && (
+            <Banner
+              tone="caution"
+              message="The estimate isn’t updating. The risk may have risen."
+            />
+          )}
           <RoadDetails stretch={road.stretch} />
           <Banner message={FLOOD_CAUTION} />
-          <InputList inputs={road.estimate.inputs} />
+          <InputList estimate={road.estimate} />
           <View style={styles.buttons}>
             <Button
               variant="secondary"

@@ -39,7 +39,7 @@ export const FLOOD_CAUTION =
 const ROAD_CLASS_NAMES: Partial<Record<string, string>> = {
   motorway: 'Freeway',
   trunk: 'Highway',
-  primary: 'Main road',
+  primary: 'Major road',
 };
 
 export interface Reason {
@@ -57,16 +57,22 @@ export function describePlace({ center }: RoadStretch): string | undefined {
   return town && `Near ${town.name}`;
 }
 
-/** Names the inputs that are absent, then those that are out of date. */
+const PROBLEM_HEADINGS = ['Missing', 'Missing in places', 'Out of date'] as const;
+
+function getProblemHeading(input: FloodInput): (typeof PROBLEM_HEADINGS)[number] | undefined {
+  if (!isInputImpaired(input)) return undefined;
+  if (input.timeMs === null) return 'Missing';
+  return input.status === 'partial' ? 'Missing in places' : 'Out of date';
+}
+
+/** A sentence for each kind of problem, naming the inputs that have it. */
 export function listInputProblems(inputs: FloodEstimate['inputs']): string[] {
-  const impairedInputs = FLOOD_INPUTS.filter(({ name }) => isInputImpaired(inputs[name]));
-  const describeGroup = (heading: string, hasData: boolean) => {
-    const labels = impairedInputs
-      .filter(({ name }) => (inputs[name].timeMs !== null) === hasData)
-      .map(({ label }) => label.toLowerCase());
+  return PROBLEM_HEADINGS.flatMap((heading) => {
+    const labels = FLOOD_INPUTS.filter(
+      ({ name }) => getProblemHeading(inputs[name]) === heading,
+    ).map(({ label }) => label.toLowerCase());
     return labels.length > 0 ? [`${heading}: ${labels.join(', ')}.`] : [];
-  };
-  return [...describeGroup('Missing', false), ...describeGroup('Out of date', true)];
+  });
 }
 
 export function isInputImpaired({ status }: FloodInput): boolean {
@@ -74,7 +80,7 @@ export function isInputImpaired({ status }: FloodInput): boolean {
 }
 
 export function describeInput(
-  { status, timeMs }: FloodInput,
+  { status, timeMs }: Required<FloodInput>,
   nowMs: number,
   format: Format,
 ): string {
@@ -82,7 +88,13 @@ export function describeInput(
   if (timeMs === null) return status === 'failed' ? 'Can’t be reached' : 'Not available';
   const age = format.formatAge(nowMs - timeMs);
   if (status === 'current') return age;
-  return `${age}, ${status === 'failed' ? 'update failed' : 'overdue'}`;
+  const problems = {
+    failed: 'update failed',
+    stale: 'overdue',
+    missing: 'not available',
+    partial: 'missing in places',
+  };
+  return `${age}, ${problems[status]}`;
 }
 
 function describeRain(rain: FloodRain, format: Format): Reason {

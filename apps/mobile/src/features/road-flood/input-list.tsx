@@ -1,4 +1,3 @@
-import type { FloodEstimate } from '@tornado/model/road-flood';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTimeMs } from '../../services/use-current-time';
@@ -8,9 +7,11 @@ import { SPACING } from '../../ui/tokens';
 import { useViewerFormat } from '../viewer/viewer-context';
 import { EXPIRY_CHECK_INTERVAL_MS } from '../warnings/use-map-time';
 import { describeInput, FLOOD_INPUTS, isInputImpaired } from './flood-text';
+import type { TimedEstimate } from './use-road-flood';
 
 /** The age or the failure of each input. */
-export function InputList({ inputs }: Pick<FloodEstimate, 'inputs'>) {
+export function InputList({ estimate }: { estimate: TimedEstimate }) {
+  const { inputs, timeMs } = estimate;
   const format = useViewerFormat();
   const nowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
   return (
@@ -23,7 +24,7 @@ export function InputList({ inputs }: Pick<FloodEstimate, 'inputs'>) {
             isTabular
             color={isInputImpaired(inputs[name]) ? 'caution' : 'muted'}
           >
-            {describeInput(inputs[name], nowMs, format)}
+            {describeInput({ timeMs, ...inputs[name] }, nowMs, format)}
           </Text>
         </View>
       ))}

@@ -6,7 +6,7 @@ import { getCell } from '@tornado/science/flood/cells';
 import { pressButton, renderViewer } from '../rotation/test/render-viewer';
 import { createScanDetails } from '../viewer/test/manual-frame-source';
 import { Viewer } from '../viewer/viewer';
-import { useRoadFloodFeatures } from './use-road-flood-features';
+import { ROAD_FLOOD_PREFERENCE, useRoadFloodFeatures } from './use-road-flood-features';
 
 const DETAILS = createScanDetails(2);
 const NOW_MS = DETAILS.at(-1).startTimeMs;
@@ -64,21 +64,25 @@ function FloodViewer() {
   return <Viewer title={null} notices={notices} layerOptions={layerOptions} />;
 }
 
-async function openLayers(handleRequest, { tier = 'ultra', view = {} } = {}) {
+async function openLayers(
+  handleRequest,
+  { tier = 'ultra', view = {}, hasFailingPatches = false } = {},
+) {
   const services = await renderViewer({
     viewer: <FloodViewer />,
     details: DETAILS,
+    hasFailingPatches,
     view: { camera: CAMERA, ...view },
     serviceOptions: { tier, handleRequest },
   });
   const layout = { x: 0, y: 0, width: 390, height: 600 };
-  await fireEvent(screen.getByTestId('radar-map'), 'layout', { nativeEvent: { layout } });
+  await fireEvent(await screen.findByTestId('radar-map'), 'layout', { nativeEvent: { layout } });
   await pressButton('Layers');
   return services;
 }
 
-async function showFloodRisk(responseOptions = {}, view = {}) {
-  const services = await openLayers(createResponder(responseOptions), { view });
+async function showFloodRisk(responseOptions = {}, viewerOptions = {}) {
+  const services = await openLayers(createResponder(responseOptions), viewerOptions);
   await fireEvent.press(await screen.findByRole('switch', { name: /^Road flood risk/ }));
   await pressButton('Close');
   return services;
@@ -98,6 +102,11 @@ test('a listed road opens with its level, its reasons and the age of the data', 
 test.each([
   [{ inputs: { guidance: { status: 'missing', timeMs: null } } }, 'Missing: flash flood guidance.'],
   [{ inputs: { reports: { status: 'failed', timeMs: NOW_MS } } }, 'Out of date: flood reports.'],
+  [
+    { inputs: { guidance: { status: 'partial', timeMs: NOW_MS } } },
+    'Missing in places: flash flood guidance.',
+  ],
+  [{ areas: [] }, 'Unmarked roads can flood too.'],
   [{ failedPath: '.pbf' }, /^Can’t load the road map/],
   [{ failedPath: 'road-flood' }, 'No recent estimate has arrived. Roads may be flooded.'],
   [{ ageMinutes: 25 }, 'Stale: last updated 25 min ago.'],
@@ -107,12 +116,30 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('current warnings have the age of the estimate', async () => {
+  await showFloodRisk({ ageMinutes: 2, inputs: { warnings: { status: 'current' } } });
+  await pressButton(/^Road flood estimate ·/);
+  expect(await screen.findByTestId('flood-input-warnings')).toHaveTextContent(/2 min ago/);
+});
+
+test('the estimate loads although the radar picture has failed', async () => {
+  await showFloodRisk({}, { hasFailingPatches: true });
+  expect(await screen.findByText(/^Road flood estimate ·/)).toBeOnTheScreen();
+});
+
 test('offline, the last estimate stays and shows its age', async () => {
   const { network } = await showFloodRisk({ ageMinutes: 2 });
   await screen.findByText(/^Road flood estimate ·/);
   await act(() => network.setStatus(false));
   await pressButton(/Offline: last updated 2 min ago/);
   expect(await screen.findByText('Mill Road')).toBeOnTheScreen();
+});
+
+test('a road from a stale estimate says that its risk may have risen', async () => {
+  await showFloodRisk({ ageMinutes: 25 });
+  await pressButton(/^Road flood estimate ·/);
+  await pressButton(/^Mill Road/);
+  expect(await screen.findByText(/The risk may have risen/)).toBeOnTheScreen();
 });
 
 test('an empty list says when its data is incomplete', async () => {
@@ -125,15 +152,27 @@ test('an empty list says when its data is incomplete', async () => {
 
 test.each([
   ['an older frame', { frameTimeMs: DETAILS[0].startTimeMs }, /not this radar frame/],
-  ['a view out of range', { camera: { ...CAMERA, lat: 38 } }, /^No estimate beyond 143 mi/],
+  [
+    'a view partly out of range',
+    { camera: { ...CAMERA, lat: 37.2, zoom: 8 } },
+    /^No estimate beyond 143 mi/,
+  ],
 ])('the legend qualifies %s', async (_, view, expectedText) => {
-  await showFloodRisk({}, view);
+  await showFloodRisk({}, { view });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('Pro gets a lock in place of the switch, and requests nothing', async () => {
-  const handleRequest = createResponder();
-  await openLayers(handleRequest, { tier: 'pro' });
+test('Pro gets a lock in place of the switch', async () => {
+  await openLayers(createResponder(), { tier: 'pro' });
   expect(await screen.findByRole('button', { name: /^Road flood risk/ })).toBeOnTheScreen();
+});
+
+test('a layer left on from Ultra is neither shown nor requested on Pro', async () => {
+  const handleRequest = createResponder();
+  const { keyValueStore } = await openLayers(handleRequest, { tier: 'pro' });
+  await act(() => keyValueStore.setValue(ROAD_FLOOD_PREFERENCE, true));
+  await pressButton('Close');
+
+  expect(screen.queryByTestId('flood-legend', { includeHiddenElements: true })).toBeNull();
   expect(handleRequest.mock.calls.flat()).not.toContain('/sites/KTLX/road-flood');
 });

@@ -58,14 +58,13 @@ export function RoadList(props: RoadListProps) {
   );
   const hasAreaInView = hasAreaInBox(props.index, getVisibleWorldBox(camera, viewport));
   const hidesRoads = hasAreaInView && camera.zoom < MIN_CROSSING_ZOOM;
+  const notes = [
+    roads.length > 0 && 'A road is listed at its worst point, and may be at risk elsewhere.',
+    hidesRoads && 'Zoom in to street level for side streets and stream crossings.',
+  ];
 
   return (
-    <Section
-      title="Roads in view"
-      footnote={
-        hidesRoads ? 'Zoom in to street level for side streets and stream crossings.' : undefined
-      }
-    >
+    <Section title="Roads in view" footnote={notes.filter(Boolean).join(' ') || undefined}>
       <View>
         {roads.slice(0, rowCount).map(([key, stretch], rowIndex) => (
           <RoadRow
@@ -128,7 +127,7 @@ function EmptyRoadList(props: RoadListProps & { origin: LatLon; hasAreaInView: b
       <Text color="muted">{message}</Text>
       {nearest && (
         <ListRow
-          title="Go to the nearest risk area"
+          title="Show the nearest risk area"
           subtitle={`${format.formatDistance(getDistanceM(origin, nearest))} ${getCompassPoint(getBearingDeg(origin, nearest))} of the middle of the map`}
           onPress={() => onSelectArea(nearest)}
         />

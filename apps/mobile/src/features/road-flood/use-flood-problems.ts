@@ -1,5 +1,7 @@
+import type { LatLon } from '@tornado/model/geo';
 import { FLOOD_RANGE_M } from '@tornado/model/road-flood';
 import { findSite } from '@tornado/model/sites';
+import { getVisibleWorldBox, unprojectFromWorld, type Box } from '@tornado/render/camera';
 import { getDistanceM } from '@tornado/science/geodesy';
 
 import { useCurrentTimeMs } from '../../services/use-current-time';
@@ -9,6 +11,12 @@ import { EXPIRY_CHECK_INTERVAL_MS } from '../warnings/use-map-time';
 import { listInputProblems } from './flood-text';
 import type { RoadFlood } from './use-road-flood';
 
+function hasCornerOutOfRange({ minX, minY, maxX, maxY }: Box, radar: LatLon): boolean {
+  return [minX, maxX].some((x) =>
+    [minY, maxY].some((y) => getDistanceM(radar, unprojectFromWorld({ x, y })) > FLOOD_RANGE_M),
+  );
+}
+
 /** A sentence for each reason that the map may lack risk that it would otherwise show. */
 export function useFloodProblems({ estimate, freshness, tileStatus }: RoadFlood): string[] {
   const format = useViewerFormat();
@@ -16,7 +24,9 @@ export function useFloodProblems({ estimate, freshness, tileStatus }: RoadFlood)
   const nowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
   const rainSite = estimate && findSite(estimate.rainSiteId);
   const isOutOfRange = useViewerState(
-    ({ view }) => rainSite !== undefined && getDistanceM(rainSite, view.camera) > FLOOD_RANGE_M,
+    ({ view, viewport }) =>
+      rainSite !== undefined &&
+      hasCornerOutOfRange(getVisibleWorldBox(view.camera, viewport), rainSite),
   );
 
   if (!estimate) {

@@ -17,7 +17,7 @@ import { createAreaOverlay, createRoadOverlay } from './flood-overlay';
 import { FloodSheet, RoadSheet, type SelectedRoad } from './flood-sheet';
 import { useRoadFlood, type RoadFlood } from './use-road-flood';
 
-const ROAD_FLOOD_PREFERENCE: StoredValue<boolean> = {
+export const ROAD_FLOOD_PREFERENCE: StoredValue<boolean> = {
   key: 'road-flood-layer',
   schema: z.boolean(),
   defaultValue: false,
@@ -63,6 +63,7 @@ export function useRoadFloodFeatures() {
         />
         <RoadSheet
           road={openSheet === 'list' ? undefined : openSheet}
+          isStale={flood.freshness === 'stale'}
           onOpenList={openList}
           onClose={closeSheet}
         />

@@ -12,12 +12,14 @@ import { useCurrentTimeMs } from '../../services/use-current-time';
 import type { FeedFreshness } from '../feeds/feed-freshness';
 import { useFeed } from '../feeds/use-feed';
 import type { TileViewStatus } from '../map/tile-store';
-import { useFrameState, useViewerState } from '../viewer/viewer-context';
+import { useIsAwaitingPicture, useViewerState } from '../viewer/viewer-context';
 import { useRoadStretches } from './use-road-stretches';
+
+export type TimedEstimate = FloodEstimate & { timeMs: number };
 
 export interface RoadFlood {
   /** Undefined while `freshness` is `unavailable`, and until the first response. */
-  estimate: (FloodEstimate & { timeMs: number }) | undefined;
+  estimate: TimedEstimate | undefined;
   freshness: FeedFreshness;
   index: FloodAreaIndex | undefined;
   stretches: RoadStretch[];
@@ -29,7 +31,7 @@ export interface RoadFlood {
 export function useRoadFlood(isEnabled: boolean): RoadFlood {
   'use memo';
   const siteId = useViewerState((state) => state.site.id);
-  const isAwaitingPicture = useFrameState(({ frames, picture }) => frames.length > 0 && !picture);
+  const isAwaitingPicture = useIsAwaitingPicture();
   const endpoint = useMemo(() => createRoadFloodEndpoint(siteId), [siteId]);
   const feed = useFeed(endpoint, {
     intervalMs: MS_PER_MINUTE,
