@@ -1,7 +1,7 @@
 import { createGridTile } from '@tornado/dev/weather/tiles';
 import { FormatError } from '@tornado/model/problem';
 import { createRoadFloodEndpoint } from '@tornado/model/road-flood';
-import { findRoadStretches } from '@tornado/render/flood/road-risk';
+import { assessRoads } from '@tornado/render/flood/road-risk';
 import { readTileLines } from '@tornado/render/vector-tile';
 import { FloodAreaIndex } from '@tornado/science/flood/area-index';
 
@@ -34,7 +34,7 @@ const FLOOD_ESTIMATE = {
 const GRID_TILE = createGridTile(TILE);
 
 function findStretches(tileBytes: Uint8Array, index: FloodAreaIndex) {
-  return findRoadStretches(tileBytes, { box: TILE_BOX, clipBox: TILE_BOX }, index);
+  return [...assessRoads(tileBytes, { box: TILE_BOX, clipBox: TILE_BOX }, index)].flat();
 }
 
 function readFloodAreas(json: unknown) {
