@@ -35,7 +35,6 @@ export const STORM_EVENT_COLUMNS = [
   'EPISODE_NARRATIVE',
   'EVENT_NARRATIVE',
 ] as const;
-export type StormEventRow = Record<(typeof STORM_EVENT_COLUMNS)[number], string>;
 
 /** Rows before late 2006 name a zone without its offset. */
 const UTC_OFFSETS_HOURS: Readonly<Record<string, number>> = {
