@@ -36,12 +36,14 @@ function mutateValue(value: unknown, random: Random): unknown {
   if (typeof value === 'number') return random.pickItem(EXTREME_NUMBERS);
   if (typeof value === 'boolean') return !value;
   if (!Array.isArray(value)) return undefined;
-  const repeatCount = Math.ceil(MAX_REPEATED_LENGTH / JSON.stringify(value).length);
-  return random.pickItem([
-    value.slice(1),
-    value.toReversed(),
-    Array(repeatCount).fill(value).flat(),
-  ]);
+  if (random.pickIndex(3) === 0) return repeatItems(value);
+  return random.pickItem([value.slice(1), value.toReversed()]);
+}
+
+/** Copies through JSON, so that a later mutation changes only one of the repeats. */
+function repeatItems(items: unknown[]): unknown[] {
+  const repeatCount = Math.ceil(MAX_REPEATED_LENGTH / JSON.stringify(items).length);
+  return JSON.parse(JSON.stringify(Array(repeatCount).fill(items).flat()));
 }
 
 export function mutateJson(json: unknown, random: Random): unknown {

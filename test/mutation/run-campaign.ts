@@ -13,6 +13,8 @@ import {
 } from './protocol.ts';
 
 const CASE_PROCESS_PATH = fileURLToPath(new URL('./case-process.ts', import.meta.url));
+/** With V8's defaults, the uncollected garbage of earlier cases would reach the memory limit. */
+const HEAP_FLAGS = ['--max-old-space-size=256', '--max-semi-space-size=16'];
 const MAX_ERROR_OUTPUT_LENGTH = 2000;
 
 const DEFAULT_OPTIONS: CampaignOptions = {
@@ -25,7 +27,7 @@ const DEFAULT_OPTIONS: CampaignOptions = {
   maxMemoryBytes: 768 * 2 ** 20,
 };
 
-export interface TargetResult {
+interface TargetResult {
   acceptedCount: number;
   rejectedCount: number;
   /** Each starts with the `NAME:INDEX` that reproduces it. */
@@ -75,7 +77,7 @@ async function runCaseProcess(
   const { options } = campaign;
   const child = spawn(
     process.execPath,
-    [CASE_PROCESS_PATH, JSON.stringify({ options, lastCase })],
+    [...HEAP_FLAGS, CASE_PROCESS_PATH, JSON.stringify({ options, lastCase })],
     {
       stdio: ['ignore', 'ignore', 'pipe', 'pipe'],
     },

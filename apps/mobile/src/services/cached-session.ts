@@ -8,7 +8,7 @@ const TOKEN_EXPIRY_MARGIN_MS = MS_PER_MINUTE;
 
 const cachedSessionSchema = sessionSchema.extend({
   /** The time since the server issued the session, as of `deviceTimeMs`. */
-  ageMs: z.number().nonnegative(),
+  ageMs: z.number().nonnegative().max(Number.MAX_SAFE_INTEGER),
   deviceTimeMs: z.number(),
 });
 export type CachedSession = z.infer<typeof cachedSessionSchema>;
