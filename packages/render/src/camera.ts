@@ -1,13 +1,12 @@
 // Web Mercator camera maths. Every function is a worklet, so gestures can call it on the UI thread.
 // A worklet captures its callees when it is defined, so callees stand above their callers.
 import { clamp } from '@tornado/model/clamp';
-import type { LatLon } from '@tornado/model/geo';
+import { EARTH_RADIUS_M, type LatLon } from '@tornado/model/geo';
 import type { MapCamera } from '@tornado/model/radar-view';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 14;
-export const EARTH_RADIUS_M = 6_371_000;
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MAX_LATITUDE_DEG = 85;
 

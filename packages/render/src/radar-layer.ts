@@ -1,10 +1,10 @@
 import { parseColor, type ColorTable } from '@tornado/model/color-table';
-import type { LatLon } from '@tornado/model/geo';
+import { EARTH_RADIUS_M, type LatLon } from '@tornado/model/geo';
 import type { Patch } from '@tornado/model/patch';
 import type { StormMotion } from '@tornado/model/storm-motion';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
 
-import { EARTH_RADIUS_M, getWorldSize, projectToWorld, type Box } from './camera.ts';
+import { getWorldSize, projectToWorld, type Box } from './camera.ts';
 import { getObjectId } from './object-id.ts';
 import { convertBoxToRect, recordPicture, type RenderContext } from './painter.ts';
 import type { PictureCache } from './picture-cache.ts';

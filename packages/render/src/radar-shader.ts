@@ -1,8 +1,7 @@
+import { EARTH_RADIUS_M } from '@tornado/model/geo';
 import { CODE_NOT_SCANNED } from '@tornado/model/patch';
 import { CODE_RANGE_FOLDED } from '@tornado/model/volume';
 import { EFFECTIVE_EARTH_RADIUS_M } from '@tornado/science/beam-geometry';
-
-import { EARTH_RADIUS_M } from './camera.ts';
 
 /**
  * The palette is indexed by gate code, so every code gets exactly its table colour. It extends past

@@ -3,7 +3,7 @@ import { findSite } from '@tornado/model/sites';
 
 import type { ServerContext } from '../context.ts';
 import { registerFeedRoute } from '../feeds/feed-route.ts';
-import { ApiError } from '../http/api-error.ts';
+import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { siteParamsSchema } from '../radar/route-params.ts';
 import { FloodEstimator, type FloodFeeds } from './flood-estimator.ts';
@@ -18,7 +18,7 @@ export function registerRoadFloodRoutes(app: App, context: ServerContext, feeds:
     getSnapshot: async (request) => {
       await context.access.requireFeature(request, 'roadFlood');
       const params = siteParamsSchema.safeParse(request.params).data;
-      if (!params) throw new ApiError(404, { code: 'not-found', message: 'Unknown siteId' });
+      if (!params) throw createNotFoundError('Unknown siteId');
       const snapshot = await estimator.getSnapshot(findSite(params.siteId)!);
       recordEstimate(snapshot.value);
       return snapshot;

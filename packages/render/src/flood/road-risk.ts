@@ -1,11 +1,10 @@
 // Cuts a tile's roads into stretches by the flood risk areas that they run through.
-import type { LatLon } from '@tornado/model/geo';
+import { EARTH_RADIUS_M, type LatLon } from '@tornado/model/geo';
 import { CELLS_PER_DEGREE, type FloodArea, type FloodLevel } from '@tornado/model/road-flood';
 import type { FloodAreaIndex } from '@tornado/science/flood/area-index';
 import { getCell } from '@tornado/science/flood/cells';
 
 import {
-  EARTH_RADIUS_M,
   isPointInBox,
   projectToWorld,
   unprojectFromWorld,

@@ -1,5 +1,5 @@
 // The map under the storm: roads, state lines, overlay shapes and towns, in the radar's plane.
-import type { LatLon } from '@tornado/model/geo';
+import { EARTH_RADIUS_M, type LatLon } from '@tornado/model/geo';
 import type { GridBox, GridWidthM } from '@tornado/model/grid';
 import { getTowns } from '@tornado/model/towns';
 import { RADIANS_PER_DEGREE } from '@tornado/model/units';
@@ -12,13 +12,7 @@ import {
 } from '@tornado/science/gridding/radar-plane';
 
 import boundaryTable from '../boundaries.generated.json' with { type: 'json' };
-import {
-  EARTH_RADIUS_M,
-  projectToWorld,
-  unprojectFromWorld,
-  type Box,
-  type Point,
-} from '../camera.ts';
+import { projectToWorld, unprojectFromWorld, type Box, type Point } from '../camera.ts';
 import type { MapOverlay } from '../overlay.ts';
 import {
   getCoveringTiles,

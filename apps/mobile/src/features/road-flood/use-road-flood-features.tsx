@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { z } from 'zod';
 
 import type { StoredValue } from '../../services/key-value-store';
-import { useStoredValue } from '../../services/use-stored-value';
+import { useBestEffortStoredValue } from '../../services/use-stored-value';
 import { ListRow } from '../../ui/list-row';
 import { useTheme } from '../../ui/theme';
 import { ToggleRow } from '../../ui/toggle-row';
@@ -40,7 +40,7 @@ const REDUCED_WIDTH_SCALE = 0.65;
 export function useRoadFloodFeatures() {
   'use memo';
   const { isUnlocked, openPaywall } = useFeatureGate('roadFlood');
-  const [isOn, setIsOn] = useStoredValue(ROAD_FLOOD_PREFERENCE);
+  const [isOn, setIsOn] = useBestEffortStoredValue(ROAD_FLOOD_PREFERENCE);
   const isEnabled = useViewerState(({ view }) => isOn && isUnlocked && view.mode === '2d');
   const flood = useRoadFlood(isEnabled);
   const [openSheet, setOpenSheet] = useState<SelectedRoad | 'list'>();
@@ -70,12 +70,7 @@ export function useRoadFloodFeatures() {
       </>
     ),
     layerOptions: isUnlocked ? (
-      <ToggleRow
-        {...ROW_TEXT}
-        isOn={isOn}
-        // After a failed write the choice still lasts until the app exits.
-        onChange={(value) => void setIsOn(value).catch(() => undefined)}
-      />
+      <ToggleRow {...ROW_TEXT} isOn={isOn} onChange={setIsOn} />
     ) : (
       <ListRow {...ROW_TEXT} trailing={<LockBadge feature="roadFlood" />} onPress={openPaywall} />
     ),
