@@ -4,8 +4,8 @@ import { unpackCodes } from '@tornado/formats/grib2/unpack';
 import { findRapFieldName } from '@tornado/formats/soundings/rap';
 import { FormatError } from '@tornado/model/problem';
 
-/** A message holds one field or two. A constant field takes 5 bytes and decodes to a whole grid. */
-const MAX_FIELD_COUNT = 8;
+/** More than a whole RAP hour. A constant field takes only 5 bytes, and decodes to a whole grid. */
+const MAX_VALUE_COUNT = 32_000_000;
 
 export interface DecodedField {
   name: string;
@@ -17,8 +17,9 @@ export interface DecodedField {
 /** Decodes the fields of a GRIB2 message that a sounding uses. */
 export async function decodeRapMessage(message: Uint8Array): Promise<DecodedField[]> {
   const fields = readGribFields(message);
-  if (fields.length > MAX_FIELD_COUNT) {
-    throw new FormatError(`Message has ${fields.length} fields; the limit is ${MAX_FIELD_COUNT}`);
+  const valueCount = fields.reduce((sum, { pointCount }) => sum + pointCount, 0);
+  if (valueCount > MAX_VALUE_COUNT) {
+    throw new FormatError(`Message has ${valueCount} values; the limit is ${MAX_VALUE_COUNT}`);
   }
   const decodedFields: DecodedField[] = [];
   for (const field of fields) {
