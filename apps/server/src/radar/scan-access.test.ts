@@ -42,7 +42,7 @@ const backend = await startArchiveBackend({ LEVEL2_BUCKET_URL: bucket.url });
 const headersByTier = { free: {}, plus: (await backend.createSession('plus')).headers };
 afterAll(() => Promise.all([backend.stop(), bucket.stop()]));
 
-/** One path for each route under a scan. */
+/** One path for each route whose tier depends on its scan. */
 async function listScanPaths({ siteId, scanId }) {
   const detailPath = `/sites/${siteId}/scans/${scanId}`;
   const { revision } = await backend.fetchJson(detailPath);
@@ -61,6 +61,19 @@ async function listScanPaths({ siteId, scanId }) {
       widthM: GRID_WIDTHS_M[0],
     }),
     getCrossSectionPath(volume, 'REF', { start: origin, end: { eastM: 10_000, northM: 0 } }),
+  ];
+}
+
+/** The routes under a scan that need Ultra, whichever scan it is. */
+function listFormulaPaths(scan) {
+  const revisionPath = `/sites/${scan.siteId}/scans/${scan.scanId}/${scan.revision}`;
+  const product = { expression: 'REF', colorTable: { stops: [{ value: 0 }, { value: 1 }] } };
+  const volume = { ...scan, motion: { headingDeg: 60, speedMps: 0 }, cutCount: 2 };
+  const line = { start: { eastM: 0, northM: 0 }, end: { eastM: 10_000, northM: 0 } };
+  return [
+    `${revisionPath}/cuts/0/formula/overview?expression=REF&min=0&max=1`,
+    `${revisionPath}/cuts/0/formula-summary?expression=REF`,
+    getCrossSectionPath(volume, product, line),
   ];
 }
 
@@ -87,7 +100,14 @@ async function expectCacheScope(paths, expectedScope, headers) {
 test('these tests cover every route under a scan', async () => {
   const { paths } = await backend.fetchJson('/openapi.json');
   const scanRoutes = Object.keys(paths).filter((path) => path.includes('{scanId}'));
-  expect(scanRoutes).toHaveLength((await listScanPaths(FEATURED_SCAN)).length);
+  const testedPaths = [...(await listScanPaths(FEATURED_SCAN)), ...listFormulaPaths(FEATURED_SCAN)];
+  expect(scanRoutes).toHaveLength(testedPaths.length);
+});
+
+test('a featured scan does not unlock formulas', async () => {
+  const { siteId, scanId } = FEATURED_SCAN;
+  const { revision } = await backend.fetchJson(`/sites/${siteId}/scans/${scanId}`);
+  await expectRefusals(listFormulaPaths({ siteId, scanId, revision }), headersByTier.plus);
 });
 
 test('a featured storm needs no token, 3D included, and caches publicly', async () => {

@@ -41,15 +41,21 @@ test('runs the newest data first within a level, and ties in arrival order', asy
   expect(await getCompletionOrder(priorities)).toEqual([1, 3, 2, 0]);
 });
 
-/** Submits tasks that never end to a pool of two threads, and returns the levels that start. */
+/** Submits tasks that last the whole test to a pool of two threads. Returns the levels that start. */
 async function listStartedLevels(levels) {
   const twoThreadPool = createPool(2);
-  const runSpy = vi.spyOn(Piscina.prototype, 'run').mockReturnValue(new Promise(() => undefined));
-  onTestFinished(() => runSpy.mockRestore());
-  onTestFinished(() => twoThreadPool.destroy());
+  const { promise: taskResult, resolve: endTasks } = Promise.withResolvers();
+  const runSpy = vi.spyOn(Piscina.prototype, 'run').mockReturnValue(taskResult);
+  const tasks = [];
+  onTestFinished(async () => {
+    endTasks({ output: null });
+    await Promise.all(tasks);
+    runSpy.mockRestore();
+    await twoThreadPool.destroy();
+  });
 
   for (const level of levels) {
-    void twoThreadPool.runTask('renderPatch', level, { level, dataTimeMs: 0 });
+    tasks.push(twoThreadPool.runTask('renderPatch', level, { level, dataTimeMs: 0 }));
     await new Promise((resolve) => setImmediate(resolve));
   }
   return runSpy.mock.calls.map(([task]) => task.input);
