@@ -23,6 +23,8 @@ import { useFocusRestoration } from './use-focus-restoration';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION = { duration: 220 };
+/** In screen heights. The default of 21 mounts hundreds of rows after the sheet has opened. */
+const LIST_WINDOW_SIZE = 5;
 
 interface SheetProps {
   isOpen: boolean;
@@ -169,6 +171,7 @@ export function SheetList<Item>(props: FlatListProps<Item>) {
   const insets = useSafeAreaInsets();
   return (
     <BottomSheetFlatList
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
       {...props}

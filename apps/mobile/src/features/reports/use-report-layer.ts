@@ -64,9 +64,10 @@ export function useReportLayer(
   );
 
   return useMemo(() => {
+    const recentReportSet = new Set(recentReports);
     const mapReports = reports.map((report) => ({
       ...report,
-      isRecent: recentReports.includes(report),
+      isRecent: recentReportSet.has(report),
     }));
     return createReportLayer(mapReports, colors, onSelect);
   }, [reports, recentReports, colors, onSelect]);

@@ -13,7 +13,8 @@ const WINDOW_HEIGHT_FRACTION = 0.4;
 const MIN_HEIGHT = 220;
 
 interface SharePreviewProps {
-  image: Uint8Array | undefined;
+  /** A PNG file or a URI. */
+  image: Uint8Array | string | undefined;
   video: Uint8Array | undefined;
 }
 
@@ -21,7 +22,8 @@ export function SharePreview({ image, video }: SharePreviewProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
-  const imageUri = useTemporaryUri('image', image);
+  const fileUri = useTemporaryUri('image', typeof image === 'string' ? undefined : image);
+  const imageUri = typeof image === 'string' ? image : fileUri;
   const videoUri = useTemporaryUri('video', video);
 
   return (

@@ -83,7 +83,7 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
       }}
     >
       <View style={[styles.content, isShort && styles.row]}>
-        {!draft.image.isError && <SharePreview image={image} video={video} />}
+        {!draft.image.isError && <SharePreview image={image?.previewUri} video={video} />}
         <View style={[styles.content, isShort && styles.fill]}>
           {draft.share ? (
             <ShareStatus share={draft.share} />
@@ -122,7 +122,7 @@ export function ShareSheet({ onClose, ...options }: ShareDraftOptions & { onClos
           {draft.share?.status === 'done' && kind !== 'link' && image && (
             <ShareFileButton
               label={`Save or send the ${kind}`}
-              getMedia={() => Promise.resolve({ image, video })}
+              getMedia={async () => ({ image: await image.exportPng(), video })}
             />
           )}
           <Text variant="detail" color="muted" style={styles.footnote}>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { encodeMomentBundle } from '@tornado/model/saved-moment-bundle';
-import type { ShareFiles, ShareKind } from '@tornado/model/share-api';
+import type { ShareKind } from '@tornado/model/share-api';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../services/services';
@@ -9,6 +9,7 @@ import { useCollectBundle } from '../library/use-collect-bundle';
 import { useMomentStore } from '../library/use-moments';
 import type { MapLayer } from '../viewer/map-layer';
 import { useViewExporter } from './export/use-view-exporter';
+import type { CapturedImage } from './export/view-exporter';
 import { getPublicView } from './public-view';
 import { useShareQueue, useShares } from './use-shares';
 
@@ -17,6 +18,12 @@ export interface ShareDraftOptions {
   layers: MapLayer[];
   /** The saved moment on screen, if any. */
   momentId: string | undefined;
+}
+
+interface Submission {
+  kind: ShareKind;
+  image: CapturedImage;
+  video: Uint8Array | undefined;
 }
 
 /** The steps of one share from the surrounding viewer: picture, optional video, upload. */
@@ -35,7 +42,7 @@ export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
   };
   const createSignal = () => (controllerRef.current = new AbortController()).signal;
 
-  const image = useMutation({ mutationFn: () => exporter.exportImage(), onError, gcTime: 0 });
+  const image = useMutation({ mutationFn: () => exporter.captureImage(), onError, gcTime: 0 });
   const video = useMutation({
     mutationFn: (durationSeconds: number) =>
       exporter.exportVideo({
@@ -48,7 +55,7 @@ export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
     gcTime: 0,
   });
   const submission = useMutation({
-    async mutationFn({ kind, ...media }: Omit<ShareFiles, 'bundle'> & { kind: ShareKind }) {
+    async mutationFn({ kind, ...media }: Submission) {
       const signal = createSignal();
       const bundle = await collectBundle();
       const moment = (await momentStore.listMoments()).find(({ id }) => id === momentId);
@@ -62,7 +69,8 @@ export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
         createdAtMs: clock.getTimeMs(),
       };
       const publicBundle = encodeMomentBundle({ ...bundle, view: getPublicView(bundle.view) });
-      await queue.addShare(record, bundle.view, { ...media, bundle: publicBundle });
+      const files = { ...media, image: await media.image.exportPng(), bundle: publicBundle };
+      await queue.addShare(record, bundle.view, files);
 
       void queue.uploadShare(record).then(async (url) => {
         // A browser refuses this when the tap is too long ago. The "Send link" button remains.
@@ -75,12 +83,12 @@ export function useShareDraft({ isOpen, layers, momentId }: ShareDraftOptions) {
     gcTime: 0,
   });
 
-  const { mutate: exportImage } = image;
+  const { mutate: captureImage } = image;
   useEffect(() => {
     if (!isOpen || !exporter.hasTypeface) return;
-    exportImage();
+    captureImage();
     return () => controllerRef.current?.abort();
-  }, [isOpen, exporter.hasTypeface, exportImage]);
+  }, [isOpen, exporter.hasTypeface, captureImage]);
 
   const discardVideo = () => {
     controllerRef.current?.abort();

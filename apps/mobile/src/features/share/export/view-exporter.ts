@@ -1,5 +1,7 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 import { drawExportCard, EXPORT_SIZE } from '@tornado/render/export-card';
+import type { Bitmap } from '@tornado/render/volume/volume-scene';
+import { PixelRatio } from 'react-native';
 
 import type { VideoEncoderService } from '../../../services/video-encoder-service';
 import type { ExportContext, ExportFrame, VideoOptions } from './export-context';
@@ -10,9 +12,23 @@ import { waitUntilDrawable } from './wait-until';
 
 const THUMBNAIL_SIZE = { width: 252, height: 252 };
 const THUMBNAIL_JPEG_QUALITY = 80;
+const PREVIEW_JPEG_QUALITY = 95;
+const MAX_PREVIEW_PIXEL_RATIO = 2;
 const VIDEO_PIXEL_RATIO = 2;
 const VIDEO_BITS_PER_SECOND = 2_000_000;
 const ORBIT_FRAMES_PER_SECOND = 24;
+
+export interface CapturedImage {
+  /** A small data URI, which is far quicker to make than the file. */
+  previewUri: string;
+  /** The first call draws and encodes the full-size file. */
+  exportPng: () => Promise<Uint8Array>;
+}
+
+function encodeJpegUri(bitmap: Bitmap, quality: number): string {
+  const base64 = withImage(bitmap, (image) => image.encodeToBase64(ImageFormat.JPEG, quality));
+  return `data:image/jpeg;base64,${base64}`;
+}
 
 /** Makes pictures and videos of what one viewer shows. */
 export function createViewExporter(context: ExportContext, videoEncoder: VideoEncoderService) {
@@ -53,16 +69,23 @@ export function createViewExporter(context: ExportContext, videoEncoder: VideoEn
       const bitmap = renderBitmap(THUMBNAIL_SIZE, 1, (canvas) =>
         pane?.draw(canvas, THUMBNAIL_SIZE, 1),
       );
-      const base64 = withImage(bitmap, (image) =>
-        image.encodeToBase64(ImageFormat.JPEG, THUMBNAIL_JPEG_QUALITY),
-      );
-      return `data:image/jpeg;base64,${base64}`;
+      return encodeJpegUri(bitmap, THUMBNAIL_JPEG_QUALITY);
     },
 
-    /** Returns a PNG file. */
-    async exportImage(): Promise<Uint8Array> {
-      const bitmap = renderCard(await captureFrame(), MAX_PIXEL_RATIO);
-      return withImage(bitmap, (image) => image.encodeToBytes(ImageFormat.PNG));
+    async captureImage(): Promise<CapturedImage> {
+      const frame = await captureFrame();
+      const pixelRatio = Math.min(Math.ceil(PixelRatio.get()), MAX_PREVIEW_PIXEL_RATIO);
+      let pngBytes: Uint8Array | undefined;
+      return {
+        previewUri: encodeJpegUri(renderCard(frame, pixelRatio), PREVIEW_JPEG_QUALITY),
+        async exportPng() {
+          await waitUntilDrawable();
+          pngBytes ??= withImage(renderCard(frame, MAX_PIXEL_RATIO), (image) =>
+            image.encodeToBytes(ImageFormat.PNG),
+          );
+          return pngBytes;
+        },
+      };
     },
 
     /** Returns an MP4 file of the time loop, or of one orbit in 3D. */

@@ -24,6 +24,11 @@ export class FrameScheduler {
     }, DEBOUNCE_DELAY_MS);
   }
 
+  /** Lowers the quality of the frame just requested. Full quality follows the quiet period. */
+  lowerQuality(): void {
+    this.quality = 'moving';
+  }
+
   cancelFrames(): void {
     if (this.animationFrame !== undefined) cancelAnimationFrame(this.animationFrame);
     clearTimeout(this.debounceTimer);

@@ -93,6 +93,9 @@ export function StormCanvas({ scene, viewport, insets }: StormCanvasProps) {
     return controller.store.subscribe(requestFrame);
   }, [controller, canDraw, isLooping, surface, scene, viewport, insets]);
 
+  // The first picture is soon replaced, as the full grid and the roads arrive.
+  useEffect(() => schedulerRef.current?.lowerQuality(), [surface]);
+
   return (
     <>
       <GLView

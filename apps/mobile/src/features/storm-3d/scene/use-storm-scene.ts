@@ -4,6 +4,7 @@ import { buildColumnLines } from '@tornado/render/volume/rotation-column';
 import { RADAR_ORIGIN } from '@tornado/science/gridding/radar-plane';
 import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useRenderContext } from '../../map/use-render-context';
 import type { MapLayer } from '../../viewer/map-layer';
@@ -33,9 +34,14 @@ export function useStormScene(layers: MapLayer[], selection?: RingSelection): St
   const site = useViewerState((state) => state.site);
   const box = picture?.reflectivity.box;
   const ground = useGroundMap(box, layers, images);
+  // A change of another layer must not project and upload thousands of flashes again.
+  const selectPointOverlays = useShallow((allLayers: MapLayer[]) =>
+    allLayers.map(({ overlay }) => overlay).filter(({ pointSets }) => pointSets?.length),
+  );
+  const pointOverlays = selectPointOverlays(layers);
   const elevatedPoints = useMemo(
-    () => (box ? layers.flatMap(({ overlay }) => buildElevatedPoints(site, box, overlay)) : []),
-    [site, box, layers],
+    () => (box ? pointOverlays.flatMap((overlay) => buildElevatedPoints(site, box, overlay)) : []),
+    [site, box, pointOverlays],
   );
   const reflectivityTable = useColorTable('REF');
   const colorTable = useColorTable(picture?.colorGrid?.product ?? 'REF');
