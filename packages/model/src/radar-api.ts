@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { epochMsSchema } from './clock.ts';
 import { isFormulaQuery } from './formula-api.ts';
-import { patchProductSchema, type SweepProduct } from './product.ts';
+import { patchProductSchema, type PatchProduct, type SweepProduct } from './product.ts';
 
 /** The number of volumes in the live loop. */
 export const LIVE_SCAN_COUNT = 12;
@@ -109,6 +109,16 @@ export function getPatchPath(address: PatchAddress): string {
   return isFormulaQuery(product)
     ? `${getCutPath(address)}/formula/${region}?${product}`
     : `${getCutPath(address)}/${product}/${region}`;
+}
+
+export interface NewestPatchAddress {
+  siteId: string;
+  product: PatchProduct;
+  region: string;
+}
+
+export function getNewestPatchPath({ siteId, product, region }: NewestPatchAddress): string {
+  return `/sites/${siteId}/newest/${product}/${region}`;
 }
 
 export function getFormulaSummaryPath(address: CutAddress, expression: string): string {

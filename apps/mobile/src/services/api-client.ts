@@ -40,6 +40,7 @@ interface RequestOptions extends Pick<FetchOptions, 'query' | 'body'> {
   timeoutMs?: number;
   /** Sends no bearer token, so that the request is neither linked to a user nor waits for one. */
   isAnonymous?: boolean;
+  onResponseHeaders?: (headers: Headers) => void;
 }
 
 interface TokenProvider {
@@ -108,6 +109,7 @@ export function createApiClient(serverUrl: string): ApiClient {
         // TanStack Query retries, with backoff.
         retry: false,
       });
+      options.onResponseHeaders?.(response.headers);
       return {
         status: response.status,
         bytes: new Uint8Array(response._data ?? new ArrayBuffer(0)),

@@ -46,7 +46,7 @@ export async function registerPlugins(app: App): Promise<void> {
   // Any origin is allowed because requests are authorised by bearer token, never by cookie.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['retry-after'],
+    exposedHeaders: ['content-location', 'retry-after'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

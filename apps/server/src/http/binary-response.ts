@@ -16,16 +16,25 @@ export const BINARY_MESSAGE_RESPONSES = {
 };
 
 /** `body` is already in `encoding`, so the route must set `compress: false`. */
+export function sendEncodedBody(
+  reply: FastifyReply,
+  body: Uint8Array,
+  encoding: ContentEncoding,
+  cacheControl: string,
+): FastifyReply {
+  if (encoding !== 'identity') reply.header('content-encoding', encoding);
+  return reply
+    .type(CONTENT_TYPE)
+    .header('cache-control', cacheControl)
+    .header('vary', 'accept-encoding')
+    .send(body);
+}
+
 export function sendImmutableBody(
   reply: FastifyReply,
   body: Uint8Array,
   encoding: ContentEncoding,
   cacheScope: 'public' | 'private',
 ): FastifyReply {
-  if (encoding !== 'identity') reply.header('content-encoding', encoding);
-  return reply
-    .type(CONTENT_TYPE)
-    .header('cache-control', getImmutableCacheControl(cacheScope))
-    .header('vary', 'accept-encoding')
-    .send(body);
+  return sendEncodedBody(reply, body, encoding, getImmutableCacheControl(cacheScope));
 }

@@ -59,6 +59,17 @@ test.each([
   expect(await readError(await requestPatch(address))).toEqual(expectedError);
 });
 
+test('serves the newest patch with its immutable path', async () => {
+  const site = radar.addSite();
+  const scan = (await radar.listScans(site)).at(-1);
+
+  const response = await radar.request(`/sites/${site.siteId}/newest/REF/overview`);
+
+  const path = scan.getPatchPath({ product: 'REF', region: 'overview' });
+  expect(response.headers.get('content-location')).toBe(path);
+  expect(await response.bytes()).toEqual(await (await radar.request(path)).bytes());
+});
+
 test('serves new patches of a decoded volume while the bucket is down', async () => {
   const site = radar.addSite();
   const [scan] = await radar.listScans(site);

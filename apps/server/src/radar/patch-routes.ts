@@ -8,9 +8,14 @@ import { getScanStorage } from '../cache/storage.ts';
 import type { ServerContext } from '../context.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
-import { BINARY_MESSAGE_RESPONSES, sendImmutableBody } from '../http/binary-response.ts';
+import {
+  BINARY_MESSAGE_RESPONSES,
+  sendEncodedBody,
+  sendImmutableBody,
+} from '../http/binary-response.ts';
 import { chooseContentEncoding, type ContentEncoding } from '../http/content-encoding.ts';
 import type { Radar } from './radar.ts';
+import { findNewestCut, listDetailedScans } from './recent-scans.ts';
 import { cutParamsSchema } from './route-params.ts';
 import { getScanPriority, type Scan } from './scan.ts';
 
@@ -18,6 +23,12 @@ const schema = {
   summary: 'One region of one product of one cut',
   params: cutParamsSchema.extend({ product: patchProductSchema, region: patchRegionNameSchema }),
   response: BINARY_MESSAGE_RESPONSES,
+};
+
+const newestPatchSchema = {
+  ...schema,
+  summary: 'The newest patch of the lowest tilt. Content-Location holds its immutable path',
+  params: schema.params.pick({ siteId: true, product: true, region: true }),
 };
 
 export function registerPatchRoutes(
@@ -41,6 +52,30 @@ export function registerPatchRoutes(
     return workerPool.runTask('renderPatch', input, getScanPriority(scan, 'response'));
   }
 
+  function getPatchBody(address: z.infer<typeof schema.params> & Scan, encoding: ContentEncoding) {
+    return getScanStorage(context, address).responseCache.getOrCreate(
+      `${getPatchPath(address)}.${encoding}`,
+      () => createPatchBody(address, encoding),
+    );
+  }
+
+  // It needs nothing from the scan list, which saves the first picture a round trip.
+  app.get(
+    '/sites/:siteId/newest/:product/:region',
+    { schema: newestPatchSchema, compress: false },
+    async (request, reply) => {
+      const { siteId, product } = request.params;
+      const cut = findNewestCut(await listDetailedScans(radar, siteId), product);
+      if (!cut) throw createNotFoundError(`No recent scan of ${siteId} has ${product}`);
+      // Every listed scan is live, and so free on every tier.
+      const address = { ...request.params, ...cut, isLive: true };
+      const encoding = chooseContentEncoding(request.headers['accept-encoding']);
+      const body = await getPatchBody(address, encoding);
+      reply.header('content-location', getPatchPath(address));
+      return sendEncodedBody(reply, body, encoding, 'public, max-age=2');
+    },
+  );
+
   app.get(
     '/sites/:siteId/scans/:scanId/:revision/cuts/:cutIndex/:product/:region',
     // Patches are compressed once, before they are cached.
@@ -48,11 +83,7 @@ export function registerPatchRoutes(
     async (request, reply) => {
       const { isLive, cacheScope } = await radar.authorizeScan(request);
       const encoding = chooseContentEncoding(request.headers['accept-encoding']);
-      const { responseCache } = getScanStorage(context, { isLive });
-      const body = await responseCache.getOrCreate(
-        `${getPatchPath(request.params)}.${encoding}`,
-        () => createPatchBody({ ...request.params, isLive }, encoding),
-      );
+      const body = await getPatchBody({ ...request.params, isLive }, encoding);
       return sendImmutableBody(reply, body, encoding, cacheScope);
     },
   );

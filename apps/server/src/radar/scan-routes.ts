@@ -11,6 +11,7 @@ import type { ServerContext } from '../context.ts';
 import type { App } from '../http/app.ts';
 import { SharedJsonBodies } from '../http/shared-json-bodies.ts';
 import type { Radar } from './radar.ts';
+import { listDetailedScans } from './recent-scans.ts';
 import { scanParamsSchema, siteParamsSchema } from './route-params.ts';
 
 /** Equal lists of the same second share a body. Only a growing scan's detail can change. */
@@ -57,10 +58,7 @@ export function registerScanRoutes(app: App, { clock }: ServerContext, radar: Ra
     },
     async (request, reply) => {
       const { siteId } = request.params;
-      const scans = (await catalog.listRecentScans(siteId)).map((summary) => ({
-        ...summary,
-        detail: summary.detail ?? volumes.getDetailFromMemory({ siteId, ...summary }),
-      }));
+      const scans = await listDetailedScans(radar, siteId);
       // A cached serverTimeMs would make old sweeps look newer than they are.
       reply.header('cache-control', 'no-store');
       const list = { serverTimeMs: clock.getTimeMs(), scans };

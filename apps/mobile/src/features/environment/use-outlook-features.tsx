@@ -6,7 +6,7 @@ import { useStoredValue } from '../../services/use-stored-value';
 import { useTheme } from '../../ui/theme';
 import type { ThemeName } from '../../ui/tokens';
 import type { MapLayer } from '../viewer/map-layer';
-import { useIsAwaitingPicture } from '../viewer/viewer-context';
+import { useIsAwaitingPicture } from '../viewer/status/use-is-awaiting-picture';
 import { createDiscussionOverlay } from './discussion-overlay';
 import { DiscussionSheet } from './discussion-sheet';
 import { FeedProblemBanner } from './feed-problem-banner';

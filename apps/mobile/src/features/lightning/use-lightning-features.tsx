@@ -11,6 +11,7 @@ import { ToggleRow } from '../../ui/toggle-row';
 import { LockBadge } from '../paywall/lock-badge';
 import { useFeatureGate } from '../paywall/use-feature-gate';
 import type { MapLayer } from '../viewer/map-layer';
+import { useIsAwaitingPicture } from '../viewer/status/use-is-awaiting-picture';
 import { useViewerSession, useViewerState } from '../viewer/viewer-context';
 import { EXPIRY_CHECK_INTERVAL_MS, useItemsAtMapTime } from '../warnings/use-map-time';
 import { getCoverage } from './coverage';
@@ -31,6 +32,7 @@ export function useLightningFeatures() {
   const { isUnlocked, openPaywall } = useFeatureGate('lightning');
   const [isOn, setIsOn] = useBestEffortStoredValue(LIGHTNING_PREFERENCE);
   const { isVisible } = useViewerSession();
+  const isAwaitingPicture = useIsAwaitingPicture();
   const site = useViewerState((state) => state.site);
   const nowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
   // Undefined while the layer is off, so that a frame step then causes no render.
@@ -40,7 +42,7 @@ export function useLightningFeatures() {
   const { blocks, isLoading } = useLightningBlocks(
     site.id,
     limitation ? undefined : timeMs,
-    isVisible,
+    isVisible && !isAwaitingPicture,
   );
   const ageGroups = useMemo(() => groupFlashesByAge(blocks, timeMs ?? 0), [blocks, timeMs]);
   const overlay = useMemo(() => createFlashOverlay(ageGroups), [ageGroups]);
@@ -50,7 +52,7 @@ export function useLightningFeatures() {
     if (limitation) return limitation;
     const coverage = getCoverage(blocks, mapTimeMs, nowMs);
     if (coverage === 'complete') return coverage;
-    if (isLoading) return 'loading';
+    if (isLoading || isAwaitingPicture) return 'loading';
     // While one satellite is down every period is a gap, but the other still supplies flashes.
     return flashCount > 0 ? 'partial' : coverage;
   }

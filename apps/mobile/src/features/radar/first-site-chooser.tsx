@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { LatLon } from '@tornado/model/geo';
 import { createRadarView, type RadarView } from '@tornado/model/radar-view';
+import type { RadarSite } from '@tornado/model/site';
 import { findSite } from '@tornado/model/sites';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { startTransition, useEffect, useState } from 'react';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import { useLocation } from '../../services/use-location';
 import { MapView, type MapPress } from '../map/map-view';
@@ -10,13 +12,20 @@ import { useMapCamera } from '../map/use-map-camera';
 import { useSiteOverlay } from '../map/use-site-overlay';
 import { findNearestSite } from '../sites/nearest-site';
 import { SitePicker } from '../sites/site-picker';
+import type { FrameSource } from '../viewer/frames/frame-source';
+import { prefetchFirstPicture } from '../viewer/frames/prefetch-first-picture';
 import { MapControls } from '../viewer/layout/map-controls';
 import { SitePill } from './site-pill';
 
 const CENTRAL_US_CAMERA = { lat: 37.5, lon: -93, zoom: 3.2 };
 
+interface FirstSiteChooserProps {
+  source: FrameSource;
+  onChoose: (view: RadarView) => void;
+}
+
 /** The Radar screen before it has a site: takes the nearest if location allows, or else asks. */
-export function FirstSiteChooser({ onChoose }: { onChoose: (view: RadarView) => void }) {
+export function FirstSiteChooser({ source, onChoose }: FirstSiteChooserProps) {
   const camera = useMapCamera(CENTRAL_US_CAMERA);
   const siteOverlay = useSiteOverlay(undefined);
   const isFocused = useIsFocused();
@@ -31,9 +40,15 @@ export function FirstSiteChooser({ onChoose }: { onChoose: (view: RadarView) => 
   const needsManualChoice = permission !== undefined && !isLocating && !nearestSite;
   const isPickerOpen = pickerState === 'automatic' ? needsManualChoice : pickerState === 'open';
 
+  const chooseSite = (site: RadarSite, center?: LatLon) => {
+    const view = createRadarView(site, center);
+    prefetchFirstPicture(source, { site, view, viewport: Dimensions.get('window') });
+    // A synchronous render of the viewer would hold the request back.
+    startTransition(() => onChoose(view));
+  };
   const handleMapPress = ({ markerId }: MapPress) => {
     const site = markerId === undefined ? undefined : findSite(markerId);
-    if (site) onChoose(createRadarView(site));
+    if (site) chooseSite(site);
   };
 
   return (
@@ -59,7 +74,7 @@ export function FirstSiteChooser({ onChoose }: { onChoose: (view: RadarView) => 
       />
       <SitePicker
         isOpen={isPickerOpen && isFocused}
-        onSelect={(site, center) => onChoose(createRadarView(site, center))}
+        onSelect={chooseSite}
         onClose={() => setPickerState('closed')}
       />
     </View>

@@ -1,4 +1,5 @@
 import { encodePatch } from '@tornado/model/patch';
+import { getPatchPath } from '@tornado/model/radar-api';
 import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
@@ -28,6 +29,33 @@ test('a patch is downloaded once across launches', async () => {
 
   expect(await launchSource().fetchPatch(ADDRESS, signal)).toMatchObject({ azimuthCount: 360 });
   expect(handleRequest).toHaveBeenCalledOnce();
+});
+
+test.each([
+  ['is used for its own path', ADDRESS, 1],
+  ['is ignored for another path', { ...ADDRESS, cutIndex: 3 }, 2],
+])('a prefetched patch %s', async (_, servedAddress, expectedRequestCount) => {
+  const { handleRequest, launchSource } = createDevice();
+  handleRequest.mockImplementation((_path, options) => {
+    options.onResponseHeaders?.(new Headers({ 'content-location': getPatchPath(servedAddress) }));
+    return PATCH_BYTES;
+  });
+  const source = launchSource();
+
+  source.prefetchNewestPatch(ADDRESS);
+  await source.fetchPatch(ADDRESS, signal);
+
+  expect(handleRequest).toHaveBeenCalledTimes(expectedRequestCount);
+});
+
+test('a patch loads after a failed prefetch', async () => {
+  const { handleRequest, launchSource } = createDevice();
+  handleRequest.mockReturnValueOnce(undefined).mockReturnValue(PATCH_BYTES);
+  const source = launchSource();
+
+  source.prefetchNewestPatch(ADDRESS);
+
+  expect(await source.fetchPatch(ADDRESS, signal)).toMatchObject({ azimuthCount: 360 });
 });
 
 test('a page served in place of a patch is not stored', async () => {

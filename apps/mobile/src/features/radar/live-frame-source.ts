@@ -1,6 +1,12 @@
 import { isFormulaQuery } from '@tornado/model/formula-api';
 import { decodePatch } from '@tornado/model/patch';
-import { getPatchPath, scanDetailSchema, scanListSchema } from '@tornado/model/radar-api';
+import {
+  getNewestPatchPath,
+  getPatchPath,
+  scanDetailSchema,
+  scanListSchema,
+  type NewestPatchAddress,
+} from '@tornado/model/radar-api';
 
 import { ApiError, NetworkError, type ApiClient } from '../../services/api-client';
 import type { FrameSource } from '../viewer/frames/frame-source';
@@ -14,10 +20,30 @@ function isForeignResponse(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'invalid-response';
 }
 
+interface Prefetch {
+  siteId: string;
+  controller: AbortController;
+  response: ReturnType<typeof fetchNewestPatch>;
+}
+
+/** Resolves to undefined on failure, because the patch is then requested by its own path. */
+async function fetchNewestPatch(api: ApiClient, address: NewestPatchAddress, signal: AbortSignal) {
+  let path = '';
+  const bytes = await api
+    .requestBytes(getNewestPatchPath(address), {
+      signal,
+      isAnonymous: true,
+      onResponseHeaders: (headers) => (path = headers.get('content-location') ?? ''),
+    })
+    .catch(() => undefined);
+  return bytes && { path, bytes };
+}
+
 /** A site's newest scans, through the device's cache. Only custom products need a token. */
 export function createLiveFrameSource(api: ApiClient, cache: RadarCache): FrameSource {
   /** Set while the last request for a list did not reach the server. */
   let networkError: NetworkError | undefined;
+  let prefetch: Prefetch | undefined;
 
   /** Fails at once while offline, so that cached frames do not queue behind requests that hang. */
   function getRequestOptions(signal: AbortSignal, isAnonymous = true) {
@@ -46,13 +72,21 @@ export function createLiveFrameSource(api: ApiClient, cache: RadarCache): FrameS
       const path = `/sites/${siteId}/scans/${scanId}`;
       return await api.requestJson(path, scanDetailSchema, getRequestOptions(signal));
     },
+    prefetchNewestPatch(address) {
+      prefetch?.controller.abort();
+      const controller = new AbortController();
+      const response = fetchNewestPatch(api, address, controller.signal);
+      prefetch = { siteId: address.siteId, controller, response };
+    },
     async fetchPatch(address, signal) {
       const path = getPatchPath(address);
       const cachedBytes = await cache.getPatchBytes(path);
       if (cachedBytes) return decodePatch(cachedBytes);
 
-      const isAnonymous = !isFormulaQuery(address.product);
-      const bytes = await api.requestBytes(path, getRequestOptions(signal, isAnonymous));
+      const options = getRequestOptions(signal, !isFormulaQuery(address.product));
+      const prefetched = prefetch?.siteId === address.siteId ? await prefetch.response : undefined;
+      const bytes =
+        prefetched?.path === path ? prefetched.bytes : await api.requestBytes(path, options);
       const patch = decodePatch(bytes);
       void cache.putPatchBytes(path, bytes);
       return patch;

@@ -24,7 +24,7 @@ export function RadarScreen() {
   const linkedSite = !initialView && warningLink && findNearestSite(warningLink);
   if (linkedSite) setInitialView(createRadarView(linkedSite, warningLink));
 
-  if (!initialView) return <FirstSiteChooser onChoose={setInitialView} />;
+  if (!initialView) return <FirstSiteChooser source={source} onChoose={setInitialView} />;
   return (
     <ViewerProvider source={source} initialView={initialView}>
       <LiveViewer cache={cache} />

@@ -12,7 +12,8 @@ import { useCurrentTimeMs } from '../../services/use-current-time';
 import type { FeedFreshness } from '../feeds/feed-freshness';
 import { useFeed } from '../feeds/use-feed';
 import type { TileViewStatus } from '../map/tile-store';
-import { useIsAwaitingPicture, useViewerState } from '../viewer/viewer-context';
+import { useIsAwaitingPicture } from '../viewer/status/use-is-awaiting-picture';
+import { useViewerState } from '../viewer/viewer-context';
 import { useRoadStretches } from './use-road-stretches';
 
 export type TimedEstimate = FloodEstimate & { timeMs: number };

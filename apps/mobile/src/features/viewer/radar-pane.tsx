@@ -1,4 +1,6 @@
 import type { LatLon } from '@tornado/model/geo';
+import type { Patch } from '@tornado/model/patch';
+import { MAX_RADAR_RANGE_M } from '@tornado/model/patch-window';
 import { isDimmedInWeakEcho, type Product } from '@tornado/model/product';
 import { NO_INSETS, type Insets } from '@tornado/render/camera';
 import { useEffect, useMemo } from 'react';
@@ -13,7 +15,7 @@ import { ToolOverlay } from '../tools/tool-overlay';
 import { PaneControls } from './layout/pane-controls';
 import type { MapLayer } from './map-layer';
 import { getProductInfo } from './products';
-import { useIsLoading } from './status/use-is-loading';
+import { useIsAwaitingPicture } from './status/use-is-awaiting-picture';
 import { useColorTable } from './use-color-table';
 import { useFrozenValue } from './use-frozen-value';
 import { useFrameState, useViewerSession, useViewerState } from './viewer-context';
@@ -21,6 +23,20 @@ import { hasTwoPanes } from './viewer-store';
 
 /** With its attribution line. */
 const SCALE_BAR_HEIGHT = 46;
+/** Drawn during the first download, so that the GPU compiles the radar shader meanwhile. */
+const BLANK_PATCH: Patch = {
+  sweepTimeMs: 0,
+  elevationDeg: 0,
+  firstAzimuthDeg: 0,
+  azimuthStepDeg: 180,
+  azimuthCount: 2,
+  firstGateM: 0,
+  gateSpacingM: MAX_RADAR_RANGE_M / 2,
+  gateCount: 2,
+  scale: 1,
+  offset: 0,
+  codes: new Uint8Array(4),
+};
 
 interface RadarPaneProps {
   paneIndex: number;
@@ -44,7 +60,7 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
     isDimmedInWeakEcho(product) ? state.picture?.reflectivityMask : undefined,
   );
   const colorTable = useColorTable(product);
-  const isLoading = useIsLoading();
+  const isAwaitingPicture = useIsAwaitingPicture();
   const { motion } = useStormMotion(product === 'SRV');
   const stormMotion = product === 'SRV' ? motion : undefined;
 
@@ -60,6 +76,12 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
         isMotionDraggable: hasArrow,
       },
     [site, patches, colorTable, isSmoothed, reflectivityMask, stormMotion, hasArrow],
+  );
+  // Compiling blocks the page, so it waits until the first patch has been requested.
+  const isBlank = useFrameState((state) => state.frames.length > 0) && isAwaitingPicture;
+  const blankRadar = useMemo(
+    () => (isBlank ? { site, patches: [BLANK_PATCH], colorTable, isSmoothed } : undefined),
+    [isBlank, site, colorTable, isSmoothed],
   );
   const rotationLayers = useRotationLayers(product);
   const allLayers = useMemo(() => [...layers, ...rotationLayers], [layers, rotationLayers]);
@@ -98,13 +120,13 @@ export function RadarPane({ paneIndex, product, ownPosition, layers, insets }: R
         testID="radar-map"
         accessibilityLabel={`${getProductInfo(product).name} radar map from ${site.name}`}
         camera={camera}
-        radar={shownContent.radar}
+        radar={shownContent.radar ?? blankRadar}
         draggedMotion={draggedMotion}
         overlays={shownContent.overlays}
         ownPosition={ownPosition}
         insets={isSplit ? splitInsets : insets}
         hasScaleBar={!isSplit || paneIndex > 0}
-        isTileLoadingPaused={isLoading && !patches}
+        isTileLoadingPaused={isAwaitingPicture}
         style={styles.fill}
         onPress={handlePress}
       >

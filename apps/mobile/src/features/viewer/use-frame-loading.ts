@@ -23,7 +23,12 @@ export function useFrameLoading(session: ViewerSession, isEnabled: boolean): Sca
   );
   const { data, dataUpdatedAt, error, failureReason, refetch } = useQuery({
     queryKey: ['scans', source.key, siteId],
-    queryFn: ({ signal }) => source.fetchScanList(siteId, signal),
+    async queryFn({ signal }) {
+      const scanList = await source.fetchScanList(siteId, signal);
+      // The first picture's request must not wait for React to render the list.
+      if (frameStore.getState().scans.length === 0) loader.setScans(siteId, scanList.scans);
+      return scanList;
+    },
     enabled: isEnabled,
     refetchInterval: ({ state }) => {
       if (hasFailed && !state.error) return getPollIntervalMs(RETRY_INTERVAL_MS, null);

@@ -38,14 +38,6 @@ export function useFrameState<Value>(selector: (state: FrameState) => Value): Va
   return useStore(useViewerSession().frameStore, selector);
 }
 
-/** True while other downloads should yield to the first radar picture. A failure ends the wait. */
-export function useIsAwaitingPicture(): boolean {
-  return useFrameState(
-    ({ frames, picture, downloadError }) =>
-      frames.length > 0 && !picture && downloadError === undefined,
-  );
-}
-
 /** The user's units, and times for the viewer's site. */
 export function useViewerFormat(): Format {
   const timeZone = useViewerState((state) => state.site.timeZone);

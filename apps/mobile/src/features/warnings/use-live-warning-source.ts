@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { STORM_REPORTS_ENDPOINT } from '@tornado/model/storm-report';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import {
@@ -9,7 +10,8 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { useFeed } from '../feeds/use-feed';
-import { useFrameState, useIsAwaitingPicture, useViewerState } from '../viewer/viewer-context';
+import { useIsAwaitingPicture } from '../viewer/status/use-is-awaiting-picture';
+import { useFrameState, useViewerState } from '../viewer/viewer-context';
 import { useIsShowingNow } from './use-map-time';
 import type { WarningSource } from './warning-source';
 
@@ -41,6 +43,15 @@ export function useLiveWarningSource(isSocketConnected: boolean): WarningSource 
     intervalMs: needsHistory && MS_PER_MINUTE,
     isEnabled: hasPicture,
   });
+
+  // After a change of site, these may still be downloading. They start again with the picture.
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (!isAwaitingPicture) return;
+    for (const { path } of [WARNING_HISTORY_ENDPOINT, STORM_REPORTS_ENDPOINT]) {
+      void queryClient.cancelQueries({ queryKey: ['feed', path] });
+    }
+  }, [isAwaitingPicture, queryClient]);
 
   useEffect(() => {
     if (needsHistory) void refetchHistory();

@@ -14,12 +14,13 @@ const MAX_PREFETCH_COUNT = 12;
 function createTextQuery(services: Services, textPath: string) {
   return queryOptions({
     queryKey: ['warning-text', textPath],
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       const cache = createBlobCache(services, 'warning-texts', MAX_CACHE_BYTES);
       const blob = await cache.getBlob(textPath);
       if (blob) return new TextDecoder().decode(blob.bytes);
 
       const { text } = await services.api.requestJson(textPath, warningTextSchema, {
+        signal,
         isAnonymous: true,
       });
       await cache.putBlob(textPath, new TextEncoder().encode(text));

@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useCurrentTimeMs } from '../../services/use-current-time';
+import { useIsAwaitingPicture } from '../viewer/status/use-is-awaiting-picture';
 import { useFrameState, useViewerSession, useViewerState } from '../viewer/viewer-context';
 import { AlertSheet } from './alert-sheet';
 import { EXPIRY_CHECK_INTERVAL_MS } from './use-map-time';
@@ -40,7 +41,8 @@ export function WarningBanner({ source, selection, onSelectReport }: WarningBann
     const bounds = getVisibleBounds(camera, viewport);
     return (warnings ?? []).filter(({ polygons }) => doPolygonsIntersectBounds(polygons, bounds));
   }, [warnings, camera, viewport]);
-  useWarningTextPrefetch(isLive ? warningsInView.map(source.getTextPath) : []);
+  const shouldPrefetchTexts = !useIsAwaitingPicture() && isLive;
+  useWarningTextPrefetch(shouldPrefetchTexts ? warningsInView.map(source.getTextPath) : []);
 
   // A replay has no time, and so no warnings, until its first picture.
   if (!warnings) return null;

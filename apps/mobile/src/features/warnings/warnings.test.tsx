@@ -82,6 +82,19 @@ it('stops saying that there are no warnings on a return from the background', as
   expect(await screen.findByText('Checking warnings…')).toBeOnTheScreen();
 });
 
+it('requests warnings, but no reports, while the scan list loads', async () => {
+  const { storage, keyValueStore } = createTestServices();
+  await keyValueStore.setValue(STORED_LIVE_VIEW, createRadarView(findSite('KTLX')));
+  const handleRequest = jest.fn((path) =>
+    path.endsWith('/scans') ? new Promise(() => undefined) : createHandler({ value: [] })(path),
+  );
+
+  await renderApp({ storage, timeMs: NOW_MS, handleRequest });
+  await screen.findByText('No warnings in view');
+
+  expect(handleRequest.mock.calls.map(([path]) => path)).not.toContain('/storm-reports');
+});
+
 it('keeps the level of a stale warning in the pill', async () => {
   const warning = { ...MOORE_EMERGENCY, event: 'severeThunderstormWarning', level: 'destructive' };
   await renderRadar({ value: [warning], hasError: true });

@@ -12,6 +12,7 @@ import { INITIAL_FRAME_STATE, type FrameState, type FrameStatus } from './frame-
 import type { LiveSweep } from './live-sweep';
 import { getFirstRegion, getMaxLoopFrameCount, planLoading, type Resource } from './load-plan';
 import { buildPicture, getSweepAddress, reuseIfEqual } from './picture';
+import { prefetchFirstPicture } from './prefetch-first-picture';
 import { ScanCatalog } from './scan-catalog';
 import { SweepCache, type SweepAddress } from './sweep-cache';
 import {
@@ -50,7 +51,10 @@ export class FrameLoader {
     this.source = source;
     this.catalog = new ScanCatalog(viewerStore.getState().site.id);
     viewerStore.subscribe((state, previous) => {
-      if (state.site !== previous.site) this.catalog = new ScanCatalog(state.site.id);
+      if (state.site !== previous.site) {
+        this.catalog = new ScanCatalog(state.site.id);
+        prefetchFirstPicture(source, state);
+      }
       this.updateFrames();
     });
   }

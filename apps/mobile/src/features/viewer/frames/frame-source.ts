@@ -1,5 +1,11 @@
 import type { Patch } from '@tornado/model/patch';
-import type { PatchAddress, ScanDetail, ScanList, ScanSummary } from '@tornado/model/radar-api';
+import type {
+  NewestPatchAddress,
+  PatchAddress,
+  ScanDetail,
+  ScanList,
+  ScanSummary,
+} from '@tornado/model/radar-api';
 import type { z } from 'zod';
 
 /** A volume scan. Its cuts are unknown until `detail` has loaded. */
@@ -17,6 +23,8 @@ export interface FrameSource {
   fetchScanList(siteId: string, signal: AbortSignal): Promise<ScanList>;
   /** An unreadable scan has no cuts. */
   fetchScanDetail(siteId: string, scan: Scan, signal: AbortSignal): Promise<ScanDetail>;
+  /** Starts the download that `fetchPatch` will be asked for once the scan list has arrived. */
+  prefetchNewestPatch?(address: NewestPatchAddress): void;
   fetchPatch(address: PatchAddress, signal: AbortSignal): Promise<Patch>;
   /** Fetches JSON about one scan, such as its rotation. `path` is under `/sites/:siteId/scans/:scanId`. */
   fetchAnalysis<Value>(path: string, schema: z.ZodType<Value>, signal: AbortSignal): Promise<Value>;

@@ -3,16 +3,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { createThemedStyles, useTheme } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
-import { useFrameState } from '../viewer-context';
-import { useIsLoading } from './use-is-loading';
+import { useIsAwaitingPicture } from './use-is-awaiting-picture';
 
 /** Covers the centre of a map that has no picture yet, which would otherwise read as clear sky. */
 export function LoadingIndicator() {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isLoading = useIsLoading();
-  const hasPicture = useFrameState((state) => state.picture !== null);
-  if (!isLoading || hasPicture) return null;
+  if (!useIsAwaitingPicture()) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.center]}>
       <View role="status" aria-live="polite" style={styles.pill}>
