@@ -5,7 +5,7 @@ const DEV_STORAGE_NAME = 'dev-stand-in';
 
 /** The browser storage of an app that has bought `tier`; undefined for Free. */
 export async function createStorageState(
-  backend: Awaited<ReturnType<typeof startBackend>>,
+  backend: Pick<Awaited<ReturnType<typeof startBackend>>, 'createSession'>,
   origin: string,
   tier: Tier,
   storageName = DEV_STORAGE_NAME,
