@@ -1,3 +1,4 @@
+import { getProductKey } from '@tornado/model/product';
 import type { MomentView } from '@tornado/model/saved-moment';
 
 import type { FeatureSchema } from '../../services/database';
@@ -43,7 +44,7 @@ export const LIBRARY_SCHEMA: FeatureSchema = {
 
 /** A share belongs to a moment with the same key, whichever of the two was made first. */
 export function getSweepKey({ siteId, frameTimeMs, product, tiltDeg, mode }: MomentView): string {
-  return [siteId, frameTimeMs, product, tiltDeg, mode].join('/');
+  return [siteId, frameTimeMs, getProductKey(product), tiltDeg, mode].join('/');
 }
 
 /** The prefix of every query that reads these tables. */
