@@ -12,6 +12,7 @@ import { BYTES_PER_MB } from '@tornado/model/units';
 import { getDestination, getDistanceM } from '@tornado/science/geodesy';
 import { LRUCache } from 'lru-cache';
 
+import { IDLE_EXPIRY } from '../cache/idle-expiry.ts';
 import { getEntryBytes } from '../cache/response-cache.ts';
 import type { FlashStore } from './flash-store.ts';
 import { listSatellites } from './satellites.ts';
@@ -55,6 +56,7 @@ export function createSiteBlockReader(store: FlashStore) {
   const bodies = new LRUCache<string, Buffer>({
     maxSize: MAX_MEMORY_BYTES,
     sizeCalculation: getEntryBytes,
+    ...IDLE_EXPIRY,
   });
 
   return async (site: RadarSite, startTimeMs: number) => {

@@ -6,6 +6,7 @@ import type { StormMotion } from '@tornado/model/storm-motion';
 import { LRUCache } from 'lru-cache';
 import pTimeout from 'p-timeout';
 
+import { IDLE_EXPIRY } from '../cache/idle-expiry.ts';
 import { ObjectCache } from '../cache/object-cache.ts';
 import type { ServerContext } from '../context.ts';
 import type { ScanAddress } from '../radar/scan.ts';
@@ -44,7 +45,10 @@ export class OfficialMarkerStore {
       new NwsFileServer(httpClient, settings.NWS_FILE_SERVER_URL, clock),
       new Level3Bucket(new S3Bucket(httpClient, settings.LEVEL3_BUCKET_URL), clock),
     ];
-    this.#products = new ObjectCache(cacheTable, new LRUCache({ max: MAX_PRODUCTS_IN_MEMORY }));
+    this.#products = new ObjectCache(
+      cacheTable,
+      new LRUCache({ max: MAX_PRODUCTS_IN_MEMORY, ...IDLE_EXPIRY }),
+    );
     this.#lookups = new RequestMemo(clock);
   }
 

@@ -21,6 +21,8 @@ export class RequestMemo<Value> {
   getOrRequest(key: string, sendRequest: () => Promise<Value>): Promise<Value> {
     let request = this.#requests.get(key);
     if (!request) {
+      // An expired entry would otherwise hold its response until the cache is full.
+      this.#requests.purgeStale();
       request = sendRequest();
       this.#requests.set(key, request);
     }

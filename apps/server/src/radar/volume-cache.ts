@@ -2,6 +2,7 @@ import type { ScanDetail } from '@tornado/model/radar-api';
 import { LRUCache } from 'lru-cache';
 
 import type { CacheTable } from '../cache/cache-table.ts';
+import { IDLE_EXPIRY } from '../cache/idle-expiry.ts';
 import { ObjectCache } from '../cache/object-cache.ts';
 import { getSweepBytes, type PackedCut } from './packed-sweep.ts';
 
@@ -17,7 +18,10 @@ export function createVolumeCache(cacheTable: CacheTable, maxCutBytes: number) {
     sizeCalculation: getCutBytes,
   });
   return {
-    details: new ObjectCache<ScanDetail>(cacheTable, new LRUCache({ max: MAX_DETAILS_IN_MEMORY })),
+    details: new ObjectCache<ScanDetail>(
+      cacheTable,
+      new LRUCache({ max: MAX_DETAILS_IN_MEMORY, ...IDLE_EXPIRY }),
+    ),
     cuts: new ObjectCache(cacheTable, cutsInMemory),
     getMemoryBytes: () => cutsInMemory.calculatedSize,
   };
