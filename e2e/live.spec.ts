@@ -22,9 +22,9 @@ test('a live sweep wipes over the old one, and takes over its time when it ends'
 
   volume.publishChunks(4);
   await expect.poll(() => captureMapCenter(page)).not.toBe(oldPixels);
-  await expect(radar.sitePill).toHaveAccessibleName(/new sweep arriving\. [34] min ago/);
+  await expect(radar.sitePill).toHaveAccessibleName(/[34] min ago\. Live, new sweep arriving/);
 
   volume.publishChunks(7);
   await expect(radar.sweepTime).toContainText('5:05');
-  await expect(radar.sitePill).toHaveAccessibleName(/Live\. [12] min ago/);
+  await expect(radar.sitePill).toHaveAccessibleName(/[12] min ago\. Live$/);
 });

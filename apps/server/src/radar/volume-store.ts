@@ -17,7 +17,7 @@ import type { VolumeDecoder } from './volume-decoder.ts';
  * A scan is refused as busy when this process is already decoding this many volumes of any kind.
  * The steps reserve capacity for live scans, and among those for the newest.
  */
-const MAX_PENDING_VOLUMES = { archive: 16, live: 32, newest: 48 };
+const MAX_PENDING_VOLUMES = { archive: 8, live: 32, newest: 48 };
 /** A volume is uploaded up to ten minutes after it starts, and is the newest for as long again. */
 const NEWEST_SCAN_MAX_AGE_MS = 20 * MS_PER_MINUTE;
 

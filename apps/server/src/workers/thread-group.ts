@@ -20,17 +20,20 @@ interface ThreadOptions {
   maxThreads: number;
   idleTimeout?: number;
   niceIncrement?: number;
+  /** How many tasks may run at this moment, from 1 to `maxThreads`, which is the default. */
+  getMaxRunningTasks?: () => number;
 }
 
 /** Threads that take the most urgent waiting task whenever one of them is free. */
 export class ThreadGroup {
   readonly #piscina: Piscina<object, TaskResult>;
   readonly #waitingTasks = new PriorityQueue<() => void>();
-  #freeThreadCount: number;
+  readonly #getMaxRunningTasks: () => number;
+  #runningTaskCount = 0;
   #isDestroyed = false;
 
-  constructor(options: ThreadOptions, logger: Pick<Logger, 'error'>) {
-    this.#freeThreadCount = options.maxThreads;
+  constructor({ getMaxRunningTasks, ...options }: ThreadOptions, logger: Pick<Logger, 'error'>) {
+    this.#getMaxRunningTasks = getMaxRunningTasks ?? (() => options.maxThreads);
     this.#piscina = new Piscina({
       ...options,
       filename: new URL('./tasks.ts', import.meta.url).href,
@@ -63,8 +66,8 @@ export class ThreadGroup {
   }
 
   async #acquireThread(priority: TaskPriority): Promise<void> {
-    if (this.#freeThreadCount > 0) {
-      this.#freeThreadCount--;
+    if (this.#runningTaskCount < this.#getMaxRunningTasks()) {
+      this.#runningTaskCount++;
       return;
     }
     if (this.countWaitingTasks(priority.level) >= MAX_QUEUED_TASKS) throw new BusyError();
@@ -81,8 +84,12 @@ export class ThreadGroup {
   }
 
   #releaseThread(): void {
-    const startNextTask = this.#waitingTasks.dequeue();
-    if (startNextTask) startNextTask();
-    else this.#freeThreadCount++;
+    this.#runningTaskCount--;
+    while (this.#runningTaskCount < this.#getMaxRunningTasks()) {
+      const startNextTask = this.#waitingTasks.dequeue();
+      if (!startNextTask) return;
+      this.#runningTaskCount++;
+      startNextTask();
+    }
   }
 }

@@ -71,6 +71,11 @@ test('a live task starts while every archive thread is busy', async () => {
   expect(await listStartedLevels(levels)).toEqual(['archive-decode', 'custom', 'live-decode']);
 });
 
+test('the archive runs fewer tasks at once after a live task', async () => {
+  const levels = ['live-decode', 'archive-decode', 'archive-response'];
+  expect(await listStartedLevels(levels)).toEqual(['live-decode', 'archive-decode']);
+});
+
 test('refuses a flooded level but not the others', async () => {
   const archiveTasks = Array.from({ length: 1002 }, () => runTask('archive-response'));
   const [liveResult, ...archiveResults] = await Promise.allSettled([

@@ -1,5 +1,5 @@
 import { FormatError } from '@tornado/model/problem';
-import { MS_PER_MINUTE } from '@tornado/model/units';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@tornado/model/units';
 import PQueue from 'p-queue';
 import type { Logger } from 'pino';
 
@@ -9,6 +9,13 @@ import type { TaskInput, TaskName, TaskOutput } from './tasks.ts';
 import { ThreadGroup } from './thread-group.ts';
 
 const ARCHIVE_THREAD_IDLE_TIMEOUT_MS = 10 * MS_PER_MINUTE;
+/** Longer than the interval between a radar's chunks. */
+const LIVE_ACTIVITY_DURATION_MS = 10 * MS_PER_SECOND;
+/**
+ * The share of archive threads that run while live radar is active. Each task also costs time in
+ * the main thread and in PostgreSQL, where it has no lower priority.
+ */
+const ARCHIVE_SHARE_WHILE_LIVE = 0.25;
 
 /**
  * The process's threads for CPU-bound work. Tasks are registered in tasks.ts. A running task cannot
@@ -19,6 +26,7 @@ export class WorkerPool {
   readonly #archiveThreads: ThreadGroup;
   /** Background tasks leave one archive thread for those that a response waits for. */
   readonly #backgroundTasks: PQueue;
+  #lastLiveTaskTimeMs = -Infinity;
 
   constructor(
     settings: Pick<Settings, 'WORKER_THREADS' | 'ARCHIVE_THREAD_NICENESS'>,
@@ -32,6 +40,10 @@ export class WorkerPool {
         maxThreads,
         idleTimeout: ARCHIVE_THREAD_IDLE_TIMEOUT_MS,
         niceIncrement: settings.ARCHIVE_THREAD_NICENESS,
+        getMaxRunningTasks: () =>
+          performance.now() - this.#lastLiveTaskTimeMs < LIVE_ACTIVITY_DURATION_MS
+            ? Math.ceil(maxThreads * ARCHIVE_SHARE_WHILE_LIVE)
+            : maxThreads,
       },
       logger,
     );
@@ -53,7 +65,9 @@ export class WorkerPool {
     input: TaskInput<Name>,
     priority: TaskPriority,
   ): Promise<TaskOutput<Name>> {
-    const runOnThread = () => this.#getThreads(priority.level).runTask(name, input, priority);
+    const threads = this.#getThreads(priority.level);
+    if (threads === this.#liveThreads) this.#lastLiveTaskTimeMs = performance.now();
+    const runOnThread = () => threads.runTask(name, input, priority);
     const isBackground = priority.level === 'background';
     const result = await (isBackground ? this.#backgroundTasks.add(runOnThread) : runOnThread());
     if ('formatErrorMessage' in result) throw new FormatError(result.formatErrorMessage);
