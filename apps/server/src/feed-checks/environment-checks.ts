@@ -3,8 +3,8 @@ import { GLM_FILE_DURATION_MS, listPeriodStarts } from '@tornado/model/lightning
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@tornado/model/units';
 import PQueue from 'p-queue';
 
-import decodeGlmFile from '../lightning/decode-task.ts';
 import { GlmBucket } from '../lightning/glm-bucket.ts';
+import { GlmDecoder } from '../lightning/glm-decoder.ts';
 import { listSatellites } from '../lightning/satellites.ts';
 import { BalloonClient, type BalloonContext } from '../soundings/balloon-client.ts';
 import { listModelHours } from '../soundings/model-soundings.ts';
@@ -31,7 +31,9 @@ function createLightningCheck(name: string, satelliteIndex: number): FeedCheck {
         const address = { satelliteNumber, startTimeMs };
         const object = await bucket.findObject(address);
         if (!object) continue;
-        const flashes = await decodeGlmFile(await bucket.downloadObject(address, object));
+        const bytes = await bucket.downloadObject(address, object);
+        const decoder = new GlmDecoder(console.error);
+        const flashes = await decoder.decodeFile(bytes).finally(() => decoder.close());
         const summary = `GOES-${satelliteNumber} flashes: ${flashes.length}`;
         return { summary, dataTimeMs: startTimeMs };
       }
