@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from 'vitest/config';
 
 import './test/enable-compile-cache.ts';
@@ -17,9 +15,8 @@ const projectOptions = {
 export default defineConfig({
   test: {
     globalSetup: ['test/report-recordings.ts'],
-    // Server tests often wait on PostgreSQL, so the default of one fewer worker leaves a core idle.
-    // More than four workers would exhaust PostgreSQL's default of 100 connections.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // A server takes up to 19 of PostgreSQL's default 100 connections, and some tests start three.
+    maxWorkers: 2,
     projects: [
       {
         test: {
