@@ -29,6 +29,19 @@ export class ObjectCache<Value extends object> {
     await this.#table.set(key, serialize(value));
   }
 
+  /** A null result or a failure is not cached. Concurrent callers each run `createValue`. */
+  async getOrCreate<Result extends Value | null>(
+    key: string,
+    createValue: () => Promise<Result>,
+  ): Promise<Value | Result> {
+    const cachedValue = await this.get(key);
+    if (cachedValue) return cachedValue;
+
+    const value = await createValue();
+    if (value) await this.set(key, value);
+    return value;
+  }
+
   async #loadValue(key: string): Promise<Value | undefined> {
     const bytes = await this.#table.get(key);
     if (!bytes) return undefined;

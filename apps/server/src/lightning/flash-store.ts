@@ -99,12 +99,8 @@ export class FlashStore {
 
   async #loadFile(address: GlmFileAddress, object: S3Object): Promise<Flash[]> {
     this.#stopController.signal.throwIfAborted();
-    const cachedFlashes = await this.#cache.get(getCacheKey(address));
-    if (cachedFlashes) return cachedFlashes;
-
-    const bytes = await this.#bucket.downloadObject(address, object);
-    const flashes = await this.#decoder.decodeFile(bytes);
-    await this.#cache.set(getCacheKey(address), flashes);
-    return flashes;
+    return await this.#cache.getOrCreate(getCacheKey(address), async () =>
+      this.#decoder.decodeFile(await this.#bucket.downloadObject(address, object)),
+    );
   }
 }

@@ -93,14 +93,10 @@ export class GuidanceSource {
   #loadGuidance(key: string, cell: Cell): Promise<PointGuidance | null> {
     const { clock, locks } = this.#context;
     const cacheKey = `${key}/${Math.floor(clock.getTimeMs() / REFRESH_INTERVAL_MS)}`;
-    const loadResponse = async () => {
-      const cachedGuidance = await this.#responses.get(cacheKey);
-      if (cachedGuidance) return cachedGuidance;
-
-      const guidance = await fetchGuidance(this.#context, getCellCenter(cell));
-      if (guidance) await this.#responses.set(cacheKey, guidance);
-      return guidance;
-    };
+    const loadResponse = () =>
+      this.#responses.getOrCreate(cacheKey, () =>
+        fetchGuidance(this.#context, getCellCenter(cell)),
+      );
     return this.#requestQueue.add(() => locks.loadExclusively(cacheKey, loadResponse));
   }
 }

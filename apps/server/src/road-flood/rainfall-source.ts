@@ -73,16 +73,12 @@ export class RainfallSource {
     if (!object) return null;
 
     const cacheKey = `rainfall/${CACHE_VERSION}/${object.key}/${object.etag}`;
-    const loadRainfall = async () => {
-      const cachedRainfall = await this.#decodedFiles.get(cacheKey);
-      if (cachedRainfall) return cachedRainfall;
-
+    const decodeFile = async () => {
       const file = await buffer(await this.#bucket.downloadObject(object));
       const input = { file, productCode: RAINFALL_PRODUCTS[durationHours].productCode };
-      const rainfall = await workerPool.runTask('decodeRainfall', input, FLOOD_TASK_PRIORITY);
-      await this.#decodedFiles.set(cacheKey, rainfall);
-      return rainfall;
+      return workerPool.runTask('decodeRainfall', input, FLOOD_TASK_PRIORITY);
     };
+    const loadRainfall = () => this.#decodedFiles.getOrCreate(cacheKey, decodeFile);
     return (
       this.#decodedFiles.getFromMemory(cacheKey) ?? locks.loadExclusively(cacheKey, loadRainfall)
     );
