@@ -3,6 +3,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { View } from 'react-native';
 
 import { Icon } from '../../../ui/icon';
+import { DENSE_MAX_FONT_SCALE } from '../../../ui/max-font-scale';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
@@ -27,7 +28,7 @@ const INPUT_UNITS: Record<BaseProduct, string> = {
   KDP: '°/km',
 };
 /** Six keys share a row, and a larger label would not fit on a small phone. */
-const LABEL_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
+const LABEL_PROPS = { maxFontSizeMultiplier: DENSE_MAX_FONT_SCALE, numberOfLines: 1 };
 
 function createProductKey(product: BaseProduct): Key {
   const unit = INPUT_UNITS[product];

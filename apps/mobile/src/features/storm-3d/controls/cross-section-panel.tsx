@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../ui/icon';
+import { DENSE_MAX_FONT_SCALE } from '../../../ui/max-font-scale';
 import { Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
@@ -25,7 +26,7 @@ import { ProductSheet } from './product-sheet';
 
 const PLOT_HEIGHT = { phone: 84, tablet: 180 };
 const AXIS_WIDTH = 44;
-const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: 1.2 } as const;
+const LABEL_PROPS = { variant: 'caption', maxFontSizeMultiplier: DENSE_MAX_FONT_SCALE } as const;
 
 interface CrossSectionPanelProps {
   picture: VolumePicture;

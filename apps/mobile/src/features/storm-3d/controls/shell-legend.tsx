@@ -3,6 +3,7 @@ import type { GridProduct } from '@tornado/model/grid';
 import { getShells } from '@tornado/render/volume/shells';
 import { StyleSheet, View } from 'react-native';
 
+import { DENSE_MAX_FONT_SCALE } from '../../../ui/max-font-scale';
 import { Text } from '../../../ui/text';
 import { ThemeNameContext } from '../../../ui/theme';
 import { RADIUS } from '../../../ui/tokens';
@@ -28,7 +29,7 @@ export function ShellLegend({ product, minValue = -Infinity }: ShellLegendProps)
             key={value}
             variant="caption"
             color="muted"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
             style={styles.label}
           >
             {format.formatNumber(value * factor, PRODUCT_INFO[product].fractionDigits)}

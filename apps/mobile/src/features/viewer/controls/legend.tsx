@@ -8,6 +8,7 @@ import {
 import { getPaneProducts } from '@tornado/model/radar-view';
 import { StyleSheet, View } from 'react-native';
 
+import { DENSE_MAX_FONT_SCALE } from '../../../ui/max-font-scale';
 import { Text } from '../../../ui/text';
 import { MARGIN, SPACING } from '../../../ui/tokens';
 import { getDisplayUnit, getLegendUnit, getProductInfo } from '../products';
@@ -22,7 +23,11 @@ const TICK_WIDTH = 80;
 const MIN_POSITION_BESIDE_LONG_UNIT = 0.19;
 const MAX_POSITION_BESIDE_KEY = 0.82;
 /** Larger labels would overlap their neighbours. */
-const LABEL_PROPS = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: 1.2 } as const;
+const LABEL_PROPS = {
+  variant: 'caption',
+  color: 'muted',
+  maxFontSizeMultiplier: DENSE_MAX_FONT_SCALE,
+} as const;
 
 /** Defaults to the last pane, which borders the dock. */
 export function Legend({ paneIndex = -1 }: { paneIndex?: number }) {
